@@ -1,0 +1,27 @@
+import devConfig from '../firebase.json';
+import testConfig from '../firebase.test.json';
+
+/** The `demo-` prefix makes the Firebase CLI refuse every call to a real project. */
+export const PROJECT_ID = 'demo-sauteday';
+export const BACKEND_HOST = '127.0.0.1';
+
+export interface BackendPorts {
+    auth: number;
+    firestore: number;
+    functions: number;
+    media: number;
+}
+
+function getBackendPorts({emulators}: Pick<typeof devConfig, 'emulators'>, mediaPort: number): BackendPorts {
+    return {
+        auth: emulators.auth.port,
+        firestore: emulators.firestore.port,
+        functions: emulators.functions.port,
+        media: mediaPort,
+    };
+}
+
+export const DEV_PORTS = getBackendPorts(devConfig, 9400);
+
+/** Distinct from `DEV_PORTS`, so that `npm test` runs beside `npm run dev`. */
+export const TEST_PORTS = getBackendPorts(testConfig, 19400);

@@ -1,0 +1,83 @@
+import {z} from 'zod';
+import {idSchema, timestampSchema} from './document';
+import {tagListSchema} from './tag';
+import {type WeekDate, weekDateSchema} from './week';
+
+export const MIN_SERVINGS = 1;
+export const MAX_SERVINGS = 24;
+export const MAX_TIMER_SECONDS = 24 * 60 * 60;
+
+const requiredTextSchema = z.string().trim().min(1);
+const quantitySchema = z.number().positive();
+
+export const servingsSchema = z.int().min(MIN_SERVINGS).max(MAX_SERVINGS);
+export const unitSchema = z.enum(['g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'cup', 'piece', 'pinch']);
+
+export const ingredientSchema = z.object({
+    id: idSchema,
+    name: requiredTextSchema,
+    quantity: quantitySchema.nullable().default(null),
+    unit: unitSchema.nullable().default(null),
+    note: requiredTextSchema.nullable().default(null),
+});
+
+export const equipmentSchema = z.object({id: idSchema, name: requiredTextSchema});
+
+export const stepIngredientSchema = z.object({
+    ingredient_id: idSchema,
+    /** The step's share, in the ingredient's unit. Null means the whole quantity. */
+    quantity: quantitySchema.nullable().default(null),
+});
+
+export const stepSchema = z.object({
+    id: idSchema,
+    text: requiredTextSchema,
+    timer_seconds: z.int().positive().max(MAX_TIMER_SECONDS).nullable().default(null),
+    timer_label: requiredTextSchema.nullable().default(null),
+    step_ingredients: z.array(stepIngredientSchema).default([]),
+});
+
+export const challengeSummarySchema = z.object({
+    id: idSchema,
+    week_date: weekDateSchema,
+    release_at: timestampSchema,
+    /** Changes when the challenge is published again, which invalidates the recipe that a phone has cached. */
+    updated_at: timestampSchema.default(0),
+    title: requiredTextSchema,
+    summary: requiredTextSchema,
+    hero_image_url: requiredTextSchema,
+    difficulty: z.enum(['easy', 'medium', 'hard']),
+    active_minutes: z.int().positive(),
+    total_minutes: z.int().positive(),
+    servings: servingsSchema,
+    tags: tagListSchema,
+});
+
+/** `challenges/{id}`. The array index is the position of an ingredient, a piece of equipment or a step. */
+export const challengeSchema = challengeSummarySchema
+    .extend({
+        ingredients: z.array(ingredientSchema).min(1),
+        equipment: z.array(equipmentSchema),
+        steps: z.array(stepSchema).min(1),
+    })
+    .refine(challenge => challenge.active_minutes <= challenge.total_minutes, {
+        path: ['active_minutes'],
+        message: 'active_minutes exceeds total_minutes',
+    });
+
+export const listChallengesRequestSchema = z.object({limit: z.int().positive().nullish()});
+export const getChallengeRequestSchema = z.object({challenge_id: idSchema});
+
+export type Unit = z.infer<typeof unitSchema>;
+export type Ingredient = z.infer<typeof ingredientSchema>;
+export type Step = z.infer<typeof stepSchema>;
+export type ChallengeSummary = z.infer<typeof challengeSummarySchema>;
+export type Challenge = z.infer<typeof challengeSchema>;
+
+export interface ChallengeList {
+    /** The challenges whose `release_at` has passed, newest week first. */
+    challenges: ChallengeSummary[];
+    /** The weeks of the challenges whose `release_at` has not passed, ascending. */
+    upcoming_week_dates: WeekDate[];
+    server_time_ms: number;
+}

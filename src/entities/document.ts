@@ -1,0 +1,26 @@
+import {z} from 'zod';
+
+/** A Firestore document id. The pattern excludes `/` and `.`, so a valid id is safe to interpolate into a path. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
+
+interface Timestamp {
+    toMillis(): number;
+}
+
+function isTimestamp(value: unknown): value is Timestamp {
+    return typeof value === 'object' && value !== null && 'toMillis' in value;
+}
+
+/** Firestore stores an instant as a Timestamp. Entities, callables and the stored state use epoch milliseconds. */
+export const timestampSchema = z.preprocess(value => (isTimestamp(value) ? value.toMillis() : value), z.number());
+
+/** The part of a document snapshot that the client SDK and the Admin SDK have in common. */
+interface DocumentSnapshot {
+    id: string;
+    data(): object | undefined;
+}
+
+/** Parses the fields of `snapshot` together with its id, which is never stored as a field. */
+export function parseDocument<Entity>(schema: z.ZodType<Entity>, snapshot: DocumentSnapshot): Entity {
+    return schema.parse({...snapshot.data(), id: snapshot.id});
+}

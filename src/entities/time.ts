@@ -1,0 +1,18 @@
+import {DateTime} from 'luxon';
+import {z} from 'zod';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const MIN_UTC_OFFSET_MINUTES = -12 * 60;
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
+export const utcOffsetSchema = z.int().min(MIN_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
+
+/** Returns the offset of the local zone at `timeMs`, positive east of Greenwich. */
+export function getUtcOffsetMinutes(timeMs: number): number {
+    // Adding 0 turns -0 into 0. Firestore stores -0 as a double, which fails the rules' integer check.
+    return DateTime.fromMillis(timeMs).offset + 0;
+}
