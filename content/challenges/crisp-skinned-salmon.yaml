@@ -5,7 +5,7 @@ summary: Learn to pan-sear fish until the skin crackles.
 hero_image: crisp-skinned-salmon.jpg
 difficulty: medium
 active_minutes: 25
-total_minutes: 55
+total_minutes: 50
 servings: 2
 tags: [fish, weeknight]
 ingredients:
@@ -29,7 +29,7 @@ equipment:
 steps:
     - id: dry-skin
       text: Pat the salmon very dry. Chill it uncovered on a plate, skin up, low in the fridge. Wash your hands and carry on while it dries.
-      timer_seconds: 1800
+      timer_seconds: 1200
       timer_label: Dry the skin
       step_ingredients:
           - {ingredient_id: salmon}
