@@ -1,0 +1,57 @@
+import {z} from 'zod';
+import {type Account} from './account';
+import {idSchema} from './document';
+
+/** The member of `audience_ids` that stands for every signed-in user. The others are group ids. */
+export const PUBLIC_AUDIENCE_ID = 'public';
+
+export const GROUP_REQUIRED_MESSAGE = 'Choose at least one group';
+
+export const visibilitySchema = z.enum(['public', 'groups', 'private']);
+export const groupIdListSchema = z.array(idSchema).overwrite(groupIds => [...new Set(groupIds)]);
+
+export type Visibility = z.infer<typeof visibilitySchema>;
+
+/** The author's choice of who can read a post. `group_ids` applies only when `visibility` is `groups`. */
+export interface Audience {
+    visibility: Visibility;
+    group_ids: string[];
+}
+
+/** The stored form of an audience. Queries and firestore.rules use only `audience_ids`. */
+export interface AudienceFields extends Audience {
+    hidden: boolean;
+    audience_ids: string[];
+}
+
+type ModeratedAudience = Omit<AudienceFields, 'audience_ids'>;
+
+/** Derives `audience_ids`. A hidden post keeps its author's choice, which applies again when staff restore it. */
+export function getAudienceFields({visibility, group_ids, hidden}: ModeratedAudience): AudienceFields {
+    const groupIds = visibility === 'groups' ? group_ids : [];
+    const audienceIds = visibility === 'public' ? [PUBLIC_AUDIENCE_ID] : groupIds;
+    return {visibility, group_ids: groupIds, hidden, audience_ids: hidden ? [] : audienceIds};
+}
+
+/** Returns the fields of a post once it has left `groupId`. A group post with no group left becomes private. */
+export function removeGroupFromAudience(audience: ModeratedAudience, groupId: string): AudienceFields {
+    const groupIds = audience.group_ids.filter(id => id !== groupId);
+    const visibility = audience.visibility === 'groups' && groupIds.length === 0 ? 'private' : audience.visibility;
+    return getAudienceFields({visibility, group_ids: groupIds, hidden: audience.hidden});
+}
+
+/** Returns the audience ids that a member of `groupIds` can read. */
+export function getReaderAudienceIds(groupIds: string[]): string[] {
+    return [PUBLIC_AUDIENCE_ID, ...groupIds];
+}
+
+/** The read rule of a post, which firestore.rules repeats. */
+export function canReadSubmission(
+    submission: {user_id: string; audience_ids: string[]},
+    reader: Pick<Account, 'id' | 'group_ids'>,
+): boolean {
+    return (
+        submission.user_id === reader.id ||
+        getReaderAudienceIds(reader.group_ids).some(audienceId => submission.audience_ids.includes(audienceId))
+    );
+}

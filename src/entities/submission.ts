@@ -1,0 +1,114 @@
+import {z} from 'zod';
+import {GROUP_REQUIRED_MESSAGE, groupIdListSchema, visibilitySchema} from './audience';
+import {idSchema, timestampSchema} from './document';
+import {photoListSchema} from './photo';
+import {authorSchema} from './profile';
+import {reactionCountsSchema} from './reaction';
+import {tagListSchema, tagSchema} from './tag';
+import {buildTextSchema} from './text';
+
+export const MAX_REFLECTION_LENGTH = 500;
+
+export const PHOTO_REQUIRED_MESSAGE = 'Add at least one photo';
+export const REFLECTION_REQUIRED_MESSAGE = 'Write a few words about how it went';
+
+/** A query has one array filter, which `audience_ids` takes, so a tag filter is an `or()` over these fields. */
+export const TAG_FIELD_NAMES = ['tag_0', 'tag_1', 'tag_2', 'tag_3', 'tag_4'] as const;
+
+type TagFields = Record<(typeof TAG_FIELD_NAMES)[number], string | null>;
+
+/** Accepts an empty reflection, which only a private entry may have. */
+export const reflectionSchema = buildTextSchema({
+    minLength: 0,
+    maxLength: MAX_REFLECTION_LENGTH,
+    message: `A reflection has up to ${MAX_REFLECTION_LENGTH} characters`,
+});
+
+/** `submissions/{cook_id}`: everything that a Feed card shows. Only the server writes it. */
+export const submissionSchema = z.object({
+    id: idSchema,
+    ...authorSchema.shape,
+    challenge_id: idSchema,
+    challenge_title: z.string(),
+    reflection: z.string(),
+    photos: photoListSchema,
+    tags: tagListSchema,
+    tag_0: tagSchema.nullable(),
+    tag_1: tagSchema.nullable(),
+    tag_2: tagSchema.nullable(),
+    tag_3: tagSchema.nullable(),
+    tag_4: tagSchema.nullable(),
+    visibility: visibilitySchema,
+    group_ids: z.array(idSchema),
+    audience_ids: z.array(idSchema),
+    /** Set by staff. While it is true, `audience_ids` is empty. */
+    hidden: z.boolean(),
+    reaction_counts: reactionCountsSchema,
+    comment_count: z.int().nonnegative(),
+    /** The Feed's sort key. It is set again when a private entry is first shared. */
+    created_at: timestampSchema,
+    edited_at: timestampSchema.nullable(),
+    /** Null until the post is first shared, and constant afterwards. */
+    shared_at: timestampSchema.nullable(),
+});
+
+/** What the author chooses. A private entry needs neither a photo nor a reflection; a shared post needs both. */
+export const submissionContentSchema = z
+    .object({
+        photos: photoListSchema,
+        reflection: reflectionSchema,
+        tags: tagListSchema,
+        visibility: visibilitySchema,
+        group_ids: groupIdListSchema,
+    })
+    .refine(content => content.visibility === 'private' || content.photos.length > 0, {
+        path: ['photos'],
+        message: PHOTO_REQUIRED_MESSAGE,
+    })
+    .refine(content => content.visibility === 'private' || content.reflection.length > 0, {
+        path: ['reflection'],
+        message: REFLECTION_REQUIRED_MESSAGE,
+    })
+    .refine(content => content.visibility !== 'groups' || content.group_ids.length > 0, {
+        path: ['group_ids'],
+        message: GROUP_REQUIRED_MESSAGE,
+    });
+
+export const createSubmissionRequestSchema = submissionContentSchema.safeExtend({cook_id: idSchema});
+
+/** An absent field keeps its stored value. So does null, which is how the Functions SDK encodes undefined. */
+export const updateSubmissionRequestSchema = z.object({
+    submission_id: idSchema,
+    /** Can differ from the stored photos only until the post is first shared. */
+    photos: photoListSchema.nullish(),
+    reflection: reflectionSchema.nullish(),
+    tags: tagListSchema.nullish(),
+    visibility: visibilitySchema.nullish(),
+    group_ids: groupIdListSchema.nullish(),
+});
+
+export const deleteSubmissionRequestSchema = z.object({submission_id: idSchema});
+
+/** The `details` of a `failed-precondition` error from a submission or media callable. */
+export const submissionErrorDetailsSchema = z.discriminatedUnion('reason', [
+    /** The server has no such cook, or has not received its Finish. */
+    z.object({reason: z.literal('cook_not_completed')}),
+    /** The object store lacks `object_keys`: upload them and repeat the call. */
+    z.object({reason: z.literal('missing_photos'), object_keys: z.array(z.string())}),
+    /** The author is not a member of `group_ids`. */
+    z.object({reason: z.literal('not_group_member'), group_ids: z.array(idSchema)}),
+    /** A post already lists the photo, so it cannot be uploaded again, deleted or replaced. */
+    z.object({reason: z.literal('photo_already_posted')}),
+]);
+
+export type Submission = z.infer<typeof submissionSchema>;
+export type SubmissionContent = z.infer<typeof submissionContentSchema>;
+export type CreateSubmissionRequest = z.infer<typeof createSubmissionRequestSchema>;
+export type UpdateSubmissionRequest = z.infer<typeof updateSubmissionRequestSchema>;
+export type DeleteSubmissionRequest = z.infer<typeof deleteSubmissionRequestSchema>;
+export type SubmissionErrorDetails = z.infer<typeof submissionErrorDetailsSchema>;
+
+export function getTagFields(tags: string[]): TagFields {
+    const [tag_0 = null, tag_1 = null, tag_2 = null, tag_3 = null, tag_4 = null] = tags;
+    return {tag_0, tag_1, tag_2, tag_3, tag_4};
+}
