@@ -1,0 +1,85 @@
+import {z} from 'zod';
+import {idSchema, timestampSchema} from './document';
+import {inviteCodeSchema} from './inviteCode';
+import {authorSchema} from './profile';
+import {tagListSchema} from './tag';
+import {buildLineSchema} from './text';
+
+export const MIN_GROUP_NAME_LENGTH = 3;
+export const MAX_GROUP_NAME_LENGTH = 40;
+export const MAX_MEMBER_COUNT = 100;
+
+/** The limit for one user, owned groups included. */
+export const MAX_GROUP_COUNT = 25;
+export const GROUP_LIMIT_MESSAGE = `You can be in up to ${MAX_GROUP_COUNT} groups. Leave one to make room`;
+
+export const groupNameSchema = buildLineSchema({
+    minLength: MIN_GROUP_NAME_LENGTH,
+    maxLength: MAX_GROUP_NAME_LENGTH,
+    message: `A group's name needs ${MIN_GROUP_NAME_LENGTH}–${MAX_GROUP_NAME_LENGTH} characters`,
+});
+
+/** `groups/{id}`: read by its members, and by every signed-in user when `is_discoverable`. */
+export const groupSchema = z.object({
+    id: idSchema,
+    name: z.string(),
+    tags: tagListSchema,
+    is_discoverable: z.boolean(),
+    owner_id: idSchema,
+    owner_name: z.string(),
+    member_count: z.int(),
+    created_at: timestampSchema,
+});
+
+export const roleSchema = z.enum(['owner', 'member']);
+
+/** `groups/{group_id}/members/{user_id}`: read by the group's members. */
+export const memberSchema = z.object({
+    id: idSchema,
+    ...authorSchema.shape,
+    role: roleSchema,
+    joined_at: timestampSchema,
+});
+
+/** `groups/{group_id}/private/invite`, read by the group's owner, and the result of `regenerateInviteCode`. */
+export const groupInviteSchema = z.object({invite_code: inviteCodeSchema});
+
+/** The fields of the form that creates or edits a group. */
+export const groupDetailsSchema = z.object({name: groupNameSchema, tags: tagListSchema});
+
+/** Calls with the same `request_id` create one group. */
+export const createGroupRequestSchema = groupDetailsSchema.extend({request_id: idSchema});
+
+export const updateGroupRequestSchema = groupDetailsSchema.extend({group_id: idSchema});
+
+/** The input of `regenerateInviteCode`, `leaveGroup` and `deleteGroup`. */
+export const groupRequestSchema = z.object({group_id: idSchema});
+
+/** The input of `removeMember` and `transferOwnership`. */
+export const memberRequestSchema = groupRequestSchema.extend({user_id: idSchema});
+
+export type Group = z.infer<typeof groupSchema>;
+export type Role = z.infer<typeof roleSchema>;
+export type Member = z.infer<typeof memberSchema>;
+export type GroupInvite = z.infer<typeof groupInviteSchema>;
+export type GroupDetails = z.infer<typeof groupDetailsSchema>;
+export type CreateGroupRequest = z.infer<typeof createGroupRequestSchema>;
+export type UpdateGroupRequest = z.infer<typeof updateGroupRequestSchema>;
+export type GroupRequest = z.infer<typeof groupRequestSchema>;
+export type MemberRequest = z.infer<typeof memberRequestSchema>;
+
+export interface CreateGroupResult extends GroupInvite {
+    group_id: string;
+}
+
+export function isDiscoverable(tags: string[]): boolean {
+    return tags.length > 0;
+}
+
+export function isGroupFull(group: Pick<Group, 'member_count'>): boolean {
+    return group.member_count >= MAX_MEMBER_COUNT;
+}
+
+export function hasReachedGroupLimit(groupIds: string[]): boolean {
+    return groupIds.length >= MAX_GROUP_COUNT;
+}
