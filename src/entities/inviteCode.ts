@@ -17,7 +17,8 @@ function buildCodeSource(separatorSource: string): string {
 const CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
 const LINKED_CODE_PATTERN = new RegExp(JOIN_LINK_PREFIX + buildCodeSource('-?'), 'gi');
 const LABELLED_CODE_PATTERN = new RegExp(`(?:\\bCODE(?: IS|\\s?:)|^CODE)\\W{1,8}${buildCodeSource('[ -]{0,3}')}`, 'g');
-const UNSPACED_CODE_PATTERN = new RegExp(buildCodeSource('-?'), 'g');
+/** The lookahead makes matches overlap, so "THAT K7QM 4XWD" has two. */
+const UNLABELLED_CODE_PATTERN = new RegExp(`(?=${buildCodeSource('[ -]?')})`, 'g');
 
 /** Soft hyphens, zero-width characters and direction marks, which messaging apps add to copied text. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
@@ -52,7 +53,7 @@ function parseBareCode(normalizedText: string): string | null {
 
 /** Requires a digit, which distinguishes a code from a word such as SATURDAY. Two different matches give null. */
 function findOnlyCodeWithDigit(normalizedText: string): string | null {
-    const codes = findCodes(normalizedText, UNSPACED_CODE_PATTERN).filter(code => /\d/.test(code));
+    const codes = findCodes(normalizedText, UNLABELLED_CODE_PATTERN).filter(code => /\d/.test(code));
     return new Set(codes).size > 1 ? null : (codes[0] ?? null);
 }
 
@@ -72,9 +73,9 @@ export function parseInviteCode(text: string): string | null {
     );
 }
 
-/** Returns "K7QM-4XWD" for "K7QM4XWD". */
+/** Returns "K7QM 4XWD" for "K7QM4XWD". */
 export function formatInviteCode(inviteCode: string): string {
-    return `${inviteCode.slice(0, HALF_LENGTH)}-${inviteCode.slice(HALF_LENGTH)}`;
+    return `${inviteCode.slice(0, HALF_LENGTH)} ${inviteCode.slice(HALF_LENGTH)}`;
 }
 
 export function buildJoinLink(inviteCode: string): string {

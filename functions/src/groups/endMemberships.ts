@@ -1,0 +1,56 @@
+import {type Firestore} from 'firebase-admin/firestore';
+import {type Group} from '../../../src/entities/group';
+import {type Author} from '../../../src/entities/profile';
+import {type CleanupJob, runCleanupJob} from './cleanupJobs';
+import {changeOwner, deleteGroupDocuments, isActiveMember, removeUserFromGroup} from './memberships';
+import {getJoinAttemptsReference, getMembersReference} from './references';
+import {readAuthor, readGroup, type TransactionContext} from './transaction';
+
+/** Returns the member with the earliest `joined_at`, other than the owner, whose account is not deleted. */
+async function findNextOwner(context: TransactionContext, group: Group): Promise<Author | null> {
+    const query = getMembersReference(context.firestore, group.id).orderBy('joined_at').select();
+    for (const member of (await context.transaction.get(query)).docs) {
+        if (member.id !== group.owner_id && (await isActiveMember(context, group.id, member.id))) {
+            return readAuthor(context, member.id);
+        }
+    }
+    return null;
+}
+
+/** Returns the cleanup job that it enqueued, or null when `userId` is no longer a member. */
+async function endMembership(context: TransactionContext, groupId: string, userId: string): Promise<CleanupJob | null> {
+    const group = await readGroup(context, groupId);
+    const member = await context.transaction.get(getMembersReference(context.firestore, groupId).doc(userId));
+    if (group === null || !member.exists) {
+        return null;
+    }
+    if (group.owner_id === userId) {
+        const nextOwner = await findNextOwner(context, group);
+        if (nextOwner === null) {
+            await deleteGroupDocuments(context, groupId);
+            return {group_id: groupId, user_id: null};
+        }
+        changeOwner(context, group, nextOwner);
+    }
+    removeUserFromGroup(context, group, userId);
+    return {group_id: groupId, user_id: userId};
+}
+
+/**
+ * Takes `userId` out of every group and deletes their join attempts. Each group that they own passes to its
+ * longest-standing member, or is deleted when it has none. Set the account's `deleted_at` first, so that no membership
+ * can start during the call. It is safe to repeat.
+ */
+export async function endMemberships(firestore: Firestore, userId: string): Promise<void> {
+    const account = await firestore.doc(`accounts/${userId}`).get();
+    const groupIds: string[] = account.get('group_ids') ?? [];
+    for (const groupId of groupIds) {
+        const job = await firestore.runTransaction(transaction =>
+            endMembership({firestore, transaction}, groupId, userId),
+        );
+        if (job !== null) {
+            await runCleanupJob(firestore, job);
+        }
+    }
+    await getJoinAttemptsReference(firestore, userId).delete();
+}

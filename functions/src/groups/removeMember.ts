@@ -1,0 +1,30 @@
+import {type Firestore} from 'firebase-admin/firestore';
+import {HttpsError} from 'firebase-functions/https';
+import {memberRequestSchema} from '../../../src/entities/group';
+import {type Callable, defineCallable} from '../common/callable';
+import {runCleanupJob} from './cleanupJobs';
+import {replaceInviteCode} from './inviteCodes';
+import {removeUserFromGroup} from './memberships';
+import {getMembersReference} from './references';
+import {readOwnedGroup, runCallerTransaction} from './transaction';
+
+/**
+ * Takes `user_id` and their submissions out of the group, and replaces the invite code that they know. When `user_id`
+ * is not a member, it succeeds and keeps the code.
+ */
+export function defineRemoveMember(firestore: Firestore): Callable<void> {
+    return defineCallable(firestore, memberRequestSchema, async (caller, {group_id, user_id}) => {
+        await runCallerTransaction(firestore, caller.id, async context => {
+            const group = await readOwnedGroup(context, group_id, caller.id);
+            if (user_id === group.owner_id) {
+                throw new HttpsError('failed-precondition', `user_id ${user_id} is the owner of group_id ${group_id}`);
+            }
+            const member = await context.transaction.get(getMembersReference(firestore, group_id).doc(user_id));
+            if (member.exists) {
+                await replaceInviteCode(context, group_id);
+                removeUserFromGroup(context, group, user_id);
+            }
+        });
+        await runCleanupJob(firestore, {group_id, user_id});
+    });
+}
