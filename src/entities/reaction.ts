@@ -19,6 +19,7 @@ export type ReactionKind = z.infer<typeof reactionKindSchema>;
 export type ReactionCounts = z.infer<typeof reactionCountsSchema>;
 export type Reaction = z.infer<typeof reactionSchema>;
 
+export const REACTION_EMOJI: Record<ReactionKind, string> = {like: '👍', fire: '🔥', yum: '😋', clap: '👏'};
 export const EMPTY_REACTION_COUNTS: ReactionCounts = {like: 0, fire: 0, yum: 0, clap: 0};
 
 /** The id is deterministic, which limits a user to one reaction of each kind on a post. */
