@@ -1,0 +1,39 @@
+import {existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {type MediaObject} from '../../functions/src/media/MediaClient';
+
+/**
+ * Keeps each object as one file whose name is the percent-encoded key, so no key can leave `directory`. The calls are
+ * synchronous, which makes each operation atomic for concurrent requests.
+ */
+export class DirectoryBucket {
+    constructor(private readonly directory: string) {
+        mkdirSync(directory, {recursive: true});
+    }
+
+    readObject(objectKey: string): Buffer | null {
+        const path = this.getPath(objectKey);
+        return existsSync(path) ? readFileSync(path) : null;
+    }
+
+    writeObject(objectKey: string, bytes: Buffer): void {
+        writeFileSync(this.getPath(objectKey), bytes);
+    }
+
+    deleteObject(objectKey: string): void {
+        rmSync(this.getPath(objectKey), {force: true});
+    }
+
+    /** Returns the objects in key order. */
+    listObjects(prefix: string): MediaObject[] {
+        return readdirSync(this.directory)
+            .map(fileName => decodeURIComponent(fileName))
+            .filter(objectKey => objectKey.startsWith(prefix))
+            .sort()
+            .map(objectKey => ({objectKey, modifiedAtMs: statSync(this.getPath(objectKey)).mtimeMs}));
+    }
+
+    private getPath(objectKey: string): string {
+        return join(this.directory, encodeURIComponent(objectKey));
+    }
+}
