@@ -1,0 +1,52 @@
+import {formatNotification, getNotificationTarget, notificationSchema} from '../../../src/entities/notification';
+
+const socialFields = {
+    actor_id: 'jo',
+    actor_name: 'Jo',
+    actor_avatar_url: null,
+    submission_id: 'cook-1',
+    challenge_title: 'Skillet flatbread',
+};
+const reaction = {...socialFields, kind: 'reaction', reaction_kind: 'fire'};
+const comment = {...socialFields, kind: 'comment', comment_id: 'comment-1', comment_body: 'Lovely!\n\nWhich flour?'};
+const groupPost = {...socialFields, kind: 'group_post', group_id: 'family', group_name: 'The Lins'};
+const saturdayDrop = {kind: 'saturday_drop', week_date: '2027-01-09', challenge: {id: 'dal', title: 'Tarka dal'}};
+const fridayReminder = {kind: 'friday_reminder', week_date: '2027-01-02', current_streak: 3};
+
+test.each([
+    ['Jo reacted 🔥 to your post', 'Skillet flatbread', reaction],
+    ['Jo commented on your post', 'Lovely! Which flour?', comment],
+    ['Jo posted in The Lins', 'Skillet flatbread', groupPost],
+    ['<b>Jo</b> posted in The Lins', 'Skillet flatbread', {...groupPost, actor_name: '<b>Jo</b>'}],
+    ['This week’s challenge is here', 'Tarka dal', saturdayDrop],
+    ['This week’s challenge is here', 'Come and see what we’re all cooking.', {...saturdayDrop, challenge: null}],
+    [
+        'Keep your 3-week streak going',
+        'Finish any recipe before midnight on Friday and the week counts.',
+        fridayReminder,
+    ],
+    [
+        'There’s still time to cook this week',
+        'Finish any recipe before midnight on Friday to start a streak.',
+        {...fridayReminder, current_streak: 0},
+    ],
+])('formatNotification returns "%s" with "%s"', (title, body, content) => {
+    expect(formatNotification(content)).toEqual({title, body});
+});
+
+test.each([
+    ['a reaction', reaction, {type: 'submission', submission_id: 'cook-1'}],
+    ['a comment', comment, {type: 'submission', submission_id: 'cook-1'}],
+    ['a group post', groupPost, {type: 'submission', submission_id: 'cook-1'}],
+    ['a Saturday drop', saturdayDrop, {type: 'challenge', challenge_id: 'dal'}],
+    ['a Saturday drop with no challenge', {...saturdayDrop, challenge: null}, {type: 'this_week'}],
+    ['a Friday reminder', fridayReminder, {type: 'this_week'}],
+])('getNotificationTarget returns the subject of %s', (_, content, expected) => {
+    expect(getNotificationTarget(content)).toEqual(expected);
+});
+
+test('notificationSchema parses stored timestamps to milliseconds', () => {
+    const fields = {...comment, id: 'entry-1', created_at: {toMillis: () => 1000}, read_at: null};
+
+    expect(notificationSchema.parse(fields)).toEqual({...comment, id: 'entry-1', created_at: 1000, read_at: null});
+});
