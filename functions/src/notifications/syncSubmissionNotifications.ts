@@ -1,0 +1,65 @@
+import {type Firestore} from 'firebase-admin/firestore';
+import {onDocumentWritten} from 'firebase-functions/firestore';
+import {type SocialContent, type SocialFields} from '../../../src/entities/notification';
+import {getGroupReference, getMembersReference} from '../groups/references';
+import {type PushMessage, type PushSender} from './PushSender';
+import {sendMessages} from './sendMessages';
+import {buildSocialMessages, deleteOrphanedNotifications, readSocialContext} from './socialMessages';
+
+const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}', retry: true} as const;
+
+/** Yields one page a group. A member of several of `groupIds` gets one message, which names the first of them. */
+async function* buildGroupPostPages(
+    firestore: Firestore,
+    groupIds: string[],
+    fields: SocialFields,
+    timeMs: number,
+): AsyncGenerator<PushMessage[]> {
+    const visitedUserIds = new Set<string>();
+    for (const groupId of groupIds) {
+        const [group, members] = await Promise.all([
+            getGroupReference(firestore, groupId).get(),
+            getMembersReference(firestore, groupId).select().get(),
+        ]);
+        if (!group.exists) {
+            continue;
+        }
+        const recipientIds = members.docs.map(member => member.id).filter(userId => !visitedUserIds.has(userId));
+        recipientIds.forEach(userId => visitedUserIds.add(userId));
+        const content: SocialContent = {
+            ...fields,
+            kind: 'group_post',
+            group_id: groupId,
+            group_name: group.get('name'),
+        };
+        yield buildSocialMessages(firestore, recipientIds, content, timeMs);
+    }
+}
+
+/**
+ * Notifies the members of each group that a write adds to a post, whether it creates, first shares or edits the post.
+ * Deletes every inbox entry about a post when the post is deleted.
+ */
+export function defineSyncSubmissionNotifications(
+    firestore: Firestore,
+    pushSender: PushSender,
+): ReturnType<typeof onDocumentWritten<typeof TRIGGER_OPTIONS.document>> {
+    return onDocumentWritten(TRIGGER_OPTIONS, async ({data, params, time}) => {
+        if (!data?.after.exists) {
+            await deleteOrphanedNotifications(firestore, params.submission_id);
+            return;
+        }
+        const previousGroupIds: string[] = data.before.get('group_ids') ?? [];
+        const nextGroupIds: string[] = data.after.get('group_ids');
+        const addedGroupIds = nextGroupIds.filter(groupId => !previousGroupIds.includes(groupId));
+        if (addedGroupIds.length === 0) {
+            return;
+        }
+        const context = await readSocialContext(firestore, params.submission_id, data.after.get('user_id'));
+        if (context !== null) {
+            const groupIds = addedGroupIds.filter(groupId => context.submission.audience_ids.includes(groupId));
+            await sendMessages(pushSender, buildGroupPostPages(firestore, groupIds, context.fields, Date.parse(time)));
+        }
+        await deleteOrphanedNotifications(firestore, params.submission_id);
+    });
+}

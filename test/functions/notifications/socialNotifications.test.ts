@@ -1,0 +1,225 @@
+import {createInboxPushSender} from '../../../functions/src/notifications/inboxPushSender';
+import {defineSendReactionNotification} from '../../../functions/src/notifications/sendReactionNotification';
+import {defineSyncCommentNotification} from '../../../functions/src/notifications/syncCommentNotification';
+import {defineSyncSubmissionNotifications} from '../../../functions/src/notifications/syncSubmissionNotifications';
+import {parseDocument} from '../../../src/entities/document';
+import {notificationSchema} from '../../../src/entities/notification';
+import {FakePushSender} from '../../fakes/FakePushSender';
+import {getDocumentFields} from '../../support/builders';
+import {buildGroupDocuments} from '../../support/groupBuilders';
+import {setUpServerContext} from '../../support/serverContext';
+import {buildBlockedUser, buildComment, buildReaction, buildSubmission} from '../../support/submissionBuilders';
+import {captureWriteEvent} from '../../support/writeEvent';
+
+const {firestore, createUser, writeDocuments} = setUpServerContext();
+const deviceSender = new FakePushSender();
+const inboxSender = createInboxPushSender(firestore, deviceSender);
+const sendReactionNotification = defineSendReactionNotification(firestore, inboxSender);
+const syncCommentNotification = defineSyncCommentNotification(firestore, inboxSender);
+const syncSubmissionNotifications = defineSyncSubmissionNotifications(firestore, inboxSender);
+const submissionReference = firestore.doc('submissions/cook-1');
+
+/** Writes Maya's post, or deletes it when `overrides` is null. Returns the event without delivering it. */
+function writeSubmission(overrides = {}) {
+    const fields = overrides && getDocumentFields(buildSubmission({user_id: 'maya', ...overrides}));
+    return captureWriteEvent(submissionReference, fields, {submission_id: 'cook-1'});
+}
+
+/** Writes Tom's comment, or deletes it when `overrides` is null. Returns the event without delivering it. */
+function writeComment(overrides = {}, comment_id = 'comment-1') {
+    const fields = overrides && getDocumentFields(buildComment({user_id: 'tom', ...overrides}));
+    const reference = submissionReference.collection('comments').doc(comment_id);
+    return captureWriteEvent(reference, fields, {submission_id: 'cook-1', comment_id});
+}
+
+async function addReaction(user_id, kind = 'fire') {
+    const reaction = buildReaction({user_id, kind});
+    const reference = submissionReference.collection('reactions').doc(reaction.id);
+    const event = await captureWriteEvent(reference, getDocumentFields(reaction), {submission_id: 'cook-1'});
+    await sendReactionNotification.run({...event, data: event.data.after});
+}
+
+async function addComment(user_id, commentId) {
+    await syncCommentNotification.run(await writeComment({user_id}, commentId));
+}
+
+async function postToGroups(group_ids, overrides) {
+    await syncSubmissionNotifications.run(await writeSubmission({group_ids, ...overrides}));
+}
+
+async function readInboxEntries() {
+    const {docs} = await firestore.collectionGroup('notifications').get();
+    return docs.map(snapshot => parseDocument(notificationSchema, snapshot));
+}
+
+/** Runs `action` after the trigger's reads and before its next send. */
+function runBeforeNextSend(action) {
+    jest.spyOn(inboxSender, 'send').mockImplementationOnce(async message => {
+        await action();
+        await inboxSender.send(message);
+    });
+}
+
+beforeEach(() =>
+    Promise.all([
+        ...['Maya', 'Tom', 'Ana'].map(display_name =>
+            createUser(display_name.toLowerCase(), {profile: {display_name}, prefs: {push_token: 'token-1'}}),
+        ),
+        writeDocuments({
+            ...buildGroupDocuments('family', ['maya', 'tom'], {name: 'The Lins'}),
+            ...buildGroupDocuments('bakers', ['maya', 'tom', 'ana']),
+        }),
+        writeSubmission(),
+    ]),
+);
+
+afterEach(() => {
+    deviceSender.reset();
+    jest.restoreAllMocks();
+});
+
+describe.each([
+    ['reactions', 'tom', 'maya', () => addReaction('tom'), {actor_name: 'Tom', reaction_kind: 'fire'}],
+    ['comments', 'tom', 'maya', () => addComment('tom'), {actor_name: 'Tom', comment_body: 'Lovely colour.'}],
+    ['group_posts', 'maya', 'tom', () => postToGroups(['family']), {actor_name: 'Maya', group_name: 'The Lins'}],
+])('the trigger for %s', (toggle, actorId, recipientId, performAction, expectedFields) => {
+    test('sends one message with the push token, to the recipient alone', async () => {
+        await performAction();
+
+        expect(deviceSender.messages).toMatchObject([
+            {recipientId, pushToken: 'token-1', notification: {submission_id: 'cook-1', ...expectedFields}},
+        ]);
+    });
+
+    test.each([
+        ['the toggle is off', () => firestore.doc(`notification_prefs/${recipientId}`).update({[toggle]: false})],
+        [
+            'the actor is blocked',
+            () => writeDocuments({[`accounts/${recipientId}/blocked_users/${actorId}`]: buildBlockedUser()}),
+        ],
+        ['the recipient is deleted', () => firestore.doc(`notification_prefs/${recipientId}`).delete()],
+        ['the actor is deleted', () => firestore.doc(`profiles/${actorId}`).delete()],
+    ])('sends nothing when %s', async (_, setUpCondition) => {
+        await setUpCondition();
+
+        await performAction();
+
+        expect(await readInboxEntries()).toEqual([]);
+    });
+
+    test('leaves no entry once the post is deleted', async () => {
+        await performAction();
+
+        await syncSubmissionNotifications.run(await writeSubmission(null));
+
+        expect(await readInboxEntries()).toEqual([]);
+    });
+
+    test('leaves no entry when the post is deleted during the send', async () => {
+        runBeforeNextSend(() => firestore.recursiveDelete(submissionReference));
+
+        await performAction();
+
+        expect(await readInboxEntries()).toEqual([]);
+    });
+});
+
+describe.each([
+    ['sendReactionNotification', addReaction],
+    ['syncCommentNotification', addComment],
+])('%s', (_, addResponse) => {
+    test('sends nothing for the action of the author', async () => {
+        await addResponse('maya');
+
+        expect(deviceSender.messages).toEqual([]);
+    });
+
+    test('sends nothing for a hidden post', async () => {
+        await writeSubmission({hidden: true});
+
+        await addResponse('tom');
+
+        expect(deviceSender.messages).toEqual([]);
+    });
+});
+
+test.each([
+    [1, 'the same reaction again', 'tom', 'fire'],
+    [2, 'another kind', 'tom', 'yum'],
+    [2, 'another person', 'ana', 'fire'],
+])('sendReactionNotification sends %d in all for a reaction and %s', async (expectedCount, _, userId, kind) => {
+    await addReaction('tom', 'fire');
+
+    await addReaction(userId, kind);
+
+    expect(deviceSender.messages).toHaveLength(expectedCount);
+});
+
+test('syncCommentNotification deletes the entry of the deleted comment alone', async () => {
+    await addComment('tom', 'comment-1');
+    await addComment('tom', 'comment-2');
+
+    await syncCommentNotification.run(await writeComment(null, 'comment-1'));
+
+    expect(await readInboxEntries()).toMatchObject([{comment_id: 'comment-2'}]);
+});
+
+test('syncCommentNotification sends nothing when the deletion is delivered before the creation', async () => {
+    const creationEvent = await writeComment();
+    await syncCommentNotification.run(await writeComment(null));
+
+    await syncCommentNotification.run(creationEvent);
+
+    expect(deviceSender.messages).toEqual([]);
+});
+
+describe('syncSubmissionNotifications', () => {
+    test('notifies a member of two groups once for a new post', async () => {
+        await submissionReference.delete();
+
+        await postToGroups(['family', 'bakers']);
+
+        expect(deviceSender.getRecipientIds()).toEqual(['ana', 'tom']);
+    });
+
+    test('notifies only the new readers when an edit adds a group', async () => {
+        await postToGroups(['family']);
+        deviceSender.reset();
+
+        await postToGroups(['family', 'bakers']);
+
+        expect(deviceSender.getRecipientIds()).toEqual(['ana']);
+    });
+
+    test.each([
+        ['the post is hidden', {hidden: true}, {hidden: true}],
+        ['staff restore the post', {group_ids: ['family'], hidden: true}, {hidden: false}],
+        ['an edit adds no group', {group_ids: ['family']}, {reflection: 'More salt next time.'}],
+    ])('sends nothing when %s', async (_, previousFields, nextFields) => {
+        await writeSubmission(previousFields);
+
+        await postToGroups(['family'], nextFields);
+
+        expect(deviceSender.messages).toEqual([]);
+    });
+
+    test('skips a group that the post left before the event was delivered', async () => {
+        const event = await writeSubmission({group_ids: ['family', 'bakers']});
+        await writeSubmission({group_ids: ['family']});
+
+        await syncSubmissionNotifications.run(event);
+
+        expect(deviceSender.getRecipientIds()).toEqual(['tom']);
+    });
+
+    test('rejects after notifying the others when one recipient fails, and a retry completes the send', async () => {
+        const event = await writeSubmission({group_ids: ['family', 'bakers']});
+        jest.spyOn(inboxSender, 'send').mockRejectedValueOnce(new Error('UNAVAILABLE'));
+
+        await expect(syncSubmissionNotifications.run(event)).rejects.toThrow('failed for 1 of the recipients');
+        expect(deviceSender.getRecipientIds()).toEqual(['ana']);
+
+        await syncSubmissionNotifications.run(event);
+        expect(deviceSender.getRecipientIds()).toEqual(['ana', 'tom']);
+    });
+});
