@@ -1,0 +1,34 @@
+import {type Auth, FirebaseAuthError} from 'firebase-admin/auth';
+import {type Firestore} from 'firebase-admin/firestore';
+import {type AudienceFields} from '../../../src/entities/audience';
+import {deleteQueryResults, updateQueryResults} from '../common/queryWrites';
+import {endMemberships} from '../groups/endMemberships';
+import {listDeletionQueries} from './userCollections';
+
+/** `visibility` changes too, so that restoring a hidden post gives it no audience. */
+const PRIVATE_AUDIENCE: Omit<AudienceFields, 'hidden'> = {visibility: 'private', group_ids: [], audience_ids: []};
+
+/** Removes all that other people can read about `userId`, whose `deleted_at` must be set. It is safe to repeat. */
+export async function closeAccount(firestore: Firestore, userId: string): Promise<void> {
+    // These go first: no trigger sends a notification from a user with no profile, or to one with no preferences.
+    await firestore.doc(`profiles/${userId}`).delete();
+    await firestore.doc(`notification_prefs/${userId}`).delete();
+    await updateQueryResults(firestore.collection('submissions').where('user_id', '==', userId), PRIVATE_AUDIENCE);
+    for (const query of listDeletionQueries(firestore, userId, 'closeAccount')) {
+        await deleteQueryResults(query);
+    }
+    await endMemberships(firestore, userId);
+}
+
+/** Resolves to false when the Auth user was already deleted. */
+export async function deleteAuthUser(auth: Auth, userId: string): Promise<boolean> {
+    try {
+        await auth.deleteUser(userId);
+        return true;
+    } catch (error) {
+        if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') {
+            return false;
+        }
+        throw error;
+    }
+}
