@@ -2,6 +2,11 @@ import {getDocumentFields} from './builders';
 
 export const INVITE_CODE = 'K7QM4XWD';
 
+/** Returns `${prefix}-1` to `${prefix}-${count}`. */
+export function buildIds(prefix, count) {
+    return Array.from({length: count}, (_, index) => `${prefix}-${index + 1}`);
+}
+
 export function buildGroup(overrides = {}) {
     return {
         id: 'group-1',
