@@ -43,6 +43,11 @@ export function buildSubmission(overrides = {}) {
     };
 }
 
+export function buildCreateSubmissionRequest(overrides = {}) {
+    const {id, photos, reflection, tags, visibility, group_ids} = buildSubmission();
+    return {cook_id: id, photos, reflection, tags, visibility, group_ids, ...overrides};
+}
+
 export function buildReaction(overrides = {}) {
     const fields = {user_id: 'user-2', submission_id: 'cook-1', kind: 'fire', created_at: CREATED_AT, ...overrides};
     return {id: getReactionId(fields.user_id, fields.kind), ...fields};

@@ -1,4 +1,4 @@
-import {type Firestore, Timestamp, type Transaction} from 'firebase-admin/firestore';
+import {type Firestore, Timestamp} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
 import {getAudienceFields} from '../../../src/entities/audience';
 import {parseDocument} from '../../../src/entities/document';

@@ -1,4 +1,5 @@
 import {type DocumentReference, GrpcStatus, type Query} from 'firebase-admin/firestore';
+import {hasStatusCode} from '../common/firestoreErrors';
 
 async function countDocuments(query: Query): Promise<number> {
     return (await query.count().get()).data().count;
@@ -17,7 +18,7 @@ export async function writeCount(reference: DocumentReference, fieldPath: string
         try {
             await reference.update({[fieldPath]: currentCount});
         } catch (error) {
-            if ((error as {code?: unknown}).code === GrpcStatus.NOT_FOUND) {
+            if (hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
                 return;
             }
             throw error;

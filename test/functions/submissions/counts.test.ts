@@ -1,0 +1,77 @@
+import {defineUpdateCommentCount} from '../../../functions/src/submissions/updateCommentCount';
+import {defineUpdateReactionCounts} from '../../../functions/src/submissions/updateReactionCounts';
+import {writeCount} from '../../../functions/src/submissions/writeCount';
+import {getDocumentFields} from '../../support/builders';
+import {buildComment, buildReaction} from '../../support/submissionBuilders';
+import {setUpSubmissionContext} from './submissionContext';
+
+const {firestore, readSubmission, storeSubmission} = setUpSubmissionContext();
+const updateReactionCounts = defineUpdateReactionCounts(firestore);
+const updateCommentCount = defineUpdateCommentCount(firestore);
+
+/** Stores `entity` at `path` below the post, or deletes the document if it is null, and returns the trigger's event. */
+async function writeChild(path, entity) {
+    const reference = firestore.doc(`submissions/cook-1/${path}`);
+    const before = await reference.get();
+    await (entity === null ? reference.delete() : reference.set(getDocumentFields(entity)));
+    return {data: {before, after: await reference.get()}, params: {submissionId: 'cook-1', reactionId: reference.id}};
+}
+
+function addReaction(user_id, kind) {
+    return writeChild(`reactions/${user_id}_${kind}`, buildReaction({user_id, kind}));
+}
+
+beforeEach(() => storeSubmission());
+
+test('updateReactionCounts counts concurrent reactions by kind', async () => {
+    const kinds = ['fire', 'fire', 'fire', 'yum', 'yum', 'clap'];
+
+    await Promise.all(kinds.map((kind, index) => addReaction(`user-${index}`, kind).then(updateReactionCounts.run)));
+
+    expect((await readSubmission()).reaction_counts).toEqual({like: 0, fire: 3, yum: 2, clap: 1});
+});
+
+test('updateReactionCounts returns to 0 when fire is tapped twice', async () => {
+    await updateReactionCounts.run(await addReaction('user-2', 'fire'));
+    await updateReactionCounts.run(await writeChild('reactions/user-2_fire', null));
+
+    expect((await readSubmission()).reaction_counts.fire).toBe(0);
+});
+
+test('updateReactionCounts counts 1 for an event that is delivered twice', async () => {
+    const event = await addReaction('user-2', 'fire');
+
+    await updateReactionCounts.run(event);
+    await updateReactionCounts.run(event);
+
+    expect((await readSubmission()).reaction_counts.fire).toBe(1);
+});
+
+test('updateReactionCounts does not recreate a deleted post', async () => {
+    const event = await addReaction('user-2', 'fire');
+    await firestore.doc('submissions/cook-1').delete();
+
+    await updateReactionCounts.run(event);
+
+    expect(await readSubmission()).toBeUndefined();
+});
+
+test('updateCommentCount counts 1 after two comments and one deletion', async () => {
+    await updateCommentCount.run(await writeChild('comments/comment-1', buildComment()));
+    await updateCommentCount.run(await writeChild('comments/comment-2', buildComment()));
+    await updateCommentCount.run(await writeChild('comments/comment-1', null));
+
+    expect((await readSubmission()).comment_count).toBe(1);
+});
+
+test('writeCount corrects a count that became stale before it was written', async () => {
+    const reference = firestore.doc('submissions/cook-1');
+    jest.spyOn(reference, 'update').mockImplementationOnce(async fields => {
+        await writeChild('comments/comment-1', buildComment());
+        return reference.update(fields);
+    });
+
+    await writeCount(reference, 'comment_count', reference.collection('comments'));
+
+    expect((await readSubmission()).comment_count).toBe(1);
+});
