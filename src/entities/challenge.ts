@@ -16,6 +16,8 @@ export const unitSchema = z.enum(['g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'cup', 'p
 export const ingredientSchema = z.object({
     id: idSchema,
     name: requiredTextSchema,
+    /** For the unit `piece`, `name` is the plural and this is shown at a quantity of 1 or less. */
+    singular_name: requiredTextSchema.nullable().default(null),
     quantity: quantitySchema.nullable().default(null),
     unit: unitSchema.nullable().default(null),
     note: requiredTextSchema.nullable().default(null),
@@ -53,6 +55,16 @@ export const challengeSummarySchema = z.object({
     tags: tagListSchema,
 });
 
+export function checkActiveMinutes(
+    {active_minutes, total_minutes}: Pick<ChallengeSummary, 'active_minutes' | 'total_minutes'>,
+    context: z.RefinementCtx,
+): void {
+    if (active_minutes > total_minutes) {
+        const message = `${active_minutes} exceeds total_minutes ${total_minutes}`;
+        context.addIssue({code: 'custom', path: ['active_minutes'], message});
+    }
+}
+
 /** `challenges/{id}`. The array index is the position of an ingredient, a piece of equipment or a step. */
 export const challengeSchema = challengeSummarySchema
     .extend({
@@ -60,10 +72,7 @@ export const challengeSchema = challengeSummarySchema
         equipment: z.array(equipmentSchema),
         steps: z.array(stepSchema).min(1),
     })
-    .refine(challenge => challenge.active_minutes <= challenge.total_minutes, {
-        path: ['active_minutes'],
-        message: 'active_minutes exceeds total_minutes',
-    });
+    .superRefine(checkActiveMinutes);
 
 export const listChallengesRequestSchema = z.object({limit: z.int().positive().nullish()});
 export const getChallengeRequestSchema = z.object({challenge_id: idSchema});

@@ -24,3 +24,8 @@ interface DocumentSnapshot {
 export function parseDocument<Entity>(schema: z.ZodType<Entity>, snapshot: DocumentSnapshot): Entity {
     return schema.parse({...snapshot.data(), id: snapshot.id});
 }
+
+/** Returns one line for each issue of `error`, such as "steps[2].text: Too small". */
+export function formatIssues(error: z.ZodError): string[] {
+    return error.issues.map(({path, message}) => (path.length > 0 ? `${z.core.toDotPath(path)}: ${message}` : message));
+}

@@ -30,7 +30,7 @@ export function parseTag(text: string): string | null {
     const tag = normalizeText(text)
         .normalize('NFKD')
         .toLowerCase()
-        .replace(/[\u0300-\u036f'’]/g, '')
+        .replace(/[\u0300-\u036f\u200c-\u200f'’]/g, '')
         .replace(/[^a-z]/g, character => TRANSLITERATIONS[character] ?? character)
         .replace(/[\s_\u2010-\u2015-]+/g, '-')
         .replace(/^[#-]+|[-.,!]+$/g, '');

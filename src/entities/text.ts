@@ -7,11 +7,21 @@ interface TextRule {
     message: string;
 }
 
-/** Zero-width spaces, bidirectional overrides and fillers. Joiners are kept, because emoji and Persian need them. */
-const INVISIBLE_CHARACTERS = /[\u200B\u202A-\u202E\u2060\u2066-\u2069\u3164\uFEFF]/g;
+/** Soft hyphens, zero-width spaces, bidirectional overrides and fillers. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\u3164\uFEFF]/g;
+
+// eslint-disable-next-line no-control-regex -- the pattern exists to remove them
+const CONTROL_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u007F-\u009F]/g;
+
+/** Captures a surrogate pair. A lone surrogate, left when a length limit splits an emoji, is not valid UTF-8. */
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+
+/** Emoji, Persian and Braille need joiners, direction marks and blanks, but text with nothing else shows as empty. */
+const BLANK_TEXT = /^[\s\u200C-\u200F\u2800]*$/;
 
 export function normalizeText(text: string): string {
-    return text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\r\n?/g, '\n').trim();
+    const cleanText = text.replace(SURROGATES, '$1').replace(INVISIBLE_CHARACTERS, '').replace(CONTROL_CHARACTERS, '');
+    return BLANK_TEXT.test(cleanText) ? '' : cleanText.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 
 export function normalizeLine(text: string): string {

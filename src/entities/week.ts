@@ -23,7 +23,7 @@ function getLatestSaturday(dateTime: DateTime): WeekDate {
 }
 
 export const weekDateSchema = z.iso
-    .date()
+    .date({error: 'Expected a date in the form yyyy-MM-dd', abort: true})
     .refine(isoDate => parseCalendarDate(isoDate).weekday === SATURDAY, 'The date is not a Saturday');
 
 export function getWeekDate(timeMs: number, utcOffsetMinutes: number): WeekDate {
