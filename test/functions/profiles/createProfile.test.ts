@@ -16,3 +16,57 @@ test('createProfile refuses a deleted account', async () => {
 
     await expect(invokeCallable(createProfile, 'maya', request)).rejects.toMatchObject({code: 'permission-denied'});
 });
+
+test('createProfile creates an empty account', async () => {
+    await invokeCallable(createProfile, 'maya', request);
+
+    expect(await readDocument('accounts/maya')).toEqual({group_ids: [], counted_weeks: [], deleted_at: null});
+});
+
+test('createProfile stores the UTC offset and turns every notification on', async () => {
+    await invokeCallable(createProfile, 'maya', request);
+
+    expect(await readDocument('notification_prefs/maya')).toEqual({
+        saturday_drop: true,
+        friday_reminder: true,
+        reactions: true,
+        comments: true,
+        group_posts: true,
+        push_token: null,
+        utc_offset_minutes: 60,
+    });
+});
+
+test('createProfile takes the avatar from the ID token', async () => {
+    const auth = {uid: 'maya', token: {picture: 'http://127.0.0.1/maya.jpg'}};
+
+    expect(await createProfile.run({data: request, auth})).toMatchObject({avatar_url: 'http://127.0.0.1/maya.jpg'});
+});
+
+test('createProfile ignores a streak in the request', async () => {
+    await invokeCallable(createProfile, 'maya', {...request, current_streak: 9});
+
+    expect(await readDocument('profiles/maya')).toMatchObject({current_streak: 0});
+});
+
+test('createProfile returns an existing profile unchanged', async () => {
+    await createUser('maya', {profile: {display_name: 'Maya', best_streak: 3}});
+
+    expect(await invokeCallable(createProfile, 'maya', request)).toMatchObject({display_name: 'Maya', best_streak: 3});
+});
+
+test('createProfile refuses a signed-out caller', async () => {
+    await expect(invokeCallable(createProfile, null, request)).rejects.toMatchObject({code: 'unauthenticated'});
+});
+
+test.each([
+    ['display_name', '   '],
+    ['display_name', 'a'.repeat(31)],
+    ['units', 'cups'],
+    ['utc_offset_minutes', 900],
+])('createProfile refuses %s %j and names the field', async (field, value) => {
+    await expect(invokeCallable(createProfile, 'maya', {...request, [field]: value})).rejects.toMatchObject({
+        code: 'invalid-argument',
+        message: expect.stringContaining(field),
+    });
+});
