@@ -16,7 +16,7 @@ ingredients:
     - {id: bicarbonate-of-soda, name: bicarbonate of soda, quantity: 0.5, unit: tsp}
     - {id: salt, name: fine salt, quantity: 0.5, unit: tsp}
     - {id: buttermilk, name: buttermilk, quantity: 400, unit: ml}
-    - {id: eggs, name: large eggs, quantity: 2, unit: piece}
+    - {id: eggs, name: large eggs, singular_name: large egg, quantity: 2, unit: piece}
     - {id: oil, name: vegetable oil, quantity: 2, unit: tsp}
     - {id: blueberries, name: blueberries, quantity: 150, unit: g}
     - {id: maple-syrup, name: maple syrup, note: to serve}

@@ -9,10 +9,10 @@ total_minutes: 370
 servings: 4
 tags: [dessert, eggs, baking, vegetarian]
 ingredients:
-    - {id: vanilla, name: vanilla pod, quantity: 1, unit: piece, note: split lengthways}
+    - {id: vanilla, name: vanilla pods, singular_name: vanilla pod, quantity: 1, unit: piece, note: split lengthways}
     - {id: cream, name: double cream, quantity: 400, unit: ml}
     - {id: milk, name: whole milk, quantity: 100, unit: ml}
-    - {id: egg-yolks, name: large egg yolks, quantity: 5, unit: piece}
+    - {id: egg-yolks, name: large egg yolks, singular_name: large egg yolk, quantity: 5, unit: piece}
     - {id: sugar, name: caster sugar, quantity: 90, unit: g}
     - {id: hot-water, name: hot water, note: for the water bath}
     - {id: raspberries, name: raspberries, note: to serve}

@@ -9,14 +9,19 @@ total_minutes: 50
 servings: 2
 tags: [fish, weeknight]
 ingredients:
-    - {id: salmon, name: skin-on salmon fillets, quantity: 2, unit: piece, note: scales removed}
+    - id: salmon
+      name: skin-on salmon fillets
+      singular_name: skin-on salmon fillet
+      quantity: 2
+      unit: piece
+      note: scales removed
     - {id: potatoes, name: new potatoes, quantity: 350, unit: g, note: halved}
     - {id: salt, name: fine salt, quantity: 1.5, unit: tsp}
     - {id: green-beans, name: green beans, quantity: 160, unit: g, note: trimmed}
     - {id: butter, name: unsalted butter, quantity: 30, unit: g}
     - {id: dill, name: dill, quantity: 5, unit: g, note: roughly chopped}
     - {id: sunflower-oil, name: sunflower oil, quantity: 1, unit: tbsp}
-    - {id: lemon, name: lemon, quantity: 0.5, unit: piece, note: cut into wedges}
+    - {id: lemon, name: lemons, singular_name: lemon, quantity: 0.5, unit: piece, note: cut into wedges}
     - {id: black-pepper, name: black pepper, note: to taste}
 equipment:
     - {id: skillet, name: Heavy skillet}

@@ -10,12 +10,12 @@ servings: 4
 tags: [chicken, one-pan, weeknight]
 ingredients:
     - {id: chicken, name: chicken thighs, quantity: 1, unit: kg, note: 'bone in, skin on'}
-    - {id: lemons, name: unwaxed lemons, quantity: 2, unit: piece}
+    - {id: lemons, name: unwaxed lemons, singular_name: unwaxed lemon, quantity: 2, unit: piece}
     - {id: salt, name: fine salt, quantity: 1, unit: tsp}
     - {id: olive-oil, name: olive oil, quantity: 1, unit: tbsp}
-    - {id: shallots, name: shallots, quantity: 2, unit: piece, note: finely chopped}
-    - {id: garlic, name: garlic cloves, quantity: 3, unit: piece, note: thinly sliced}
-    - {id: thyme, name: thyme sprigs, quantity: 4, unit: piece}
+    - {id: shallots, name: shallots, singular_name: shallot, quantity: 2, unit: piece, note: finely chopped}
+    - {id: garlic, name: garlic cloves, singular_name: garlic clove, quantity: 3, unit: piece, note: thinly sliced}
+    - {id: thyme, name: thyme sprigs, singular_name: thyme sprig, quantity: 4, unit: piece}
     - {id: stock, name: low-salt chicken stock, quantity: 300, unit: ml}
     - {id: butter, name: unsalted butter, quantity: 40, unit: g, note: 'cold, cubed'}
     - {id: parsley, name: chopped parsley, quantity: 2, unit: tbsp}

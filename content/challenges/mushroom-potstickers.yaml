@@ -14,9 +14,14 @@ ingredients:
     - {id: oil, name: vegetable oil, quantity: 3, unit: tbsp}
     - {id: mushrooms, name: chestnut mushrooms, quantity: 350, unit: g, note: finely chopped}
     - {id: cabbage, name: Chinese leaf cabbage, quantity: 150, unit: g, note: finely chopped}
-    - {id: garlic, name: garlic cloves, quantity: 2, unit: piece, note: grated}
+    - {id: garlic, name: garlic cloves, singular_name: garlic clove, quantity: 2, unit: piece, note: grated}
     - {id: ginger, name: grated ginger, quantity: 1, unit: tbsp}
-    - {id: spring-onions, name: spring onions, quantity: 4, unit: piece, note: thinly sliced}
+    - id: spring-onions
+      name: spring onions
+      singular_name: spring onion
+      quantity: 4
+      unit: piece
+      note: thinly sliced
     - {id: soy-sauce, name: light soy sauce, quantity: 4, unit: tbsp}
     - {id: sesame-oil, name: toasted sesame oil, quantity: 2, unit: tsp}
     - {id: cornflour, name: cornflour, quantity: 2, unit: tsp}

@@ -12,12 +12,12 @@ ingredients:
     - {id: stock, name: vegetable stock, quantity: 1.25, unit: l}
     - {id: peas, name: frozen peas, quantity: 300, unit: g, note: thawed}
     - {id: butter, name: unsalted butter, quantity: 60, unit: g, note: cold and cubed}
-    - {id: onion, name: onion, quantity: 1, unit: piece, note: finely chopped}
+    - {id: onion, name: onions, singular_name: onion, quantity: 1, unit: piece, note: finely chopped}
     - {id: rice, name: risotto rice, quantity: 320, unit: g, note: unrinsed}
     - {id: wine, name: dry white wine, quantity: 120, unit: ml, note: or more stock}
     - {id: cheese, name: vegetarian hard cheese, quantity: 60, unit: g, note: finely grated}
     - {id: mint, name: mint leaves, quantity: 10, unit: g}
-    - {id: lemon, name: lemon, quantity: 0.5, unit: piece, note: zest and juice}
+    - {id: lemon, name: lemons, singular_name: lemon, quantity: 0.5, unit: piece, note: zest and juice}
     - {id: seasoning, name: salt and black pepper, note: to taste}
 equipment:
     - {id: wide-pan, name: Wide pan with lid}

@@ -10,12 +10,12 @@ servings: 4
 tags: [soup, vegetarian]
 ingredients:
     - {id: squash, name: butternut squash, quantity: 1.2, unit: kg}
-    - {id: onion, name: onion, quantity: 1, unit: piece}
+    - {id: onion, name: onions, singular_name: onion, quantity: 1, unit: piece}
     - {id: olive-oil, name: olive oil, quantity: 3, unit: tbsp}
     - {id: salt, name: fine salt, quantity: 0.5, unit: tsp}
-    - {id: garlic, name: garlic cloves, quantity: 4, unit: piece, note: unpeeled}
+    - {id: garlic, name: garlic cloves, singular_name: garlic clove, quantity: 4, unit: piece, note: unpeeled}
     - {id: pumpkin-seeds, name: pumpkin seeds, quantity: 3, unit: tbsp}
-    - {id: sage, name: sage leaves, quantity: 12, unit: piece, note: patted dry}
+    - {id: sage, name: sage leaves, singular_name: sage leaf, quantity: 12, unit: piece, note: patted dry}
     - {id: stock, name: vegetable stock, quantity: 900, unit: ml}
     - {id: paprika, name: smoked paprika, quantity: 0.5, unit: tsp}
     - {id: vinegar, name: cider vinegar, quantity: 2, unit: tsp}

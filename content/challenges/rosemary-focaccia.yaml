@@ -14,7 +14,12 @@ ingredients:
     - {id: salt, name: fine salt, quantity: 1.5, unit: tsp}
     - {id: water, name: water, quantity: 400, unit: ml, note: lukewarm}
     - {id: olive-oil, name: olive oil, quantity: 5, unit: tbsp, note: extra virgin}
-    - {id: rosemary, name: rosemary sprigs, quantity: 3, unit: piece, note: picked into tufts}
+    - id: rosemary
+      name: rosemary sprigs
+      singular_name: rosemary sprig
+      quantity: 3
+      unit: piece
+      note: picked into tufts
     - {id: flaky-salt, name: flaky sea salt, quantity: 1, unit: tsp}
 equipment:
     - {id: mixing-bowl, name: Large bowl with cover}

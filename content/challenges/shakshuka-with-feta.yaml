@@ -10,15 +10,15 @@ servings: 4
 tags: [eggs, vegetarian, one-pan, brunch]
 ingredients:
     - {id: olive-oil, name: olive oil, quantity: 2, unit: tbsp}
-    - {id: onion, name: onion, quantity: 1, unit: piece, note: thinly sliced}
-    - {id: red-pepper, name: red pepper, quantity: 1, unit: piece, note: thinly sliced}
+    - {id: onion, name: onions, singular_name: onion, quantity: 1, unit: piece, note: thinly sliced}
+    - {id: red-pepper, name: red peppers, singular_name: red pepper, quantity: 1, unit: piece, note: thinly sliced}
     - {id: salt, name: fine salt, quantity: 0.5, unit: tsp}
-    - {id: garlic, name: garlic cloves, quantity: 3, unit: piece, note: finely chopped}
+    - {id: garlic, name: garlic cloves, singular_name: garlic clove, quantity: 3, unit: piece, note: finely chopped}
     - {id: paprika, name: smoked paprika, quantity: 2, unit: tsp}
     - {id: chilli-flakes, name: chilli flakes, quantity: 0.25, unit: tsp}
     - {id: tomatoes, name: canned tomatoes, quantity: 800, unit: g, note: chopped}
     - {id: cumin, name: ground cumin, quantity: 1.5, unit: tsp}
-    - {id: eggs, name: eggs, quantity: 4, unit: piece}
+    - {id: eggs, name: eggs, singular_name: egg, quantity: 4, unit: piece}
     - {id: feta, name: feta, quantity: 100, unit: g}
     - {id: parsley, name: flat-leaf parsley, quantity: 10, unit: g, note: roughly chopped}
     - {id: black-pepper, name: black pepper, note: to taste}

@@ -13,14 +13,19 @@ ingredients:
     - {id: water, name: water, quantity: 1, unit: l}
     - {id: turmeric, name: ground turmeric, quantity: 0.75, unit: tsp}
     - {id: ginger, name: fresh ginger, quantity: 15, unit: g, note: grated}
-    - {id: tomatoes, name: tomatoes, quantity: 2, unit: piece, note: chopped}
+    - {id: tomatoes, name: tomatoes, singular_name: tomato, quantity: 2, unit: piece, note: chopped}
     - {id: salt, name: fine salt, quantity: 1, unit: tsp}
     - {id: lemon-juice, name: lemon juice, quantity: 1, unit: tbsp}
     - {id: ghee, name: ghee, quantity: 3, unit: tbsp, note: or sunflower oil}
     - {id: mustard-seeds, name: black mustard seeds, quantity: 1, unit: tsp}
     - {id: cumin-seeds, name: cumin seeds, quantity: 1.5, unit: tsp}
-    - {id: garlic, name: garlic cloves, quantity: 4, unit: piece, note: thinly sliced}
-    - {id: dried-chillies, name: dried red chillies, quantity: 3, unit: piece, note: slit open}
+    - {id: garlic, name: garlic cloves, singular_name: garlic clove, quantity: 4, unit: piece, note: thinly sliced}
+    - id: dried-chillies
+      name: dried red chillies
+      singular_name: dried red chilli
+      quantity: 3
+      unit: piece
+      note: slit open
     - {id: chilli-powder, name: Kashmiri chilli powder, quantity: 0.5, unit: tsp, note: or paprika}
     - {id: coriander, name: fresh coriander, quantity: 10, unit: g, note: roughly chopped}
     - {id: rice, name: cooked rice or flatbreads, note: to serve}
