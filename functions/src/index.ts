@@ -1,7 +1,80 @@
 import {initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import {defineDeleteAccount} from './accounts/deleteAccount';
+import {definePurgeDeletedAccounts} from './accounts/purgeDeletedAccounts';
+import {defineGetChallenge} from './challenges/getChallenge';
+import {defineListChallenges} from './challenges/listChallenges';
+import {defineAbandonStaleCooks} from './cooks/abandonStaleCooks';
+import {defineUpdateStreak} from './cooks/updateStreak';
+import {defineCompleteGroupCleanup} from './groups/completeGroupCleanup';
+import {defineCreateGroup} from './groups/createGroup';
+import {defineDeleteGroup} from './groups/deleteGroup';
+import {defineGetGroupPreview} from './groups/getGroupPreview';
+import {defineJoinGroup} from './groups/joinGroup';
+import {defineLeaveGroup} from './groups/leaveGroup';
+import {defineRegenerateInviteCode} from './groups/regenerateInviteCode';
+import {defineRemoveMember} from './groups/removeMember';
+import {defineTransferOwnership} from './groups/transferOwnership';
+import {defineUpdateGroup} from './groups/updateGroup';
+import {defineCreateDownloadUrls} from './media/createDownloadUrls';
+import {defineCreateUploadUrl} from './media/createUploadUrl';
+import {defineDeleteMediaObject} from './media/deleteMediaObject';
+import {defineDeleteOrphanedPhotos} from './media/deleteOrphanedPhotos';
+import {defineUpdateCommentCount} from './submissions/updateCommentCount';
+import {defineSyncCommentNotification} from './notifications/syncCommentNotification';
+import {defineSyncSubmissionNotifications} from './notifications/syncSubmissionNotifications';
+import {defineSendWeeklyNotifications} from './notifications/sendWeeklyNotifications';
+import {readMediaSettings} from './media/mediaSettings';
+import {S3MediaClient} from './media/S3MediaClient';
+import {createInboxPushSender} from './notifications/inboxPushSender';
+import {defineSendReactionNotification} from './notifications/sendReactionNotification';
 import {defineCreateProfile} from './profiles/createProfile';
+import {defineSyncAuthorName} from './profiles/syncAuthorName';
+import {defineCreateSubmission} from './submissions/createSubmission';
+import {defineDeleteSubmission} from './submissions/deleteSubmission';
+import {defineUpdateReactionCounts} from './submissions/updateReactionCounts';
+import {defineUpdateSubmission} from './submissions/updateSubmission';
 
-const firestore = getFirestore(initializeApp());
+const app = initializeApp();
+const auth = getAuth(app);
+const firestore = getFirestore(app);
+const mediaClient = new S3MediaClient(readMediaSettings);
+const pushSender = createInboxPushSender(firestore);
 
 export const createProfile = defineCreateProfile(firestore);
+export const syncAuthorName = defineSyncAuthorName(firestore);
+export const deleteAccount = defineDeleteAccount(firestore, auth);
+export const purgeDeletedAccounts = definePurgeDeletedAccounts(firestore, auth, mediaClient);
+
+export const listChallenges = defineListChallenges(firestore);
+export const getChallenge = defineGetChallenge(firestore);
+export const updateStreak = defineUpdateStreak(firestore);
+export const abandonStaleCooks = defineAbandonStaleCooks(firestore);
+
+export const createGroup = defineCreateGroup(firestore);
+export const getGroupPreview = defineGetGroupPreview(firestore);
+export const joinGroup = defineJoinGroup(firestore);
+export const regenerateInviteCode = defineRegenerateInviteCode(firestore);
+export const updateGroup = defineUpdateGroup(firestore);
+export const leaveGroup = defineLeaveGroup(firestore);
+export const deleteGroup = defineDeleteGroup(firestore);
+export const removeMember = defineRemoveMember(firestore);
+export const transferOwnership = defineTransferOwnership(firestore);
+export const completeGroupCleanup = defineCompleteGroupCleanup(firestore);
+
+export const createUploadUrl = defineCreateUploadUrl(firestore, mediaClient);
+export const createDownloadUrls = defineCreateDownloadUrls(firestore, mediaClient);
+export const deleteMediaObject = defineDeleteMediaObject(firestore, mediaClient);
+export const deleteOrphanedPhotos = defineDeleteOrphanedPhotos(firestore, mediaClient);
+
+export const createSubmission = defineCreateSubmission(firestore, mediaClient);
+export const updateSubmission = defineUpdateSubmission(firestore, mediaClient);
+export const deleteSubmission = defineDeleteSubmission(firestore, mediaClient);
+export const updateReactionCounts = defineUpdateReactionCounts(firestore);
+export const updateCommentCount = defineUpdateCommentCount(firestore);
+
+export const sendReactionNotification = defineSendReactionNotification(firestore, pushSender);
+export const syncCommentNotification = defineSyncCommentNotification(firestore, pushSender);
+export const syncSubmissionNotifications = defineSyncSubmissionNotifications(firestore, pushSender);
+export const sendWeeklyNotifications = defineSendWeeklyNotifications(firestore, pushSender);

@@ -1,0 +1,23 @@
+import {configure} from '@testing-library/react-native';
+import {setLogLevel} from 'firebase/firestore';
+import {ActionSheetIOS} from 'react-native';
+import {Navigation} from 'react-native-navigation';
+import {mockNativeComponents} from 'react-native-navigation/Mock';
+
+/** Deeper than any stack in the app. Popping a stack's root does nothing. */
+const MAX_STACK_DEPTH = 10;
+
+mockNativeComponents();
+configure({asyncUtilTimeout: 20_000});
+// Firestore logs every injected network fault as an error.
+setLogLevel('silent');
+
+beforeEach(() => {
+    // Replies from the emulators render outside `act`, by design.
+    global.IS_REACT_ACT_ENVIRONMENT = false;
+    jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(() => {});
+    // The library's mock of `popToRoot` emits no appear event, unlike the native command and the mock of `pop`.
+    jest.spyOn(Navigation, 'popToRoot').mockImplementation(stackId =>
+        Promise.all(Array.from({length: MAX_STACK_DEPTH}, () => Navigation.pop(stackId))),
+    );
+});

@@ -1,0 +1,41 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {View} from 'react-native';
+import {Provider} from 'react-redux';
+import {CrashFallback} from '../components/CrashFallback';
+import {FailedWriteBanner} from '../components/FailedWriteBanner';
+import {OfflineBanner} from '../components/OfflineBanner';
+import {type ScreenInstance} from '../navigation/navigator';
+import {isTabRoot} from '../navigation/tabs';
+import {type AppStore} from '../store/types';
+import {renderRoute, ROUTE_TABLE} from './routeTable';
+
+interface Props {
+    screen: ScreenInstance;
+    /** Null while nobody is signed in. */
+    store: AppStore | null;
+}
+
+/** Surrounds a screen with what is app-wide. That stays outside the error boundary, so it survives a crash. */
+export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElement {
+    const styles = useStyles();
+    const isInTab = tabName !== null;
+    const frame = (
+        <View style={styles.frame}>
+            {isInTab && !ROUTE_TABLE[route.name].isImmersive && <OfflineBanner />}
+            {isInTab && <FailedWriteBanner />}
+            <View style={styles.content}>
+                <ErrorBoundary fallback={<CrashFallback canGoBack={isInTab && !isTabRoot(route)} />}>
+                    {renderRoute(route)}
+                </ErrorBoundary>
+            </View>
+        </View>
+    );
+    return store === null ? frame : <Provider store={store}>{frame}</Provider>;
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    frame: {flex: 1, backgroundColor: colors.background},
+    content: {flex: 1},
+}));

@@ -1,0 +1,58 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {type FirebaseOptions, initializeApp} from 'firebase/app';
+import {Share} from 'react-native';
+import {getBuildNumber, getVersion} from 'react-native-device-info';
+import {createNativeNavigator} from '../navigation/nativeNavigator';
+import {type GoogleSignIn} from '../platform/googleSignIn';
+import {appLifecycle} from '../platform/native/appLifecycle';
+import {dialogs} from '../platform/native/dialogs';
+import {links} from '../platform/native/links';
+import {networkMonitor} from '../platform/native/networkMonitor';
+import {Pager} from '../platform/native/Pager';
+import {permissions} from '../platform/native/permissions';
+import {createAppStorage, createCredentialStorage} from '../platform/native/storage';
+import {vibration} from '../platform/native/vibration';
+import {createAuthPersistence} from '../services/authPersistence';
+import {type Dependencies} from '../services/dependencies';
+import {createFirebaseClient} from '../services/firebase';
+
+/** What differs between the release entry point and the debug one. */
+interface NativeSettings {
+    appDownloadUrl: string;
+    contactEmail: string;
+    firebaseOptions: FirebaseOptions;
+    googleSignIn: GoogleSignIn;
+}
+
+export function createNativeDependencies({
+    appDownloadUrl,
+    contactEmail,
+    firebaseOptions,
+    googleSignIn,
+}: NativeSettings): Dependencies {
+    return {
+        appLifecycle,
+        clipboard: {copyText: text => NativeClipboard.setString(text)},
+        config: {appDownloadUrl, appVersion: `${getVersion()} (${getBuildNumber()})`, contactEmail},
+        dialogs,
+        firebase: createFirebaseClient(
+            initializeApp(firebaseOptions),
+            createAuthPersistence(createCredentialStorage()),
+        ),
+        googleSignIn,
+        keepAwake: {setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake())},
+        links,
+        navigator: createNativeNavigator(),
+        networkMonitor,
+        Pager,
+        permissions,
+        sharing: {
+            async shareText(text) {
+                await Share.share({message: text});
+            },
+        },
+        storage: createAppStorage(),
+        vibration,
+    };
+}

@@ -1,0 +1,32 @@
+import {type ComponentType, createElement, type ReactElement} from 'react';
+import {type ScreenOptions} from '../navigation/navigator';
+import {type Route, type RouteName, type RouteParams} from '../navigation/routes';
+import {CookModeScreen} from '../screens/CookMode/CookModeScreen';
+import {OwnProfileScreen} from '../screens/Profile/OwnProfileScreen';
+import {RecipeScreen} from '../screens/Recipe/RecipeScreen';
+import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {CreateProfileScreen} from '../screens/SignIn/CreateProfileScreen';
+import {WelcomeScreen} from '../screens/SignIn/WelcomeScreen';
+import {ThisWeekScreen} from '../screens/ThisWeek/ThisWeekScreen';
+
+interface ScreenDefinition<Params> extends ScreenOptions {
+    /** Metro inlines imports where they are used, so a screen's module is evaluated when the screen first opens. */
+    getComponent: () => ComponentType<Params>;
+}
+
+export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Name]>} = {
+    'SignIn/Welcome': {title: null, getComponent: () => WelcomeScreen},
+    'SignIn/CreateProfile': {title: 'Welcome', getComponent: () => CreateProfileScreen},
+    'ThisWeek/Home': {title: 'This Week', getComponent: () => ThisWeekScreen},
+    'Recipe/Detail': {title: 'Recipe', getComponent: () => RecipeScreen},
+    'CookMode/Steps': {title: '', isImmersive: true, getComponent: () => CookModeScreen},
+    'Profile/Own': {title: 'Profile', getComponent: () => OwnProfileScreen},
+    'Settings/Home': {title: 'Settings', getComponent: () => SettingsScreen},
+};
+
+export const ROUTE_NAMES = Object.keys(ROUTE_TABLE) as RouteName[];
+
+export function renderRoute(route: Route): ReactElement {
+    // The type of ROUTE_TABLE guarantees that the component for `route.name` accepts `route`.
+    return createElement(ROUTE_TABLE[route.name].getComponent() as ComponentType<Route>, route);
+}

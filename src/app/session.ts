@@ -1,0 +1,54 @@
+import {type Unsubscribe} from '../platform/subscription';
+import {startConnectionMonitor} from '../store/connection/connectionMonitor';
+import {createStore} from '../store/createStore';
+import {onStateEntered} from '../store/observers';
+import {deleteStoredState, startPersistence} from '../store/persistence';
+import {type AppStore, type SessionContext, type SessionEffect} from '../store/types';
+import {selectHasProfile} from '../store/user/userSlice';
+import {startUserSync} from '../store/user/userSync';
+import {startQueueProcessor} from '../store/writeQueue/queueProcessor';
+
+/** These run from sign-in. */
+const CORE_EFFECTS: SessionEffect[] = [startPersistence, startConnectionMonitor, startUserSync];
+
+/** These run once the user has a profile, because the server refuses their requests until then. */
+const FEATURE_EFFECTS: SessionEffect[] = [startQueueProcessor];
+
+/** One signed-in user's store and background work. */
+export interface Session {
+    userId: string;
+    store: AppStore;
+    /** Stops the background work. The stored state remains, and the user's next session continues from it. */
+    stop(): void;
+    /** Removes everything that the phone holds for the user. */
+    eraseData(): void;
+}
+
+export function startSession(context: SessionContext, onProfileLoaded: () => void): Session {
+    const store = createStore(context);
+    const unsubscribes: Unsubscribe[] = [];
+
+    function startEffects(effects: SessionEffect[]): void {
+        unsubscribes.push(...effects.map(startEffect => startEffect(store, context)));
+    }
+
+    startEffects(CORE_EFFECTS);
+    if (selectHasProfile(store.getState())) {
+        startEffects(FEATURE_EFFECTS);
+    }
+    unsubscribes.push(
+        onStateEntered(store, selectHasProfile, () => {
+            startEffects(FEATURE_EFFECTS);
+            onProfileLoaded();
+        }),
+    );
+
+    return {
+        userId: context.userId,
+        store,
+        stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()),
+        eraseData() {
+            deleteStoredState(context.storage, context.userId);
+        },
+    };
+}

@@ -1,0 +1,33 @@
+import {type ReactElement} from 'react';
+import {Image, StyleSheet, Text, View} from 'react-native';
+import {getInitials} from '../entities/initials';
+import {type Author} from '../entities/profile';
+import {AVATAR_COLORS, AVATAR_TEXT_COLOR} from '../styles/colors';
+
+interface Props {
+    person: Author;
+    size?: number;
+}
+
+function getBackgroundColor(userId: string): string | undefined {
+    const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+    return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
+}
+
+/** The picture covers the initials, so they also show while it loads and when it fails. */
+export function Avatar({person, size = 36}: Props): ReactElement {
+    const shape = {width: size, height: size, borderRadius: size / 2};
+    return (
+        <View aria-hidden style={[styles.circle, shape, {backgroundColor: getBackgroundColor(person.user_id)}]}>
+            <Text allowFontScaling={false} style={[styles.initials, {fontSize: size * 0.37}]}>
+                {getInitials(person.display_name)}
+            </Text>
+            {person.avatar_url !== null && <Image source={{uri: person.avatar_url}} style={StyleSheet.absoluteFill} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    circle: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+    initials: {color: AVATAR_TEXT_COLOR, fontWeight: '600'},
+});

@@ -1,0 +1,65 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+    /** Text, which may contain nested `Text`. */
+    children: ReactNode;
+    icon?: IconName;
+    trailingIcon?: IconName;
+    /** When defined, the chip is a toggle. */
+    isSelected?: boolean;
+    accessibilityLabel?: string;
+    onPress?: () => void;
+}
+
+/** Extends the 36-point chip to the minimum touch size. */
+const HIT_SLOP = 4;
+
+export function Chip({children, icon, trailingIcon, isSelected, accessibilityLabel, onPress}: Props): ReactElement {
+    const styles = useStyles();
+    const color = isSelected ? 'background' : 'text';
+    const style = [styles.chip, isSelected && styles.selected];
+    const content = (
+        <>
+            {icon && <Icon name={icon} size={13} color={color} />}
+            <Text variant="caption" color={color} style={styles.label}>
+                {children}
+            </Text>
+            {trailingIcon && <Icon name={trailingIcon} size={12} color={color} />}
+        </>
+    );
+    if (onPress === undefined) {
+        return <View style={style}>{content}</View>;
+    }
+    return (
+        <Touchable
+            role={isSelected === undefined ? 'button' : 'checkbox'}
+            aria-checked={isSelected}
+            aria-label={accessibilityLabel}
+            hitSlop={HIT_SLOP}
+            onPress={() => onPress()}
+            style={style}>
+            {content}
+        </Touchable>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        minHeight: 36,
+        maxWidth: '100%',
+        paddingHorizontal: 12,
+        paddingVertical: 4,
+        borderRadius: 18,
+        backgroundColor: colors.border,
+    },
+    selected: {backgroundColor: colors.text},
+    label: {flexShrink: 1},
+}));

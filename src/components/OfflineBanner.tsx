@@ -1,0 +1,33 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useAppSelector} from '../hooks/useStore';
+import {selectIsOnline} from '../store/connection/connectionSlice';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+export function OfflineBanner(): ReactElement | null {
+    const styles = useStyles();
+    const isOnline = useAppSelector(selectIsOnline);
+    if (isOnline) {
+        return null;
+    }
+    return (
+        <View aria-live="polite" style={styles.banner}>
+            <Icon name="plug-circle-xmark" size={13} />
+            <Text variant="captionBold">Offline</Text>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 8,
+        paddingVertical: 4,
+        marginBottom: 4,
+        backgroundColor: colors.border,
+    },
+}));

@@ -1,0 +1,93 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDependencies} from '../hooks/useDependencies';
+import {useIsScreenVisible} from '../hooks/useIsScreenVisible';
+import {CARD_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
+import {DragHandle} from './DragHandle';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface Props {
+    title: string;
+    onClose: () => void;
+    /** Content that can overflow belongs in a ScrollView, which shrinks to fit. */
+    children: ReactNode;
+}
+
+const ENTRY_OFFSET = 240;
+const CLOSE_DRAG_DISTANCE = 80;
+
+/**
+ * A panel over the bottom of a screen. Render it last, while it is open. It is not a native modal, which would cover
+ * the banner of a timer that ends.
+ */
+export function Sheet({title, onClose, children}: Props): ReactElement {
+    const styles = useStyles();
+    const {navigator} = useDependencies();
+    const isScreenVisible = useIsScreenVisible();
+    const bottomInset = useSafeAreaInsets().bottom;
+    // The library reports the keyboard's height as a negative offset.
+    const {height: keyboardOffset} = useReanimatedKeyboardAnimation();
+    const dragOffset = useSharedValue(ENTRY_OFFSET);
+
+    useEffect(() => dragOffset.set(withTiming(0, {duration: 200})), [dragOffset]);
+    useEffect(
+        () => (isScreenVisible ? navigator.onHardwareBackPress(onClose) : undefined),
+        [navigator, isScreenVisible, onClose],
+    );
+
+    const dragGesture = Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetY(8)
+        .onUpdate(({translationY}) => dragOffset.set(Math.max(0, translationY)))
+        .onEnd(({translationY}) => (translationY > CLOSE_DRAG_DISTANCE ? onClose() : dragOffset.set(withTiming(0))));
+
+    const animatedStyle = useAnimatedStyle(() => ({
+        paddingBottom: Math.max(bottomInset, 12 - keyboardOffset.value),
+        transform: [{translateY: dragOffset.value}],
+    }));
+
+    return (
+        <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+            <Animated.View style={[styles.panel, animatedStyle]}>
+                <GestureDetector gesture={dragGesture}>
+                    <View collapsable={false}>
+                        <DragHandle />
+                        <View style={styles.header}>
+                            <Text variant="heading" style={styles.title}>
+                                {title}
+                            </Text>
+                            <IconButton icon="xmark" label={`Close ${title}`} onPress={onClose} />
+                        </View>
+                    </View>
+                </GestureDetector>
+                <View style={styles.content}>{children}</View>
+            </Animated.View>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    overlay: {overflow: 'hidden', backgroundColor: colors.scrim},
+    backdrop: {flexGrow: 1, minHeight: 24},
+    panel: {
+        flexShrink: 1,
+        borderTopLeftRadius: CARD_RADIUS,
+        borderTopRightRadius: CARD_RADIUS,
+        backgroundColor: colors.surface,
+    },
+    header: {flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_MARGIN, paddingRight: 4},
+    title: {flex: 1},
+    content: {flexShrink: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4},
+}));

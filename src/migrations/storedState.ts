@@ -1,0 +1,23 @@
+/** The functions that upgrade stored slices by one version, by slice name. A slice that is not listed is unchanged. */
+export type Migration = Record<string, (sliceState: unknown) => unknown>;
+
+export interface StoredSlice {
+    version: number;
+    state: unknown;
+}
+
+/** `MIGRATIONS[0]` upgrades version 1 to version 2. Append one whenever the shape of a persisted slice changes. */
+const MIGRATIONS: Migration[] = [];
+
+export const STORED_STATE_VERSION = MIGRATIONS.length + 1;
+
+/** Returns the state of `storedSlice` in the shape of the latest version. */
+export function migrateSlice(
+    sliceName: string,
+    storedSlice: StoredSlice,
+    migrations: Migration[] = MIGRATIONS,
+): unknown {
+    return migrations
+        .slice(storedSlice.version - 1)
+        .reduce((state, migration) => migration[sliceName]?.(state) ?? state, storedSlice.state);
+}

@@ -1,0 +1,20 @@
+import {type BarIconName} from './icons';
+import {type Route} from './routes';
+
+export type TabName = 'ThisWeek' | 'Profile';
+
+export interface Tab {
+    name: TabName;
+    label: string;
+    icon: BarIconName;
+    rootRoute: Route;
+}
+
+export const TABS: Tab[] = [
+    {name: 'ThisWeek', label: 'This Week', icon: 'utensils', rootRoute: {name: 'ThisWeek/Home'}},
+    {name: 'Profile', label: 'Profile', icon: 'profile', rootRoute: {name: 'Profile/Own'}},
+];
+
+export function isTabRoot(route: Route): boolean {
+    return TABS.some(tab => tab.rootRoute.name === route.name);
+}

@@ -1,0 +1,5 @@
+export interface AppConfig {
+    appDownloadUrl: string;
+    appVersion: string;
+    contactEmail: string;
+}

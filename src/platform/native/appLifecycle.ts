@@ -1,0 +1,11 @@
+import {AppState} from 'react-native';
+import {type AppLifecycle} from '../appLifecycle';
+
+// iOS reports `inactive` under a system prompt or the notification centre, where the app is still on screen.
+export const appLifecycle: AppLifecycle = {
+    isForeground: () => AppState.currentState !== 'background',
+    onChange(listener) {
+        const subscription = AppState.addEventListener('change', state => listener(state !== 'background'));
+        return () => subscription.remove();
+    },
+};

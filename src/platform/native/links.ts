@@ -1,0 +1,11 @@
+import {Linking} from 'react-native';
+import {type Links} from '../links';
+
+export const links: Links = {
+    getInitialUrl: () => Linking.getInitialURL(),
+    onUrl(listener) {
+        const subscription = Linking.addEventListener('url', ({url}) => listener(url));
+        return () => subscription.remove();
+    },
+    openUrl: url => Linking.openURL(url),
+};

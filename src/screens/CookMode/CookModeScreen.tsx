@@ -1,0 +1,3 @@
+export function CookModeScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function RecipeScreen(): null {
+    return null;
+}

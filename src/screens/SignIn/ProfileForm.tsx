@@ -1,0 +1,71 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {ErrorMessage} from '../../components/ErrorMessage';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {Text} from '../../components/Text';
+import {TextField} from '../../components/TextField';
+import {UnitsToggle} from '../../components/UnitsToggle';
+import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH, type Units} from '../../entities/profile';
+import {getValidationMessage} from '../../entities/text';
+import {getUtcOffsetMinutes} from '../../entities/time';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useCreateProfileMutation} from '../../store/user/userApi';
+
+export function ProfileForm(): ReactElement {
+    const {firebase, signOut} = useDependencies();
+    const [displayName, setDisplayName] = useState(firebase.auth.currentUser?.displayName ?? '');
+    const [units, setUnits] = useState<Units>('metric');
+    const [isSubmitted, setIsSubmitted] = useState(false);
+    const [createProfile, {isError, isLoading}] = useCreateProfileMutation();
+    const nameErrorMessage = getValidationMessage(displayNameSchema, displayName);
+
+    function submitForm(): void {
+        setIsSubmitted(true);
+        if (nameErrorMessage === null) {
+            createProfile({display_name: displayName, units, utc_offset_minutes: getUtcOffsetMinutes(Date.now())});
+        }
+    }
+
+    const footer = (
+        <>
+            {isError && <ErrorMessage text="We couldn't save that. Check your connection and try again." />}
+            <Button label="Let's cook" isLoading={isLoading} onPress={submitForm} />
+        </>
+    );
+
+    return (
+        <ScrollScreen footer={footer}>
+            <View style={styles.group}>
+                <Text variant="title">Before we start</Text>
+                <Text color="mutedText">You can change both of these later in Settings.</Text>
+            </View>
+            <View style={styles.group}>
+                <TextField
+                    label="Your name"
+                    hint="Other cooks see this"
+                    errorMessage={isSubmitted ? nameErrorMessage : null}
+                    lengthLimit={MAX_DISPLAY_NAME_LENGTH}
+                    autoCapitalize="words"
+                    autoComplete="name"
+                    returnKeyType="done"
+                    value={displayName}
+                    onChangeText={setDisplayName}
+                />
+            </View>
+            <View style={styles.group}>
+                <Text variant="bodyBold">How do you measure?</Text>
+                <UnitsToggle units={units} onChange={setUnits} />
+                <Text variant="caption" color="mutedText">
+                    {units === 'metric' ? 'Grams and millilitres' : 'Ounces, pounds and cups'}
+                </Text>
+            </View>
+            <Button label="Use another account" variant="text" onPress={signOut} style={styles.signOutButton} />
+        </ScrollScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: {gap: 8, marginTop: 12},
+    signOutButton: {marginTop: 'auto'},
+});

@@ -1,0 +1,3 @@
+export function ThisWeekScreen(): null {
+    return null;
+}

@@ -1,0 +1,45 @@
+import {type ComponentType} from 'react';
+import {type Navigator} from '../navigation/navigator';
+import {type Router} from '../navigation/router';
+import {type AppConfig} from '../platform/appConfig';
+import {type AppLifecycle} from '../platform/appLifecycle';
+import {type Clipboard} from '../platform/clipboard';
+import {type Dialogs} from '../platform/dialogs';
+import {type GoogleSignIn} from '../platform/googleSignIn';
+import {type KeepAwake} from '../platform/keepAwake';
+import {type Links} from '../platform/links';
+import {type NetworkMonitor} from '../platform/networkMonitor';
+import {type PagerProps} from '../platform/pager';
+import {type Permissions} from '../platform/permissions';
+import {type Sharing} from '../platform/sharing';
+import {type KeyValueStorage} from '../platform/storage';
+import {type Vibration} from '../platform/vibration';
+import {type FirebaseClient} from './firebase';
+
+/** What an entry point passes to `startApp`. */
+export interface Dependencies {
+    appLifecycle: AppLifecycle;
+    clipboard: Clipboard;
+    config: AppConfig;
+    dialogs: Dialogs;
+    firebase: FirebaseClient;
+    googleSignIn: GoogleSignIn;
+    keepAwake: KeepAwake;
+    links: Links;
+    navigator: Navigator;
+    networkMonitor: NetworkMonitor;
+    Pager: ComponentType<PagerProps>;
+    permissions: Permissions;
+    sharing: Sharing;
+    storage: KeyValueStorage;
+    vibration: Vibration;
+}
+
+/** `Dependencies` and what `startApp` builds on them. */
+export interface AppDependencies extends Dependencies {
+    router: Router;
+    /** Resolves without a session when the user cancels. Rejects when Google or Firebase fails. */
+    signIn(): Promise<void>;
+    /** Ends the session and erases the user's data from the phone. Needs no network. */
+    signOut(): void;
+}

@@ -1,0 +1,30 @@
+import {FirebaseError} from 'firebase/app';
+
+/** A request that got no usable reply. The server may still have carried it out. */
+export class NetworkError extends Error {}
+
+/** A failed request in a form that the store can hold. */
+export interface RequestError {
+    /** A gRPC status name such as `permission-denied`, `network`, or `unexpected`. */
+    code: string;
+    /** True when the same request may succeed later. */
+    isTransient: boolean;
+    /** The `details` of a callable's HttpsError, or null. */
+    details: unknown;
+}
+
+/** Every other Firebase code is transient. A callable that gets no reply rejects with `internal`, for example. */
+const REFUSAL_CODES = ['already-exists', 'failed-precondition', 'invalid-argument', 'not-found', 'permission-denied'];
+
+export function toRequestError(error: unknown): RequestError {
+    if (error instanceof FirebaseError) {
+        const code = error.code.replace('functions/', '');
+        const details = 'details' in error ? error.details : null;
+        return {code, isTransient: !REFUSAL_CODES.includes(code), details: details ?? null};
+    }
+    if (error instanceof NetworkError) {
+        return {code: 'network', isTransient: true, details: null};
+    }
+    console.error('A request failed with an unexpected error', error);
+    return {code: 'unexpected', isTransient: false, details: null};
+}

@@ -1,0 +1,45 @@
+import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {restartConnection} from '../../services/firestoreRequests';
+import {watchServerReachability} from '../../services/users';
+import {api} from '../api';
+import {onStateEntered} from '../observers';
+import {type AppStore, type SessionContext} from '../types';
+import {connectionChanged, selectIsOnline} from './connectionSlice';
+
+/** Firestore is briefly out of sync whenever it reconnects. A shorter interruption than this is not reported. */
+const UNREACHABLE_DELAY_MS = 2000;
+
+export function startConnectionMonitor(store: AppStore, context: SessionContext): Unsubscribe {
+    const {appLifecycle, firebase, networkMonitor, userId} = context;
+    let unreachableTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    function handleForegroundChange(isForeground: boolean): void {
+        store.dispatch(connectionChanged({isForeground}));
+    }
+
+    function handleNetworkChange(isNetworkConnected: boolean): void {
+        if (isNetworkConnected) {
+            restartConnection(firebase.firestore);
+        }
+        store.dispatch(connectionChanged({isNetworkConnected}));
+    }
+
+    function handleReachabilityChange(isServerReachable: boolean): void {
+        clearTimeout(unreachableTimeoutId);
+        const action = connectionChanged({isServerReachable});
+        if (isServerReachable) {
+            store.dispatch(action);
+        } else {
+            unreachableTimeoutId = setTimeout(() => store.dispatch(action), UNREACHABLE_DELAY_MS);
+        }
+    }
+
+    handleForegroundChange(appLifecycle.isForeground());
+    return combineUnsubscribes(
+        appLifecycle.onChange(handleForegroundChange),
+        networkMonitor.onChange(handleNetworkChange),
+        watchServerReachability(firebase, userId, handleReachabilityChange),
+        onStateEntered(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
+        () => clearTimeout(unreachableTimeoutId),
+    );
+}

@@ -1,0 +1,33 @@
+import {shallowEqual} from 'react-redux';
+import {type Unsubscribe} from '../platform/subscription';
+import {type RootState} from './rootReducer';
+import {type AppStore} from './types';
+
+/** Calls `listener` whenever the result of `selector` stops being shallowly equal to the previous one. */
+export function onStateChange<Value>(
+    store: AppStore,
+    selector: (state: RootState) => Value,
+    listener: (value: Value) => void,
+): Unsubscribe {
+    let previousValue = selector(store.getState());
+    return store.subscribe(() => {
+        const value = selector(store.getState());
+        if (!shallowEqual(value, previousValue)) {
+            previousValue = value;
+            listener(value);
+        }
+    });
+}
+
+/** Calls `listener` whenever `predicate` changes from false to true. */
+export function onStateEntered(
+    store: AppStore,
+    predicate: (state: RootState) => boolean,
+    listener: () => void,
+): Unsubscribe {
+    return onStateChange(store, predicate, isTrue => {
+        if (isTrue) {
+            listener();
+        }
+    });
+}

@@ -1,0 +1,58 @@
+import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {type Account} from '../../entities/account';
+import {type Profile} from '../../entities/profile';
+import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
+
+/** The signed-in user's documents as the server last sent them. */
+interface UserState {
+    profile: Profile | null;
+    account: Account | null;
+    /** True once the server has reported that the user has no profile. */
+    is_new_user: boolean;
+}
+
+const initialState: UserState = {profile: null, account: null, is_new_user: false};
+
+export const userSlice = createSlice({
+    name: 'user',
+    initialState,
+    reducers: {
+        profileReceived(state, {payload: profile}: PayloadAction<Profile | null>) {
+            state.profile = profile;
+            state.is_new_user = profile === null;
+        },
+        accountReceived(state, {payload: account}: PayloadAction<Account | null>) {
+            state.account = account;
+        },
+    },
+    extraReducers: builder =>
+        // The acknowledgement can precede the snapshot. Without this, the old value would show between the two.
+        builder.addCase(writeCompleted, (state, {payload: {write}}) => {
+            if (write.kind === 'profile' && state.profile !== null) {
+                Object.assign(state.profile, write.changes);
+            }
+        }),
+    selectors: {
+        selectAccount: state => state.account,
+        selectHasProfile: state => state.profile !== null,
+        selectIsNewUser: state => state.is_new_user,
+        selectServerProfile: state => state.profile,
+    },
+});
+
+export const {accountReceived, profileReceived} = userSlice.actions;
+export const {selectAccount, selectHasProfile, selectIsNewUser} = userSlice.selectors;
+
+/** The profile with its queued changes applied. Throws unless `selectHasProfile` is true, as it is on every tab. */
+export const selectProfile = createSelector(
+    [userSlice.selectors.selectServerProfile, selectJobs],
+    (serverProfile, jobs): Profile => {
+        if (serverProfile === null) {
+            throw new Error('selectProfile was called while user.profile is null');
+        }
+        return jobs.reduce(
+            (profile, {write}) => (write.kind === 'profile' ? {...profile, ...write.changes} : profile),
+            serverProfile,
+        );
+    },
+);

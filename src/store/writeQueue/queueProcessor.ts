@@ -1,0 +1,78 @@
+import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {toRequestError} from '../../services/errors';
+import {selectIsForeground, selectIsNetworkConnected, selectIsOnline} from '../connection/connectionSlice';
+import {onStateChange, onStateEntered} from '../observers';
+import {type AppStore} from '../types';
+import {sendWrite} from './sendWrite';
+import {getOrderingKey} from './write';
+import {selectSendableJobs, writeCompleted, writeFailed, type WriteJob} from './writeQueueSlice';
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/** Sends queued writes, and retries transient failures with exponential backoff. */
+export function startQueueProcessor(store: AppStore): Unsubscribe {
+    // All three are keyed by ordering key.
+    const inFlightKeys = new Set<string>();
+    const retryDelaysMs = new Map<string, number>();
+    const retryTimeoutIds = new Map<string, ReturnType<typeof setTimeout>>();
+    let isStopped = false;
+
+    function processQueue(): void {
+        const state = store.getState();
+        if (isStopped || !selectIsNetworkConnected(state)) {
+            return;
+        }
+        for (const job of selectSendableJobs(state)) {
+            const orderingKey = getOrderingKey(job.write);
+            if (!inFlightKeys.has(orderingKey) && !retryTimeoutIds.has(orderingKey)) {
+                sendJob(job, orderingKey);
+            }
+        }
+    }
+
+    async function sendJob(job: WriteJob, orderingKey: string): Promise<void> {
+        inFlightKeys.add(orderingKey);
+        const error = await store.dispatch(sendWrite(job.write)).then(() => null, toRequestError);
+        if (isStopped) {
+            return;
+        }
+        if (error?.isTransient) {
+            scheduleRetry(orderingKey);
+        } else {
+            retryDelaysMs.delete(orderingKey);
+            store.dispatch(error === null ? writeCompleted(job) : writeFailed({jobId: job.id, error}));
+        }
+        inFlightKeys.delete(orderingKey);
+        processQueue();
+    }
+
+    function scheduleRetry(orderingKey: string): void {
+        const delayMs = retryDelaysMs.get(orderingKey) ?? INITIAL_RETRY_DELAY_MS;
+        retryDelaysMs.set(orderingKey, Math.min(2 * delayMs, MAX_RETRY_DELAY_MS));
+        const timeoutId = setTimeout(() => {
+            retryTimeoutIds.delete(orderingKey);
+            processQueue();
+        }, delayMs);
+        retryTimeoutIds.set(orderingKey, timeoutId);
+    }
+
+    function resetBackoff(): void {
+        retryTimeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
+        retryTimeoutIds.clear();
+        retryDelaysMs.clear();
+        processQueue();
+    }
+
+    processQueue();
+    return combineUnsubscribes(
+        onStateChange(store, selectSendableJobs, processQueue),
+        onStateEntered(store, selectIsNetworkConnected, resetBackoff),
+        onStateEntered(store, selectIsOnline, resetBackoff),
+        onStateEntered(store, selectIsForeground, resetBackoff),
+        () => {
+            isStopped = true;
+            resetBackoff();
+        },
+    );
+}

@@ -1,0 +1,61 @@
+import {createSelector, createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
+import {type RequestError} from '../../services/errors';
+import {getOrderingKey, mergeWrites, type Write} from './write';
+
+export interface WriteJob {
+    id: string;
+    write: Write;
+    /** Set when the server has refused the write. A failed job stays until the user retries or discards it. */
+    error: RequestError | null;
+}
+
+const initialState: {jobs: WriteJob[]} = {jobs: []};
+
+function removeJob(state: typeof initialState, {payload: job}: PayloadAction<WriteJob>): void {
+    state.jobs = state.jobs.filter(({id}) => id !== job.id);
+}
+
+function setJobError(jobs: WriteJob[], jobId: string, error: RequestError | null): WriteJob[] {
+    return jobs.map(job => (job.id === jobId ? {...job, error} : job));
+}
+
+export const writeQueueSlice = createSlice({
+    name: 'writeQueue',
+    initialState,
+    reducers: {
+        writeEnqueued: {
+            prepare: (write: Write) => ({payload: {id: nanoid(), write, error: null}}),
+            // A merged job takes the new id, so it is still sent if the job that it replaces was in flight.
+            reducer(state, {payload: job}: PayloadAction<WriteJob>) {
+                const orderingKey = getOrderingKey(job.write);
+                const previousJob = state.jobs.filter(({write}) => getOrderingKey(write) === orderingKey).at(-1);
+                const mergedWrite = previousJob && mergeWrites(previousJob.write, job.write);
+                if (mergedWrite) {
+                    Object.assign(previousJob, job, {write: mergedWrite});
+                } else {
+                    state.jobs.push(job);
+                }
+            },
+        },
+        writeCompleted: removeJob,
+        writeDiscarded: removeJob,
+        writeFailed(state, {payload: {jobId, error}}: PayloadAction<{jobId: string; error: RequestError}>) {
+            state.jobs = setJobError(state.jobs, jobId, error);
+        },
+        writeRetried(state, {payload: jobId}: PayloadAction<string>) {
+            state.jobs = setJobError(state.jobs, jobId, null);
+        },
+    },
+    selectors: {
+        selectJobs: state => state.jobs,
+    },
+});
+
+export const {writeCompleted, writeDiscarded, writeEnqueued, writeFailed, writeRetried} = writeQueueSlice.actions;
+export const {selectJobs} = writeQueueSlice.selectors;
+
+/** The first job of each ordering key, unless it has failed. */
+export const selectSendableJobs = createSelector([selectJobs], jobs => {
+    const orderingKeys = jobs.map(job => getOrderingKey(job.write));
+    return jobs.filter((job, index) => job.error === null && orderingKeys.indexOf(getOrderingKey(job.write)) === index);
+});

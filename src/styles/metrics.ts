@@ -1,0 +1,5 @@
+export const SCREEN_MARGIN = 16;
+export const CARD_RADIUS = 20;
+export const CONTROL_RADIUS = 14;
+export const CONTROL_HEIGHT = 52;
+export const MIN_TOUCH_SIZE = 44;

@@ -1,0 +1,20 @@
+import {type TextStyle} from 'react-native';
+
+export const HEADING_FONT = 'Fraunces-SemiBold';
+const STEP_FONT = 'Fraunces-Medium';
+
+export const TEXT_STYLES = {
+    display: {fontFamily: HEADING_FONT, fontSize: 44, lineHeight: 52},
+    title: {fontFamily: HEADING_FONT, fontSize: 27, lineHeight: 34},
+    heading: {fontFamily: HEADING_FONT, fontSize: 20, lineHeight: 26},
+    step: {fontFamily: STEP_FONT, fontSize: 25, lineHeight: 33},
+    body: {fontSize: 16, lineHeight: 22},
+    bodyBold: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
+    caption: {fontSize: 14, lineHeight: 20},
+    captionBold: {fontSize: 14, lineHeight: 20, fontWeight: '600'},
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** The layouts hold up to this multiple of the default text size. */
+export const MAX_FONT_SCALE = 2;

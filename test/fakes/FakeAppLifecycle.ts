@@ -1,0 +1,14 @@
+import {createEmitter} from '../../src/platform/subscription';
+
+export class FakeAppLifecycle {
+    changes = createEmitter();
+    isInForeground = true;
+
+    isForeground = () => this.isInForeground;
+    onChange = this.changes.subscribe;
+
+    setForeground(isForeground) {
+        this.isInForeground = isForeground;
+        this.changes.emit(isForeground);
+    }
+}

@@ -1,0 +1,10 @@
+import {createEmitter} from '../../src/platform/subscription';
+
+export class FakeLinks {
+    incomingUrls = createEmitter();
+    initialUrl = null;
+
+    getInitialUrl = async () => this.initialUrl;
+    onUrl = this.incomingUrls.subscribe;
+    openUrl = jest.fn(async () => {});
+}

@@ -1,0 +1,49 @@
+import {randomUUID} from 'node:crypto';
+import {deleteApp, initializeApp} from 'firebase/app';
+import {collection, connectFirestoreEmulator, doc, getDoc, getDocs, getFirestore, writeBatch} from 'firebase/firestore';
+import {BACKEND_HOST, TEST_PORTS} from '../../dev/backend';
+import {EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
+import {buildUserDocuments, getDocumentFields} from './builders';
+import {connectFirebase, createPhone, signInToFirebase} from './phone';
+
+const adminApp = initializeApp(EMULATOR_FIREBASE_OPTIONS, 'admin');
+
+/** The project in which the functions run, with the rules bypassed. Tests share it, so each creates its own users. */
+export const adminFirestore = getFirestore(adminApp);
+connectFirestoreEmulator(adminFirestore, BACKEND_HOST, TEST_PORTS.firestore, {mockUserToken: 'owner'});
+
+afterAll(() => deleteApp(adminApp));
+
+export async function writeDocuments(fieldsByPath) {
+    const batch = writeBatch(adminFirestore);
+    Object.entries(fieldsByPath).forEach(([path, fields]) =>
+        batch.set(doc(adminFirestore, path), fields, {merge: true}),
+    );
+    await batch.commit();
+}
+
+export async function readDocument(path) {
+    return (await getDoc(doc(adminFirestore, path))).data();
+}
+
+/** Makes `challenges` the only challenges in the project. */
+export async function replaceChallenges(challenges) {
+    const batch = writeBatch(adminFirestore);
+    (await getDocs(collection(adminFirestore, 'challenges'))).forEach(snapshot => batch.delete(snapshot.ref));
+    challenges.forEach(challenge =>
+        batch.set(doc(adminFirestore, `challenges/${challenge.id}`), getDocumentFields(challenge)),
+    );
+    await batch.commit();
+}
+
+/**
+ * Creates a user who has a profile. `overrides` is `{profile, account, prefs}`. The returned `firebase` is signed in as
+ * the user, for calling services without launching the app.
+ */
+export async function createUser(overrides) {
+    const googleId = randomUUID();
+    const firebase = await connectFirebase(createPhone().networkMonitor);
+    const id = await signInToFirebase(firebase, googleId);
+    await writeDocuments(buildUserDocuments(id, overrides));
+    return {id, googleId, firebase};
+}

@@ -1,0 +1,62 @@
+import {randomUUID} from 'node:crypto';
+import {deleteApp, initializeApp} from 'firebase/app';
+import {GoogleAuthProvider, inMemoryPersistence, signInWithCredential} from 'firebase/auth';
+import {TEST_PORTS} from '../../dev/backend';
+import {connectEmulators, EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
+import {createFirebaseClient} from '../../src/services/firebase';
+import {FakeAppLifecycle} from '../fakes/FakeAppLifecycle';
+import {FakeLinks} from '../fakes/FakeLinks';
+import {FakeNetwork} from '../fakes/FakeNetwork';
+import {FakePager} from '../fakes/FakePager';
+import {FakePermissions} from '../fakes/FakePermissions';
+import {FakeStorage} from '../fakes/FakeStorage';
+import {registerCleanup} from './cleanup';
+
+/** Returns the fakes of one device. They outlast the app's process, so a test can kill and relaunch the app. */
+export function createPhone() {
+    const networkMonitor = new FakeNetwork();
+    registerCleanup(() => networkMonitor.close());
+    return {
+        appLifecycle: new FakeAppLifecycle(),
+        clipboard: {copyText: jest.fn()},
+        config: {
+            appDownloadUrl: 'https://sauteday.example/get',
+            appVersion: '1.0.0 (1)',
+            contactEmail: 'hello@sauteday.example',
+        },
+        dialogs: {requestConfirmation: jest.fn(async () => true), showMessage: jest.fn(async () => {})},
+        googleSignIn: {requestIdToken: jest.fn(async () => buildGoogleIdToken(randomUUID()))},
+        keepAwake: {setEnabled: jest.fn()},
+        links: new FakeLinks(),
+        networkMonitor,
+        Pager: FakePager,
+        permissions: new FakePermissions(),
+        sharing: {shareText: jest.fn(async () => {})},
+        storage: new FakeStorage(),
+        vibration: {setEnabled: jest.fn()},
+    };
+}
+
+/** The Auth emulator accepts unsigned claims as a Google ID token. */
+export function buildGoogleIdToken(googleId) {
+    return JSON.stringify({sub: googleId});
+}
+
+/** Returns a client whose Firestore and Functions traffic passes through `network`. */
+export async function connectFirebase(network) {
+    const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, randomUUID());
+    const firebase = createFirebaseClient(app, inMemoryPersistence);
+    connectEmulators(firebase, {
+        ...TEST_PORTS,
+        firestore: await network.startProxy(TEST_PORTS.firestore),
+        functions: await network.startProxy(TEST_PORTS.functions),
+    });
+    registerCleanup(() => deleteApp(app));
+    return firebase;
+}
+
+/** Resolves to the user id. */
+export async function signInToFirebase({auth}, googleId) {
+    const {user} = await signInWithCredential(auth, GoogleAuthProvider.credential(buildGoogleIdToken(googleId)));
+    return user.uid;
+}

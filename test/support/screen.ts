@@ -1,0 +1,54 @@
+import {setImmediate} from 'node:timers/promises';
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {ActionSheetIOS, RefreshControl} from 'react-native';
+import {VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
+
+/** Returns queries for the screen on top. Covered screens and the other tabs stay mounted. */
+export function getScreen() {
+    return within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
+}
+
+/** Lets resolved promises, navigation events and the renders that they cause complete. */
+export async function flushUpdates() {
+    await act(() => setImmediate());
+    await act(() => setImmediate());
+}
+
+export function findText(text) {
+    return waitFor(() => getScreen().getByText(text));
+}
+
+export function waitForTextRemoval(text) {
+    return waitFor(() => expect(getScreen().queryByText(text)).toBeNull());
+}
+
+/** Waits for an enabled control with the accessible `name`, and presses it. */
+export async function pressButton(name, role = 'button') {
+    fireEvent.press(await waitFor(() => getScreen().getByRole(role, {name, disabled: false})));
+    await flushUpdates();
+}
+
+/** Presses a button of the native bars: `Back`, a top-bar button's label, or a tab such as `Profile tab`. */
+export async function pressBarButton(label) {
+    fireEvent.press(await waitFor(() => getScreen().getByTestId(label)));
+    await flushUpdates();
+}
+
+export async function typeText(fieldLabel, text) {
+    fireEvent.changeText(await waitFor(() => getScreen().getByLabelText(fieldLabel)), text);
+}
+
+/** Chooses `label` in the action sheet that was shown last. */
+export async function chooseMenuAction(label) {
+    const [{options}, onSelect] = ActionSheetIOS.showActionSheetWithOptions.mock.lastCall;
+    expect(options).toContain(label);
+    act(() => {
+        onSelect(options.indexOf(label));
+    });
+    await flushUpdates();
+}
+
+export async function pullToRefresh() {
+    act(() => getScreen().UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await flushUpdates();
+}
