@@ -1,12 +1,13 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
 import {and, documentId, or, orderBy, where} from 'firebase/firestore';
-import {MAX_TAG_COUNT} from '../../src/entities/tag';
+import {MAX_GROUP_COUNT} from '../../src/entities/group';
+import {TAG_FIELD_NAMES} from '../../src/entities/submission';
 import {setUpRulesContext} from './rulesContext';
 
 const {getClient, updateDocument, writeDocuments} = setUpRulesContext();
 
 const authorFilter = where('user_id', '==', 'maya');
-const tagFilter = or(...Array.from({length: MAX_TAG_COUNT}, (_, index) => where(`tag_${index}`, '==', 'bread')));
+const tagFilter = or(...TAG_FIELD_NAMES.map(fieldName => where(fieldName, '==', 'bread')));
 
 function buildAudienceFilter(...audienceIds) {
     return where('audience_ids', 'array-contains-any', audienceIds);
@@ -49,7 +50,7 @@ test.each([
 });
 
 describe('a member of the maximum count of groups', () => {
-    const groupIds = [...Array.from({length: 24}, (_, index) => `group-${index}`), 'family'];
+    const groupIds = [...Array.from({length: MAX_GROUP_COUNT - 1}, (_, index) => `group-${index}`), 'family'];
 
     beforeEach(() => updateDocument('accounts/omar', {group_ids: groupIds}));
 
