@@ -2,12 +2,22 @@ import {type ComponentType, createElement, type ReactElement} from 'react';
 import {type ScreenOptions} from '../navigation/navigator';
 import {type Route, type RouteName, type RouteParams} from '../navigation/routes';
 import {CookModeScreen} from '../screens/CookMode/CookModeScreen';
+import {CreateGroupScreen} from '../screens/Groups/CreateGroupScreen';
+import {EditGroupScreen} from '../screens/Groups/EditGroupScreen';
+import {GroupDetailScreen} from '../screens/Groups/GroupDetailScreen';
+import {GroupSearchScreen} from '../screens/Groups/GroupSearchScreen';
+import {GroupsScreen} from '../screens/Groups/GroupsScreen';
+import {InvitationScreen} from '../screens/Groups/InvitationScreen';
+import {JoinGroupScreen} from '../screens/Groups/JoinGroupScreen';
+import {MembersScreen} from '../screens/Groups/MembersScreen';
+import {TransferScreen} from '../screens/Groups/TransferScreen';
 import {OwnProfileScreen} from '../screens/Profile/OwnProfileScreen';
 import {RecipeScreen} from '../screens/Recipe/RecipeScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {CreateProfileScreen} from '../screens/SignIn/CreateProfileScreen';
 import {WelcomeScreen} from '../screens/SignIn/WelcomeScreen';
 import {ThisWeekScreen} from '../screens/ThisWeek/ThisWeekScreen';
+import {TimersScreen} from '../screens/Timers/TimersScreen';
 
 interface ScreenDefinition<Params> extends ScreenOptions {
     /** Metro inlines imports where they are used, so a screen's module is evaluated when the screen first opens. */
@@ -20,6 +30,16 @@ export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Nam
     'ThisWeek/Home': {title: 'This Week', getComponent: () => ThisWeekScreen},
     'Recipe/Detail': {title: 'Recipe', getComponent: () => RecipeScreen},
     'CookMode/Steps': {title: '', isImmersive: true, getComponent: () => CookModeScreen},
+    'Timers/List': {title: 'Timers', getComponent: () => TimersScreen},
+    'Groups/Home': {title: 'Groups', getComponent: () => GroupsScreen},
+    'Groups/Create': {title: 'New group', getComponent: () => CreateGroupScreen},
+    'Groups/Join': {title: 'Join with code', getComponent: () => JoinGroupScreen},
+    'Groups/Invitation': {title: 'Invitation', getComponent: () => InvitationScreen},
+    'Groups/Search': {title: 'Find groups', getComponent: () => GroupSearchScreen},
+    'Groups/Detail': {title: 'Group', getComponent: () => GroupDetailScreen},
+    'Groups/Edit': {title: 'Edit group', getComponent: () => EditGroupScreen},
+    'Groups/Members': {title: 'Members', getComponent: () => MembersScreen},
+    'Groups/Transfer': {title: 'Transfer ownership', getComponent: () => TransferScreen},
     'Profile/Own': {title: 'Profile', getComponent: () => OwnProfileScreen},
     'Settings/Home': {title: 'Settings', getComponent: () => SettingsScreen},
 };

@@ -5,6 +5,7 @@ import {type RootName} from '../navigation/routes';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {type Dependencies} from '../services/dependencies';
 import {selectHasProfile} from '../store/user/userSlice';
+import {createLinkHandler} from './linkHandler';
 import {Providers} from './Providers';
 import {ROUTE_NAMES, ROUTE_TABLE} from './routeTable';
 import {ScreenFrame} from './ScreenFrame';
@@ -22,6 +23,7 @@ function getRootName(session: Session | null): RootName {
 export function startApp(dependencies: Dependencies): Unsubscribe {
     const {navigator} = dependencies;
     const router = createRouter(navigator);
+    const linkHandler = createLinkHandler(dependencies.links, router);
     const sessionManager = createSessionManager(dependencies, router, showRoot);
     // Android also starts JavaScript without an activity, to handle a notification's action.
     let isLaunched = false;
@@ -35,6 +37,7 @@ export function startApp(dependencies: Dependencies): Unsubscribe {
     function handleLaunch(): void {
         isLaunched = true;
         showRoot();
+        linkHandler.openInitialUrl();
     }
 
     /** Each screen is a React root of its own. It keeps the session that it was mounted in. */
@@ -48,5 +51,10 @@ export function startApp(dependencies: Dependencies): Unsubscribe {
     }
 
     ROUTE_NAMES.forEach(name => navigator.registerScreen(name, ROUTE_TABLE[name], ScreenRoot));
-    return combineUnsubscribes(navigator.onLaunch(handleLaunch), sessionManager.dispose, router.dispose);
+    return combineUnsubscribes(
+        navigator.onLaunch(handleLaunch),
+        linkHandler.dispose,
+        sessionManager.dispose,
+        router.dispose,
+    );
 }

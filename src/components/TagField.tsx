@@ -15,25 +15,27 @@ interface Props {
     onChange: (value: TagInput) => void;
     maxTagCount: number;
     suggestedTags: string[];
+    /** Once the form has been submitted, the field says why its typed text cannot be added. */
+    isSubmitted?: boolean;
 }
 
 const MAX_SUGGESTION_COUNT = 6;
 
-export function TagField({label, hint, value, onChange, maxTagCount, suggestedTags}: Props): ReactElement {
-    const [errorMessage, setErrorMessage] = useState<string | null>(null);
+export function TagField({label, hint, value, onChange, maxTagCount, suggestedTags, isSubmitted}: Props): ReactElement {
+    const [isTextCommitted, setIsTextCommitted] = useState(false);
+    const errorMessage = isTextCommitted || isSubmitted ? commitTagInput(value, maxTagCount).errorMessage : null;
     const unusedTags = suggestedTags.filter(tag => !value.tags.includes(tag));
     const suggestions =
         value.tags.length < maxTagCount ? searchTags(unusedTags, value.text).slice(0, MAX_SUGGESTION_COUNT) : [];
 
     function updateValue(changes: Partial<TagInput>): void {
-        setErrorMessage(null);
+        setIsTextCommitted(false);
         onChange({...value, ...changes});
     }
 
     function commitText(text: string): void {
-        const result = commitTagInput({tags: value.tags, text}, maxTagCount);
-        setErrorMessage(result.errorMessage);
-        onChange(result.input);
+        setIsTextCommitted(true);
+        onChange(commitTagInput({tags: value.tags, text}, maxTagCount).input);
     }
 
     return (

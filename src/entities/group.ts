@@ -83,3 +83,12 @@ export function isGroupFull(group: Pick<Group, 'member_count'>): boolean {
 export function hasReachedGroupLimit(groupIds: string[]): boolean {
     return groupIds.length >= MAX_GROUP_COUNT;
 }
+
+/** Returns a copy of `members` with the owner first and the others by name. */
+export function sortMembers(members: Member[]): Member[] {
+    return [...members].sort(
+        (first, second) =>
+            Number(second.role === 'owner') - Number(first.role === 'owner') ||
+            first.display_name.localeCompare(second.display_name),
+    );
+}

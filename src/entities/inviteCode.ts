@@ -57,6 +57,11 @@ function findOnlyCodeWithDigit(normalizedText: string): string | null {
     return new Set(codes).size > 1 ? null : (codes[0] ?? null);
 }
 
+/** True for a join link whose code is malformed, too. */
+export function isJoinUrl(url: string): boolean {
+    return url.toLowerCase().startsWith(JOIN_LINK_PREFIX);
+}
+
 /** Returns the code of the join link in `text`, or null when there is no such link. */
 export function parseJoinLink(text: string): string | null {
     return findLastCode(normalizeCodeText(text), LINKED_CODE_PATTERN);

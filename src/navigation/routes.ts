@@ -7,6 +7,16 @@ export interface RouteParams {
     'ThisWeek/Home': NoParams;
     'Recipe/Detail': {challengeId: string};
     'CookMode/Steps': {cookId: string};
+    'Timers/List': NoParams;
+    'Groups/Home': NoParams;
+    'Groups/Create': NoParams;
+    'Groups/Join': NoParams;
+    'Groups/Invitation': {inviteCode: string | null};
+    'Groups/Search': NoParams;
+    'Groups/Detail': {groupId: string};
+    'Groups/Edit': {groupId: string};
+    'Groups/Members': {groupId: string};
+    'Groups/Transfer': {groupId: string; isLeaving: boolean};
     'Profile/Own': NoParams;
     'Settings/Home': NoParams;
 }

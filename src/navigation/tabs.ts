@@ -1,7 +1,7 @@
 import {type BarIconName} from './icons';
 import {type Route} from './routes';
 
-export type TabName = 'ThisWeek' | 'Profile';
+export type TabName = 'ThisWeek' | 'Groups' | 'Profile';
 
 export interface Tab {
     name: TabName;
@@ -12,6 +12,7 @@ export interface Tab {
 
 export const TABS: Tab[] = [
     {name: 'ThisWeek', label: 'This Week', icon: 'utensils', rootRoute: {name: 'ThisWeek/Home'}},
+    {name: 'Groups', label: 'Groups', icon: 'groups', rootRoute: {name: 'Groups/Home'}},
     {name: 'Profile', label: 'Profile', icon: 'profile', rootRoute: {name: 'Profile/Own'}},
 ];
 

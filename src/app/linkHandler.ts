@@ -1,0 +1,32 @@
+import {isJoinUrl, parseJoinLink} from '../entities/inviteCode';
+import {type Router} from '../navigation/router';
+import {type Links} from '../platform/links';
+
+export interface LinkHandler {
+    /** Call at every launch event: Android can start a new activity with a link while JavaScript keeps running. */
+    openInitialUrl(): Promise<void>;
+    dispose(): void;
+}
+
+/** Opens join links. The router holds one back until the user has signed in. */
+export function createLinkHandler(links: Links, router: Router): LinkHandler {
+    const handledUrls = new Set<string>();
+
+    function openUrl(url: string): void {
+        if (isJoinUrl(url)) {
+            handledUrls.add(url);
+            router.push({name: 'Groups/Invitation', inviteCode: parseJoinLink(url)});
+        }
+    }
+
+    return {
+        async openInitialUrl() {
+            // iOS also reports the initial URL as an event, and Android repeats it when it recreates the activity.
+            const url = await links.getInitialUrl();
+            if (url !== null && !handledUrls.has(url)) {
+                openUrl(url);
+            }
+        },
+        dispose: links.onUrl(openUrl),
+    };
+}

@@ -1,0 +1,66 @@
+import {type ReactElement, useState} from 'react';
+import {Button} from '../../components/Button';
+import {ErrorMessage} from '../../components/ErrorMessage';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {TagField} from '../../components/TagField';
+import {TextField} from '../../components/TextField';
+import {type GroupDetails, groupNameSchema, MAX_GROUP_NAME_LENGTH} from '../../entities/group';
+import {type GroupDraft, parseGroupDraft} from '../../entities/groupDraft';
+import {MAX_TAG_COUNT} from '../../entities/tag';
+import {COMMON_TAGS} from '../../entities/tagSearch';
+import {getValidationMessage} from '../../entities/text';
+
+interface Props {
+    draft: GroupDraft;
+    onChange: (draft: GroupDraft) => void;
+    submitLabel: string;
+    /** Called only when every field is valid. */
+    onSubmit: (details: GroupDetails) => void;
+    isPending: boolean;
+    errorMessage: string | null;
+}
+
+export function GroupForm({draft, onChange, submitLabel, onSubmit, isPending, errorMessage}: Props): ReactElement {
+    const [isSubmitted, setIsSubmitted] = useState(false);
+
+    function submitForm(): void {
+        setIsSubmitted(true);
+        const details = parseGroupDraft(draft);
+        if (details !== null) {
+            onSubmit(details);
+        }
+    }
+
+    const footer = (
+        <>
+            {errorMessage !== null && <ErrorMessage text={errorMessage} />}
+            <Button label={submitLabel} isLoading={isPending} onPress={submitForm} />
+        </>
+    );
+
+    return (
+        <ScrollScreen footer={footer}>
+            <TextField
+                label="Group name"
+                placeholder="Sunday Supper Club"
+                hint="The people you invite see this"
+                errorMessage={isSubmitted ? getValidationMessage(groupNameSchema, draft.name) : null}
+                lengthLimit={MAX_GROUP_NAME_LENGTH}
+                autoCapitalize="words"
+                autoFocus={draft.name === ''}
+                returnKeyType="done"
+                value={draft.name}
+                onChangeText={name => onChange({...draft, name})}
+            />
+            <TagField
+                label="Tags (optional)"
+                hint="With tags, anyone can find the group and see its name, owner and size. They still need your code to get in."
+                value={draft.tag_input}
+                onChange={tagInput => onChange({...draft, tag_input: tagInput})}
+                maxTagCount={MAX_TAG_COUNT}
+                suggestedTags={COMMON_TAGS}
+                isSubmitted={isSubmitted}
+            />
+        </ScrollScreen>
+    );
+}

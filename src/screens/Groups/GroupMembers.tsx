@@ -1,0 +1,49 @@
+import {type ReactElement} from 'react';
+import {IconButton} from '../../components/IconButton';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {Text} from '../../components/Text';
+import {type Member} from '../../entities/group';
+import {formatCount} from '../../entities/text';
+import {type MenuAction, useActionMenu} from '../../hooks/useActionMenu';
+import {type GroupEntry} from '../../store/groups/groupsSlice';
+import {MemberList} from './MemberList';
+import {MemberRow} from './MemberRow';
+import {PendingNotice} from './PendingNotice';
+import {useGroupActions} from './useGroupActions';
+import {useIsGroupOwner} from './useIsGroupOwner';
+
+interface Props {
+    entry: GroupEntry;
+}
+
+export function GroupMembers({entry}: Props): ReactElement {
+    const {group} = entry;
+    const showMenu = useActionMenu();
+    const isOwner = useIsGroupOwner(group);
+    const {isPending, removeMember, transferOwnership} = useGroupActions(group);
+
+    function renderMember(member: Member): ReactElement {
+        const menuActions: MenuAction[] = [
+            {label: 'Make owner', onPress: () => transferOwnership(member)},
+            {label: 'Remove from group', isDestructive: true, onPress: () => removeMember(member)},
+        ];
+        const menuButton = (
+            <IconButton
+                icon="ellipsis"
+                label={`Options for ${member.display_name}`}
+                isDisabled={isPending}
+                onPress={() => showMenu(menuActions, member.display_name)}
+            />
+        );
+        return <MemberRow member={member} trailing={isOwner && member.user_id !== group.owner_id && menuButton} />;
+    }
+
+    return (
+        <ScrollScreen footer={isPending && <PendingNotice />}>
+            <Text color="mutedText">
+                {group.name} · {formatCount(group.member_count, 'member')}
+            </Text>
+            <MemberList entry={entry} renderMember={renderMember} />
+        </ScrollScreen>
+    );
+}

@@ -1,0 +1,88 @@
+import {type ReactElement, useCallback, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Skeleton} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import {type GroupInvite} from '../../entities/group';
+import {formatInvitation} from '../../entities/inviteCode';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {type Subscribe, useSubscription} from '../../hooks/useSubscription';
+import {watchGroupInvite} from '../../services/groups';
+import {selectIsOnline} from '../../store/connection/connectionSlice';
+import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
+import {ButtonRow} from './ButtonRow';
+import {CopyableInviteCode} from './CopyableInviteCode';
+import {useGroupActions} from './useGroupActions';
+
+interface Props {
+    entry: GroupEntry;
+}
+
+export function InviteCard({entry: {group, invite_code: inviteCode}}: Props): ReactElement {
+    const {config, firebase, sharing} = useDependencies();
+    const dispatch = useAppDispatch();
+    const isOnline = useAppSelector(selectIsOnline);
+    const {isPending, regenerateInviteCode} = useGroupActions(group);
+    const invite = useSubscription(
+        useCallback<Subscribe<GroupInvite | null>>(
+            observer => watchGroupInvite(firebase, group.id, observer),
+            [firebase, group.id],
+        ),
+    );
+
+    useEffect(() => {
+        if (invite.data) {
+            dispatch(groupEntryChanged({groupId: group.id, invite_code: invite.data.invite_code}));
+        }
+    }, [dispatch, group.id, invite.data]);
+
+    function shareInvitation(): void {
+        if (inviteCode !== null) {
+            sharing.shareText(
+                formatInvitation({groupName: group.name, inviteCode, downloadUrl: config.appDownloadUrl}),
+            );
+        }
+    }
+
+    function renderCode(): ReactElement {
+        if (inviteCode !== null) {
+            return <CopyableInviteCode key={inviteCode} inviteCode={inviteCode} />;
+        }
+        if (!isOnline) {
+            return <Text style={styles.centeredText}>Go online to see the code</Text>;
+        }
+        if (invite.error !== undefined) {
+            return <Button label="The code didn't load. Retry" variant="text" onPress={invite.retry} />;
+        }
+        return <Skeleton height={62} />;
+    }
+
+    return (
+        <Card>
+            <View style={styles.caption}>
+                <Icon name="lock" size={13} color="mutedText" />
+                <Text variant="caption" color="mutedText" style={styles.centeredText}>
+                    Invite code · only you can see this
+                </Text>
+            </View>
+            {renderCode()}
+            <ButtonRow>
+                <Button
+                    label="Share"
+                    icon="arrow-up-from-bracket"
+                    isDisabled={inviteCode === null || isPending}
+                    onPress={shareInvitation}
+                />
+                <Button label="Regenerate" variant="secondary" isLoading={isPending} onPress={regenerateInviteCode} />
+            </ButtonRow>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    caption: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, marginBottom: -4},
+    centeredText: {flexShrink: 1, textAlign: 'center'},
+});

@@ -1,0 +1,92 @@
+import {type Group, type GroupRequest, type Member} from '../../entities/group';
+import {useAppDispatch} from '../../hooks/useStore';
+import {
+    useDeleteGroupMutation,
+    useLeaveGroupMutation,
+    useRegenerateInviteCodeMutation,
+    useRemoveMemberMutation,
+    useTransferOwnershipMutation,
+} from '../../store/groups/groupsApi';
+import {groupEntryChanged} from '../../store/groups/groupsSlice';
+import {
+    buildDeleteConfirmation,
+    buildLeaveConfirmation,
+    buildRemoveConfirmation,
+    buildTransferAndLeaveConfirmation,
+    buildTransferConfirmation,
+    REGENERATE_CONFIRMATION,
+} from './confirmations';
+import {type MutationResult, useGroupRequest} from './useGroupRequest';
+
+export interface GroupActions {
+    isPending: boolean;
+    regenerateInviteCode(): Promise<void>;
+    removeMember(member: Member): Promise<void>;
+    transferOwnership(member: Member): Promise<void>;
+    transferAndLeave(member: Member): Promise<void>;
+    leaveGroup(): Promise<void>;
+    deleteGroup(): Promise<void>;
+}
+
+const FORMER_MEMBER_MESSAGE = "They're no longer in this group";
+
+/** Each action asks for confirmation first. `startMembershipMonitor` closes the screens of a group that is gone. */
+export function useGroupActions(group: Group): GroupActions {
+    const dispatch = useAppDispatch();
+    const {isPending, sendRequest} = useGroupRequest();
+    const [sendRegenerate] = useRegenerateInviteCodeMutation();
+    const [sendRemove] = useRemoveMemberMutation();
+    const [sendTransfer] = useTransferOwnershipMutation();
+    const [sendLeave] = useLeaveGroupMutation();
+    const [sendDelete] = useDeleteGroupMutation();
+    const request: GroupRequest = {group_id: group.id};
+
+    function sendExit(mutate: (request: GroupRequest) => Promise<MutationResult<null>>): Promise<MutationResult<null>> {
+        dispatch(groupEntryChanged({groupId: group.id, is_exit_requested: true}));
+        return mutate(request);
+    }
+
+    return {
+        isPending,
+        async regenerateInviteCode() {
+            const invite = await sendRequest(() => sendRegenerate(request), {confirmation: REGENERATE_CONFIRMATION});
+            if (invite !== undefined) {
+                dispatch(groupEntryChanged({groupId: group.id, invite_code: invite.invite_code}));
+            }
+        },
+        async removeMember(member) {
+            await sendRequest(
+                () => {
+                    // The server replaces the code, so the cached one must not be shared again.
+                    dispatch(groupEntryChanged({groupId: group.id, invite_code: null}));
+                    return sendRemove({...request, user_id: member.user_id});
+                },
+                {confirmation: buildRemoveConfirmation(member)},
+            );
+        },
+        async transferOwnership(member) {
+            await sendRequest(() => sendTransfer({...request, user_id: member.user_id}), {
+                confirmation: buildTransferConfirmation(member),
+                preconditionMessage: FORMER_MEMBER_MESSAGE,
+            });
+        },
+        async transferAndLeave(member) {
+            await sendRequest(
+                async () => {
+                    const result = await sendTransfer({...request, user_id: member.user_id});
+                    return result.error === undefined ? sendExit(sendLeave) : result;
+                },
+                {confirmation: buildTransferAndLeaveConfirmation(member), preconditionMessage: FORMER_MEMBER_MESSAGE},
+            );
+        },
+        async leaveGroup() {
+            await sendRequest(() => sendExit(sendLeave), {
+                confirmation: buildLeaveConfirmation(group),
+                preconditionMessage: "You're now this group's owner. Transfer or delete it to leave.",
+            });
+        },
+        async deleteGroup() {
+            await sendRequest(() => sendExit(sendDelete), {confirmation: buildDeleteConfirmation(group)});
+        },
+    };
+}

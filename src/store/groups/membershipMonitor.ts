@@ -1,0 +1,30 @@
+import {type Unsubscribe} from '../../platform/subscription';
+import {onStateChange} from '../observers';
+import {type AppStore, type SessionContext} from '../types';
+import {type GroupEntry, selectGroupEntries} from './groupsSlice';
+
+/** Returns to the list of groups when the user's membership of the visible group ends. */
+export function startMembershipMonitor(store: AppStore, {dialogs, router}: SessionContext): Unsubscribe {
+    let previousEntries = selectGroupEntries(store.getState());
+
+    function isGroupVisible(groupId: string): boolean {
+        const route = router.getVisibleScreen()?.route;
+        return route !== undefined && 'groupId' in route && route.groupId === groupId;
+    }
+
+    function closeGroup({group, is_exit_requested}: GroupEntry): void {
+        router.openTab('Groups');
+        if (!is_exit_requested) {
+            dialogs.showMessage({
+                title: `You're no longer in “${group.name}”`,
+                message: 'The owner has removed you or deleted the group. Your own posts are still on your profile.',
+            });
+        }
+    }
+
+    return onStateChange(store, selectGroupEntries, entries => {
+        const removedEntries = Object.values(previousEntries).filter(({group}) => entries[group.id] === undefined);
+        previousEntries = entries;
+        removedEntries.filter(({group}) => isGroupVisible(group.id)).forEach(closeGroup);
+    });
+}
