@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from './document';
+import {formatDuration} from './duration';
 import {tagListSchema} from './tag';
 import {type WeekDate, weekDateSchema} from './week';
 
@@ -89,4 +90,15 @@ export interface ChallengeList {
     /** The weeks of the challenges whose `release_at` has not passed, ascending. */
     upcoming_week_dates: WeekDate[];
     server_time_ms: number;
+}
+
+export const DIFFICULTY_LABELS: Record<ChallengeSummary['difficulty'], string> = {
+    easy: 'Easy',
+    medium: 'Medium',
+    hard: 'Hard',
+};
+
+/** Returns "Active 25 min · Total 1 h 10 min". */
+export function formatCookingTimes({active_minutes, total_minutes}: ChallengeSummary): string {
+    return `Active ${formatDuration(active_minutes * 60)} · Total ${formatDuration(total_minutes * 60)}`;
 }

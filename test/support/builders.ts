@@ -24,6 +24,10 @@ export function buildNotificationPrefs(overrides = {}) {
     return {id: 'user-1', ...DEFAULT_NOTIFICATION_TOGGLES, push_token: null, utc_offset_minutes: 0, ...overrides};
 }
 
+export function buildIngredient(overrides = {}) {
+    return {id: 'flour', name: 'flour', singular_name: null, quantity: 500, unit: 'g', note: null, ...overrides};
+}
+
 export function buildStep(overrides = {}) {
     return {id: 'serve', text: 'Serve.', timer_seconds: null, timer_label: null, step_ingredients: [], ...overrides};
 }
@@ -43,9 +47,9 @@ export function buildChallenge(overrides = {}) {
         servings: 4,
         tags: ['bread'],
         ingredients: [
-            {id: 'flour', name: 'flour', quantity: 500, unit: 'g', note: null},
-            {id: 'oil', name: 'olive oil', quantity: 60, unit: 'ml', note: null},
-            {id: 'salt', name: 'flaky salt', quantity: null, unit: null, note: 'to taste'},
+            buildIngredient(),
+            buildIngredient({id: 'oil', name: 'olive oil', quantity: 60, unit: 'ml'}),
+            buildIngredient({id: 'salt', name: 'flaky salt', quantity: null, unit: null, note: 'to taste'}),
         ],
         equipment: [{id: 'skillet', name: 'Skillet'}],
         steps: [
