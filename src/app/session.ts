@@ -1,18 +1,41 @@
 import {type Unsubscribe} from '../platform/subscription';
+import {startAlertAccessMonitor} from '../store/alerts/alertAccess';
+import {startCalendarSync} from '../store/calendar/calendarSync';
+import {startChallengeSync} from '../store/challenges/challengeSync';
 import {startConnectionMonitor} from '../store/connection/connectionMonitor';
+import {startCookSync} from '../store/cooks/cookSync';
 import {createStore} from '../store/createStore';
+import {startGroupsSync} from '../store/groups/groupsSync';
+import {startMembershipMonitor} from '../store/groups/membershipMonitor';
 import {onStateEntered} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
+import {startTimerEndDetection, startTimerVibration} from '../store/timers/timerMonitor';
+import {startTimerNotifications} from '../store/timers/timerNotifications';
 import {type AppStore, type SessionContext, type SessionEffect} from '../store/types';
 import {selectHasProfile} from '../store/user/userSlice';
 import {startUserSync} from '../store/user/userSync';
 import {startQueueProcessor} from '../store/writeQueue/queueProcessor';
 
 /** These run from sign-in. */
-const CORE_EFFECTS: SessionEffect[] = [startPersistence, startConnectionMonitor, startUserSync];
+const CORE_EFFECTS: SessionEffect[] = [
+    startPersistence,
+    startConnectionMonitor,
+    startUserSync,
+    startAlertAccessMonitor,
+    startTimerEndDetection,
+    startTimerVibration,
+    startTimerNotifications,
+];
 
 /** These run once the user has a profile, because the server refuses their requests until then. */
-const FEATURE_EFFECTS: SessionEffect[] = [startQueueProcessor];
+const FEATURE_EFFECTS: SessionEffect[] = [
+    startQueueProcessor,
+    startGroupsSync,
+    startMembershipMonitor,
+    startCalendarSync,
+    startChallengeSync,
+    startCookSync,
+];
 
 /** One signed-in user's store and background work. */
 export interface Session {
@@ -49,6 +72,7 @@ export function startSession(context: SessionContext, onProfileLoaded: () => voi
         stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()),
         eraseData() {
             deleteStoredState(context.storage, context.userId);
+            context.pushService.unregister();
         },
     };
 }

@@ -1,12 +1,45 @@
 import {combineSlices} from '@reduxjs/toolkit';
+import {alertAccessSlice} from './alerts/alertAccessSlice';
 import {api} from './api';
+import {calendarSlice} from './calendar/calendarSlice';
+import {challengeRefreshSlice} from './challenges/challengeRefreshSlice';
+import {challengesSlice} from './challenges/challengesSlice';
+import {recipeSettingsSlice} from './challenges/recipeSettingsSlice';
+import {recipesSlice} from './challenges/recipesSlice';
 import {connectionSlice} from './connection/connectionSlice';
+import {cooksSlice} from './cooks/cooksSlice';
+import {groupsSlice} from './groups/groupsSlice';
+import {timersSlice} from './timers/timersSlice';
 import {userSlice} from './user/userSlice';
 import {writeQueueSlice} from './writeQueue/writeQueueSlice';
 
-export const rootReducer = combineSlices(api, connectionSlice, userSlice, writeQueueSlice);
+export const rootReducer = combineSlices(
+    api,
+    connectionSlice,
+    userSlice,
+    writeQueueSlice,
+    groupsSlice,
+    calendarSlice,
+    challengesSlice,
+    challengeRefreshSlice,
+    recipesSlice,
+    recipeSettingsSlice,
+    cooksSlice,
+    timersSlice,
+    alertAccessSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
 /** The slices that outlast the process, in the order they are saved. The queue is first: it holds unsent changes. */
-export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['writeQueue', 'user'];
+export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = [
+    'writeQueue',
+    'user',
+    'groups',
+    'challenges',
+    'recipes',
+    'recipeSettings',
+    'cooks',
+    'timers',
+    'alertAccess',
+];
