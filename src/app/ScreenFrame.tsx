@@ -6,6 +6,8 @@ import {Provider} from 'react-redux';
 import {CrashFallback} from '../components/CrashFallback';
 import {FailedWriteBanner} from '../components/FailedWriteBanner';
 import {OfflineBanner} from '../components/OfflineBanner';
+import {EndedTimerBanner} from '../components/timers/EndedTimerBanner';
+import {RunningTimerBar} from '../components/timers/RunningTimerBar';
 import {type ScreenInstance} from '../navigation/navigator';
 import {isTabRoot} from '../navigation/tabs';
 import {type AppStore} from '../store/types';
@@ -21,10 +23,13 @@ interface Props {
 export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElement {
     const styles = useStyles();
     const isInTab = tabName !== null;
+    const listsTimers = route.name === 'CookMode/Steps' || route.name === 'Timers/List';
     const frame = (
         <View style={styles.frame}>
             {isInTab && !ROUTE_TABLE[route.name].isImmersive && <OfflineBanner />}
+            {isInTab && <EndedTimerBanner />}
             {isInTab && <FailedWriteBanner />}
+            {isInTab && !listsTimers && <RunningTimerBar />}
             <View style={styles.content}>
                 <ErrorBoundary fallback={<CrashFallback canGoBack={isInTab && !isTabRoot(route)} />}>
                     {renderRoute(route)}

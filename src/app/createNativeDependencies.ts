@@ -11,6 +11,7 @@ import {links} from '../platform/native/links';
 import {networkMonitor} from '../platform/native/networkMonitor';
 import {Pager} from '../platform/native/Pager';
 import {permissions} from '../platform/native/permissions';
+import {createPushService} from '../platform/native/pushService';
 import {createAppStorage, createCredentialStorage} from '../platform/native/storage';
 import {vibration} from '../platform/native/vibration';
 import {createAuthPersistence} from '../services/authPersistence';
@@ -47,6 +48,7 @@ export function createNativeDependencies({
         networkMonitor,
         Pager,
         permissions,
+        pushService: createPushService(),
         sharing: {
             async shareText(text) {
                 await Share.share({message: text});

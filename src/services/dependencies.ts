@@ -11,6 +11,7 @@ import {type Links} from '../platform/links';
 import {type NetworkMonitor} from '../platform/networkMonitor';
 import {type PagerProps} from '../platform/pager';
 import {type Permissions} from '../platform/permissions';
+import {type PushService} from '../platform/pushService';
 import {type Sharing} from '../platform/sharing';
 import {type KeyValueStorage} from '../platform/storage';
 import {type Vibration} from '../platform/vibration';
@@ -30,6 +31,7 @@ export interface Dependencies {
     networkMonitor: NetworkMonitor;
     Pager: ComponentType<PagerProps>;
     permissions: Permissions;
+    pushService: PushService;
     sharing: Sharing;
     storage: KeyValueStorage;
     vibration: Vibration;

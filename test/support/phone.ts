@@ -9,12 +9,14 @@ import {FakeLinks} from '../fakes/FakeLinks';
 import {FakeNetwork} from '../fakes/FakeNetwork';
 import {FakePager} from '../fakes/FakePager';
 import {FakePermissions} from '../fakes/FakePermissions';
+import {FakePushService} from '../fakes/FakePushService';
 import {FakeStorage} from '../fakes/FakeStorage';
 import {registerCleanup} from './cleanup';
 
 /** Returns the fakes of one device. They outlast the app's process, so a test can kill and relaunch the app. */
 export function createPhone() {
     const networkMonitor = new FakeNetwork();
+    const permissions = new FakePermissions();
     registerCleanup(() => networkMonitor.close());
     return {
         appLifecycle: new FakeAppLifecycle(),
@@ -30,7 +32,8 @@ export function createPhone() {
         links: new FakeLinks(),
         networkMonitor,
         Pager: FakePager,
-        permissions: new FakePermissions(),
+        permissions,
+        pushService: new FakePushService(permissions),
         sharing: {shareText: jest.fn(async () => {})},
         storage: new FakeStorage(),
         vibration: {setEnabled: jest.fn()},

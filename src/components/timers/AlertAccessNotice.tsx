@@ -1,0 +1,46 @@
+import {type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {enableNotifications} from '../../store/alerts/alertAccess';
+import {selectAlertAccess} from '../../store/alerts/alertAccessSlice';
+import {selectRunningTimerCount} from '../../store/timers/timersSlice';
+import {MIN_TOUCH_SIZE} from '../../styles/metrics';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {MAX_TIMER_FONT_SCALE} from './fontScale';
+
+/** While a timer runs, names the system setting that keeps its alert from ringing on time, and opens it. */
+export function AlertAccessNotice(): ReactElement | null {
+    const dispatch = useAppDispatch();
+    const {pushService} = useDependencies();
+    const {hasNotificationPermission, hasExactAlarms} = useAppSelector(selectAlertAccess);
+    const hasRunningTimer = useAppSelector(state => selectRunningTimerCount(state) > 0);
+
+    if (!hasRunningTimer || (hasNotificationPermission && hasExactAlarms)) {
+        return null;
+    }
+    return (
+        <Touchable
+            onPress={() =>
+                hasNotificationPermission ? pushService.openExactAlarmSettings() : dispatch(enableNotifications())
+            }
+            style={styles.notice}>
+            <Icon name="bell-slash" size={14} color="primary" />
+            <Text variant="caption" maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE} style={styles.message}>
+                {hasNotificationPermission
+                    ? '“Alarms & reminders” is off, so timers may ring late.'
+                    : 'Notifications are off, so timers won’t ring. Keep the app open.'}
+            </Text>
+            <Text variant="captionBold" color="primary" maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}>
+                Turn on
+            </Text>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE},
+    message: {flex: 1},
+});

@@ -1,0 +1,66 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement} from 'react';
+import {View} from 'react-native';
+import {type EndedTimer, extendTimer} from '../../entities/timer';
+import {formatAlertTitle} from '../../entities/timerText';
+import {useAppDispatch} from '../../hooks/useStore';
+import {openTimerStep, removeTimer, updateTimer} from '../../store/timers/timerThunks';
+import {CARD_RADIUS, MIN_TOUCH_SIZE} from '../../styles/metrics';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {MAX_TIMER_FONT_SCALE} from './fontScale';
+import {TimerButton} from './TimerButton';
+import {useTimerReading} from './useTimerReading';
+
+interface Props {
+    timer: EndedTimer;
+}
+
+export function EndedTimerRow({timer}: Props): ReactElement {
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const {statusText} = useTimerReading(timer);
+    return (
+        <View style={styles.row}>
+            <Touchable onPress={() => dispatch(openTimerStep(timer))} style={styles.summary}>
+                <Text variant="bodyBold" color="onAccent" maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}>
+                    {formatAlertTitle(timer)}
+                </Text>
+                <Text variant="caption" color="onAccent" maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}>
+                    {statusText}
+                </Text>
+            </Touchable>
+            <View style={styles.buttons}>
+                <TimerButton
+                    label="+1 min"
+                    accessibilityLabel={`+1 min on ${timer.label} alert`}
+                    variant="bannerSecondary"
+                    onPress={() => dispatch(updateTimer(timer.id, extendTimer))}
+                    style={styles.button}
+                />
+                <TimerButton
+                    label="Dismiss"
+                    accessibilityLabel={`Dismiss ${timer.label} alert`}
+                    variant="bannerPrimary"
+                    onPress={() => dispatch(removeTimer(timer))}
+                    style={styles.button}
+                />
+            </View>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        padding: 8,
+        paddingLeft: 16,
+        borderRadius: CARD_RADIUS,
+        backgroundColor: colors.accent,
+    },
+    summary: {flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE},
+    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '60%'},
+    button: {paddingHorizontal: 8},
+}));

@@ -1,0 +1,71 @@
+import {type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {type Step} from '../../entities/challenge';
+import {defineStepTimer, getStepTimerId, startTimer} from '../../entities/timer';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectEndedTimers, selectTimerById} from '../../store/timers/timersSlice';
+import {saveTimer} from '../../store/timers/timerThunks';
+import {CONTROL_HEIGHT} from '../../styles/metrics';
+import {Card} from '../Card';
+import {TimerButton} from './TimerButton';
+import {TimerControls} from './TimerControls';
+import {TimerDial} from './TimerDial';
+import {TimerReadout} from './TimerReadout';
+import {useUndoableRemoval} from './useUndoableRemoval';
+
+interface Props {
+    cookId: string;
+    stepIndex: number;
+    step: Step;
+}
+
+/** Below this window height, divided by the font scale, the dial would leave too little room for the step's text. */
+const MIN_HEIGHT_FOR_DIAL = 760;
+
+/** The timer of a recipe step. Renders nothing for a step that has none. */
+export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null {
+    const dispatch = useAppDispatch();
+    const {height, fontScale} = useWindowDimensions();
+    const timer = useAppSelector(state => selectTimerById(state, getStepTimerId(cookId, step.id)));
+    const isBannerShown = useAppSelector(state => selectEndedTimers(state).length > 0);
+    const {removedTimer, removeWithUndo, restoreTimer} = useUndoableRemoval();
+    const definition = timer ?? defineStepTimer(cookId, stepIndex, step);
+    const isCompact = isBannerShown || height / Math.max(1, fontScale) < MIN_HEIGHT_FOR_DIAL;
+
+    if (definition === null) {
+        return null;
+    }
+    return (
+        <Card style={isCompact && styles.compactCard}>
+            {isCompact ? <TimerReadout timer={definition} /> : <TimerDial timer={definition} />}
+            <View style={[styles.buttons, !isCompact && styles.tallButtons]}>
+                {timer === undefined && removedTimer?.id === definition.id && (
+                    <TimerButton
+                        label="Undo"
+                        accessibilityLabel="Undo reset"
+                        variant="secondary"
+                        icon="rotate-left"
+                        onPress={() => restoreTimer(removedTimer)}
+                    />
+                )}
+                {timer === undefined ? (
+                    <TimerButton
+                        label="Start timer"
+                        accessibilityLabel={`Start timer: ${definition.label}`}
+                        variant="primary"
+                        icon="play"
+                        onPress={() => dispatch(saveTimer(startTimer(definition, Date.now())))}
+                    />
+                ) : (
+                    <TimerControls timer={timer} onRemove={removeWithUndo} />
+                )}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    compactCard: {padding: 12, paddingTop: 8, gap: 8},
+    buttons: {flexDirection: 'row', gap: 8},
+    tallButtons: {minHeight: CONTROL_HEIGHT},
+});

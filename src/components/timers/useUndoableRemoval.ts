@@ -1,0 +1,39 @@
+import {useEffect, useState} from 'react';
+import {type Timer} from '../../entities/timer';
+import {useAppDispatch} from '../../hooks/useStore';
+import {removeTimer, saveTimer} from '../../store/timers/timerThunks';
+
+const UNDO_TIMEOUT_MS = 15_000;
+
+interface UndoableRemoval {
+    /** Null once the removal can no longer be undone. */
+    removedTimer: Timer | null;
+    removeWithUndo: (timer: Timer) => void;
+    /** A running timer returns with its original end time, because the food kept cooking. */
+    restoreTimer: (timer: Timer) => void;
+}
+
+export function useUndoableRemoval(): UndoableRemoval {
+    const dispatch = useAppDispatch();
+    const [removedTimer, setRemovedTimer] = useState<Timer | null>(null);
+
+    useEffect(() => {
+        if (removedTimer !== null) {
+            const timeoutId = setTimeout(() => setRemovedTimer(null), UNDO_TIMEOUT_MS);
+            return () => clearTimeout(timeoutId);
+        }
+    }, [removedTimer]);
+
+    return {
+        removedTimer,
+        removeWithUndo(timer) {
+            dispatch(removeTimer(timer));
+            setRemovedTimer(timer);
+        },
+        restoreTimer(timer) {
+            if (dispatch(saveTimer(timer))) {
+                setRemovedTimer(null);
+            }
+        },
+    };
+}

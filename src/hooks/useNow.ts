@@ -1,0 +1,33 @@
+import {useEffect, useReducer} from 'react';
+import {SECOND_MS} from '../entities/time';
+import {useIsScreenVisible} from './useIsScreenVisible';
+
+/**
+ * Returns the current time. While the screen is visible, the caller renders again at each whole second before and
+ * after `anchorMs`, so a countdown neither drifts nor skips a digit. Null stops the ticks.
+ */
+export function useNow(anchorMs: number | null): number {
+    const isVisible = useIsScreenVisible();
+    const [, forceRender] = useReducer((tickCount: number) => tickCount + 1, 0);
+
+    useEffect(() => {
+        if (anchorMs === null || !isVisible) {
+            return;
+        }
+        const phaseMs = anchorMs % SECOND_MS;
+        let timeoutId: ReturnType<typeof setTimeout>;
+
+        function scheduleTick(): void {
+            const delayMs = SECOND_MS - ((Date.now() - phaseMs) % SECOND_MS);
+            timeoutId = setTimeout(() => {
+                forceRender();
+                scheduleTick();
+            }, delayMs);
+        }
+
+        scheduleTick();
+        return () => clearTimeout(timeoutId);
+    }, [anchorMs, isVisible]);
+
+    return Date.now();
+}

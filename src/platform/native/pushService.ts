@@ -1,0 +1,90 @@
+import notifee, {
+    AlarmType,
+    AndroidNotificationSetting,
+    type Notification,
+    type Trigger,
+    TriggerType,
+} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import {SECOND_MS} from '../../entities/time';
+import {type ListedNotification, type LocalNotification, type PushService} from '../pushService';
+import {createTaskQueue} from '../taskQueue';
+import {buildNotifeeNotification, CHANNEL_OPTIONS, readPayload, TIMER_CATEGORY} from './notifeeContent';
+import {registerNotifeeHandlers} from './notifeeEvents';
+
+/** Notifee throws for a past timestamp, and iOS never fires a trigger whose second has begun. */
+const MIN_TRIGGER_DELAY_MS = 2000;
+
+const INEXACT_ALARM_TYPE = AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+
+async function canScheduleExactAlarms(): Promise<boolean> {
+    const {android} = await notifee.getNotificationSettings();
+    return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+/** Notifee accepts an exact alarm that Android denies, schedules nothing and reports no error. */
+async function getAlarmType({channel}: LocalNotification): Promise<AlarmType> {
+    if (!(await canScheduleExactAlarms())) {
+        return INEXACT_ALARM_TYPE;
+    }
+    // Doze never defers an alarm clock, but the system shows it as the next alarm, which would mislead for a reminder.
+    return channel === 'timer_alerts' ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+}
+
+async function scheduleNotification(notification: LocalNotification): Promise<void> {
+    const {id, channel, firesAtMs, countdownEndsAtMs} = notification;
+    const isIos = Platform.OS === 'ios';
+    if (isIos && countdownEndsAtMs !== undefined) {
+        return;
+    }
+    // Each of these is idempotent, and does nothing on the other platform.
+    await notifee.createChannel(CHANNEL_OPTIONS[channel].androidChannel);
+    await notifee.setNotificationCategories([TIMER_CATEGORY]);
+    const alarmType = await getAlarmType(notification);
+
+    if (firesAtMs === null || firesAtMs - Date.now() < MIN_TRIGGER_DELAY_MS) {
+        await notifee.cancelTriggerNotification(id);
+        await notifee.displayNotification(buildNotifeeNotification(notification));
+        return;
+    }
+    await notifee.createTriggerNotification(buildNotifeeNotification(notification), {
+        type: TriggerType.TIMESTAMP,
+        // iOS truncates the timestamp to seconds, which would fire it early.
+        timestamp: isIos ? Math.ceil(firesAtMs / SECOND_MS) * SECOND_MS : firesAtMs,
+        alarmManager: {type: alarmType},
+    });
+}
+
+function toListedNotification(notification: Notification, pendingTrigger?: Trigger): ListedNotification | null {
+    const payload = readPayload(notification);
+    const alarmManager = pendingTrigger?.type === TriggerType.TIMESTAMP && pendingTrigger.alarmManager;
+    const hasPendingInexactAlarm = typeof alarmManager === 'object' && alarmManager.type === INEXACT_ALARM_TYPE;
+    return payload && {...payload, hasPendingInexactAlarm};
+}
+
+async function listNotifications(): Promise<ListedNotification[]> {
+    // In this order, a trigger that fires between the two calls is not missed, and its displayed entry wins.
+    const scheduled = await notifee.getTriggerNotifications();
+    const displayed = await notifee.getDisplayedNotifications();
+    const pending = scheduled.filter(({notification}) => !displayed.some(({id}) => id === notification.id));
+    return [
+        ...pending.map(({notification, trigger}) => toListedNotification(notification, trigger)),
+        ...displayed.map(({notification}) => toListedNotification(notification)),
+    ].filter(notification => notification !== null);
+}
+
+/** Adapts Notifee, which delivers local notifications only and therefore issues no token. */
+export function createPushService(): PushService {
+    // Android runs Notifee's calls on a thread pool, where a cancellation could overtake the call that it cancels.
+    const enqueueTask = createTaskQueue();
+    return {
+        ...registerNotifeeHandlers(),
+        register: async () => null,
+        unregister: () => enqueueTask(() => notifee.cancelAllNotifications()),
+        scheduleNotification: notification => enqueueTask(() => scheduleNotification(notification)),
+        cancelNotification: id => enqueueTask(() => notifee.cancelNotification(id)),
+        listNotifications,
+        canScheduleExactAlarms,
+        openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+    };
+}

@@ -1,0 +1,75 @@
+import {type Unsubscribe} from '../../platform/subscription';
+import {selectIsForeground} from '../connection/connectionSlice';
+import {onStateEntered} from '../observers';
+import {type AppStore, type AppThunk} from '../types';
+import {alertAccessChanged, selectAlertAccess} from './alertAccessSlice';
+
+function refreshAlertAccess(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, {permissions, pushService}) => {
+        const hasNotificationPermission = (await permissions.checkPermission('notifications')) === 'granted';
+        const hasExactAlarms = await pushService.canScheduleExactAlarms();
+        dispatch(alertAccessChanged({hasNotificationPermission, hasExactAlarms}));
+    };
+}
+
+/** Reads the settings at launch and on each return to the foreground, which follows any visit to the system settings. */
+export function startAlertAccessMonitor(store: AppStore): Unsubscribe {
+    store.dispatch(refreshAlertAccess());
+    return onStateEntered(store, selectIsForeground, () => store.dispatch(refreshAlertAccess()));
+}
+
+/** Shows `reason` before the system's prompt, which iOS shows only once. Does nothing when no prompt can be shown. */
+export function offerNotificationPermission(reason: string): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, {dialogs, permissions}) => {
+        const isAccepted =
+            (await permissions.checkPermission('notifications')) === 'requestable' &&
+            (await dialogs.requestConfirmation({
+                title: 'Turn on notifications?',
+                message: reason,
+                confirmLabel: 'Continue',
+                cancelLabel: 'Not now',
+            }));
+        if (isAccepted) {
+            await permissions.requestPermission('notifications');
+        }
+        await dispatch(refreshAlertAccess());
+    };
+}
+
+/** Shows the system's prompt, or opens the system settings when only they can grant the permission. */
+export function enableNotifications(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, {permissions}) => {
+        if ((await permissions.requestPermission('notifications')) === 'blocked') {
+            await permissions.openSettings();
+        }
+        await dispatch(refreshAlertAccess());
+    };
+}
+
+/** Offers each setting that a timer's alert needs and lacks. Only the first call has any effect. */
+export function offerTimerAlertAccess(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, {dialogs, pushService}) => {
+        if (selectAlertAccess(getState()).wasOfferedForTimers) {
+            return;
+        }
+        dispatch(alertAccessChanged({wasOfferedForTimers: true}));
+        await dispatch(
+            offerNotificationPermission(
+                'Your timer is running. With notifications on, it rings even when your phone is locked or you’re in another app.',
+            ),
+        );
+        const {hasNotificationPermission, hasExactAlarms} = selectAlertAccess(getState());
+        if (!hasNotificationPermission || hasExactAlarms) {
+            return;
+        }
+        const isAccepted = await dialogs.requestConfirmation({
+            title: 'Ring right on time?',
+            message: 'Your timer is running, but it may ring late until you allow “Alarms & reminders” for Sautéday.',
+            confirmLabel: 'Open settings',
+            cancelLabel: 'Not now',
+        });
+        if (isAccepted) {
+            await pushService.openExactAlarmSettings();
+        }
+    };
+}

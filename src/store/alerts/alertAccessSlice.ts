@@ -1,0 +1,31 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+/** The system settings as they were last read. */
+interface AlertAccessState {
+    hasNotificationPermission: boolean;
+    hasExactAlarms: boolean;
+    /** True once the first timer has offered the settings that were missing. */
+    wasOfferedForTimers: boolean;
+}
+
+const initialState: AlertAccessState = {
+    hasNotificationPermission: true,
+    hasExactAlarms: true,
+    wasOfferedForTimers: false,
+};
+
+export const alertAccessSlice = createSlice({
+    name: 'alertAccess',
+    initialState,
+    reducers: {
+        alertAccessChanged(state, {payload: changes}: PayloadAction<Partial<AlertAccessState>>) {
+            Object.assign(state, changes);
+        },
+    },
+    selectors: {
+        selectAlertAccess: state => state,
+    },
+});
+
+export const {alertAccessChanged} = alertAccessSlice.actions;
+export const {selectAlertAccess} = alertAccessSlice.selectors;

@@ -1,0 +1,174 @@
+import {pauseTimer, resumeTimer} from '../../../src/entities/timer';
+import {cookTimersRemoved} from '../../../src/store/timers/timersSlice';
+import {removeTimer, saveTimer, updateTimer} from '../../../src/store/timers/timerThunks';
+import {installFakeClock} from '../../support/clock';
+import {createPhone} from '../../support/phone';
+import {buildCustomTimer, buildRunningTimer} from '../../support/timerBuilders';
+import {startTimerSession} from '../../support/timerSession';
+
+let phone;
+let pushService;
+let session;
+
+function getAlertTimes() {
+    return pushService.getDeliveries('timer_alerts').map(alert => alert.deliveryTimeMs);
+}
+
+function getTitles(notifications) {
+    return notifications.map(notification => notification.title);
+}
+
+beforeEach(async () => {
+    installFakeClock(0);
+    phone = createPhone();
+    pushService = phone.pushService;
+    session = await startTimerSession(phone);
+});
+
+describe('a 90 s timer', () => {
+    beforeEach(() => session.dispatch(saveTimer(buildCustomTimer('Eggs', 90))));
+
+    test('has exactly one scheduled alert after a relaunch at 50 s', async () => {
+        await session.relaunch(50_000);
+
+        expect(pushService.getScheduled()).toMatchObject([{firesAtMs: 90_000}]);
+    });
+
+    test('is scheduled again at launch when the system has lost its alert', async () => {
+        await pushService.unregister();
+
+        await session.relaunch(50_000);
+
+        expect(pushService.getScheduled()).toMatchObject([{firesAtMs: 90_000}]);
+    });
+
+    test('raises no second alert at a launch 4 minutes after its end', async () => {
+        await session.relaunch(330_000);
+
+        expect(getAlertTimes()).toEqual([90_000]);
+    });
+
+    test('alerts only 60 s after the resume when it is paused at 30 s for 10 minutes', async () => {
+        await session.advanceClock(30_000);
+        await session.dispatch(updateTimer('Eggs', pauseTimer));
+        await session.advanceClock(600_000);
+        await session.dispatch(updateTimer('Eggs', resumeTimer));
+        await session.advanceClock(600_000);
+
+        expect(getAlertTimes()).toEqual([690_000]);
+    });
+
+    test('keeps its alert when the timers of another cook are removed', async () => {
+        await session.dispatch(saveTimer(buildRunningTimer({cook_id: 'cook-2'})));
+
+        await session.dispatch(cookTimersRemoved('cook-2'));
+
+        expect(getTitles(pushService.getScheduled())).toEqual(['Time’s up: Eggs']);
+    });
+
+    test('survives the dismissal of its countdown', async () => {
+        await pushService.emitResponse('dismiss', pushService.getDisplayed('timer_countdowns')[0]);
+
+        expect(session.getTimers()).toMatchObject([{status: 'running'}]);
+    });
+
+    describe('that has ended', () => {
+        let alert;
+
+        beforeEach(async () => {
+            await session.advanceClock(100_000);
+            [alert] = pushService.getDisplayed('timer_alerts');
+        });
+
+        test('keeps ringing in the foreground', () => {
+            expect(getTitles(pushService.getDisplayed())).toEqual(['Time’s up: Eggs']);
+        });
+
+        test('stops ringing when it is dismissed in the app', async () => {
+            await session.dispatch(removeTimer(session.getTimers()[0]));
+
+            expect(pushService.getDisplayed()).toEqual([]);
+        });
+
+        test('is removed by Dismiss on its alert', async () => {
+            await pushService.emitResponse('dismiss', alert);
+
+            expect(session.getTimers()).toEqual([]);
+        });
+
+        test('is rescheduled by +1 min before the background task ends', async () => {
+            await pushService.emitResponse('extend', alert);
+            session.kill();
+
+            expect(pushService.getScheduled()).toMatchObject([{firesAtMs: 160_000}]);
+        });
+
+        test('gains one minute when +1 min is reported twice', async () => {
+            await pushService.emitResponse('extend', alert);
+            await pushService.emitResponse('extend', alert);
+
+            expect(session.getTimers()).toMatchObject([{ends_at_ms: 160_000}]);
+        });
+    });
+});
+
+test('a 12-hour timer alerts once across a reboot', async () => {
+    await session.dispatch(saveTimer(buildCustomTimer('Rise', 43_200)));
+
+    const rebootedSession = await session.relaunch(3_600_000);
+    await rebootedSession.relaunch(43_200_000);
+
+    expect(getAlertTimes()).toEqual([43_200_000]);
+});
+
+test('two timers that end in the same second raise two labelled alerts', async () => {
+    await session.dispatch(saveTimer(buildCustomTimer('Eggs')), saveTimer(buildCustomTimer('Toast')));
+
+    await session.advanceClock(90_000);
+
+    expect(getTitles(pushService.getDisplayed())).toEqual(['Time’s up: Eggs', 'Time’s up: Toast']);
+});
+
+describe('with a 20-minute timer and then a 5-minute timer, the lock screen', () => {
+    beforeEach(async () => {
+        await session.dispatch(saveTimer(buildCustomTimer('Rice', 1200)));
+        await session.dispatch(saveTimer(buildCustomTimer('Eggs', 300)));
+        session.kill();
+    });
+
+    test('counts down both', () => {
+        expect(pushService.getDisplayed().map(countdown => countdown.countdownEndsAtMs)).toEqual([1_200_000, 300_000]);
+    });
+
+    test('still counts down the 20 minutes after the 5 have ended', async () => {
+        await session.advanceClock(300_000);
+
+        expect(getTitles(pushService.getDisplayed('timer_countdowns'))).toEqual(['Rice']);
+    });
+});
+
+describe('without exact alarms, an alert', () => {
+    beforeEach(async () => {
+        pushService.hasExactAlarms = false;
+        await session.dispatch(saveTimer(buildRunningTimer()));
+    });
+
+    test('is scheduled inexactly', () => {
+        expect(pushService.getScheduled()).toMatchObject([{isExact: false}]);
+    });
+
+    test('is rescheduled exactly once the setting is granted', async () => {
+        await session.setForeground(false);
+        pushService.hasExactAlarms = true;
+        await session.setForeground(true);
+
+        expect(pushService.getScheduled()).toMatchObject([{isExact: true}]);
+    });
+
+    test('rings once and on time while the app is open', async () => {
+        await session.advanceClock(90_000);
+        await session.advanceClock(600_000);
+
+        expect(getAlertTimes()).toEqual([90_000]);
+    });
+});
