@@ -25,3 +25,6 @@ export const DEV_PORTS = getBackendPorts(devConfig, 9400);
 
 /** Distinct from `DEV_PORTS`, so that `npm test` runs beside `npm run dev`. */
 export const TEST_PORTS = getBackendPorts(testConfig, 19400);
+
+/** React Native's default, at which the debug builds look for the bundle. */
+export const METRO_PORT = 8081;
