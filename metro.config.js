@@ -1,3 +1,8 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const projectPattern = __dirname.replace(/\W/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+    // The emulators and the tests write to these directories while Metro watches the project.
+    resolver: {blockList: new RegExp(`^${projectPattern}/(\\.local|screenshots|test-results)(/|$)`)},
+});

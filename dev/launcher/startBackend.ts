@@ -1,0 +1,86 @@
+import {execFileSync} from 'node:child_process';
+import {mkdir, mkdtemp, readFile, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {type BackendPorts, PROJECT_ID} from '../backend';
+import {PROJECT_DIRECTORY} from '../directories';
+import {startMediaServer} from '../media/mediaServer';
+import {getMediaEnvironment} from '../media/settings';
+import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
+import {type Launcher} from './runLauncher';
+import {startService} from './startService';
+
+export interface BackendOptions {
+    /** The Firebase configuration that declares the emulators' `ports`. */
+    configFileName: string;
+    ports: BackendPorts;
+    /** A debugger can attach to the functions here. */
+    inspectorPort: number;
+    /** Receives the logs and the data. */
+    directory: string;
+    /** Deletes the data of the previous run. */
+    shouldReset: boolean;
+    shouldExportOnExit: boolean;
+}
+
+export function getBackendPaths(directory: string): Record<'logPath' | 'dataDirectory' | 'exportDirectory', string> {
+    const dataDirectory = join(directory, 'data');
+    return {
+        logPath: join(directory, 'emulators.log'),
+        dataDirectory,
+        exportDirectory: join(dataDirectory, 'emulators'),
+    };
+}
+
+async function startEmulators(launcher: Launcher, options: BackendOptions): Promise<void> {
+    const {configFileName, ports, inspectorPort, directory, shouldExportOnExit} = options;
+    const {logPath, exportDirectory} = getBackendPaths(directory);
+    // The CLI finds the emulators to export through a file in TMPDIR that is named after the project alone.
+    const temporaryDirectory = await mkdtemp(join(tmpdir(), 'sauteday-'));
+    launcher.registerCleanup(() => rm(temporaryDirectory, {recursive: true, force: true}));
+    await startService(launcher, {
+        name: 'The Firebase emulators',
+        command: 'firebase',
+        args: [
+            'emulators:start',
+            `--config=${join(PROJECT_DIRECTORY, configFileName)}`,
+            `--project=${PROJECT_ID}`,
+            '--only=auth,firestore,functions',
+            // Runs all functions in one process, one call at a time. The default is a process for each function.
+            `--inspect-functions=${inspectorPort}`,
+            ...(shouldExportOnExit ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
+        ],
+        workingDirectory: directory,
+        environment: {
+            ...getMediaEnvironment(ports.media),
+            FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+            METADATA_SERVER_DETECTION: 'none',
+            NO_UPDATE_NOTIFIER: '1',
+            TMPDIR: temporaryDirectory,
+        },
+        logPath,
+        readyText: 'All emulators ready',
+    });
+    // The CLI reports that it is ready even when the functions throw on import.
+    if ((await readFile(logPath, 'utf8')).includes('Failed to load function definition')) {
+        throw new Error(`The functions failed to load. See ${logPath}`);
+    }
+}
+
+/** Builds the functions, then runs the emulators and the media fake until `launcher` ends. */
+export async function startBackend(launcher: Launcher, options: BackendOptions): Promise<void> {
+    const {ports, inspectorPort, directory, shouldReset} = options;
+    assertEmulatorsInstalled();
+    await assertPortsFree({...ports, 'functions inspector': inspectorPort});
+    execFileSync('npm', ['run', '--silent', 'build', '--workspace=functions'], {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
+
+    const {dataDirectory} = getBackendPaths(directory);
+    if (shouldReset) {
+        await rm(dataDirectory, {recursive: true, force: true});
+    }
+    await mkdir(dataDirectory, {recursive: true});
+    const mediaServer = await startMediaServer({port: ports.media, directory: join(dataDirectory, 'media')});
+    launcher.registerCleanup(mediaServer.close);
+    console.log('Starting the emulators…');
+    await startEmulators(launcher, options);
+}
