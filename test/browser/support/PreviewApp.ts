@@ -1,0 +1,69 @@
+import {PORTS} from './backend';
+
+/** `target` is `auth`, `firestore`, `functions`, `media`, or the name of one callable. */
+function buildUrlMatcher(target) {
+    return url => (target in PORTS ? Number(url.port) === PORTS[target] : url.pathname.endsWith(`/${target}`));
+}
+
+/** One phone: the preview in a browser context of its own. */
+export class PreviewApp {
+    constructor(page) {
+        this.page = page;
+        /** The visible screen and its top bar. Covered screens stay in `page`. */
+        this.screen = page.getByRole('main');
+        this.alert = page.getByRole('alertdialog');
+        this.shareSheet = page.getByRole('dialog', {name: 'Share', exact: true});
+    }
+
+    /** Starts the app, or kills and restarts it. `link` is the URL that launches it. */
+    async launch(link) {
+        const query = link === undefined ? '' : `?${new URLSearchParams({link})}`;
+        await this.page.goto(`${process.env.PREVIEW_URL}/phone.html${query}`);
+    }
+
+    /** A string `name` must match exactly. */
+    pressButton(name) {
+        return this.page.getByRole('button', {name, exact: true}).click();
+    }
+
+    pressAlertButton(name) {
+        return this.alert.getByRole('button', {name, exact: true}).click();
+    }
+
+    selectTab(name) {
+        return this.page.getByRole('tab', {name, exact: true}).click();
+    }
+
+    updateSettings(changes) {
+        return this.page.evaluate(settings => window.device.updateSettings(settings), changes);
+    }
+
+    setOffline(isOffline) {
+        return this.updateSettings({isOffline});
+    }
+
+    openLink(url) {
+        return this.page.evaluate(link => window.device.openLink(link), url);
+    }
+
+    pressHardwareBack() {
+        return this.page.evaluate(() => window.device.pressBackButton());
+    }
+
+    /** Holds new requests to `target`. Resolves to a function that releases them. */
+    async stallRequests(target) {
+        let releaseRequests;
+        const released = new Promise(resolve => {
+            releaseRequests = resolve;
+        });
+        await this.page.route(buildUrlMatcher(target), route => released.then(() => route.fallback()));
+        return releaseRequests;
+    }
+
+    /** Ends new requests to `target` with a network error. Resolves to a function that removes the fault. */
+    async failRequests(target) {
+        const urlMatcher = buildUrlMatcher(target);
+        await this.page.route(urlMatcher, route => route.abort());
+        return () => this.page.unroute(urlMatcher);
+    }
+}
