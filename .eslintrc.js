@@ -22,7 +22,7 @@ module.exports = {
     root: true,
     extends: '@react-native',
     plugins: ['import'],
-    ignorePatterns: ['android/', 'ios/', 'functions/lib/', 'build/', 'screenshots/', 'test-results/'],
+    ignorePatterns: ['android/', 'ios/', 'functions/lib/', 'build/', '/screenshots/', 'test-results/'],
     settings: {'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}}},
     rules: {
         curly: 'error',

@@ -50,18 +50,18 @@ export function WelcomeScreen(): ReactElement {
             <ListCard>
                 <ListRow
                     leading={<IconTile icon="utensils" />}
-                    title="A new recipe every Saturday"
+                    title="A recipe every Saturday"
                     subtitle="Each one teaches a technique"
                 />
                 <ListRow
                     leading={<IconTile icon="stopwatch" />}
                     title="Step by step, with timers"
-                    subtitle="Even in a kitchen with no signal"
+                    subtitle="Even with no signal"
                 />
                 <ListRow
                     leading={<IconTile icon="user-group" />}
                     title="Better with company"
-                    subtitle="Share with everyone, or just your group"
+                    subtitle="Share with your own groups"
                 />
             </ListCard>
         </ScrollScreen>
@@ -70,6 +70,6 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
     brand: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, paddingVertical: 16},
-    appIcon: {width: 112, height: 112, marginBottom: 8, borderRadius: 28},
-    tagline: {maxWidth: 240, textAlign: 'center'},
+    appIcon: {width: 96, height: 96, borderRadius: 24},
+    tagline: {paddingHorizontal: 24, textAlign: 'center'},
 });
