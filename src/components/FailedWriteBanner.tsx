@@ -12,6 +12,7 @@ import {Text} from './Text';
 /** A kind of write that is not listed shows its failure beside its own content. */
 const FAILURE_MESSAGES: Partial<Record<Write['kind'], string>> = {
     profile: "Your profile changes weren't saved",
+    cook: "Your cooking progress wasn't saved",
 };
 
 function isShownInBanner(job: WriteJob): boolean {

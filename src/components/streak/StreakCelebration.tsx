@@ -1,0 +1,53 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement, useEffect} from 'react';
+import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectDisplayedStreak, selectStreakRecord} from '../../store/streak/streakSelectors';
+import {Card} from '../Card';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {RecentWeeks} from './RecentWeeks';
+import {formatStreakTitle} from './streakText';
+
+const BADGE_SIZE = 72;
+
+/** The streak just after a Finish. Reanimated skips the animation when the system reduces motion. */
+export function StreakCelebration(): ReactElement {
+    const styles = useStyles();
+    const weekCount = useAppSelector(selectDisplayedStreak);
+    const {best_streak} = useAppSelector(selectStreakRecord);
+    const badgeScale = useSharedValue(0.3);
+    const badgeStyle = useAnimatedStyle(() => ({transform: [{scale: badgeScale.value}]}));
+    const isBestStreak = weekCount > 1 && weekCount === best_streak;
+
+    useEffect(() => badgeScale.set(withSpring(1, {duration: 500, dampingRatio: 0.5})), [badgeScale]);
+
+    return (
+        <Card aria-live="polite" style={styles.card}>
+            <Animated.View style={[styles.badge, badgeStyle]}>
+                <Icon name="fire" size={34} color="onAccent" />
+            </Animated.View>
+            <Text variant="heading" style={styles.text}>
+                {formatStreakTitle(weekCount)}
+            </Text>
+            <RecentWeeks />
+            <Text variant="caption" color="mutedText" style={styles.text}>
+                {isBestStreak && 'Your best yet. '}
+                Cook next week to make it {weekCount + 1}.
+            </Text>
+        </Card>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    card: {alignItems: 'center'},
+    badge: {
+        width: BADGE_SIZE,
+        height: BADGE_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: BADGE_SIZE / 2,
+        backgroundColor: colors.accent,
+    },
+    text: {textAlign: 'center'},
+}));

@@ -1,0 +1,81 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Footer} from '../../components/Footer';
+import {CookTimerBar} from '../../components/timers/CookTimerBar';
+import {CustomTimerSheet} from '../../components/timers/CustomTimerSheet';
+import {type Challenge} from '../../entities/challenge';
+import {type Cook, formatCookProgress, getCurrentStep, getStepIndex} from '../../entities/cook';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useAppDispatch} from '../../hooks/useStore';
+import {useTopBar} from '../../hooks/useTopBar';
+import {moveCookToStep} from '../../store/cooks/cookThunks';
+import {SCREEN_MARGIN} from '../../styles/metrics';
+import {IngredientsSheet} from './IngredientsSheet';
+import {StepButtons} from './StepButtons';
+import {StepPage} from './StepPage';
+import {StepProgressBar} from './StepProgressBar';
+import {useConfirmFinish} from './useConfirmFinish';
+import {useKeepAwake} from './useKeepAwake';
+
+interface Props {
+    cook: Cook;
+    recipe: Challenge;
+}
+
+export function CookSteps({cook, recipe}: Props): ReactElement {
+    const dispatch = useAppDispatch();
+    const {Pager} = useDependencies();
+    const [openSheet, setOpenSheet] = useState<'ingredients' | 'customTimer' | null>(null);
+    const confirmFinish = useConfirmFinish(cook);
+    const currentStepIndex = getStepIndex(cook, recipe);
+    useKeepAwake();
+    useTopBar({
+        title: formatCookProgress(cook, recipe),
+        // The top bar stays pressable above a sheet, and replacing that sheet would lose its typed text.
+        button: {icon: 'list', label: 'All ingredients', onPress: () => setOpenSheet(openSheet ?? 'ingredients')},
+    });
+
+    function moveToStep(stepIndex: number): void {
+        dispatch(moveCookToStep(cook.id, stepIndex));
+    }
+
+    function closeSheet(): void {
+        setOpenSheet(null);
+    }
+
+    return (
+        <>
+            <StepProgressBar stepIndex={currentStepIndex} stepCount={recipe.steps.length} />
+            <Pager pageIndex={currentStepIndex} onPageChange={moveToStep}>
+                {recipe.steps.map((step, stepIndex) => (
+                    <StepPage key={step.id} cook={cook} recipe={recipe} step={step} stepIndex={stepIndex} />
+                ))}
+            </Pager>
+            <View style={styles.timerBar}>
+                <CookTimerBar
+                    cookId={cook.id}
+                    currentStepId={getCurrentStep(cook, recipe).id}
+                    onAddTimer={() => setOpenSheet('customTimer')}
+                />
+            </View>
+            <Footer>
+                <StepButtons
+                    stepIndex={currentStepIndex}
+                    stepCount={recipe.steps.length}
+                    onStepChange={moveToStep}
+                    onFinish={confirmFinish}
+                />
+            </Footer>
+            {openSheet === 'ingredients' && (
+                <IngredientsSheet recipe={recipe} servings={cook.servings} onClose={closeSheet} />
+            )}
+            {openSheet === 'customTimer' && (
+                <CustomTimerSheet cookId={cook.id} stepIndex={currentStepIndex} onClose={closeSheet} />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    timerBar: {paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8},
+});

@@ -1,0 +1,52 @@
+import {type ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
+import {Text} from '../../components/Text';
+import {StepTimer} from '../../components/timers/StepTimer';
+import {type Challenge, type Step} from '../../entities/challenge';
+import {type Cook} from '../../entities/cook';
+import {getStepIngredientLines} from '../../entities/ingredientLine';
+import {useProfile} from '../../hooks/useProfile';
+import {SCREEN_MARGIN} from '../../styles/metrics';
+
+interface Props {
+    cook: Cook;
+    recipe: Challenge;
+    step: Step;
+    stepIndex: number;
+}
+
+/** One step. Its text and ingredients scroll when they do not fit, so that its timer stays in view. */
+export function StepPage({cook, recipe, step, stepIndex}: Props): ReactElement {
+    const [{units}] = useProfile();
+    const lines = getStepIngredientLines(recipe, step, {servings: cook.servings, units});
+    return (
+        <View style={styles.page}>
+            <ScrollView
+                persistentScrollbar
+                alwaysBounceVertical={false}
+                style={styles.instructions}
+                contentContainerStyle={styles.instructionsContent}>
+                <Text variant="step">{step.text}</Text>
+                {lines.length > 0 && (
+                    <ChipGroup>
+                        {lines.map(({id, amount, name}) => (
+                            <Chip key={id}>
+                                {amount !== '' && <Text variant="captionBold">{amount} </Text>}
+                                {name}
+                            </Chip>
+                        ))}
+                    </ChipGroup>
+                )}
+            </ScrollView>
+            <StepTimer cookId={cook.id} stepIndex={stepIndex} step={step} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: {flex: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN},
+    instructions: {flexGrow: 0},
+    instructionsContent: {gap: 12},
+});

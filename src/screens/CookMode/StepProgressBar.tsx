@@ -1,0 +1,33 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement} from 'react';
+import {View} from 'react-native';
+import {SCREEN_MARGIN} from '../../styles/metrics';
+
+interface Props {
+    stepIndex: number;
+    stepCount: number;
+}
+
+export function StepProgressBar({stepIndex, stepCount}: Props): ReactElement {
+    const styles = useStyles();
+    return (
+        <View
+            accessible
+            role="progressbar"
+            aria-label="Steps"
+            aria-valuemin={0}
+            aria-valuemax={stepCount}
+            aria-valuenow={stepIndex + 1}
+            style={styles.bar}>
+            {Array.from({length: stepCount}, (_, index) => (
+                <View key={index} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
+            ))}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    bar: {flexDirection: 'row', gap: 4, marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 12},
+    segment: {flex: 1, height: 5, borderRadius: 3, backgroundColor: colors.border},
+    reachedSegment: {backgroundColor: colors.primary},
+}));

@@ -1,0 +1,15 @@
+import {useEffect} from 'react';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
+
+/** Keeps the display on while the screen that contains the calling component is visible. */
+export function useKeepAwake(): void {
+    const {keepAwake} = useDependencies();
+    const isVisible = useIsScreenVisible();
+    useEffect(() => {
+        if (isVisible) {
+            keepAwake.setEnabled(true);
+            return () => keepAwake.setEnabled(false);
+        }
+    }, [keepAwake, isVisible]);
+}

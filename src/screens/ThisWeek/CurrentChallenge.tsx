@@ -1,0 +1,49 @@
+import {type ReactElement} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {ErrorState} from '../../components/ErrorState';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {
+    selectCanLoadChallenges,
+    selectCurrentChallenge,
+    selectIsChallengeDue,
+} from '../../store/challenges/challengeSelectors';
+import {selectHasChallengeList} from '../../store/challenges/challengesSlice';
+import {refreshChallenges} from '../../store/challenges/challengeThunks';
+import {ChallengeCard} from './ChallengeCard';
+import {ChallengeCardSkeleton} from './ChallengeCardSkeleton';
+import {DueChallengeNotice} from './DueChallengeNotice';
+
+/** The week's challenge, or the reason why there is none to show. */
+export function CurrentChallenge(): ReactElement {
+    const dispatch = useAppDispatch();
+    const challenge = useAppSelector(selectCurrentChallenge);
+    const hasList = useAppSelector(selectHasChallengeList);
+    const isChallengeDue = useAppSelector(selectIsChallengeDue);
+    const canLoad = useAppSelector(selectCanLoadChallenges);
+
+    function retryRefresh(): void {
+        dispatch(refreshChallenges());
+    }
+
+    if (challenge !== undefined) {
+        return (
+            <>
+                {isChallengeDue && !canLoad && <DueChallengeNotice onRetry={retryRefresh} />}
+                <ChallengeCard challenge={challenge} />
+            </>
+        );
+    }
+    if (!canLoad && (isChallengeDue || !hasList)) {
+        return <ErrorState subject="this week's challenge" onRetry={retryRefresh} />;
+    }
+    if (!hasList) {
+        return <ChallengeCardSkeleton />;
+    }
+    return (
+        <EmptyState
+            icon="calendar-day"
+            title="First challenge arrives Saturday morning"
+            message="Come back at 8:00 for a new recipe, and bring your appetite."
+        />
+    );
+}

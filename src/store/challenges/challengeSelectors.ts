@@ -1,0 +1,55 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {type ChallengeSummary} from '../../entities/challenge';
+import {selectReleasedWeekDate} from '../calendar/calendarSlice';
+import {selectIsOnline} from '../connection/connectionSlice';
+import {selectActiveCook, selectActiveCooks} from '../cooks/cooksSlice';
+import {type RootState} from '../rootReducer';
+import {selectHasChallengeRefreshFailed} from './challengeRefreshSlice';
+import {selectChallengeSummaries, selectChallengeSummary, selectUpcomingWeekDates} from './challengesSlice';
+import {selectChosenServings} from './recipeSettingsSlice';
+import {selectRecipe} from './recipesSlice';
+
+/** The challenges that the server has released and whose local Saturday 08:00 has passed, newest first. */
+export const selectVisibleChallenges = createSelector(
+    [selectChallengeSummaries, selectReleasedWeekDate],
+    (summaries, releasedWeekDate) => summaries.filter(summary => summary.week_date <= releasedWeekDate),
+);
+
+export function selectCurrentChallenge(state: RootState): ChallengeSummary | undefined {
+    return selectVisibleChallenges(state)[0];
+}
+
+/** The challenges that are cached before they are opened: the current one, any later one, and those being cooked. */
+export const selectPinnedChallenges = createSelector(
+    [selectChallengeSummaries, selectCurrentChallenge, selectActiveCooks],
+    (summaries, currentChallenge, activeCooks) =>
+        summaries.filter(
+            ({id, week_date}) =>
+                currentChallenge === undefined ||
+                week_date >= currentChallenge.week_date ||
+                activeCooks.some(cook => cook.challenge_id === id),
+        ),
+);
+
+/** True when the local release time of a newer challenge has passed, and the phone knows only its week. */
+export function selectIsChallengeDue(state: RootState): boolean {
+    const currentWeekDate = selectCurrentChallenge(state)?.week_date ?? '';
+    const releasedWeekDate = selectReleasedWeekDate(state);
+    return selectUpcomingWeekDates(state).some(weekDate => weekDate > currentWeekDate && weekDate <= releasedWeekDate);
+}
+
+export function selectCanLoadChallenges(state: RootState): boolean {
+    return selectIsOnline(state) && !selectHasChallengeRefreshFailed(state);
+}
+
+/** True when the recipe is not cached, or has been corrected since it was. */
+export function selectIsRecipeStale(state: RootState, challengeId: string): boolean {
+    const recipe = selectRecipe(state, challengeId);
+    const summary = selectChallengeSummary(state, challengeId);
+    return recipe === undefined || (summary !== undefined && summary.updated_at > recipe.updated_at);
+}
+
+/** A cook in progress takes precedence, because it may have been started on another phone. */
+export function selectServings(state: RootState, {id, servings}: ChallengeSummary): number {
+    return selectActiveCook(state, id)?.servings ?? selectChosenServings(state, id) ?? servings;
+}

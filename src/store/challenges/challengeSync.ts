@@ -1,0 +1,48 @@
+import {HOUR_MS, MINUTE_MS} from '../../entities/time';
+import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {selectReleasedWeekDate} from '../calendar/calendarSlice';
+import {selectIsForeground, selectIsOnline} from '../connection/connectionSlice';
+import {onStateChange, onStateEntered} from '../observers';
+import {type RootState} from '../rootReducer';
+import {type AppStore} from '../types';
+import {selectHasChallengeRefreshFailed} from './challengeRefreshSlice';
+import {selectIsChallengeDue, selectIsRecipeStale, selectPinnedChallenges} from './challengeSelectors';
+import {selectListReceivedAtMs} from './challengesSlice';
+import {cachePinnedChallenges, refreshChallenges} from './challengeThunks';
+
+const CHECK_INTERVAL_MS = MINUTE_MS;
+const LIST_MAX_AGE_MS = HOUR_MS;
+
+function isRefreshNeeded(state: RootState, nowMs: number): boolean {
+    return (
+        selectHasChallengeRefreshFailed(state) ||
+        selectIsChallengeDue(state) ||
+        selectPinnedChallenges(state).some(({id}) => selectIsRecipeStale(state, id)) ||
+        nowMs - (selectListReceivedAtMs(state) ?? 0) > LIST_MAX_AGE_MS
+    );
+}
+
+/** Keeps the challenge list current and the pinned challenges cached. Callables have no listener, so it polls. */
+export function startChallengeSync(store: AppStore): Unsubscribe {
+    function refreshList(): void {
+        store.dispatch(refreshChallenges());
+    }
+
+    function refreshListIfNeeded(): void {
+        const state = store.getState();
+        if (selectIsForeground(state) && selectIsOnline(state) && isRefreshNeeded(state, Date.now())) {
+            refreshList();
+        }
+    }
+
+    const intervalId = setInterval(refreshListIfNeeded, CHECK_INTERVAL_MS);
+    refreshList();
+    return combineUnsubscribes(
+        onStateEntered(store, selectIsForeground, refreshList),
+        onStateEntered(store, selectIsOnline, refreshList),
+        onStateChange(store, selectReleasedWeekDate, refreshList),
+        // Each received list replaces the newest summaries, so this also runs after every refresh.
+        onStateChange(store, selectPinnedChallenges, () => store.dispatch(cachePinnedChallenges())),
+        () => clearInterval(intervalId),
+    );
+}

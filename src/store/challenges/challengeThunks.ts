@@ -1,0 +1,56 @@
+import {DAY_MS} from '../../entities/time';
+import {getChallenge, listChallenges, prefetchHeroImages} from '../../services/challenges';
+import {type AppThunk} from '../types';
+import {challengeRefreshFailed, challengeRefreshStarted} from './challengeRefreshSlice';
+import {selectIsRecipeStale, selectPinnedChallenges} from './challengeSelectors';
+import {challengeListReceived, selectCompleteListReceivedAtMs} from './challengesSlice';
+import {recipeReceived} from './recipesSlice';
+
+/** A correction to an older challenge reaches the phone within this time. */
+const COMPLETE_LIST_MAX_AGE_MS = 7 * DAY_MS;
+
+/** More challenges than the server releases in `COMPLETE_LIST_MAX_AGE_MS`, so a partial list leaves no gap. */
+const PARTIAL_LIST_LIMIT = 3;
+
+function loadChallengeList(limit: number | null): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, {firebase}) => {
+        dispatch(challengeRefreshStarted());
+        const list = await listChallenges(firebase, limit).catch(() => null);
+        if (list === null) {
+            dispatch(challengeRefreshFailed());
+        } else {
+            const isComplete = limit === null || list.challenges.length < limit;
+            dispatch(challengeListReceived({list, isComplete, receivedAtMs: Date.now()}));
+        }
+    };
+}
+
+/** Loads the newest challenges, or all of them when the stored list has expired. A failure is stored, not thrown. */
+export function refreshChallenges(): AppThunk<Promise<void>> {
+    return (dispatch, getState) => {
+        const ageMs = Date.now() - (selectCompleteListReceivedAtMs(getState()) ?? 0);
+        // The age is negative after the phone's clock has been set back.
+        const isExpired = ageMs < 0 || ageMs > COMPLETE_LIST_MAX_AGE_MS;
+        return dispatch(loadChallengeList(isExpired ? null : PARTIAL_LIST_LIMIT));
+    };
+}
+
+/** Caches the server's copy of the recipe. Rejects when the request fails. */
+export function loadRecipe(challengeId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState, {firebase}) => {
+        const recipe = await getChallenge(firebase, challengeId);
+        dispatch(recipeReceived({recipe, pinnedIds: selectPinnedChallenges(getState()).map(({id}) => id)}));
+    };
+}
+
+/** Caches the recipes and pictures of the pinned challenges. A recipe that fails stays stale until the next call. */
+export function cachePinnedChallenges(): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const challenges = selectPinnedChallenges(getState());
+        const staleChallenges = challenges.filter(({id}) => selectIsRecipeStale(getState(), id));
+        await Promise.allSettled([
+            prefetchHeroImages(challenges),
+            ...staleChallenges.map(({id}) => dispatch(loadRecipe(id))),
+        ]);
+    };
+}

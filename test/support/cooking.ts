@@ -1,0 +1,45 @@
+import {addWeeks, getLocalReleaseMs, getReleasedWeekDate} from '../../src/entities/week';
+import {challengeListReceived} from '../../src/store/challenges/challengesSlice';
+import {recipeReceived} from '../../src/store/challenges/recipesSlice';
+import {cookReceived} from '../../src/store/cooks/cooksSlice';
+import {buildChallenge} from './builders';
+import {pressButton} from './screen';
+
+/** Returns the challenge of the latest released week by the current clock, or of `weekOffset` weeks after it. */
+export function buildWeeklyChallenge(overrides = {}, weekOffset = 0) {
+    const week_date = addWeeks(getReleasedWeekDate(Date.now()), weekOffset);
+    return buildChallenge({week_date, release_at: getLocalReleaseMs(week_date), ...overrides});
+}
+
+export function buildChallengeListAction(challenges, {upcomingWeekDates = [], isComplete = true} = {}) {
+    const list = {challenges, upcoming_week_dates: upcomingWeekDates, server_time_ms: Date.now()};
+    return challengeListReceived({list, isComplete, receivedAtMs: Date.now()});
+}
+
+/** Returns the actions with which `launchCachedApp` stores `challenges` (newest first), their recipes and `cooks`. */
+export function buildCacheActions({challenges = [buildWeeklyChallenge()], cooks = [], upcomingWeekDates} = {}) {
+    return [
+        buildChallengeListAction(challenges, {upcomingWeekDates}),
+        ...challenges.map(recipe => recipeReceived({recipe, pinnedIds: []})),
+        ...cooks.map(cook => cookReceived(cook)),
+    ];
+}
+
+/** Goes from This Week to the first step. */
+export async function startCooking() {
+    await pressButton('Start cooking');
+    await pressButton('Start');
+}
+
+/** Goes from the first step of `buildChallenge`'s recipe to the last. */
+export async function moveToLastStep() {
+    await pressButton('Next');
+    await pressButton('Next');
+}
+
+/** Goes from This Week through every step and Finish. */
+export async function cookChallenge() {
+    await startCooking();
+    await moveToLastStep();
+    await pressButton('Finish');
+}
