@@ -1,8 +1,16 @@
-import {type DocumentReference, type DocumentSnapshot, onSnapshot, type Query} from 'firebase/firestore';
+import {
+    type DocumentReference,
+    type DocumentSnapshot,
+    type Firestore,
+    type FirestoreError,
+    onSnapshot,
+    type Query,
+} from 'firebase/firestore';
 import {type z} from 'zod';
 import {parseDocument} from '../entities/document';
 import {type Unsubscribe} from '../platform/subscription';
 import {type RequestError, toRequestError} from './errors';
+import {restartConnection} from './firestoreRequests';
 
 export interface Observer<Data> {
     /** Never called with a snapshot from Firestore's cache, which is empty after each launch. */
@@ -16,6 +24,20 @@ const LISTEN_OPTIONS = {includeMetadataChanges: true};
 
 function logListenerError(error: RequestError): void {
     console.warn(`A Firestore listener ended with code ${error.code}`);
+}
+
+/**
+ * After refusing one listener, the server may not mark the same commit's changes to the others as consistent, and the
+ * SDK withholds them until it does. A new connection delivers them at once.
+ */
+function createErrorHandler(
+    firestore: Firestore,
+    onError: (error: RequestError) => void,
+): (error: FirestoreError) => void {
+    return error => {
+        restartConnection(firestore);
+        onError(toRequestError(error));
+    };
 }
 
 /** A pending local write has no server timestamps yet, so the phone's time is used for them. */
@@ -35,7 +57,7 @@ export function watchDocument<Entity>(
                 onData(snapshot.exists() ? parseSnapshot(schema, snapshot) : null);
             }
         },
-        error: error => onError(toRequestError(error)),
+        error: createErrorHandler(reference.firestore, onError),
     });
 }
 
@@ -50,7 +72,7 @@ export function watchDocuments<Entity>(
                 onData(docs.map(snapshot => parseSnapshot(schema, snapshot)));
             }
         },
-        error: error => onError(toRequestError(error)),
+        error: createErrorHandler(query.firestore, onError),
     });
 }
 

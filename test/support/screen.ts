@@ -19,7 +19,8 @@ export function findText(text) {
 }
 
 export function waitForTextRemoval(text) {
-    return waitFor(() => expect(getScreen().queryByText(text)).toBeNull());
+    // Compares a count, because formatting an element for a failed assertion takes seconds.
+    return waitFor(() => expect(getScreen().queryAllByText(text).length).toBe(0));
 }
 
 /** Waits for an enabled control with the accessible `name`, and presses it. */
