@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {deleteApp, initializeApp} from 'firebase/app';
+import {deleteApp, getApps, initializeApp} from 'firebase/app';
 import {GoogleAuthProvider, inMemoryPersistence, signInWithCredential} from 'firebase/auth';
+import {DEV_APP_SETTINGS} from '../../dev/appSettings';
 import {TEST_PORTS} from '../../dev/backend';
 import {connectEmulators, EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
 import {createFirebaseClient} from '../../src/services/firebase';
@@ -21,11 +22,7 @@ export function createPhone() {
     return {
         appLifecycle: new FakeAppLifecycle(),
         clipboard: {copyText: jest.fn()},
-        config: {
-            appDownloadUrl: 'https://sauteday.example/get',
-            appVersion: '1.0.0 (1)',
-            contactEmail: 'hello@sauteday.example',
-        },
+        config: {...DEV_APP_SETTINGS, appVersion: '1.0.0 (1)'},
         dialogs: {requestConfirmation: jest.fn(async () => true), showMessage: jest.fn(async () => {})},
         googleSignIn: {requestIdToken: jest.fn(async () => buildGoogleIdToken(randomUUID()))},
         keepAwake: {setEnabled: jest.fn()},
@@ -54,7 +51,8 @@ export async function connectFirebase(network) {
         firestore: await network.startProxy(TEST_PORTS.firestore),
         functions: await network.startProxy(TEST_PORTS.functions),
     });
-    registerCleanup(() => deleteApp(app));
+    // A test that kills the app has already deleted it.
+    registerCleanup(() => getApps().includes(app) && deleteApp(app));
     return firebase;
 }
 

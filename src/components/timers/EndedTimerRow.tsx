@@ -32,17 +32,17 @@ export function EndedTimerRow({timer}: Props): ReactElement {
             </Touchable>
             <View style={styles.buttons}>
                 <TimerButton
-                    label="+1 min"
-                    accessibilityLabel={`+1 min on ${timer.label} alert`}
-                    variant="bannerSecondary"
-                    onPress={() => dispatch(updateTimer(timer.id, extendTimer))}
-                    style={styles.button}
-                />
-                <TimerButton
                     label="Dismiss"
                     accessibilityLabel={`Dismiss ${timer.label} alert`}
                     variant="bannerPrimary"
                     onPress={() => dispatch(removeTimer(timer))}
+                    style={styles.button}
+                />
+                <TimerButton
+                    label="+1 min"
+                    accessibilityLabel={`+1 min on ${timer.label} alert`}
+                    variant="bannerSecondary"
+                    onPress={() => dispatch(updateTimer(timer.id, extendTimer))}
                     style={styles.button}
                 />
             </View>
@@ -53,14 +53,14 @@ export function EndedTimerRow({timer}: Props): ReactElement {
 const useStyles = makeStyles(({colors}) => ({
     row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
-        gap: 8,
+        gap: 4,
         padding: 8,
-        paddingLeft: 16,
         borderRadius: CARD_RADIUS,
         backgroundColor: colors.accent,
     },
-    summary: {flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE},
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '60%'},
+    summary: {flexGrow: 1, flexBasis: 160, paddingLeft: 8, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE},
+    buttons: {flexGrow: 1, flexDirection: 'row', gap: 8},
     button: {paddingHorizontal: 8},
 }));

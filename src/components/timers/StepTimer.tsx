@@ -22,15 +22,18 @@ interface Props {
 /** Below this window height, divided by the font scale, the dial would leave too little room for the step's text. */
 const MIN_HEIGHT_FOR_DIAL = 760;
 
+/** The approximate height that each ended timer's banner takes from the screen. */
+const BANNER_ROW_HEIGHT = 80;
+
 /** The timer of a recipe step. Renders nothing for a step that has none. */
 export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null {
     const dispatch = useAppDispatch();
     const {height, fontScale} = useWindowDimensions();
     const timer = useAppSelector(state => selectTimerById(state, getStepTimerId(cookId, step.id)));
-    const isBannerShown = useAppSelector(state => selectEndedTimers(state).length > 0);
+    const bannerHeight = useAppSelector(state => selectEndedTimers(state).length * BANNER_ROW_HEIGHT);
     const {removedTimer, removeWithUndo, restoreTimer} = useUndoableRemoval();
     const definition = timer ?? defineStepTimer(cookId, stepIndex, step);
-    const isCompact = isBannerShown || height / Math.max(1, fontScale) < MIN_HEIGHT_FOR_DIAL;
+    const isCompact = (height - bannerHeight) / Math.max(1, fontScale) < MIN_HEIGHT_FOR_DIAL;
 
     if (definition === null) {
         return null;

@@ -13,10 +13,12 @@ import {useTimerReading} from './useTimerReading';
 
 interface Props {
     timer: Timer;
+    /** Omits the stopwatch icon, so that the next chip's countdown fits in the row. */
+    isCondensed: boolean;
 }
 
 /** Opens the controls of `timer`: its step or, for a custom timer, the list of timers. */
-export function TimerChip({timer}: Props): ReactElement {
+export function TimerChip({timer, isCondensed}: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const {router} = useDependencies();
@@ -31,7 +33,14 @@ export function TimerChip({timer}: Props): ReactElement {
             }
             style={styles.touchTarget}>
             <View style={[styles.chip, isPaused && styles.pausedChip]}>
-                <Icon name={isPaused ? 'pause' : 'stopwatch'} size={13} color={color} />
+                {(isPaused || !isCondensed) && <Icon name={isPaused ? 'pause' : 'stopwatch'} size={13} color={color} />}
+                <Text
+                    variant="captionBold"
+                    color={color}
+                    maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}
+                    style={styles.countdown}>
+                    {countdownText}
+                </Text>
                 <Text
                     variant="caption"
                     color={color}
@@ -39,13 +48,6 @@ export function TimerChip({timer}: Props): ReactElement {
                     numberOfLines={1}
                     style={styles.label}>
                     {timer.label}
-                </Text>
-                <Text
-                    variant="captionBold"
-                    color={color}
-                    maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}
-                    style={styles.countdown}>
-                    {countdownText}
                 </Text>
             </View>
         </Touchable>

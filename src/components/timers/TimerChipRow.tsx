@@ -20,7 +20,7 @@ export function TimerChipRow({timers, children}: Props): ReactElement {
                     style={styles.scrollView}
                     contentContainerStyle={styles.chips}>
                     {timers.map(timer => (
-                        <TimerChip key={timer.id} timer={timer} />
+                        <TimerChip key={timer.id} timer={timer} isCondensed={timers.length > 1} />
                     ))}
                 </ScrollView>
             )}
@@ -31,6 +31,6 @@ export function TimerChipRow({timers, children}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE},
-    scrollView: {flexGrow: 0},
+    scrollView: {flexGrow: 0, borderTopRightRadius: MIN_TOUCH_SIZE / 2, borderBottomRightRadius: MIN_TOUCH_SIZE / 2},
     chips: {gap: 8},
 });

@@ -31,7 +31,7 @@ export function TimerDial({timer}: Props): ReactElement {
 const styles = StyleSheet.create({
     dial: {alignSelf: 'center'},
     center: {alignItems: 'center', justifyContent: 'center'},
-    countdown: {fontSize: 48, lineHeight: 56, fontWeight: '600', fontVariant: ['tabular-nums']},
-    countdownWithHours: {fontSize: 32, lineHeight: 40},
+    countdown: {fontSize: 46, lineHeight: 54, fontWeight: '600', fontVariant: ['tabular-nums']},
+    countdownWithHours: {fontSize: 30, lineHeight: 38},
     status: {maxWidth: 140, textAlign: 'center'},
 });

@@ -19,7 +19,8 @@ export function TimersScreen(): ReactElement {
     );
     const undoButton = removedTimer && (
         <Button
-            label={`Undo: bring back ${removedTimer.label}`}
+            label="Undo"
+            accessibilityLabel={`Undo: bring back ${removedTimer.label}`}
             variant="secondary"
             icon="rotate-left"
             onPress={() => restoreTimer(removedTimer)}

@@ -1,0 +1,79 @@
+import {createUser, writeDocuments} from '../browser/support/backend';
+import {captureScreen} from '../browser/support/captureScreen';
+import {expect, test} from '../browser/support/fixtures';
+import {buildCook, getDocumentFields} from '../support/builders';
+
+/** Opens the shakshuka's fourth step, which has a 10-minute timer. */
+async function openSimmerStep(openApp, settings) {
+    const user = await createUser();
+    const cook = buildCook({user_id: user.id, challenge_id: 'shakshuka-with-feta', current_step: 3});
+    await writeDocuments({[`cooks/cook-${user.id}`]: getDocumentFields(cook)});
+    const app = await openApp(user, {settings, beforeLaunch: ({page}) => page.clock.install()});
+    await app.pressButton('Resume cooking');
+    return app;
+}
+
+async function startCustomTimer(app, label, minutes) {
+    await app.pressButton('Add a timer');
+    await app.screen.getByRole('textbox', {name: 'Minutes'}).fill(String(minutes));
+    await app.screen.getByRole('textbox', {name: 'Name (optional)'}).fill(label);
+    await app.pressButton('Start new timer');
+}
+
+test('a step timer from idle to ended', async ({openApp}) => {
+    const app = await openSimmerStep(openApp);
+    await expect(app.screen.getByRole('timer')).toContainText('10:00');
+    await captureScreen(app.page, 'timer-idle');
+
+    await app.pressButton('Start timer: Simmer the sauce');
+    await app.page.clock.fastForward('03:12');
+    await captureScreen(app.page, 'timer-running');
+
+    await app.pressButton('Pause Simmer the sauce timer');
+    await captureScreen(app.page, 'timer-paused');
+
+    await app.pressButton('Resume Simmer the sauce timer');
+    await app.page.clock.fastForward('10:50');
+    await expect(app.screen.getByText('Time’s up: Simmer the sauce')).toBeVisible();
+    await captureScreen(app.page, 'timer-ended');
+});
+
+test('the new timer sheet', async ({openApp}) => {
+    const app = await openSimmerStep(openApp);
+
+    await app.pressButton('Add a timer');
+    await app.screen.getByRole('checkbox', {name: '5 min', exact: true}).click();
+
+    await expect(app.screen.getByRole('textbox', {name: 'Minutes'})).toHaveValue('5');
+    await captureScreen(app.page, 'timer-custom');
+});
+
+test('several timers in Cook Mode, on a tab and in their list', async ({openApp}) => {
+    const app = await openSimmerStep(openApp);
+    await app.pressButton('Start timer: Simmer the sauce');
+    await startCustomTimer(app, 'Warm the bread', 4);
+    await startCustomTimer(app, 'Soak the chickpeas for Sunday', 720);
+    await captureScreen(app.page, 'timer-several');
+
+    await app.pressButton('Close');
+    await app.page.clock.fastForward('04:00');
+    await expect(app.screen.getByText('Time’s up: Warm the bread')).toBeVisible();
+    await captureScreen(app.page, 'timer-on-tab');
+
+    await app.pressButton('Dismiss Warm the bread alert');
+    await app.pressButton('All timers');
+    await captureScreen(app.page, 'timer-list');
+
+    await app.pressButton('Remove Soak the chickpeas for Sunday timer');
+    await app.pressButton('Reset Simmer the sauce timer');
+    await captureScreen(app.page, 'timer-list-empty');
+});
+
+test('a running timer without the notification permission', async ({openApp}) => {
+    const app = await openSimmerStep(openApp, {notifications: 'blocked'});
+
+    await app.pressButton('Start timer: Simmer the sauce');
+
+    await expect(app.screen.getByText('Notifications are off')).toBeVisible();
+    await captureScreen(app.page, 'timer-permission-denied');
+});
