@@ -23,7 +23,7 @@ function startMetro(launcher: Launcher): Promise<void> {
         ],
         workingDirectory: PROJECT_DIRECTORY,
         logPath: join(DEV_DIRECTORY, 'metro.log'),
-        readyText: 'Dev server ready',
+        readyText: 'Welcome to Metro',
     });
 }
 

@@ -8,7 +8,10 @@ export interface Launcher {
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const INTERRUPTED_EXIT_CODE = 130;
 
-/** Runs `main` until it resolves to an exit code, a failure is reported or a signal arrives. Then cleans up and exits. */
+/**
+ * Runs `main` until it resolves to an exit code, a failure is reported or a signal arrives. Then cleans up and exits.
+ * Start the script with `node --import tsx`: the `tsx` command kills a busy process on Ctrl-C, before its cleanups.
+ */
 export function runLauncher(main: (launcher: Launcher) => Promise<number>): void {
     const cleanups: (() => unknown)[] = [];
     let isExiting = false;

@@ -11,7 +11,7 @@ const TEST_DIRECTORY = join(LOCAL_DIRECTORY, 'test');
 runLauncher(async launcher => {
     const [command, ...args] = process.argv.slice(2);
     if (command === undefined) {
-        throw new Error('Usage: tsx dev/launcher/runWithTestBackend.ts COMMAND [ARGUMENT...]');
+        throw new Error('Usage: node --import tsx dev/launcher/runWithTestBackend.ts COMMAND [ARGUMENT...]');
     }
     await startBackend(launcher, {
         configFileName: 'firebase.test.json',
