@@ -1,6 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {formatIngredientLine, type IngredientLine} from '../../entities/ingredientLine';
 import {MIN_TOUCH_SIZE} from '../../styles/metrics';
 import {Icon} from '../Icon';
@@ -14,7 +14,8 @@ interface Props {
 }
 
 export function IngredientRow({line, isChecked, onToggle}: Props): ReactElement {
-    const styles = useStyles();
+    const {fontScale} = useWindowDimensions();
+    const styles = useStyles(fontScale);
     const noteSuffix = line.note === null ? '' : `, ${line.note}`;
     return (
         <Touchable
@@ -39,7 +40,7 @@ export function IngredientRow({line, isChecked, onToggle}: Props): ReactElement 
     );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors}, fontScale: number) => ({
     row: {flexDirection: 'row', gap: 12, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16, paddingVertical: 12},
     box: {
         width: 22,
@@ -54,5 +55,5 @@ const useStyles = makeStyles(({colors}) => ({
     // With large text, the name wraps below the amount.
     labels: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
     amount: {minWidth: 76},
-    name: {flexGrow: 1, flexBasis: 132},
+    name: {flexGrow: 1, flexShrink: 1, flexBasis: 132 * fontScale},
 }));

@@ -1,5 +1,5 @@
-import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type ReactElement, useEffect, useState} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Footer} from '../../components/Footer';
 import {CookTimerBar} from '../../components/timers/CookTimerBar';
 import {CustomTimerSheet} from '../../components/timers/CustomTimerSheet';
@@ -28,7 +28,11 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
     const [openSheet, setOpenSheet] = useState<'ingredients' | 'customTimer' | null>(null);
     const confirmFinish = useConfirmFinish(cook);
     const currentStepIndex = getStepIndex(cook, recipe);
+    const currentStep = getCurrentStep(cook, recipe);
+
     useKeepAwake();
+    // A screen reader's focus stays on Next, so it would not read the new step.
+    useEffect(() => AccessibilityInfo.announceForAccessibility(currentStep.text), [currentStep.text]);
     useTopBar({
         title: formatCookProgress(cook, recipe),
         // The top bar stays pressable above a sheet, and replacing that sheet would lose its typed text.
@@ -54,7 +58,7 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
             <View style={styles.timerBar}>
                 <CookTimerBar
                     cookId={cook.id}
-                    currentStepId={getCurrentStep(cook, recipe).id}
+                    currentStepId={currentStep.id}
                     onAddTimer={() => setOpenSheet('customTimer')}
                 />
             </View>

@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {Text} from '../../components/Text';
@@ -9,6 +9,7 @@ import {type Cook} from '../../entities/cook';
 import {getStepIngredientLines} from '../../entities/ingredientLine';
 import {useProfile} from '../../hooks/useProfile';
 import {SCREEN_MARGIN} from '../../styles/metrics';
+import {StepScrollView} from './StepScrollView';
 
 interface Props {
     cook: Cook;
@@ -23,23 +24,20 @@ export function StepPage({cook, recipe, step, stepIndex}: Props): ReactElement {
     const lines = getStepIngredientLines(recipe, step, {servings: cook.servings, units});
     return (
         <View style={styles.page}>
-            <ScrollView
-                persistentScrollbar
-                alwaysBounceVertical={false}
-                style={styles.instructions}
-                contentContainerStyle={styles.instructionsContent}>
+            <StepScrollView>
                 <Text variant="step">{step.text}</Text>
                 {lines.length > 0 && (
                     <ChipGroup>
-                        {lines.map(({id, amount, name}) => (
+                        {lines.map(({id, amount, name, note}) => (
                             <Chip key={id}>
                                 {amount !== '' && <Text variant="captionBold">{amount} </Text>}
                                 {name}
+                                {note !== null && `, ${note}`}
                             </Chip>
                         ))}
                     </ChipGroup>
                 )}
-            </ScrollView>
+            </StepScrollView>
             <StepTimer cookId={cook.id} stepIndex={stepIndex} step={step} />
         </View>
     );
@@ -47,6 +45,4 @@ export function StepPage({cook, recipe, step, stepIndex}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     page: {flex: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN},
-    instructions: {flexGrow: 0},
-    instructionsContent: {gap: 12},
 });

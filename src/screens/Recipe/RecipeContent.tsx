@@ -44,7 +44,9 @@ export function RecipeContent({recipe}: Props): ReactElement {
                 </Text>
             </View>
             <View style={styles.controls}>
-                <UnitsToggle units={profile.units} onChange={units => updateProfile({units})} />
+                <View style={styles.units}>
+                    <UnitsToggle units={profile.units} onChange={units => updateProfile({units})} />
+                </View>
                 <ServingsStepper servings={servings} onChange={value => dispatch(changeServings(recipe.id, value))} />
             </View>
             {servings !== recipe.servings && (
@@ -78,5 +80,6 @@ export function RecipeContent({recipe}: Props): ReactElement {
 const styles = StyleSheet.create({
     picture: {aspectRatio: 5 / 2, marginBottom: 8},
     heading: {gap: 4},
-    controls: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8},
+    controls: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+    units: {flexGrow: 1},
 });

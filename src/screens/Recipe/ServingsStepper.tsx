@@ -38,5 +38,12 @@ export function ServingsStepper({servings, onChange}: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    stepper: {flexDirection: 'row', alignItems: 'center', borderRadius: 12, backgroundColor: colors.border},
+    stepper: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        borderRadius: 12,
+        backgroundColor: colors.border,
+    },
 }));

@@ -13,7 +13,7 @@ export function DueChallengeNotice({onRetry}: Props): ReactElement {
         <ListCard>
             <ListRow
                 title="The new challenge needs a connection"
-                subtitle="Until then, you can cook the last one"
+                subtitle="The last one is still here"
                 leading={<IconTile icon="wifi" />}
                 trailing={<IconButton icon="rotate-right" label="Retry" color="primary" onPress={onRetry} />}
             />

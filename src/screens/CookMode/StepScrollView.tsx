@@ -1,0 +1,56 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+
+interface Props {
+    children: ReactNode;
+}
+
+/** Less hidden content than this cannot hold a line of text. */
+const MIN_HIDDEN_HEIGHT = 8;
+const INDICATOR_SIZE = 28;
+
+/** As tall as its content, until space runs out. An arrow then shows that the step continues below. */
+export function StepScrollView({children}: Props): ReactElement {
+    const styles = useStyles();
+    const [viewportHeight, setViewportHeight] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const [scrollOffset, setScrollOffset] = useState(0);
+    const hasHiddenContent = contentHeight - viewportHeight - scrollOffset >= MIN_HIDDEN_HEIGHT;
+    return (
+        <View style={styles.container}>
+            <ScrollView
+                alwaysBounceVertical={false}
+                scrollEventThrottle={100}
+                onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+                onContentSizeChange={(_width, height) => setContentHeight(height)}
+                onScroll={event => setScrollOffset(event.nativeEvent.contentOffset.y)}
+                contentContainerStyle={styles.content}>
+                {children}
+            </ScrollView>
+            {hasHiddenContent && (
+                <View style={styles.indicator}>
+                    <Icon name="arrow-down" size={14} color="background" />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    container: {flexShrink: 1},
+    content: {gap: 12},
+    indicator: {
+        position: 'absolute',
+        right: 0,
+        bottom: 0,
+        width: INDICATOR_SIZE,
+        height: INDICATOR_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: INDICATOR_SIZE / 2,
+        backgroundColor: colors.text,
+        pointerEvents: 'none',
+    },
+}));
