@@ -1,0 +1,128 @@
+import {act} from '@testing-library/react-native';
+import {launchCachedApp} from '../support/app';
+import {buildCook, buildIngredient} from '../support/builders';
+import {registerCleanup} from '../support/cleanup';
+import {buildCacheActions, buildChallengeListAction, buildWeeklyChallenge} from '../support/cooking';
+import {getScreen, pressBarButton, pressButton} from '../support/screen';
+
+async function openRecipe(overrides) {
+    const app = await launchCachedApp(buildCacheActions({challenges: [buildWeeklyChallenge(overrides)]}));
+    await pressButton('Start cooking');
+    return app;
+}
+
+async function openRecipeAtSecondStep() {
+    const app = await launchCachedApp(buildCacheActions({cooks: [buildCook({current_step: 1})]}));
+    await pressButton('View recipe');
+    return app;
+}
+
+async function selectSixServings() {
+    await pressButton('More servings');
+    await pressButton('More servings');
+}
+
+test('Recipe keeps changed servings after a restart', async () => {
+    const app = await openRecipe();
+    await selectSixServings();
+
+    await app.relaunch();
+    await pressButton('Start cooking');
+
+    expect(getScreen().getByRole('checkbox', {name: '750 g flour'})).toBeOnTheScreen();
+});
+
+test('Start passes changed servings to Cook Mode', async () => {
+    await openRecipe();
+    await selectSixServings();
+
+    await pressButton('Start');
+
+    expect(getScreen().getByText('750 g flour')).toBeOnTheScreen();
+});
+
+test('Resume passes changed servings to the cook in progress', async () => {
+    await openRecipeAtSecondStep();
+    await selectSixServings();
+
+    await pressButton('Resume step 2');
+
+    expect(getScreen().getByText('30 ml olive oil')).toBeOnTheScreen();
+});
+
+test.each([
+    ['Fewer servings', 1],
+    ['More servings', 24],
+])('"%s" at %d names the limit', async (buttonName, servings) => {
+    const app = await openRecipe({servings});
+
+    await pressButton(buttonName);
+
+    expect(app.dialogs.showMessage.mock.lastCall[0].message).toBe('A recipe can serve 1–24 people.');
+});
+
+test('Recipe keeps a checked ingredient after a restart', async () => {
+    const app = await openRecipe();
+    await pressButton('500 g flour', 'checkbox');
+
+    await app.relaunch();
+    await pressButton('Start cooking');
+
+    expect(getScreen().getByRole('checkbox', {name: '500 g flour'})).toBeChecked();
+});
+
+test('the shopping list holds only the unchecked ingredients', async () => {
+    const app = await openRecipe();
+    await pressButton('500 g flour', 'checkbox');
+
+    await pressBarButton('Share shopping list');
+
+    expect(app.sharing.shareText).toHaveBeenCalledWith(
+        'Skillet flatbread (serves 4)\n\n• 60 ml olive oil\n• flaky salt',
+    );
+});
+
+test('an empty shopping list shows a message', async () => {
+    const app = await openRecipe({ingredients: [buildIngredient()]});
+    await pressButton('500 g flour', 'checkbox');
+
+    await pressBarButton('Share shopping list');
+
+    expect(app.dialogs.showMessage.mock.lastCall[0].title).toBe('You have everything');
+});
+
+test('Start over opens the first step', async () => {
+    await openRecipeAtSecondStep();
+
+    await pressButton('Start over');
+
+    expect(getScreen().getByRole('progressbar', {name: 'Steps'})).toHaveAccessibilityValue({now: 1});
+});
+
+test('a cancelled Start over keeps the cook', async () => {
+    const app = await openRecipeAtSecondStep();
+    app.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await pressButton('Start over');
+
+    expect(getScreen().getByRole('button', {name: 'Resume step 2'})).toBeOnTheScreen();
+});
+
+test('a recipe that is not cached says offline that it needs a connection', async () => {
+    const app = await launchCachedApp([buildChallengeListAction([buildWeeklyChallenge()])]);
+    act(() => app.networkMonitor.setMode('offline'));
+
+    await pressButton('Start cooking');
+
+    expect(getScreen().getByText('Go online to see this recipe.')).toBeOnTheScreen();
+});
+
+test('a screen that throws offers a way back', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    registerCleanup(() => consoleError.mockRestore());
+    await openRecipe({ingredients: null});
+
+    await pressButton('Go back');
+
+    expect(getScreen().getByRole('button', {name: 'Start cooking'})).toBeOnTheScreen();
+});

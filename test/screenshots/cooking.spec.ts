@@ -1,0 +1,140 @@
+import {addWeeks, getLocalWeekDate, getReleasedWeekDate} from '../../src/entities/week';
+import {createUser, writeDocuments} from '../browser/support/backend';
+import {captureScreen} from '../browser/support/captureScreen';
+import {expect, test} from '../browser/support/fixtures';
+import {buildCook, getDocumentFields} from '../support/builders';
+
+/** Creates a user with a streak of 3 as of last week, and one cook in progress for each entry. */
+async function createCookingUser(stepIndexesByChallengeId) {
+    const last_streak_week = addWeeks(getLocalWeekDate(Date.now()), -1);
+    const user = await createUser({profile: {current_streak: 3, best_streak: 3, last_streak_week}});
+    const entries = Object.entries(stepIndexesByChallengeId).map(([challenge_id, current_step]) => [
+        `cooks/${challenge_id}-${user.id}`,
+        getDocumentFields(buildCook({user_id: user.id, challenge_id, current_step})),
+    ]);
+    await writeDocuments(Object.fromEntries(entries));
+    return user;
+}
+
+/** Changes the list that one app receives, because the tests share the stored challenges. */
+function transformChallengeList(app, transform) {
+    return app.page.route('**/listChallenges', async route => {
+        const response = await route.fetch();
+        const {result} = await response.json();
+        await route.fulfill({response, json: {result: {...result, ...transform(result)}}});
+    });
+}
+
+test('This Week while loading, and loaded', async ({openApp}) => {
+    let releaseRequests;
+    const app = await openApp('maya', {
+        async beforeLaunch(phone) {
+            releaseRequests = await phone.stallRequests('listChallenges');
+        },
+    });
+    await expect(app.screen.getByText('3-week streak')).toBeVisible();
+    await captureScreen(app.page, 'this-week-loading');
+
+    releaseRequests();
+
+    await expect(app.screen.getByText('Shakshuka with feta')).toBeVisible();
+    await captureScreen(app.page, 'this-week');
+});
+
+test('This Week after a failed request', async ({openApp}) => {
+    const app = await openApp('maya', {beforeLaunch: phone => phone.failRequests('listChallenges')});
+
+    await expect(app.screen.getByText("That didn't load")).toBeVisible();
+    await captureScreen(app.page, 'this-week-error');
+});
+
+test('This Week before the first challenge', async ({openApp}) => {
+    const app = await openApp('sam', {beforeLaunch: phone => transformChallengeList(phone, () => ({challenges: []}))});
+
+    await expect(app.screen.getByText('First challenge arrives')).toBeVisible();
+    await captureScreen(app.page, 'this-week-empty');
+});
+
+test('This Week offline with a challenge due', async ({openApp}) => {
+    const dueWeekDate = getReleasedWeekDate(Date.now());
+    const app = await openApp('maya', {
+        beforeLaunch: phone =>
+            transformChallengeList(phone, ({challenges}) => ({
+                challenges: challenges.filter(({week_date}) => week_date < dueWeekDate),
+                upcoming_week_dates: [dueWeekDate],
+            })),
+    });
+    await expect(app.screen.getByText('Rosemary focaccia')).toBeVisible();
+
+    await app.setOffline(true);
+
+    await captureScreen(app.page, 'this-week-offline');
+});
+
+test('This Week and Recipe with cooks in progress', async ({openApp}) => {
+    const app = await openApp(await createCookingUser({'shakshuka-with-feta': 3, 'rosemary-focaccia': 2}));
+    await expect(app.screen.getByText('Still cooking · Step 3 of 9')).toBeVisible();
+    await captureScreen(app.page, 'this-week-cooking');
+
+    await app.pressButton('View recipe');
+    await app.screen.getByText('Add the red pepper').scrollIntoViewIfNeeded();
+
+    await captureScreen(app.page, 'recipe-steps');
+});
+
+test('Recipe', async ({openApp}) => {
+    const app = await openApp('maya');
+    await app.pressButton('Start cooking');
+
+    await app.screen.getByRole('checkbox', {name: 'olive oil'}).click();
+
+    await expect(app.screen.getByRole('checkbox', {name: 'olive oil'})).toBeChecked();
+    await captureScreen(app.page, 'recipe');
+});
+
+test('Recipe while loading, and offline', async ({openApp}) => {
+    const app = await openApp('maya', {beforeLaunch: phone => phone.stallRequests('getChallenge')});
+    await app.pressButton('Start cooking');
+    await captureScreen(app.page, 'recipe-loading');
+
+    await app.setOffline(true);
+
+    await expect(app.screen.getByText('This needs a connection')).toBeVisible();
+    await captureScreen(app.page, 'recipe-offline');
+});
+
+test('Cook Mode and its ingredients', async ({openApp}) => {
+    const app = await openApp(await createCookingUser({'shakshuka-with-feta': 3}));
+    await app.pressButton('Resume cooking');
+    await app.pressButton('Start timer: Simmer the sauce');
+    await captureScreen(app.page, 'cook-mode');
+
+    await app.pressButton('All ingredients');
+
+    await expect(app.screen.getByRole('heading', {name: 'Ingredients for 4'})).toBeVisible();
+    await captureScreen(app.page, 'cook-mode-ingredients');
+});
+
+test('Cook Mode from a long step to Finish', async ({openApp}) => {
+    const app = await openApp(await createCookingUser({'shakshuka-with-feta': 5}));
+    await app.pressButton('Resume cooking');
+    await expect(app.screen.getByText('Cover and poach')).toBeInViewport();
+    await captureScreen(app.page, 'cook-mode-long-step');
+    await app.pressButton('Next');
+    await captureScreen(app.page, 'cook-mode-last-step');
+
+    await app.pressButton('Finish');
+    await app.pressAlertButton('Finish');
+
+    await expect(app.screen.getByText('4-week streak')).toBeVisible();
+    await captureScreen(app.page, 'cook-mode-finished');
+});
+
+test('the streak on Profile, below a 30-character name', async ({openApp}) => {
+    const app = await openApp('alexandra');
+
+    await app.selectTab('Profile');
+
+    await expect(app.screen.getByRole('img', {name: /of the last 8 weeks/})).toBeVisible();
+    await captureScreen(app.page, 'profile-streak');
+});

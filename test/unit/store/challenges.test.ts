@@ -1,0 +1,127 @@
+import {DAY_MS, MINUTE_MS} from '../../../src/entities/time';
+import {getChallenge, listChallenges, prefetchHeroImages} from '../../../src/services/challenges';
+import {NetworkError} from '../../../src/services/errors';
+import {selectChallengeSummaries, selectServerClockOffsetMs} from '../../../src/store/challenges/challengesSlice';
+import {startChallengeSync} from '../../../src/store/challenges/challengeSync';
+import {refreshChallenges} from '../../../src/store/challenges/challengeThunks';
+import {MAX_CACHED_RECIPE_COUNT, recipeReceived, selectRecipe} from '../../../src/store/challenges/recipesSlice';
+import {createStore} from '../../../src/store/createStore';
+import {FakeStorage} from '../../fakes/FakeStorage';
+import {registerCleanup} from '../../support/cleanup';
+import {installFakeClock} from '../../support/clock';
+import {buildCacheActions, buildChallengeListAction, buildWeeklyChallenge} from '../../support/cooking';
+
+jest.mock('../../../src/services/challenges');
+
+let store;
+
+function setServerChallenges(challenges, server_time_ms = Date.now()) {
+    listChallenges.mockResolvedValue({challenges, upcoming_week_dates: [], server_time_ms});
+    getChallenge.mockImplementation(async (_firebase, challengeId) => challenges.find(({id}) => id === challengeId));
+}
+
+async function startSync() {
+    registerCleanup(startChallengeSync(store));
+    await jest.advanceTimersByTimeAsync(0);
+}
+
+function buildThreeChallenges() {
+    return ['next', 'current', 'past'].map((id, index) => buildWeeklyChallenge({id}, 1 - index));
+}
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    installFakeClock('2027-01-08T12:00');
+    store = createStore({storage: new FakeStorage(), userId: 'user-1'});
+    setServerChallenges(buildThreeChallenges());
+});
+
+test('startChallengeSync loads the recipes of the current and the next challenge', async () => {
+    await startSync();
+
+    expect(getChallenge.mock.calls.map(([, challengeId]) => challengeId)).toEqual(['next', 'current']);
+});
+
+test('startChallengeSync prefetches the pictures of the current and the next challenge', async () => {
+    await startSync();
+
+    expect(prefetchHeroImages.mock.lastCall[0]).toMatchObject([{id: 'next'}, {id: 'current'}]);
+});
+
+test.each([
+    [1000, 0],
+    [2000, 1],
+])(
+    'startChallengeSync with updated_at 1000 cached and %d listed loads %d recipes',
+    async (updated_at, expectedCount) => {
+        buildCacheActions({challenges: [buildWeeklyChallenge({updated_at: 1000})]}).forEach(action =>
+            store.dispatch(action),
+        );
+        setServerChallenges([buildWeeklyChallenge({updated_at})]);
+
+        await startSync();
+
+        expect(getChallenge).toHaveBeenCalledTimes(expectedCount);
+    },
+);
+
+test.each([
+    ['listChallenges', listChallenges],
+    ['getChallenge', getChallenge],
+])('startChallengeSync caches the recipe a minute after %s failed', async (_name, service) => {
+    service.mockRejectedValueOnce(new NetworkError());
+    await startSync();
+    setServerChallenges(buildThreeChallenges());
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(selectRecipe(store.getState(), 'next')).toBeDefined();
+});
+
+test('startChallengeSync sends no further request in 59 minutes once everything is cached', async () => {
+    await startSync();
+
+    await jest.advanceTimersByTimeAsync(59 * MINUTE_MS);
+
+    expect(listChallenges).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+    [1, 3],
+    [8, null],
+    [-1, null],
+])('refreshChallenges %d days after a complete list passes limit %s', async (dayCount, expectedLimit) => {
+    await store.dispatch(refreshChallenges());
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+
+    await store.dispatch(refreshChallenges());
+
+    expect(listChallenges.mock.lastCall[1]).toBe(expectedLimit);
+});
+
+test('refreshChallenges stores the offset of a server clock that is 5 minutes ahead', async () => {
+    setServerChallenges([], Date.now() + 5 * MINUTE_MS);
+
+    await store.dispatch(refreshChallenges());
+
+    expect(selectServerClockOffsetMs(store.getState())).toBe(300_000);
+});
+
+test('a partial list replaces the newest summaries and keeps the older ones', () => {
+    store.dispatch(buildChallengeListAction(buildThreeChallenges()));
+
+    store.dispatch(buildChallengeListAction([buildWeeklyChallenge({id: 'replacement'})], {isComplete: false}));
+
+    expect(selectChallengeSummaries(store.getState())).toMatchObject([{id: 'replacement'}, {id: 'past'}]);
+});
+
+test.each([
+    [[], false],
+    [['recipe-0'], true],
+])('a full recipe cache with pinnedIds %j keeps its oldest recipe: %s', (pinnedIds, isKept) => {
+    for (let index = 0; index <= MAX_CACHED_RECIPE_COUNT; index++) {
+        store.dispatch(recipeReceived({recipe: buildWeeklyChallenge({id: `recipe-${index}`}), pinnedIds}));
+    }
+
+    expect(selectRecipe(store.getState(), 'recipe-0') !== undefined).toBe(isKept);
+});
