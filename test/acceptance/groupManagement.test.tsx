@@ -154,7 +154,6 @@ test('an owner who transfers the group sees it as a member', async () => {
 test('an owner who leaves through a transfer leaves the group to the new owner', async () => {
     const {groupId} = await launchInGroup('owner');
     await chooseGroupAction('Leave group');
-    await chooseMenuAction('Transfer ownership');
 
     await pressButton(/Jo/);
 

@@ -1,5 +1,4 @@
 import {act} from '@testing-library/react-native';
-import {ActionSheetIOS} from 'react-native';
 import {formatInvitation} from '../../src/entities/inviteCode';
 import {groupEntryChanged, groupReceived} from '../../src/store/groups/groupsSlice';
 import {accountReceived} from '../../src/store/user/userSlice';
@@ -63,16 +62,40 @@ describe('Group Detail', () => {
     });
 
     test.each([
-        [2, ['Transfer ownership', 'Delete group', 'Cancel']],
-        [1, ['Delete group', 'Cancel']],
-    ])('the owner of a group of %i who tries to leave is offered %j', async (memberCount, expectedOptions) => {
+        [2, 'Who takes over?'],
+        [1, "You're the only member"],
+    ])('the owner of a group of %i who tries to leave sees "%s" and Delete group', async (memberCount, title) => {
         await launchOfflineApp({member_count: memberCount});
         await openGroup();
         await pressBarButton('Group options');
 
         await chooseMenuAction('Leave group');
 
-        expect(ActionSheetIOS.showActionSheetWithOptions.mock.lastCall[0].options).toEqual(expectedOptions);
+        expect(await findText(title)).toBeOnTheScreen();
+        expect(getScreen().getByRole('button', {name: 'Delete group'})).toBeEnabled();
+    });
+
+    test('the edit form keeps an unsaved name after Back', async () => {
+        await launchOfflineApp();
+        await openGroup();
+        await pressButton('Add tags');
+        await typeText('Group name', 'Sunday Bakers');
+        await pressBarButton('Back');
+
+        await pressButton('Add tags');
+
+        expect(getScreen().getByLabelText('Group name')).toHaveDisplayValue('Sunday Bakers');
+    });
+
+    test('Discard changes restores the saved name', async () => {
+        await launchOfflineApp();
+        await openGroup();
+        await pressButton('Add tags');
+        await typeText('Group name', 'Sunday Bakers');
+
+        await pressButton('Discard changes');
+
+        expect(getScreen().getByLabelText('Group name')).toHaveDisplayValue('Saturday Bakers');
     });
 
     test('Regenerate says that it needs a connection', async () => {

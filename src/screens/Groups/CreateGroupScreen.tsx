@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {type CreateGroupResult, GROUP_LIMIT_MESSAGE, type GroupDetails} from '../../entities/group';
 import {EMPTY_GROUP_DRAFT} from '../../entities/groupDraft';
@@ -8,6 +8,7 @@ import {groupDraftSaved, selectGroupDraft} from '../../store/groups/groupsSlice'
 import {GroupForm} from './GroupForm';
 import {type MutationResult, useGroupRequest} from './useGroupRequest';
 import {useOpenGroup} from './useOpenGroup';
+import {useUnmountEffect} from './useUnmountEffect';
 
 export function CreateGroupScreen(): ReactElement {
     const dispatch = useAppDispatch();
@@ -19,11 +20,7 @@ export function CreateGroupScreen(): ReactElement {
     const [sendCreate, {isUninitialized: isFirstAttempt}] = useCreateGroupMutation();
     const [sendUpdate] = useUpdateGroupMutation();
     useOpenGroup(groupId);
-
-    const saveDraft = useEffectEvent(() => {
-        dispatch(groupDraftSaved(groupId === undefined ? draft : EMPTY_GROUP_DRAFT));
-    });
-    useEffect(() => () => saveDraft(), []);
+    useUnmountEffect(() => dispatch(groupDraftSaved(groupId === undefined ? draft : EMPTY_GROUP_DRAFT)));
 
     async function createGroup(details: GroupDetails): Promise<MutationResult<CreateGroupResult>> {
         const result = await sendCreate({request_id: requestId, ...details});

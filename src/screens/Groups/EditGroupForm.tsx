@@ -1,21 +1,28 @@
 import {type ReactElement, useEffect, useState} from 'react';
-import {type Group, type GroupDetails} from '../../entities/group';
+import {Button} from '../../components/Button';
+import {type GroupDetails} from '../../entities/group';
 import {buildGroupDraft} from '../../entities/groupDraft';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {useAppDispatch} from '../../hooks/useStore';
 import {useUpdateGroupMutation} from '../../store/groups/groupsApi';
+import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
 import {GroupForm} from './GroupForm';
 import {useGroupRequest} from './useGroupRequest';
+import {useUnmountEffect} from './useUnmountEffect';
 
 interface Props {
-    group: Group;
+    entry: GroupEntry;
 }
 
-export function EditGroupForm({group}: Props): ReactElement {
+export function EditGroupForm({entry}: Props): ReactElement {
+    const {group} = entry;
+    const dispatch = useAppDispatch();
     const closeScreen = useCloseScreen();
-    const [draft, setDraft] = useState(buildGroupDraft(group));
+    const [draft, setDraft] = useState(entry.draft);
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
     const {isPending, sendRequest} = useGroupRequest(setErrorMessage);
     const [sendUpdate, {isSuccess}] = useUpdateGroupMutation();
+    useUnmountEffect(() => dispatch(groupEntryChanged({groupId: group.id, draft: isSuccess ? null : draft})));
 
     useEffect(() => {
         if (isSuccess) {
@@ -30,12 +37,13 @@ export function EditGroupForm({group}: Props): ReactElement {
 
     return (
         <GroupForm
-            draft={draft}
+            draft={draft ?? buildGroupDraft(group)}
             onChange={setDraft}
             submitLabel="Save"
             onSubmit={submitDetails}
             isPending={isPending || isSuccess}
-            errorMessage={errorMessage}
-        />
+            errorMessage={errorMessage}>
+            {draft !== null && <Button label="Discard changes" variant="text" onPress={() => setDraft(null)} />}
+        </GroupForm>
     );
 }

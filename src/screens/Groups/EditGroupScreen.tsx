@@ -7,5 +7,5 @@ interface Props {
 }
 
 export function EditGroupScreen({groupId}: Props): ReactElement {
-    return <GroupLoader groupId={groupId}>{({group}) => <EditGroupForm group={group} />}</GroupLoader>;
+    return <GroupLoader groupId={groupId}>{entry => <EditGroupForm entry={entry} />}</GroupLoader>;
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {Button} from '../../components/Button';
 import {ErrorMessage} from '../../components/ErrorMessage';
 import {ScrollScreen} from '../../components/ScrollScreen';
@@ -18,9 +18,19 @@ interface Props {
     onSubmit: (details: GroupDetails) => void;
     isPending: boolean;
     errorMessage: string | null;
+    /** Rendered below the fields. */
+    children?: ReactNode;
 }
 
-export function GroupForm({draft, onChange, submitLabel, onSubmit, isPending, errorMessage}: Props): ReactElement {
+export function GroupForm({
+    draft,
+    onChange,
+    submitLabel,
+    onSubmit,
+    isPending,
+    errorMessage,
+    children,
+}: Props): ReactElement {
     const [isSubmitted, setIsSubmitted] = useState(false);
 
     function submitForm(): void {
@@ -61,6 +71,7 @@ export function GroupForm({draft, onChange, submitLabel, onSubmit, isPending, er
                 suggestedTags={COMMON_TAGS}
                 isSubmitted={isSubmitted}
             />
+            {children}
         </ScrollScreen>
     );
 }

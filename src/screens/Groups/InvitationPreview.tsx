@@ -58,6 +58,6 @@ export function InvitationPreview({inviteCode, preview, refusalMessage}: Props):
 }
 
 const styles = StyleSheet.create({
-    content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, paddingHorizontal: 16},
+    content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8},
     text: {alignSelf: 'stretch', textAlign: 'center'},
 });

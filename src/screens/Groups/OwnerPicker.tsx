@@ -1,8 +1,11 @@
 import {type ReactElement, useEffect} from 'react';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {type Member} from '../../entities/group';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {useTopBar} from '../../hooks/useTopBar';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {MemberList} from './MemberList';
 import {MemberRow} from './MemberRow';
@@ -19,9 +22,12 @@ export function OwnerPicker({entry, isLeaving}: Props): ReactElement {
     const {group} = entry;
     const closeScreen = useCloseScreen();
     const isOwner = useIsGroupOwner(group);
-    const {isPending, transferAndLeave, transferOwnership} = useGroupActions(group);
+    const {isPending, deleteGroup, transferAndLeave, transferOwnership} = useGroupActions(group);
     const selectOwner = isLeaving ? transferAndLeave : transferOwnership;
     const isComplete = !isOwner && !isPending;
+    const deleteButton = isLeaving && <Button label="Delete group" variant="secondary" onPress={deleteGroup} />;
+    const footer = isPending ? <PendingNotice /> : deleteButton;
+    useTopBar({title: isLeaving ? 'Leave group' : undefined});
 
     useEffect(() => {
         if (isComplete) {
@@ -34,12 +40,24 @@ export function OwnerPicker({entry, isLeaving}: Props): ReactElement {
         return <MemberRow member={member} onPress={isSelectable ? () => selectOwner(member) : undefined} />;
     }
 
+    if (group.member_count === 1) {
+        return (
+            <ScrollScreen footer={footer}>
+                <EmptyState
+                    icon="user"
+                    title="You're the only member"
+                    message="There's nobody to take over, so leaving means deleting the group."
+                />
+            </ScrollScreen>
+        );
+    }
     return (
-        <ScrollScreen footer={isPending && <PendingNotice />}>
+        <ScrollScreen footer={footer}>
             <Text variant="title">Who takes over?</Text>
             <Text color="mutedText">
-                The new owner looks after the invite code and the members.{' '}
-                {isLeaving ? "You'll then leave the group." : "You'll stay as a member."}
+                {isLeaving
+                    ? 'A group needs an owner. To leave, transfer it to another member or delete it.'
+                    : "The new owner looks after the invite code and the members. You'll stay as a member."}
             </Text>
             <MemberList entry={entry} renderMember={renderMember} />
         </ScrollScreen>

@@ -10,26 +10,16 @@ export function useGroupMenu(group: Group, {deleteGroup, leaveGroup}: GroupActio
     const {router} = useDependencies();
     const showMenu = useActionMenu();
     const isOwner = useIsGroupOwner(group);
-    const hasOtherMembers = group.member_count > 1;
-    const deleteAction: MenuAction = {label: 'Delete group', isDestructive: true, onPress: deleteGroup};
 
-    function buildTransferActions(isLeaving: boolean): MenuAction[] {
-        const onPress = (): void => router.push({name: 'Groups/Transfer', groupId: group.id, isLeaving});
-        return hasOtherMembers ? [{label: 'Transfer ownership', onPress}] : [];
-    }
-
-    function showOwnerLeaveMenu(): void {
-        const title = hasOtherMembers
-            ? 'A group needs an owner. To leave, hand it to another member or delete it.'
-            : "You're the only member, so leaving means deleting the group.";
-        showMenu([...buildTransferActions(true), deleteAction], title);
+    function openTransfer(isLeaving: boolean): void {
+        router.push({name: 'Groups/Transfer', groupId: group.id, isLeaving});
     }
 
     const ownerActions: MenuAction[] = [
         {label: 'Rename or edit tags', onPress: () => router.push({name: 'Groups/Edit', groupId: group.id})},
-        ...buildTransferActions(false),
-        {label: 'Leave group', onPress: showOwnerLeaveMenu},
-        deleteAction,
+        ...(group.member_count > 1 ? [{label: 'Transfer ownership', onPress: () => openTransfer(false)}] : []),
+        {label: 'Leave group', onPress: () => openTransfer(true)},
+        {label: 'Delete group', isDestructive: true, onPress: deleteGroup},
     ];
     const memberActions: MenuAction[] = [{label: 'Leave group', isDestructive: true, onPress: leaveGroup}];
 

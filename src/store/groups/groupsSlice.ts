@@ -9,6 +9,8 @@ export interface GroupEntry {
     members: Member[] | null;
     /** Null unless the user owns the group and has opened it. */
     invite_code: string | null;
+    /** The unsaved changes that the edit form held when it was closed. */
+    draft: GroupDraft | null;
     /** True once the user has asked to leave or delete the group. A request that times out can still commit. */
     is_exit_requested: boolean;
 }
@@ -33,6 +35,7 @@ export const groupsSlice = createSlice({
                 group,
                 members: entry?.members ?? null,
                 invite_code: entry?.group.owner_id === group.owner_id ? entry.invite_code : null,
+                draft: entry?.draft ?? null,
                 is_exit_requested: entry?.is_exit_requested ?? false,
             };
         },
