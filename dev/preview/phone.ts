@@ -14,12 +14,15 @@ import {installOfflineMode} from './offlineMode';
 import {appLifecycle} from './standIns/appLifecycle';
 import {clipboard} from './standIns/clipboard';
 import {dialogs} from './standIns/dialogs';
+import {loadFileStore} from './standIns/fileStore';
 import {googleSignIn} from './standIns/googleSignIn';
+import {imageResizer} from './standIns/imageResizer';
 import {keepAwake} from './standIns/keepAwake';
 import {incomingUrls, links} from './standIns/links';
 import {networkMonitor} from './standIns/networkMonitor';
 import {Pager} from './standIns/Pager';
 import {permissions} from './standIns/permissions';
+import {photoPicker} from './standIns/photoPicker';
 import {createPushService} from './standIns/pushService';
 import {sharing} from './standIns/sharing';
 import {vibration} from './standIns/vibration';
@@ -43,21 +46,26 @@ window.device = {
     pressBackButton: navigator.pressBackButton,
 };
 
-startApp({
-    appLifecycle,
-    clipboard,
-    config: {...DEV_APP_SETTINGS, appVersion: version},
-    dialogs,
-    firebase,
-    googleSignIn,
-    keepAwake,
-    links,
-    navigator,
-    networkMonitor,
-    Pager,
-    permissions,
-    pushService: createPushService(permissions),
-    sharing,
-    storage: localStorage,
-    vibration,
-});
+loadFileStore().then(fileStore =>
+    startApp({
+        appLifecycle,
+        clipboard,
+        config: {...DEV_APP_SETTINGS, appVersion: version},
+        dialogs,
+        fileStore,
+        firebase,
+        googleSignIn,
+        imageResizer,
+        keepAwake,
+        links,
+        navigator,
+        networkMonitor,
+        Pager,
+        permissions,
+        photoPicker,
+        pushService: createPushService(permissions),
+        sharing,
+        storage: localStorage,
+        vibration,
+    }),
+);

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {type Account} from './account';
 import {idSchema} from './document';
+import {type Group} from './group';
+import {formatCount} from './text';
 
 /** The member of `audience_ids` that stands for every signed-in user. The others are group ids. */
 export const PUBLIC_AUDIENCE_ID = 'public';
@@ -24,6 +26,8 @@ export interface AudienceFields extends Audience {
     audience_ids: string[];
 }
 
+export type Reader = Pick<Account, 'id' | 'group_ids'>;
+
 type ModeratedAudience = Omit<AudienceFields, 'audience_ids'>;
 
 /** Derives `audience_ids`. A hidden post keeps its author's choice, which applies again when staff restore it. */
@@ -46,12 +50,24 @@ export function getReaderAudienceIds(groupIds: string[]): string[] {
 }
 
 /** The read rule of a post, which firestore.rules repeats. */
-export function canReadSubmission(
-    submission: {user_id: string; audience_ids: string[]},
-    reader: Pick<Account, 'id' | 'group_ids'>,
-): boolean {
+export function canReadSubmission(submission: {user_id: string; audience_ids: string[]}, reader: Reader): boolean {
     return (
         submission.user_id === reader.id ||
         getReaderAudienceIds(reader.group_ids).some(audienceId => submission.audience_ids.includes(audienceId))
     );
+}
+
+/** Returns who can see a post. A group that is not among the reader's `groups` is counted, but never named. */
+export function formatAudience({visibility, group_ids, hidden}: ModeratedAudience, groups: Group[]): string {
+    if (hidden) {
+        return 'Hidden by our team';
+    }
+    if (visibility !== 'groups') {
+        return visibility === 'public' ? 'Everyone' : 'Only you';
+    }
+    const namedGroup = groups.find(({id}) => group_ids.includes(id));
+    if (namedGroup === undefined) {
+        return formatCount(group_ids.length, 'group');
+    }
+    return group_ids.length === 1 ? namedGroup.name : `${namedGroup.name} + ${group_ids.length - 1} more`;
 }

@@ -22,3 +22,9 @@ export const commentSchema = z.object({
 });
 
 export type Comment = z.infer<typeof commentSchema>;
+
+/**
+ * A comment in the write queue. It takes its author when it is sent, and `created_at` is the phone's time until then.
+ * The rules refuse it if the post's audience has changed from `audience_ids`, so it reaches nobody unintended.
+ */
+export type UnsentComment = Pick<Comment, 'id' | 'body' | 'audience_ids' | 'created_at'>;

@@ -5,6 +5,8 @@ import {REACTION_EMOJI, reactionKindSchema} from './reaction';
 import {normalizeLine} from './text';
 import {weekDateSchema} from './week';
 
+export const INBOX_PAGE_SIZE = 20;
+
 /** The person whose action caused the notification, and the post that it concerns. */
 const socialFieldsSchema = z.object({
     actor_id: idSchema,
@@ -32,15 +34,20 @@ export const notificationSchema = z
     .object({id: idSchema, created_at: timestampSchema, read_at: timestampSchema.nullable()})
     .and(notificationContentSchema);
 
+/** What a tap on a notification opens. Every field is a string, so a system alert can carry it as its `data`. */
+export const notificationTargetSchema = z.discriminatedUnion('type', [
+    z.object({type: z.literal('submission'), submission_id: idSchema}),
+    z.object({type: z.literal('challenge'), challenge_id: idSchema}),
+    z.object({type: z.literal('this_week')}),
+]);
+
 export type SocialFields = z.infer<typeof socialFieldsSchema>;
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
 export type NotificationKind = NotificationContent['kind'];
 export type SocialContent = Extract<NotificationContent, SocialFields>;
 export type ReminderContent = Exclude<NotificationContent, SocialFields>;
 export type Notification = z.infer<typeof notificationSchema>;
-
-export type NotificationTarget =
-    {type: 'submission'; submission_id: string} | {type: 'challenge'; challenge_id: string} | {type: 'this_week'};
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 /** Plain text. An adapter whose platform parses markup must escape it. */
 export interface NotificationText {
@@ -90,7 +97,6 @@ export function formatNotification(content: NotificationContent): NotificationTe
     }
 }
 
-/** Returns what a tap on `content` opens. */
 export function getNotificationTarget(content: NotificationContent): NotificationTarget {
     if (isSocialNotification(content)) {
         return {type: 'submission', submission_id: content.submission_id};
@@ -99,4 +105,17 @@ export function getNotificationTarget(content: NotificationContent): Notificatio
         return {type: 'challenge', challenge_id: content.challenge.id};
     }
     return {type: 'this_week'};
+}
+
+export function omitBlockedActors(entries: Notification[], blockedUserIds: string[]): Notification[] {
+    return entries.filter(entry => !isSocialNotification(entry) || !blockedUserIds.includes(entry.actor_id));
+}
+
+/**
+ * Returns the entries that arrived between two snapshots of the inbox's first page, both newest first. An older entry
+ * that enters a full page because another was deleted has not arrived.
+ */
+export function listArrivedEntries(previousPage: Notification[], page: Notification[]): Notification[] {
+    const cutoffMs = previousPage[INBOX_PAGE_SIZE - 1]?.created_at ?? -Infinity;
+    return page.filter(entry => entry.created_at > cutoffMs && !previousPage.some(({id}) => id === entry.id));
 }

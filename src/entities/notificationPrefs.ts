@@ -29,3 +29,8 @@ export const DEFAULT_NOTIFICATION_TOGGLES: NotificationToggles = {
     comments: true,
     group_posts: true,
 };
+
+/** False when `changes` holds only the fields that the app maintains itself. */
+export function hasToggleChange(changes: NotificationPrefsChanges): boolean {
+    return Object.keys(changes).some(key => key in DEFAULT_NOTIFICATION_TOGGLES);
+}

@@ -11,6 +11,9 @@ export const PHOTO_CONTENT_TYPE = 'image/jpeg';
 /** The longer side of the copy that cards and grids load. */
 export const THUMBNAIL_DIMENSION_PX = 800;
 
+export const PHOTO_JPEG_QUALITY = 85;
+export const THUMBNAIL_JPEG_QUALITY = 70;
+
 export const MAX_DOWNLOAD_KEY_COUNT = 100;
 export const DOWNLOAD_URL_LIFETIME_MS = 2 * DAY_MS;
 
@@ -85,6 +88,15 @@ export type Photo = z.infer<typeof photoSchema>;
 export type CreateUploadUrlRequest = z.infer<typeof createUploadUrlRequestSchema>;
 export type CreateDownloadUrlsRequest = z.infer<typeof createDownloadUrlsRequestSchema>;
 export type DeleteMediaObjectRequest = z.infer<typeof deleteMediaObjectRequestSchema>;
+
+/** A JPEG on the phone that awaits upload. */
+export interface MediaFile {
+    /** Its name in the `FileStore`. */
+    name: string;
+    width: number;
+    height: number;
+    byte_count: number;
+}
 
 export interface CreateUploadUrlResult {
     /** Accepts a PUT of exactly `content_length` bytes whose Content-Type is `PHOTO_CONTENT_TYPE`. */

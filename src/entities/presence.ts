@@ -1,6 +1,11 @@
 import {z} from 'zod';
 import {timestampSchema} from './document';
 import {authorSchema} from './profile';
+import {SECOND_MS} from './time';
+
+export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
+export const PRESENCE_TIMEOUT_MS = 60 * SECOND_MS;
+export const MAX_LISTED_PERSON_COUNT = 20;
 
 /** `challenges/{challenge_id}/presence/{user_id}`. */
 export const presenceSchema = z.object({
@@ -14,3 +19,98 @@ export const presenceSchema = z.object({
 });
 
 export type Presence = z.infer<typeof presenceSchema>;
+
+export interface CookingPosition {
+    challengeId: string;
+    stepIndex: number;
+}
+
+/** The user to whom presence is shown. */
+export interface PresenceViewer {
+    userId: string;
+    /** Null outside Cook Mode. */
+    stepIndex: number | null;
+    /** True while the viewer has an entry of their own, which the server's counts include. */
+    hasEntry: boolean;
+    /** The server's time minus the phone's. */
+    serverClockOffsetMs: number;
+}
+
+/** The people who were counted on the server, but whose entries were not read. */
+export interface PresenceOverflow {
+    totalCount: number;
+    /** The viewer's step at the time of the count. */
+    stepIndex: number | null;
+    /** How many of `totalCount` are on `stepIndex`. */
+    sameStepCount: number;
+}
+
+/** The other people who are cooking one challenge. It holds neither the viewer's entry nor an expired one. */
+export interface PresenceSnapshot {
+    entries: Presence[];
+    overflow: PresenceOverflow;
+}
+
+export interface PresenceSummary {
+    /** At most `MAX_LISTED_PERSON_COUNT` people, with those on the viewer's step first. */
+    people: Presence[];
+    /** The number of people beyond `people`. */
+    unlistedCount: number;
+    totalCount: number;
+    /** The number of people on the viewer's step. Null from a step change until the overflow is counted again. */
+    sameStepCount: number | null;
+}
+
+/** Returns the server's time at which `entry` stops counting. */
+export function getExpiryMs(entry: Presence): number {
+    return entry.lastBeat + PRESENCE_TIMEOUT_MS;
+}
+
+/** Returns the entries of other people than `viewer` that have not expired. `nowMs` is the phone's time. */
+export function getLiveEntries(entries: Presence[], viewer: PresenceViewer, nowMs: number): Presence[] {
+    const serverNowMs = nowMs + viewer.serverClockOffsetMs;
+    return entries.filter(entry => entry.user_id !== viewer.userId && getExpiryMs(entry) > serverNowMs);
+}
+
+/** `stepIndex` is the viewer's step, or null outside Cook Mode. */
+export function summarizePresence(
+    {entries, overflow}: PresenceSnapshot,
+    stepIndex: number | null,
+    blockedUserIds: string[],
+): PresenceSummary {
+    const knownPeople = entries.filter(({user_id}) => !blockedUserIds.includes(user_id));
+    const sameStepPeople = knownPeople.filter(({step}) => step === stepIndex);
+    const otherStepPeople = knownPeople.filter(({step}) => step !== stepIndex);
+    const people = [...sameStepPeople, ...otherStepPeople].slice(0, MAX_LISTED_PERSON_COUNT);
+    const totalCount = knownPeople.length + overflow.totalCount;
+    const isStepCounted = overflow.totalCount === 0 || overflow.stepIndex === stepIndex;
+    return {
+        people,
+        unlistedCount: totalCount - people.length,
+        totalCount,
+        sameStepCount: isStepCounted ? sameStepPeople.length + overflow.sameStepCount : null,
+    };
+}
+
+/** Returns "4 on this step · 12 cooking", or "12 cooking now" when nobody is known to be on the viewer's step. */
+export function formatPresenceCounts({sameStepCount, totalCount}: PresenceSummary): string {
+    return sameStepCount ? `${sameStepCount} on this step · ${totalCount} cooking` : `${totalCount} cooking now`;
+}
+
+/** Returns "Maya and Jo are on step 3" for the step that has the most of `people`, or null when there are none. */
+export function formatBusiestStep(people: Presence[]): string | null {
+    const [firstPerson, secondPerson] = people
+        .map(person => people.filter(({step}) => step === person.step))
+        .reduce((largestGroup, group) => (group.length > largestGroup.length ? group : largestGroup), []);
+    if (firstPerson === undefined) {
+        return null;
+    }
+    const subject = secondPerson
+        ? `${getFirstName(firstPerson)} and ${getFirstName(secondPerson)} are`
+        : `${getFirstName(firstPerson)} is`;
+    return `${subject} on step ${firstPerson.step + 1}`;
+}
+
+function getFirstName({display_name}: Presence): string {
+    return display_name.replace(/ .*/, '');
+}

@@ -26,3 +26,46 @@ export const EMPTY_REACTION_COUNTS: ReactionCounts = {like: 0, fire: 0, yum: 0, 
 export function getReactionId(userId: string, kind: ReactionKind): string {
     return `${userId}_${kind}`;
 }
+
+/** The user's toggle of one reaction. */
+export interface ReactionChange {
+    submission_id: string;
+    kind: ReactionKind;
+    is_active: boolean;
+    /** The count of other people's reactions of this kind at the time of the toggle. */
+    other_user_count: number;
+}
+
+/** What one reaction button shows. */
+export interface ReactionSummary {
+    isActive: boolean;
+    count: number;
+}
+
+/** Summarizes a reaction that the user has not just toggled. A cached `serverCount` can predate the user's own. */
+export function summarizeReaction(serverCount: number, isActive: boolean): ReactionSummary {
+    return {isActive, count: Math.max(serverCount, Number(isActive))};
+}
+
+/**
+ * Summarizes a reaction while the server's recount may lag `change`. `serverCount` may or may not include the user,
+ * so other people's count is `serverCount` or one less. The one nearer to their count at the toggle is taken.
+ */
+export function summarizeChangedReaction(serverCount: number, change: ReactionChange): ReactionSummary {
+    const otherUserCount = serverCount > change.other_user_count ? serverCount - 1 : serverCount;
+    return {isActive: change.is_active, count: otherUserCount + Number(change.is_active)};
+}
+
+/** Returns the change that a press makes to a button that shows `summary`. */
+export function buildReactionToggle(
+    submissionId: string,
+    kind: ReactionKind,
+    summary: ReactionSummary,
+): ReactionChange {
+    return {
+        submission_id: submissionId,
+        kind,
+        is_active: !summary.isActive,
+        other_user_count: summary.count - Number(summary.isActive),
+    };
+}

@@ -3,7 +3,7 @@ import {type ChallengeList} from './challenge';
 import {type ReminderContent, TOGGLE_BY_KIND} from './notification';
 import {type NotificationToggles} from './notificationPrefs';
 import {computeStreak, getDisplayedStreak, type Streak} from './streak';
-import {MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES, MINUTE_MS} from './time';
+import {DAY_MS, MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES, MINUTE_MS} from './time';
 import {addWeeks, getLocalWeekDate, getWeekDate, RELEASE_HOUR, type WeekDate} from './week';
 
 export type ReminderKind = ReminderContent['kind'];
@@ -15,6 +15,9 @@ export const REMINDER_INTERVAL_MINUTES = 15;
 
 /** The number of weeks, the current one included, for which the phone schedules alerts. */
 export const SCHEDULED_WEEK_COUNT = 4;
+
+/** Exceeds the 26 hours between the first and the last zone to reach a local time. */
+const FIRED_REMINDER_RETENTION_MS = 2 * DAY_MS;
 
 /** The local time of each reminder. `dayIndex` counts from the Saturday that starts the week. */
 const REMINDER_TIMES: Record<ReminderKind, {dayIndex: number; hour: number}> = {
@@ -98,4 +101,20 @@ export function listLocalReminders(state: ReminderState, nowMs: number): LocalRe
             content,
         }))
         .filter(reminder => reminder.fires_at_ms > nowMs);
+}
+
+/**
+ * Returns the successor of `schedule`. A reminder that has fired keeps its past time, so it does not fire again when
+ * the user travels west and reaches its local time a second time.
+ */
+export function updateReminderSchedule(
+    schedule: LocalReminder[],
+    state: ReminderState,
+    nowMs: number,
+): LocalReminder[] {
+    const firedReminders = schedule.filter(
+        ({fires_at_ms}) => fires_at_ms <= nowMs && nowMs - fires_at_ms < FIRED_REMINDER_RETENTION_MS,
+    );
+    const firedIds = firedReminders.map(({id}) => id);
+    return [...firedReminders, ...listLocalReminders(state, nowMs).filter(({id}) => !firedIds.includes(id))];
 }

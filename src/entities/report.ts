@@ -23,6 +23,7 @@ export const reportSchema = z.object({
 
 export type Report = z.infer<typeof reportSchema>;
 export type ReportStatus = Report['status'];
+export type UnsentReport = Pick<Report, 'submission_id' | 'reason'>;
 
 export function getReportId(submissionId: string, reporterId: string): string {
     return `${submissionId}_${reporterId}`;

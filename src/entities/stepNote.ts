@@ -1,9 +1,10 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from './document';
-import {authorSchema} from './profile';
-import {buildTextSchema} from './text';
+import {type Author, authorSchema} from './profile';
+import {buildTextSchema, formatCount} from './text';
 
 export const MAX_STEP_NOTE_LENGTH = 280;
+export const STEP_NOTE_PAGE_SIZE = 20;
 
 export const stepNoteBodySchema = buildTextSchema({
     minLength: 1,
@@ -22,3 +23,24 @@ export const stepNoteSchema = z.object({
 });
 
 export type StepNote = z.infer<typeof stepNoteSchema>;
+
+/** A note in the write queue. It takes its author when it is sent, and `created_at` is the phone's time until then. */
+export type UnsentStepNote = Omit<StepNote, keyof Author>;
+
+/** A step's id is unique only within its challenge. */
+export interface StepReference {
+    challengeId: string;
+    stepId: string;
+}
+
+export function getStepKey({challengeId, stepId}: StepReference): string {
+    return `${challengeId}/${stepId}`;
+}
+
+/** Returns "3 notes on this step". `noteCount` is null while it is unknown. */
+export function formatStepNoteCount(noteCount: number | null): string {
+    if (noteCount === null) {
+        return 'Notes on this step';
+    }
+    return noteCount === 0 ? 'Add the first note' : `${formatCount(noteCount, 'note')} on this step`;
+}

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {GROUP_REQUIRED_MESSAGE, groupIdListSchema, visibilitySchema} from './audience';
 import {idSchema, timestampSchema} from './document';
-import {photoListSchema} from './photo';
+import {getObjectKeys, photoListSchema} from './photo';
 import {authorSchema} from './profile';
 import {reactionCountsSchema} from './reaction';
 import {tagListSchema, tagSchema} from './tag';
@@ -111,4 +111,23 @@ export type SubmissionErrorDetails = z.infer<typeof submissionErrorDetailsSchema
 export function getTagFields(tags: string[]): TagFields {
     const [tag_0 = null, tag_1 = null, tag_2 = null, tag_3 = null, tag_4 = null] = tags;
     return {tag_0, tag_1, tag_2, tag_3, tag_4};
+}
+
+function areListsEqual(first: string[], second: string[]): boolean {
+    return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+/** Order matters, because the first photo is the cover. */
+export function hasSamePhotos(first: SubmissionContent, second: SubmissionContent): boolean {
+    return areListsEqual(getObjectKeys(first.photos), getObjectKeys(second.photos));
+}
+
+export function hasSameContent(first: SubmissionContent, second: SubmissionContent): boolean {
+    return (
+        hasSamePhotos(first, second) &&
+        first.reflection === second.reflection &&
+        areListsEqual(first.tags, second.tags) &&
+        first.visibility === second.visibility &&
+        areListsEqual(first.group_ids, second.group_ids)
+    );
 }

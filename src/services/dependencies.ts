@@ -5,17 +5,21 @@ import {type AppConfig} from '../platform/appConfig';
 import {type AppLifecycle} from '../platform/appLifecycle';
 import {type Clipboard} from '../platform/clipboard';
 import {type Dialogs} from '../platform/dialogs';
+import {type FileStore} from '../platform/fileStore';
 import {type GoogleSignIn} from '../platform/googleSignIn';
+import {type ImageResizer} from '../platform/imageResizer';
 import {type KeepAwake} from '../platform/keepAwake';
 import {type Links} from '../platform/links';
 import {type NetworkMonitor} from '../platform/networkMonitor';
 import {type PagerProps} from '../platform/pager';
 import {type Permissions} from '../platform/permissions';
+import {type PhotoPicker} from '../platform/photoPicker';
 import {type PushService} from '../platform/pushService';
 import {type Sharing} from '../platform/sharing';
 import {type KeyValueStorage} from '../platform/storage';
 import {type Vibration} from '../platform/vibration';
 import {type FirebaseClient} from './firebase';
+import {type MediaStore} from './mediaStore';
 
 /** What an entry point passes to `startApp`. */
 export interface Dependencies {
@@ -23,14 +27,17 @@ export interface Dependencies {
     clipboard: Clipboard;
     config: AppConfig;
     dialogs: Dialogs;
+    fileStore: FileStore;
     firebase: FirebaseClient;
     googleSignIn: GoogleSignIn;
+    imageResizer: ImageResizer;
     keepAwake: KeepAwake;
     links: Links;
     navigator: Navigator;
     networkMonitor: NetworkMonitor;
     Pager: ComponentType<PagerProps>;
     permissions: Permissions;
+    photoPicker: PhotoPicker;
     pushService: PushService;
     sharing: Sharing;
     storage: KeyValueStorage;
@@ -39,6 +46,7 @@ export interface Dependencies {
 
 /** `Dependencies` and what `startApp` builds on them. */
 export interface AppDependencies extends Dependencies {
+    mediaStore: MediaStore;
     router: Router;
     /** Resolves without a session when the user cancels. Rejects when Google or Firebase fails. */
     signIn(): Promise<void>;

@@ -11,6 +11,11 @@ export function createProfile(firebase: FirebaseClient, request: CreateProfileRe
     return callFunction(firebase, 'createProfile', request);
 }
 
+/** Safe to repeat: a second call completes an interrupted one. */
+export function deleteAccount(firebase: FirebaseClient): Promise<void> {
+    return callFunction(firebase, 'deleteAccount');
+}
+
 export function saveProfile({firestore}: FirebaseClient, userId: string, changes: ProfileChanges): Promise<void> {
     return awaitRequest(firestore, updateDoc(doc(firestore, `profiles/${userId}`), changes));
 }

@@ -17,5 +17,6 @@ const runServiceCall: BaseQueryFn<ServiceCall, unknown, RequestError> = async (c
 export const api = createApi({
     baseQuery: runServiceCall,
     refetchOnReconnect: true,
+    tagTypes: ['Submission'],
     endpoints: () => ({}),
 });

@@ -31,3 +31,8 @@ export function onStateEntered(
         }
     });
 }
+
+/** Compares by content. The order of keys matters, so both values must be built by the same code. */
+export function isSameJson(first: unknown, second: unknown): boolean {
+    return JSON.stringify(first) === JSON.stringify(second);
+}

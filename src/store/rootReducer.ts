@@ -8,7 +8,19 @@ import {recipeSettingsSlice} from './challenges/recipeSettingsSlice';
 import {recipesSlice} from './challenges/recipesSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {cooksSlice} from './cooks/cooksSlice';
+import {draftsSlice} from './drafts/draftsSlice';
+import {uploadProgressSlice} from './drafts/uploadProgressSlice';
+import {feedCopySlice} from './feed/feedCopySlice';
+import {feedsSlice} from './feed/feedsSlice';
 import {groupsSlice} from './groups/groupsSlice';
+import {historySlice} from './history/historySlice';
+import {moderationSlice} from './moderation/moderationSlice';
+import {notificationsSlice} from './notifications/notificationsSlice';
+import {photoUrlsSlice} from './photoUrls/photoUrlsSlice';
+import {presenceSlice} from './presence/presenceSlice';
+import {reactionsSlice} from './reactions/reactionsSlice';
+import {stepNotesSlice} from './stepNotes/stepNotesSlice';
+import {textDraftsSlice} from './textDrafts/textDraftsSlice';
 import {timersSlice} from './timers/timersSlice';
 import {userSlice} from './user/userSlice';
 import {writeQueueSlice} from './writeQueue/writeQueueSlice';
@@ -27,6 +39,18 @@ export const rootReducer = combineSlices(
     cooksSlice,
     timersSlice,
     alertAccessSlice,
+    historySlice,
+    textDraftsSlice,
+    presenceSlice,
+    stepNotesSlice,
+    draftsSlice,
+    uploadProgressSlice,
+    feedsSlice,
+    feedCopySlice,
+    photoUrlsSlice,
+    reactionsSlice,
+    moderationSlice,
+    notificationsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -42,4 +66,11 @@ export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = [
     'cooks',
     'timers',
     'alertAccess',
+    'history',
+    'stepNotes',
+    'textDrafts',
+    'drafts',
+    'feedCopy',
+    'moderation',
+    'notifications',
 ];

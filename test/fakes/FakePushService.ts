@@ -17,6 +17,7 @@ export class FakePushService {
     #deliveries = [];
     #messages = createEmitter();
     #responseListeners = new Set();
+    #launchNotification = null;
 
     constructor(permissions) {
         this.#permissions = permissions;
@@ -62,6 +63,7 @@ export class FakePushService {
 
     onResponse = listener => {
         this.#responseListeners.add(listener);
+        queueMicrotask(() => this.#emitLaunchResponse());
         return () => this.#responseListeners.delete(listener);
     };
 
@@ -89,6 +91,18 @@ export class FakePushService {
     async emitResponse(action, notification) {
         this.#displayed.delete(notification.id);
         await Promise.all([...this.#responseListeners].map(listener => listener({action, notification})));
+    }
+
+    /** Makes a tap on `notification` the cause of the next launch. As on a phone, it is reported after `startApp`. */
+    setLaunchNotification(notification) {
+        this.#launchNotification = notification;
+    }
+
+    #emitLaunchResponse() {
+        if (this.#launchNotification !== null) {
+            this.emitResponse('open', this.#launchNotification);
+            this.#launchNotification = null;
+        }
     }
 
     #deliverNotification(notification) {

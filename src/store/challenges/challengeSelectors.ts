@@ -1,5 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {buildArchiveIndex} from '../../entities/archive';
 import {type ChallengeSummary} from '../../entities/challenge';
+import {COMMON_TAGS} from '../../entities/tagSearch';
 import {selectReleasedWeekDate} from '../calendar/calendarSlice';
 import {selectIsOnline} from '../connection/connectionSlice';
 import {selectActiveCook, selectActiveCooks} from '../cooks/cooksSlice';
@@ -18,6 +20,16 @@ export const selectVisibleChallenges = createSelector(
 export function selectCurrentChallenge(state: RootState): ChallengeSummary | undefined {
     return selectVisibleChallenges(state)[0];
 }
+
+/** Indexes every visible challenge but the current one. */
+export const selectArchiveIndex = createSelector([selectVisibleChallenges], challenges =>
+    buildArchiveIndex(challenges.slice(1)),
+);
+
+/** The common tags, then those of the visible challenges. */
+export const selectSuggestedTags = createSelector([selectVisibleChallenges], challenges => [
+    ...new Set([...COMMON_TAGS, ...challenges.flatMap(challenge => challenge.tags)]),
+]);
 
 /** The challenges that are cached before they are opened: the current one, any later one, and those being cooked. */
 export const selectPinnedChallenges = createSelector(

@@ -35,6 +35,11 @@ export function refreshChallenges(): AppThunk<Promise<void>> {
     };
 }
 
+/** Loads every challenge, so that a correction to an older one arrives at once. A failure is stored, not thrown. */
+export function refreshAllChallenges(): AppThunk<Promise<void>> {
+    return loadChallengeList(null);
+}
+
 /** Caches the server's copy of the recipe. Rejects when the request fails. */
 export function loadRecipe(challengeId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState, {firebase}) => {

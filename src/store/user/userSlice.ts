@@ -1,6 +1,8 @@
-import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSelector, createSlice, lruMemoize, type PayloadAction} from '@reduxjs/toolkit';
 import {type Account} from '../../entities/account';
-import {type Profile} from '../../entities/profile';
+import {type Reader} from '../../entities/audience';
+import {getAuthor, type Profile} from '../../entities/profile';
+import {isSameJson} from '../observers';
 import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
 
 /** The signed-in user's documents as the server last sent them. */
@@ -36,7 +38,12 @@ export const userSlice = createSlice({
         selectAccount: state => state.account,
         selectHasProfile: state => state.profile !== null,
         selectIsNewUser: state => state.is_new_user,
-        selectServerProfile: state => state.profile,
+        selectServerProfile(state) {
+            if (state.profile === null) {
+                throw new Error('selectServerProfile was called while user.profile is null');
+            }
+            return state.profile;
+        },
     },
 });
 
@@ -46,13 +53,19 @@ export const {selectAccount, selectHasProfile, selectIsNewUser} = userSlice.sele
 /** The profile with its queued changes applied. Throws unless `selectHasProfile` is true, as it is on every tab. */
 export const selectProfile = createSelector(
     [userSlice.selectors.selectServerProfile, selectJobs],
-    (serverProfile, jobs): Profile => {
-        if (serverProfile === null) {
-            throw new Error('selectProfile was called while user.profile is null');
-        }
-        return jobs.reduce(
+    (serverProfile, jobs): Profile =>
+        jobs.reduce(
             (profile, {write}) => (write.kind === 'profile' ? {...profile, ...write.changes} : profile),
             serverProfile,
-        );
-    },
+        ),
+);
+
+/** Omits a queued rename, because the rules check a copied name against the profile that the server holds. */
+export const selectServerAuthor = createSelector([userSlice.selectors.selectServerProfile], getAuthor);
+
+/** Null until the account has reached the phone. The result keeps its identity while the user's groups are the same. */
+export const selectReader = createSelector(
+    [selectAccount],
+    (account): Reader | null => account && {id: account.id, group_ids: account.group_ids},
+    {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: isSameJson}},
 );

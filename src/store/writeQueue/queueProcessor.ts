@@ -9,12 +9,14 @@ import {selectSendableJobs, writeCompleted, writeFailed, type WriteJob} from './
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
+/** After this many transient failures while online, a post offers Retry, Edit and Discard. */
+const MAX_POST_ATTEMPT_COUNT = 3;
 
 /** Sends queued writes, and retries transient failures with exponential backoff. */
 export function startQueueProcessor(store: AppStore): Unsubscribe {
     // All three are keyed by ordering key.
     const inFlightKeys = new Set<string>();
-    const retryDelaysMs = new Map<string, number>();
+    const failureCounts = new Map<string, number>();
     const retryTimeoutIds = new Map<string, ReturnType<typeof setTimeout>>();
     let isStopped = false;
 
@@ -37,19 +39,24 @@ export function startQueueProcessor(store: AppStore): Unsubscribe {
         if (isStopped) {
             return;
         }
-        if (error?.isTransient) {
-            scheduleRetry(orderingKey);
+        const attemptCount = (failureCounts.get(orderingKey) ?? 0) + 1;
+        const isLastAttempt =
+            job.write.kind === 'submission' &&
+            attemptCount >= MAX_POST_ATTEMPT_COUNT &&
+            selectIsOnline(store.getState());
+        if (error?.isTransient && !isLastAttempt) {
+            scheduleRetry(orderingKey, attemptCount);
         } else {
-            retryDelaysMs.delete(orderingKey);
+            failureCounts.delete(orderingKey);
             store.dispatch(error === null ? writeCompleted(job) : writeFailed({jobId: job.id, error}));
         }
         inFlightKeys.delete(orderingKey);
         processQueue();
     }
 
-    function scheduleRetry(orderingKey: string): void {
-        const delayMs = retryDelaysMs.get(orderingKey) ?? INITIAL_RETRY_DELAY_MS;
-        retryDelaysMs.set(orderingKey, Math.min(2 * delayMs, MAX_RETRY_DELAY_MS));
+    function scheduleRetry(orderingKey: string, failureCount: number): void {
+        const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+        failureCounts.set(orderingKey, failureCount);
         const timeoutId = setTimeout(() => {
             retryTimeoutIds.delete(orderingKey);
             processQueue();
@@ -60,7 +67,7 @@ export function startQueueProcessor(store: AppStore): Unsubscribe {
     function resetBackoff(): void {
         retryTimeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
         retryTimeoutIds.clear();
-        retryDelaysMs.clear();
+        failureCounts.clear();
         processQueue();
     }
 

@@ -54,8 +54,21 @@ export const writeQueueSlice = createSlice({
 export const {writeCompleted, writeDiscarded, writeEnqueued, writeFailed, writeRetried} = writeQueueSlice.actions;
 export const {selectJobs} = writeQueueSlice.selectors;
 
-/** The first job of each ordering key, unless it has failed. */
+function isRename({write, error}: WriteJob): boolean {
+    return error === null && write.kind === 'profile' && write.changes.display_name !== undefined;
+}
+
+/**
+ * The first job of each ordering key, unless it has failed. A note or a comment also waits for a rename, because the
+ * rules refuse a copied name that differs from the profile's.
+ */
 export const selectSendableJobs = createSelector([selectJobs], jobs => {
     const orderingKeys = jobs.map(job => getOrderingKey(job.write));
-    return jobs.filter((job, index) => job.error === null && orderingKeys.indexOf(getOrderingKey(job.write)) === index);
+    const waitingKinds: Write['kind'][] = jobs.some(isRename) ? ['step_note', 'comment'] : [];
+    return jobs.filter(
+        ({write, error}, index) =>
+            error === null &&
+            orderingKeys.indexOf(getOrderingKey(write)) === index &&
+            !waitingKinds.includes(write.kind),
+    );
 });

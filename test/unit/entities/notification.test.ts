@@ -1,4 +1,11 @@
-import {formatNotification, getNotificationTarget, notificationSchema} from '../../../src/entities/notification';
+import {
+    formatNotification,
+    getNotificationTarget,
+    listArrivedEntries,
+    notificationSchema,
+    omitBlockedActors,
+} from '../../../src/entities/notification';
+import {buildInboxEntries} from '../../support/notificationBuilders';
 
 const socialFields = {
     actor_id: 'jo',
@@ -49,4 +56,24 @@ test('notificationSchema parses stored timestamps to milliseconds', () => {
     const fields = {...comment, id: 'entry-1', created_at: {toMillis: () => 1000}, read_at: null};
 
     expect(notificationSchema.parse(fields)).toEqual({...comment, id: 'entry-1', created_at: 1000, read_at: null});
+});
+
+test('omitBlockedActors keeps reminders and the entries of other actors', () => {
+    const otherComment = {...comment, actor_id: 'tom'};
+
+    expect(omitBlockedActors([reaction, otherComment, saturdayDrop], ['jo'])).toEqual([otherComment, saturdayDrop]);
+});
+
+describe('listArrivedEntries', () => {
+    const entries = buildInboxEntries(21);
+
+    test.each([
+        ['the first entry of an empty inbox', [], entries.slice(0, 1), ['entry-1']],
+        ['a new entry on a full page', entries.slice(1), entries.slice(0, 20), ['entry-1']],
+        ['an entry that was delivered after a newer one', entries.slice(0, 1), entries.slice(0, 2), ['entry-2']],
+        ['nothing for a repeated snapshot', entries.slice(0, 2), entries.slice(0, 2), []],
+        ['nothing when a deletion moves an older entry onto the page', entries.slice(0, 20), entries.slice(1), []],
+    ])('returns %s', (_, previousPage, page, expectedIds) => {
+        expect(listArrivedEntries(previousPage, page).map(({id}) => id)).toEqual(expectedIds);
+    });
 });

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import {Settings} from 'luxon';
 import {DEFAULT_NOTIFICATION_TOGGLES} from '../../../src/entities/notificationPrefs';
-import {buildFridayReminder, getDueReminder, listLocalReminders} from '../../../src/entities/reminder';
-import {getUtcOffsetMinutes} from '../../../src/entities/time';
+import {
+    buildFridayReminder,
+    getDueReminder,
+    listLocalReminders,
+    updateReminderSchedule,
+} from '../../../src/entities/reminder';
+import {DAY_MS, getUtcOffsetMinutes} from '../../../src/entities/time';
 import {buildChallenge} from '../../support/builders';
 
 function buildStreak(current_streak, last_streak_week) {
@@ -114,4 +119,33 @@ test('getDueReminder agrees with listLocalReminders on every time, week and offs
             }
         }),
     );
+});
+
+test('updateReminderSchedule never schedules a reminder that has fired, on any journey', () => {
+    const zones = fc.constantFrom('Pacific/Kiritimati', 'Pacific/Auckland', 'Asia/Kathmandu', 'Pacific/Pago_Pago');
+    const stays = fc.array(fc.tuple(zones, fc.integer({min: 1, max: DAY_MS})), {minLength: 5, maxLength: 12});
+
+    fc.assert(
+        fc.property(stays, journey => {
+            const firedIds = [];
+            let schedule = [];
+            let nowMs = Date.parse('2027-01-07T12:00Z');
+            for (const [zone, durationMs] of journey) {
+                Settings.defaultZone = zone;
+                schedule = updateReminderSchedule(schedule, buildState(), nowMs);
+                const pendingReminders = schedule.filter(({fires_at_ms}) => fires_at_ms > nowMs);
+                nowMs += durationMs;
+                firedIds.push(...pendingReminders.filter(({fires_at_ms}) => fires_at_ms <= nowMs).map(({id}) => id));
+            }
+            expect(firedIds).toEqual([...new Set(firedIds)]);
+        }),
+    );
+});
+
+test('updateReminderSchedule drops a reminder 2 days after it fired', () => {
+    const schedule = [{id: 'saturday_drop_2027-01-02', fires_at_ms: Date.parse('2027-01-02T08:00Z')}];
+
+    const nextSchedule = updateReminderSchedule(schedule, buildState(), Date.parse('2027-01-04T08:00Z'));
+
+    expect(nextSchedule.map(({id}) => id)).not.toContain('saturday_drop_2027-01-02');
 });

@@ -1,0 +1,20 @@
+import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {onStateEntered} from '../observers';
+import {type AppStore, type SessionContext} from '../types';
+import {selectHasProfile} from '../user/userSlice';
+import {offerNotificationPermission} from './alertAccess';
+import {runWhenTabVisible} from './runWhenTabVisible';
+
+const REASON =
+    'We’ll tell you when Saturday’s challenge arrives, when a timer ends and when your streak needs a cook. You can change what you get in Settings.';
+
+/** Offers the notification permission when the tabs first appear after a sign-in, and not at later launches. */
+export function startPermissionOffer(store: AppStore, {router}: SessionContext): Unsubscribe {
+    let cancelOffer: Unsubscribe | undefined;
+
+    function scheduleOffer(): void {
+        cancelOffer = runWhenTabVisible(router, () => store.dispatch(offerNotificationPermission(REASON)));
+    }
+
+    return combineUnsubscribes(onStateEntered(store, selectHasProfile, scheduleOffer), () => cancelOffer?.());
+}

@@ -1,0 +1,23 @@
+import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {selectIsForeground, selectIsOnline} from '../connection/connectionSlice';
+import {onStateChange, onStateEntered} from '../observers';
+import {type AppStore} from '../types';
+import {selectJobs, writeRetried} from '../writeQueue/writeQueueSlice';
+
+/**
+ * A weak signal can use up a post's attempts before the phone knows that it is offline. This queues such a post again
+ * at launch, on foreground and whenever the connection changes. A post that the server refused stays failed.
+ */
+export function startUploadRetry(store: AppStore): Unsubscribe {
+    function retryTransientFailures(): void {
+        selectJobs(store.getState())
+            .filter(job => job.error?.isTransient)
+            .forEach(job => store.dispatch(writeRetried(job.id)));
+    }
+
+    retryTransientFailures();
+    return combineUnsubscribes(
+        onStateChange(store, selectIsOnline, retryTransientFailures),
+        onStateEntered(store, selectIsForeground, retryTransientFailures),
+    );
+}

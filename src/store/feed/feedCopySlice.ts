@@ -1,0 +1,35 @@
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {type ReactionKind} from '../../entities/reaction';
+import {type Submission} from '../../entities/submission';
+import {type DownloadUrl} from '../../services/mediaStore';
+
+/** Everything that one card needs offline. */
+export interface StoredCard {
+    submission: Submission;
+    /** The URL under which the phone's image cache holds the cover's thumbnail, even once it has expired. */
+    cover_url: DownloadUrl | null;
+    own_reaction_kinds: ReactionKind[];
+}
+
+/** `cards` is null until the feed has loaded once. */
+const initialState: {cards: StoredCard[] | null} = {cards: null};
+
+/** The top of the main feed, which is the only part of any feed that outlasts the process. */
+export const feedCopySlice = createSlice({
+    name: 'feedCopy',
+    initialState,
+    reducers: {
+        feedCopySaved(state, {payload: cards}: PayloadAction<StoredCard[]>) {
+            state.cards = cards;
+        },
+    },
+    selectors: {
+        selectStoredCards: state => state.cards,
+    },
+});
+
+/** Loads the copy into the slices that screens read: feeds, submissions, photo URLs and reactions. */
+export const feedCopyRestored = createAction<StoredCard[]>('feedCopy/feedCopyRestored');
+
+export const {feedCopySaved} = feedCopySlice.actions;
+export const {selectStoredCards} = feedCopySlice.selectors;

@@ -1,0 +1,64 @@
+import {
+    formatNotification,
+    getNotificationTarget,
+    INBOX_PAGE_SIZE,
+    isSocialNotification,
+    listArrivedEntries,
+    type Notification,
+    TOGGLE_BY_KIND,
+} from '../../entities/notification';
+import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {watchInbox} from '../../services/notifications';
+import {type ExpectedNotification, startNotificationSync} from '../alerts/notificationSync';
+import {type RootState} from '../rootReducer';
+import {type AppStore, type SessionContext} from '../types';
+import {inboxReceived, selectNotificationPrefs, selectUnreadEntries} from './notificationsSlice';
+
+/** The server checks the toggles too, but it does not know of a change that is still queued. */
+function selectAlertableEntries(state: RootState): Notification[] {
+    const prefs = selectNotificationPrefs(state);
+    return selectUnreadEntries(state).filter(
+        entry => isSocialNotification(entry) && prefs?.[TOGGLE_BY_KIND[entry.kind]] !== false,
+    );
+}
+
+/** With a past `firesAtMs`, `scheduleNotification` shows the alert at once and a reconciliation never raises it. */
+function buildSocialAlert(entry: Notification): ExpectedNotification {
+    return {
+        id: entry.id,
+        channel: 'social',
+        ...formatNotification(entry),
+        data: getNotificationTarget(entry),
+        firesAtMs: 0,
+    };
+}
+
+/**
+ * Stores the inbox's first page, and raises an alert for each social entry that arrives after the first snapshot. The
+ * alert is removed when its entry is read or deleted, or its actor is blocked.
+ */
+export function startInboxSync(store: AppStore, context: SessionContext): Unsubscribe {
+    const {firebase, pushService, userId} = context;
+    let previousPage: Notification[] | null = null;
+
+    function raiseAlert(entry: Notification): void {
+        pushService
+            .scheduleNotification({...buildSocialAlert(entry), userId})
+            .catch(error => console.warn(`The alert for inbox entry ${entry.id} failed`, error));
+    }
+
+    function handlePage(page: Notification[]): void {
+        store.dispatch(inboxReceived(page));
+        if (previousPage !== null) {
+            listArrivedEntries(previousPage, selectAlertableEntries(store.getState())).forEach(raiseAlert);
+        }
+        previousPage = page;
+    }
+
+    const sync = startNotificationSync(store, context, {
+        channels: ['social'],
+        selectInput: selectAlertableEntries,
+        listExpected: entries => entries.map(buildSocialAlert),
+    });
+    return combineUnsubscribes(sync.stop, watchInbox(firebase, userId, INBOX_PAGE_SIZE, {onData: handlePage}));
+}

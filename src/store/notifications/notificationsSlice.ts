@@ -1,0 +1,76 @@
+import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {type Notification, omitBlockedActors} from '../../entities/notification';
+import {type NotificationPrefs} from '../../entities/notificationPrefs';
+import {type LocalReminder} from '../../entities/reminder';
+import {selectBlockedUserIds} from '../moderation/moderationSlice';
+import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
+
+interface NotificationsState {
+    /** As the server last sent them. Null until it has. */
+    prefs: NotificationPrefs | null;
+    /** This phone's token. `prefs.push_token` is that of whichever of the user's phones was opened last. */
+    device_push_token: string | null;
+    /** The first page of the inbox, newest first. Null until the server has sent it. */
+    inbox: Notification[] | null;
+    reminder_schedule: LocalReminder[];
+}
+
+const initialState: NotificationsState = {prefs: null, device_push_token: null, inbox: null, reminder_schedule: []};
+
+export const notificationsSlice = createSlice({
+    name: 'notifications',
+    initialState,
+    reducers: {
+        notificationPrefsReceived(state, {payload: prefs}: PayloadAction<NotificationPrefs | null>) {
+            state.prefs = prefs;
+        },
+        pushTokenReceived(state, {payload: pushToken}: PayloadAction<string | null>) {
+            state.device_push_token = pushToken;
+        },
+        inboxReceived(state, {payload: entries}: PayloadAction<Notification[]>) {
+            state.inbox = entries;
+        },
+        inboxEntriesRead(state, {payload}: PayloadAction<{entryIds: string[]; readAtMs: number}>) {
+            for (const entry of state.inbox ?? []) {
+                if (payload.entryIds.includes(entry.id)) {
+                    entry.read_at ??= payload.readAtMs;
+                }
+            }
+        },
+        reminderScheduleUpdated(state, {payload: schedule}: PayloadAction<LocalReminder[]>) {
+            state.reminder_schedule = schedule;
+        },
+    },
+    extraReducers: builder =>
+        // The acknowledgement can precede the snapshot. Without this, a toggle would revert between the two.
+        builder.addCase(writeCompleted, (state, {payload: {write}}) => {
+            if (write.kind === 'notification_prefs' && state.prefs !== null) {
+                Object.assign(state.prefs, write.changes);
+            }
+        }),
+    selectors: {
+        selectDevicePushToken: state => state.device_push_token,
+        selectInbox: state => state.inbox,
+        selectReminderSchedule: state => state.reminder_schedule,
+        selectServerPrefs: state => state.prefs,
+    },
+});
+
+export const {inboxEntriesRead, inboxReceived, notificationPrefsReceived, pushTokenReceived, reminderScheduleUpdated} =
+    notificationsSlice.actions;
+export const {selectDevicePushToken, selectInbox, selectReminderSchedule} = notificationsSlice.selectors;
+
+/** The preferences with their queued changes applied, or null until the server has sent them. */
+export const selectNotificationPrefs = createSelector(
+    [notificationsSlice.selectors.selectServerPrefs, selectJobs],
+    (serverPrefs, jobs): NotificationPrefs | null =>
+        serverPrefs &&
+        jobs.reduce(
+            (prefs, {write}) => (write.kind === 'notification_prefs' ? {...prefs, ...write.changes} : prefs),
+            serverPrefs,
+        ),
+);
+
+export const selectUnreadEntries = createSelector([selectInbox, selectBlockedUserIds], (inbox, blockedUserIds) =>
+    omitBlockedActors(inbox ?? [], blockedUserIds).filter(entry => entry.read_at === null),
+);

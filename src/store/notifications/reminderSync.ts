@@ -1,0 +1,64 @@
+import {formatNotification, getNotificationTarget} from '../../entities/notification';
+import {type LocalReminder, type ReminderState, updateReminderSchedule} from '../../entities/reminder';
+import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {type ExpectedNotification, startNotificationSync} from '../alerts/notificationSync';
+import {selectChallengeSummaries, selectUpcomingWeekDates} from '../challenges/challengesSlice';
+import {selectIsForeground} from '../connection/connectionSlice';
+import {isSameJson, onStateChange, onStateEntered} from '../observers';
+import {type RootState} from '../rootReducer';
+import {selectStreakRecord} from '../streak/streakSelectors';
+import {type AppStore, type SessionContext} from '../types';
+import {reminderScheduleUpdated, selectNotificationPrefs, selectReminderSchedule} from './notificationsSlice';
+
+function selectReminderState(state: RootState): ReminderState | null {
+    const toggles = selectNotificationPrefs(state);
+    if (toggles === null) {
+        return null;
+    }
+    return {
+        toggles,
+        streak: selectStreakRecord(state),
+        challenges: selectChallengeSummaries(state),
+        upcoming_week_dates: selectUpcomingWeekDates(state),
+    };
+}
+
+function buildReminderAlert({id, content, fires_at_ms}: LocalReminder): ExpectedNotification {
+    return {
+        id,
+        channel: 'reminders',
+        ...formatNotification(content),
+        data: getNotificationTarget(content),
+        firesAtMs: fires_at_ms,
+    };
+}
+
+/** Schedules the Saturday and Friday alerts on the phone, so that they arrive while the app is closed. */
+export function startReminderSync(store: AppStore, context: SessionContext): Unsubscribe {
+    function refreshSchedule(): void {
+        const state = store.getState();
+        const reminderState = selectReminderState(state);
+        if (reminderState === null) {
+            return;
+        }
+        const storedSchedule = selectReminderSchedule(state);
+        const schedule = updateReminderSchedule(storedSchedule, reminderState, Date.now());
+        // Every step of a cook recomputes the streak. An equal schedule must cost no storage write or native call.
+        if (!isSameJson(schedule, storedSchedule)) {
+            store.dispatch(reminderScheduleUpdated(schedule));
+        }
+    }
+
+    refreshSchedule();
+    const sync = startNotificationSync(store, context, {
+        channels: ['reminders'],
+        selectInput: selectReminderSchedule,
+        listExpected: schedule => schedule.map(buildReminderAlert),
+    });
+    return combineUnsubscribes(
+        sync.stop,
+        onStateChange(store, selectReminderState, refreshSchedule),
+        // The time zone may have changed in the background.
+        onStateEntered(store, selectIsForeground, refreshSchedule),
+    );
+}

@@ -1,0 +1,46 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {type DownloadUrl} from '../../services/mediaStore';
+import {feedCopyRestored} from '../feed/feedCopySlice';
+
+interface PhotoUrlsState {
+    urlsByKey: Record<string, DownloadUrl>;
+    /** The object keys whose URL is being fetched. */
+    pendingKeys: string[];
+}
+
+interface PhotoUrlsResult {
+    requestedKeys: string[];
+    /** Has no entry for a key whose request failed. */
+    urlsByKey: Record<string, DownloadUrl>;
+}
+
+const initialState: PhotoUrlsState = {urlsByKey: {}, pendingKeys: []};
+
+export const photoUrlsSlice = createSlice({
+    name: 'photoUrls',
+    initialState,
+    reducers: {
+        photoUrlsRequested(state, {payload: objectKeys}: PayloadAction<string[]>) {
+            state.pendingKeys.push(...objectKeys);
+        },
+        photoUrlsReceived(state, {payload: {requestedKeys, urlsByKey}}: PayloadAction<PhotoUrlsResult>) {
+            state.pendingKeys = state.pendingKeys.filter(objectKey => !requestedKeys.includes(objectKey));
+            Object.assign(state.urlsByKey, urlsByKey);
+        },
+    },
+    extraReducers: builder =>
+        builder.addCase(feedCopyRestored, (state, {payload: cards}) => {
+            for (const {submission, cover_url} of cards) {
+                if (submission.photos[0] !== undefined && cover_url !== null) {
+                    state.urlsByKey[submission.photos[0].thumbnail_key] = cover_url;
+                }
+            }
+        }),
+    selectors: {
+        selectPhotoUrls: state => state.urlsByKey,
+        selectPendingPhotoKeys: state => state.pendingKeys,
+    },
+});
+
+export const {photoUrlsReceived, photoUrlsRequested} = photoUrlsSlice.actions;
+export const {selectPendingPhotoKeys, selectPhotoUrls} = photoUrlsSlice.selectors;
