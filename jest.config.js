@@ -5,7 +5,7 @@ const TRANSFORMED_PACKAGES = [
     '@reduxjs',
     '@rneui',
     '@sayem314',
-    '@shopify',
+
     'immer',
     'react-error-boundary',
     'react-redux',

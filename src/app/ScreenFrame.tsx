@@ -9,8 +9,10 @@ import {OfflineBanner} from '../components/OfflineBanner';
 import {EndedTimerBanner} from '../components/timers/EndedTimerBanner';
 import {RunningTimerBar} from '../components/timers/RunningTimerBar';
 import {type ScreenInstance} from '../navigation/navigator';
+import {type RouteName} from '../navigation/routes';
 import {isTabRoot} from '../navigation/tabs';
 import {type AppStore} from '../store/types';
+import {type Write} from '../store/writeQueue/write';
 import {renderRoute, ROUTE_TABLE} from './routeTable';
 
 interface Props {
@@ -18,6 +20,12 @@ interface Props {
     /** Null while nobody is signed in. */
     store: AppStore | null;
 }
+
+/** The kinds of write whose failure a screen shows beside their content. */
+const INLINE_FAILURE_KINDS: Partial<Record<RouteName, Write['kind'][]>> = {
+    'CookMode/Steps': ['step_note'],
+    'Submission/Detail': ['comment'],
+};
 
 /** Surrounds a screen with what is app-wide. That stays outside the error boundary, so it survives a crash. */
 export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElement {
@@ -28,7 +36,7 @@ export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElem
         <View style={styles.frame}>
             {isInTab && !ROUTE_TABLE[route.name].isImmersive && <OfflineBanner />}
             {isInTab && <EndedTimerBanner />}
-            {isInTab && <FailedWriteBanner />}
+            {isInTab && <FailedWriteBanner ignoredKinds={INLINE_FAILURE_KINDS[route.name] ?? []} />}
             {isInTab && !listsTimers && <RunningTimerBar />}
             <View style={styles.content}>
                 <ErrorBoundary fallback={<CrashFallback canGoBack={isInTab && !isTabRoot(route)} />}>

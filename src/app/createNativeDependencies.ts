@@ -7,10 +7,13 @@ import {createNativeNavigator} from '../navigation/nativeNavigator';
 import {type GoogleSignIn} from '../platform/googleSignIn';
 import {appLifecycle} from '../platform/native/appLifecycle';
 import {dialogs} from '../platform/native/dialogs';
+import {fileStore} from '../platform/native/fileStore';
+import {imageResizer} from '../platform/native/imageResizer';
 import {links} from '../platform/native/links';
 import {networkMonitor} from '../platform/native/networkMonitor';
 import {Pager} from '../platform/native/Pager';
 import {permissions} from '../platform/native/permissions';
+import {photoPicker} from '../platform/native/photoPicker';
 import {createPushService} from '../platform/native/pushService';
 import {createAppStorage, createCredentialStorage} from '../platform/native/storage';
 import {vibration} from '../platform/native/vibration';
@@ -37,17 +40,20 @@ export function createNativeDependencies({
         clipboard: {copyText: text => NativeClipboard.setString(text)},
         config: {appDownloadUrl, appVersion: `${getVersion()} (${getBuildNumber()})`, contactEmail},
         dialogs,
+        fileStore,
         firebase: createFirebaseClient(
             initializeApp(firebaseOptions),
             createAuthPersistence(createCredentialStorage()),
         ),
         googleSignIn,
+        imageResizer,
         keepAwake: {setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake())},
         links,
         navigator: createNativeNavigator(),
         networkMonitor,
         Pager,
         permissions,
+        photoPicker,
         pushService: createPushService(),
         sharing: {
             async shareText(text) {

@@ -1,7 +1,11 @@
 import {type ComponentType, createElement, type ReactElement} from 'react';
 import {type ScreenOptions} from '../navigation/navigator';
 import {type Route, type RouteName, type RouteParams} from '../navigation/routes';
+import {ActivityScreen} from '../screens/Activity/ActivityScreen';
+import {ArchiveScreen} from '../screens/Archive/ArchiveScreen';
 import {CookModeScreen} from '../screens/CookMode/CookModeScreen';
+import {FeedScreen} from '../screens/Feed/FeedScreen';
+import {TagFeedScreen} from '../screens/Feed/TagFeedScreen';
 import {CreateGroupScreen} from '../screens/Groups/CreateGroupScreen';
 import {EditGroupScreen} from '../screens/Groups/EditGroupScreen';
 import {GroupDetailScreen} from '../screens/Groups/GroupDetailScreen';
@@ -11,11 +15,23 @@ import {InvitationScreen} from '../screens/Groups/InvitationScreen';
 import {JoinGroupScreen} from '../screens/Groups/JoinGroupScreen';
 import {MembersScreen} from '../screens/Groups/MembersScreen';
 import {TransferScreen} from '../screens/Groups/TransferScreen';
+import {FollowedTagsScreen} from '../screens/Profile/FollowedTagsScreen';
+import {HistoryScreen} from '../screens/Profile/HistoryScreen';
 import {OwnProfileScreen} from '../screens/Profile/OwnProfileScreen';
+import {PeopleSearchScreen} from '../screens/Profile/PeopleSearchScreen';
+import {PublicProfileScreen} from '../screens/Profile/PublicProfileScreen';
 import {RecipeScreen} from '../screens/Recipe/RecipeScreen';
+import {BlockedUsersScreen} from '../screens/Settings/BlockedUsersScreen';
+import {DeleteAccountScreen} from '../screens/Settings/DeleteAccountScreen';
+import {GuidelinesScreen} from '../screens/Settings/GuidelinesScreen';
+import {NameScreen} from '../screens/Settings/NameScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {CreateProfileScreen} from '../screens/SignIn/CreateProfileScreen';
 import {WelcomeScreen} from '../screens/SignIn/WelcomeScreen';
+import {ReportScreen} from '../screens/Submission/ReportScreen';
+import {SubmissionScreen} from '../screens/Submission/SubmissionScreen';
+import {EditSubmissionScreen} from '../screens/Submit/EditSubmissionScreen';
+import {SubmitScreen} from '../screens/Submit/SubmitScreen';
 import {ThisWeekScreen} from '../screens/ThisWeek/ThisWeekScreen';
 import {TimersScreen} from '../screens/Timers/TimersScreen';
 
@@ -40,8 +56,24 @@ export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Nam
     'Groups/Edit': {title: 'Edit group', getComponent: () => EditGroupScreen},
     'Groups/Members': {title: 'Members', getComponent: () => MembersScreen},
     'Groups/Transfer': {title: 'Transfer ownership', getComponent: () => TransferScreen},
+    'Submit/Form': {title: 'Post your dish', getComponent: () => SubmitScreen},
+    'Submit/Edit': {title: 'Edit post', getComponent: () => EditSubmissionScreen},
+    'Feed/Home': {title: 'Feed', getComponent: () => FeedScreen},
+    'Feed/Tag': {title: '', getComponent: () => TagFeedScreen},
+    'Submission/Detail': {title: 'Post', getComponent: () => SubmissionScreen},
+    'Submission/Report': {title: 'Report post', getComponent: () => ReportScreen},
+    'Archive/Home': {title: 'Archive', getComponent: () => ArchiveScreen},
     'Profile/Own': {title: 'Profile', getComponent: () => OwnProfileScreen},
+    'Profile/Public': {title: 'Profile', getComponent: () => PublicProfileScreen},
+    'Profile/History': {title: 'Cooking history', getComponent: () => HistoryScreen},
+    'Profile/FollowedTags': {title: 'Followed tags', getComponent: () => FollowedTagsScreen},
+    'Profile/PeopleSearch': {title: 'Find people', getComponent: () => PeopleSearchScreen},
+    'Activity/List': {title: 'Activity', getComponent: () => ActivityScreen},
     'Settings/Home': {title: 'Settings', getComponent: () => SettingsScreen},
+    'Settings/Name': {title: 'Your name', getComponent: () => NameScreen},
+    'Settings/BlockedUsers': {title: 'Blocked people', getComponent: () => BlockedUsersScreen},
+    'Settings/Guidelines': {title: 'Guidelines', getComponent: () => GuidelinesScreen},
+    'Settings/DeleteAccount': {title: 'Delete account', getComponent: () => DeleteAccountScreen},
 };
 
 export const ROUTE_NAMES = Object.keys(ROUTE_TABLE) as RouteName[];

@@ -1,14 +1,25 @@
 import {type Unsubscribe} from '../platform/subscription';
 import {startAlertAccessMonitor} from '../store/alerts/alertAccess';
+import {startPermissionOffer} from '../store/alerts/permissionOffer';
 import {startCalendarSync} from '../store/calendar/calendarSync';
 import {startChallengeSync} from '../store/challenges/challengeSync';
 import {startConnectionMonitor} from '../store/connection/connectionMonitor';
 import {startCookSync} from '../store/cooks/cookSync';
 import {createStore} from '../store/createStore';
+import {deletePhotoFiles, startPhotoFileCleanup} from '../store/drafts/photoFiles';
+import {startUploadRetry} from '../store/drafts/uploadRetry';
+import {startFeedCopySync} from '../store/feed/feedCopySync';
 import {startGroupsSync} from '../store/groups/groupsSync';
 import {startMembershipMonitor} from '../store/groups/membershipMonitor';
+import {startModerationSync} from '../store/moderation/moderationSync';
+import {startInboxSync} from '../store/notifications/inboxSync';
+import {startNotificationRouting} from '../store/notifications/notificationRouting';
+import {startNotificationPrefsSync} from '../store/notifications/prefsSync';
+import {startReminderSync} from '../store/notifications/reminderSync';
 import {onStateEntered} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
+import {startPresencePublisher} from '../store/presence/presencePublisher';
+import {startReactionExpiry} from '../store/reactions/reactionExpiry';
 import {startTimerEndDetection, startTimerVibration} from '../store/timers/timerMonitor';
 import {startTimerNotifications} from '../store/timers/timerNotifications';
 import {type AppStore, type SessionContext, type SessionEffect} from '../store/types';
@@ -25,6 +36,9 @@ const CORE_EFFECTS: SessionEffect[] = [
     startTimerEndDetection,
     startTimerVibration,
     startTimerNotifications,
+    startPermissionOffer,
+    startNotificationRouting,
+    startPhotoFileCleanup,
 ];
 
 /** These run once the user has a profile, because the server refuses their requests until then. */
@@ -35,6 +49,14 @@ const FEATURE_EFFECTS: SessionEffect[] = [
     startCalendarSync,
     startChallengeSync,
     startCookSync,
+    startPresencePublisher,
+    startUploadRetry,
+    startModerationSync,
+    startFeedCopySync,
+    startReactionExpiry,
+    startNotificationPrefsSync,
+    startInboxSync,
+    startReminderSync,
 ];
 
 /** One signed-in user's store and background work. */
@@ -72,6 +94,7 @@ export function startSession(context: SessionContext, onProfileLoaded: () => voi
         stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()),
         eraseData() {
             deleteStoredState(context.storage, context.userId);
+            deletePhotoFiles(context);
             context.pushService.unregister();
         },
     };

@@ -2,6 +2,8 @@ import {onAuthStateChanged} from 'firebase/auth';
 import {type Router} from '../navigation/router';
 import {signInWithGoogle} from '../services/auth';
 import {type AppDependencies, type Dependencies} from '../services/dependencies';
+import {createMediaStore} from '../services/mediaStore';
+import {cancelAccountAlerts} from '../store/notifications/cancelAccountAlerts';
 import {type Session, startSession} from './session';
 
 export const SIGNED_IN_USER_KEY = 'signed_in_user_id';
@@ -18,7 +20,8 @@ export interface SessionManager {
  */
 export function createSessionManager(dependencies: Dependencies, router: Router, onChange: () => void): SessionManager {
     const {firebase, storage} = dependencies;
-    const appDependencies: AppDependencies = {...dependencies, router, signIn, signOut};
+    const mediaStore = createMediaStore(firebase, dependencies.fileStore);
+    const appDependencies: AppDependencies = {...dependencies, mediaStore, router, signIn, signOut};
     const storedUserId = storage.getItem(SIGNED_IN_USER_KEY);
     let session = storedUserId === null ? null : startSession({...appDependencies, userId: storedUserId}, onChange);
 
@@ -49,6 +52,7 @@ export function createSessionManager(dependencies: Dependencies, router: Router,
     const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, user => {
         if (session !== null && session.userId !== user?.uid) {
             endSession();
+            cancelAccountAlerts(dependencies.pushService);
         }
     });
 

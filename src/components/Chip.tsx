@@ -1,6 +1,7 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {CHIP_HEIGHT, CHIP_HIT_SLOP} from '../styles/metrics';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -15,9 +16,6 @@ interface Props {
     accessibilityLabel?: string;
     onPress?: () => void;
 }
-
-/** Extends the 36-point chip to the minimum touch size. */
-const HIT_SLOP = 4;
 
 export function Chip({children, icon, trailingIcon, isSelected, accessibilityLabel, onPress}: Props): ReactElement {
     const styles = useStyles();
@@ -40,7 +38,7 @@ export function Chip({children, icon, trailingIcon, isSelected, accessibilityLab
             role={isSelected === undefined ? 'button' : 'checkbox'}
             aria-checked={isSelected}
             aria-label={accessibilityLabel}
-            hitSlop={HIT_SLOP}
+            hitSlop={CHIP_HIT_SLOP}
             onPress={() => onPress()}
             style={style}>
             {content}
@@ -53,11 +51,11 @@ const useStyles = makeStyles(({colors}) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 6,
-        minHeight: 36,
+        minHeight: CHIP_HEIGHT,
         maxWidth: '100%',
         paddingHorizontal: 12,
         paddingVertical: 4,
-        borderRadius: 18,
+        borderRadius: CHIP_HEIGHT / 2,
         backgroundColor: colors.border,
     },
     selected: {backgroundColor: colors.text},

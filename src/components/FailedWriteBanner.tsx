@@ -12,19 +12,34 @@ import {Text} from './Text';
 /** A kind of write that is not listed shows its failure beside its own content. */
 const FAILURE_MESSAGES: Partial<Record<Write['kind'], string>> = {
     profile: "Your profile changes weren't saved",
+    notification_prefs: "Your notification settings weren't saved",
     cook: "Your cooking progress wasn't saved",
+    step_note: "Your step note wasn't added",
+    step_note_deletion: "Your step note wasn't deleted",
+    comment: "Your comment wasn't sent",
+    comment_deletion: "Your comment wasn't deleted",
+    reaction: "Your reaction wasn't saved",
+    report: "Your report wasn't sent",
+    block: "Your change to blocked people wasn't saved",
+    submission_deletion: "Your post wasn't deleted",
+    submission_unshare: "Your post wasn't made private",
 };
 
-function isShownInBanner(job: WriteJob): boolean {
-    return job.error !== null && job.write.kind in FAILURE_MESSAGES;
+interface Props {
+    /** The kinds of write whose failure the screen shows itself. */
+    ignoredKinds: Write['kind'][];
+}
+
+function isShownInBanner({error, write}: WriteJob, ignoredKinds: Write['kind'][]): boolean {
+    return error !== null && write.kind in FAILURE_MESSAGES && !ignoredKinds.includes(write.kind);
 }
 
 /** Offers Retry and Discard for the oldest write that the server refused. */
-export function FailedWriteBanner(): ReactElement | null {
+export function FailedWriteBanner({ignoredKinds}: Props): ReactElement | null {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const {dialogs} = useDependencies();
-    const failedJob = useAppSelector(state => selectJobs(state).find(isShownInBanner));
+    const failedJob = useAppSelector(state => selectJobs(state).find(job => isShownInBanner(job, ignoredKinds)));
 
     async function discardJob(job: WriteJob): Promise<void> {
         const isConfirmed = await dialogs.requestConfirmation({

@@ -7,18 +7,20 @@ import {SCREEN_MARGIN} from '../styles/metrics';
 
 interface Props {
     children: ReactNode;
+    /** False joins the bar to a panel above it. */
+    hasDivider?: boolean;
     onLayout?: ViewProps['onLayout'];
 }
 
 const VERTICAL_PADDING = 12;
 
 /** The bar for a screen's primary action. It stays above the home indicator and the keyboard. */
-export function Footer({children, onLayout}: Props): ReactElement {
+export function Footer({children, hasDivider = true, onLayout}: Props): ReactElement {
     const styles = useStyles();
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, VERTICAL_PADDING);
     return (
         <KeyboardStickyView offset={{opened: paddingBottom - VERTICAL_PADDING}}>
-            <View onLayout={onLayout} style={[styles.footer, {paddingBottom}]}>
+            <View onLayout={onLayout} style={[styles.footer, hasDivider && styles.divider, {paddingBottom}]}>
                 {children}
             </View>
         </KeyboardStickyView>
@@ -30,8 +32,7 @@ const useStyles = makeStyles(({colors}) => ({
         gap: 8,
         paddingHorizontal: SCREEN_MARGIN,
         paddingTop: VERTICAL_PADDING,
-        borderTopWidth: 1,
-        borderColor: colors.border,
         backgroundColor: colors.surface,
     },
+    divider: {borderTopWidth: 1, borderColor: colors.border},
 }));

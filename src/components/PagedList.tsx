@@ -5,15 +5,18 @@ import {useRefreshControl} from '../hooks/useRefreshControl';
 import {SCREEN_MARGIN} from '../styles/metrics';
 import {NextPageStatus} from './NextPageStatus';
 
-interface Props<Item> extends Omit<FlatListProps<Item>, 'onRefresh' | 'refreshControl' | 'onEndReached'> {
-    ref?: Ref<FlatList<Item>>;
-    /** Enables pull to refresh. The spinner shows until the promise settles. */
-    onRefresh?: () => Promise<unknown>;
+export interface PagingProps {
     /** Called near the end of the list, and by Retry. Omit it once the last page has loaded. */
     onLoadMore?: () => void;
     isLoadingMore?: boolean;
     /** Shows Retry, and stops scrolling from calling `onLoadMore`. */
     hasLoadMoreFailed?: boolean;
+}
+
+interface Props<Item> extends PagingProps, Omit<FlatListProps<Item>, 'onRefresh' | 'refreshControl' | 'onEndReached'> {
+    ref?: Ref<FlatList<Item>>;
+    /** Enables pull to refresh. The spinner shows until the promise settles. */
+    onRefresh?: () => Promise<unknown>;
 }
 
 /** The layout of a screen that is a long list. Items are keyed by their `id` unless `keyExtractor` is given. */

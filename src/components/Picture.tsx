@@ -8,6 +8,8 @@ import {Icon} from './Icon';
 interface Props {
     /** Undefined shows the placeholder. */
     url: string | undefined;
+    /** A smaller copy, which `url` covers once it has loaded. */
+    previewUrl?: string;
     /** Omit it for a picture that repeats the text beside it. */
     accessibilityLabel?: string;
     /** Must give the picture its size. */
@@ -15,7 +17,7 @@ interface Props {
 }
 
 /** A picture over a tinted placeholder of the same size. One that failed offline is loaded again on reconnect. */
-export function Picture({url, accessibilityLabel, style}: Props): ReactElement {
+export function Picture({url, previewUrl, accessibilityLabel, style}: Props): ReactElement {
     const styles = useStyles();
     const isOnline = useAppSelector(selectIsOnline);
     const [failedUrl, setFailedUrl] = useState<string | null>(null);
@@ -27,6 +29,9 @@ export function Picture({url, accessibilityLabel, style}: Props): ReactElement {
             aria-label={accessibilityLabel}
             style={[styles.placeholder, style]}>
             <Icon name="utensils" size={20} color="primary" />
+            {previewUrl !== undefined && (
+                <Image source={{uri: previewUrl, cache: 'force-cache'}} style={StyleSheet.absoluteFill} />
+            )}
             {url !== undefined && (isOnline || url !== failedUrl) && (
                 <Image
                     source={{uri: url, cache: 'force-cache'}}

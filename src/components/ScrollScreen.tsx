@@ -1,12 +1,13 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {KeyboardAwareScrollView, type KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {SCREEN_MARGIN} from '../styles/metrics';
 import {Footer} from './Footer';
 
 interface Props {
+    ref?: Ref<KeyboardAwareScrollViewRef>;
     children: ReactNode;
     /** Scrolls with the content, without margins. */
     header?: ReactNode;
@@ -20,7 +21,7 @@ interface Props {
 const FOCUSED_FIELD_MARGIN = 56;
 
 /** The layout of a screen whose content is not a long list. The keyboard covers neither a field nor the footer. */
-export function ScrollScreen({children, header, footer, onRefresh}: Props): ReactElement {
+export function ScrollScreen({ref, children, header, footer, onRefresh}: Props): ReactElement {
     const insets = useSafeAreaInsets();
     const refreshControl = useRefreshControl(onRefresh);
     const [footerHeight, setFooterHeight] = useState(0);
@@ -28,6 +29,7 @@ export function ScrollScreen({children, header, footer, onRefresh}: Props): Reac
     return (
         <>
             <KeyboardAwareScrollView
+                ref={ref}
                 bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
                 keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}

@@ -17,8 +17,24 @@ export interface RouteParams {
     'Groups/Edit': {groupId: string};
     'Groups/Members': {groupId: string};
     'Groups/Transfer': {groupId: string; isLeaving: boolean};
+    'Submit/Form': {cookId: string; challengeId: string};
+    'Submit/Edit': {submissionId: string};
+    'Feed/Home': NoParams;
+    'Feed/Tag': {tag: string};
+    'Submission/Detail': {submissionId: string};
+    'Submission/Report': {submissionId: string};
+    'Archive/Home': NoParams;
     'Profile/Own': NoParams;
+    'Profile/Public': {userId: string};
+    'Profile/History': NoParams;
+    'Profile/FollowedTags': NoParams;
+    'Profile/PeopleSearch': {tag?: string};
+    'Activity/List': NoParams;
     'Settings/Home': NoParams;
+    'Settings/Name': NoParams;
+    'Settings/BlockedUsers': NoParams;
+    'Settings/Guidelines': NoParams;
+    'Settings/DeleteAccount': NoParams;
 }
 
 export type RouteName = keyof RouteParams;

@@ -1,7 +1,7 @@
 import {type BarIconName} from './icons';
 import {type Route} from './routes';
 
-export type TabName = 'ThisWeek' | 'Groups' | 'Profile';
+export type TabName = 'ThisWeek' | 'Feed' | 'Groups' | 'Archive' | 'Profile';
 
 export interface Tab {
     name: TabName;
@@ -12,7 +12,9 @@ export interface Tab {
 
 export const TABS: Tab[] = [
     {name: 'ThisWeek', label: 'This Week', icon: 'utensils', rootRoute: {name: 'ThisWeek/Home'}},
+    {name: 'Feed', label: 'Feed', icon: 'feed', rootRoute: {name: 'Feed/Home'}},
     {name: 'Groups', label: 'Groups', icon: 'groups', rootRoute: {name: 'Groups/Home'}},
+    {name: 'Archive', label: 'Archive', icon: 'archive', rootRoute: {name: 'Archive/Home'}},
     {name: 'Profile', label: 'Profile', icon: 'profile', rootRoute: {name: 'Profile/Own'}},
 ];
 

@@ -3,3 +3,6 @@ export const CARD_RADIUS = 20;
 export const CONTROL_RADIUS = 14;
 export const CONTROL_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;
+
+export const CHIP_HEIGHT = 36;
+export const CHIP_HIT_SLOP = (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2;

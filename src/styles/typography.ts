@@ -18,3 +18,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** The layouts hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 2;
+
+/** The limit for timers and bars that never scroll away. Larger text would leave no room for the screen's content. */
+export const MAX_PINNED_FONT_SCALE = 1.25;

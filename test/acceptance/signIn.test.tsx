@@ -1,7 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
+import {buildGoogleIdToken} from '../../dev/testLogins/testLogins';
 import {launchApp} from '../support/app';
 import {createUser, readDocument, writeDocuments} from '../support/backend';
-import {buildGoogleIdToken} from '../support/phone';
 import {findText, pressBarButton, pressButton, typeText} from '../support/screen';
 
 async function submitName(name) {
@@ -54,10 +54,11 @@ test('Retry sends a write that the server refused', async () => {
     const user = await createUser();
     await launchApp(user);
     await pressBarButton('This Week tab');
-    await writeDocuments({[`accounts/${user.id}`]: {deleted_at: new Date()}});
+    // The rules refuse any update that leaves the profile invalid.
+    await writeDocuments({[`profiles/${user.id}`]: {display_name: 'M'}});
     await selectImperialUnits();
     await findText("Your profile changes weren't saved");
-    await writeDocuments({[`accounts/${user.id}`]: {deleted_at: null}});
+    await writeDocuments({[`profiles/${user.id}`]: {display_name: 'Maya'}});
 
     await pressButton('Retry');
 

@@ -4,12 +4,16 @@ import {GoogleAuthProvider, inMemoryPersistence, signInWithCredential} from 'fir
 import {DEV_APP_SETTINGS} from '../../dev/appSettings';
 import {TEST_PORTS} from '../../dev/backend';
 import {connectEmulators, EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
+import {buildGoogleIdToken} from '../../dev/testLogins/testLogins';
 import {createFirebaseClient} from '../../src/services/firebase';
 import {FakeAppLifecycle} from '../fakes/FakeAppLifecycle';
+import {FakeFileStore} from '../fakes/FakeFileStore';
+import {FakeImageResizer} from '../fakes/FakeImageResizer';
 import {FakeLinks} from '../fakes/FakeLinks';
 import {FakeNetwork} from '../fakes/FakeNetwork';
 import {FakePager} from '../fakes/FakePager';
 import {FakePermissions} from '../fakes/FakePermissions';
+import {FakePhotoPicker} from '../fakes/FakePhotoPicker';
 import {FakePushService} from '../fakes/FakePushService';
 import {FakeStorage} from '../fakes/FakeStorage';
 import {registerCleanup} from './cleanup';
@@ -18,28 +22,27 @@ import {registerCleanup} from './cleanup';
 export function createPhone() {
     const networkMonitor = new FakeNetwork();
     const permissions = new FakePermissions();
+    const temporaryFiles = new Map();
     registerCleanup(() => networkMonitor.close());
     return {
         appLifecycle: new FakeAppLifecycle(),
         clipboard: {copyText: jest.fn()},
         config: {...DEV_APP_SETTINGS, appVersion: '1.0.0 (1)'},
         dialogs: {requestConfirmation: jest.fn(async () => true), showMessage: jest.fn(async () => {})},
+        fileStore: new FakeFileStore(temporaryFiles, networkMonitor),
         googleSignIn: {requestIdToken: jest.fn(async () => buildGoogleIdToken(randomUUID()))},
+        imageResizer: new FakeImageResizer(temporaryFiles),
         keepAwake: {setEnabled: jest.fn()},
         links: new FakeLinks(),
         networkMonitor,
         Pager: FakePager,
         permissions,
+        photoPicker: new FakePhotoPicker(temporaryFiles),
         pushService: new FakePushService(permissions),
         sharing: {shareText: jest.fn(async () => {})},
         storage: new FakeStorage(),
         vibration: {setEnabled: jest.fn()},
     };
-}
-
-/** The Auth emulator accepts unsigned claims as a Google ID token. */
-export function buildGoogleIdToken(googleId) {
-    return JSON.stringify({sub: googleId});
 }
 
 /** Returns a client whose Firestore and Functions traffic passes through `network`. */

@@ -1,5 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement, useEffect} from 'react';
+import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectDisplayedStreak, selectStreakRecord} from '../../store/streak/streakSelectors';
@@ -9,7 +10,7 @@ import {Text} from '../Text';
 import {RecentWeeks} from './RecentWeeks';
 import {formatStreakTitle} from './streakText';
 
-const BADGE_SIZE = 72;
+const BADGE_SIZE = 52;
 
 /** The streak just after a Finish. Reanimated skips the animation when the system reduces motion. */
 export function StreakCelebration(): ReactElement {
@@ -23,24 +24,26 @@ export function StreakCelebration(): ReactElement {
     useEffect(() => badgeScale.set(withSpring(1, {duration: 500, dampingRatio: 0.5})), [badgeScale]);
 
     return (
-        <Card aria-live="polite" style={styles.card}>
-            <Animated.View style={[styles.badge, badgeStyle]}>
-                <Icon name="fire" size={34} color="onAccent" />
-            </Animated.View>
-            <Text variant="heading" style={styles.text}>
-                {formatStreakTitle(weekCount)}
-            </Text>
+        <Card aria-live="polite">
+            <View style={styles.header}>
+                <Animated.View style={[styles.badge, badgeStyle]}>
+                    <Icon name="fire" size={26} color="onAccent" />
+                </Animated.View>
+                <View style={styles.labels}>
+                    <Text variant="heading">{formatStreakTitle(weekCount)}</Text>
+                    <Text variant="caption" color="mutedText">
+                        {isBestStreak && 'Your best yet. '}
+                        Cook next week to make it {weekCount + 1}.
+                    </Text>
+                </View>
+            </View>
             <RecentWeeks />
-            <Text variant="caption" color="mutedText" style={styles.text}>
-                {isBestStreak && 'Your best yet. '}
-                Cook next week to make it {weekCount + 1}.
-            </Text>
         </Card>
     );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    card: {alignItems: 'center'},
+    header: {flexDirection: 'row', alignItems: 'center', gap: 12},
     badge: {
         width: BADGE_SIZE,
         height: BADGE_SIZE,
@@ -49,5 +52,5 @@ const useStyles = makeStyles(({colors}) => ({
         borderRadius: BADGE_SIZE / 2,
         backgroundColor: colors.accent,
     },
-    text: {textAlign: 'center'},
+    labels: {flex: 1},
 }));

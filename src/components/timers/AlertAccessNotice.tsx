@@ -6,10 +6,10 @@ import {enableNotifications} from '../../store/alerts/alertAccess';
 import {selectAlertAccess} from '../../store/alerts/alertAccessSlice';
 import {selectRunningTimerCount} from '../../store/timers/timersSlice';
 import {MIN_TOUCH_SIZE} from '../../styles/metrics';
+import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {MAX_TIMER_FONT_SCALE} from './fontScale';
 
 /** While a timer runs, names the system setting that keeps its alert from ringing on time, and opens it. */
 export function AlertAccessNotice(): ReactElement | null {
@@ -28,12 +28,12 @@ export function AlertAccessNotice(): ReactElement | null {
             }
             style={styles.notice}>
             <Icon name="bell-slash" size={14} color="primary" />
-            <Text variant="caption" maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE} style={styles.message}>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} style={styles.message}>
                 {hasNotificationPermission
                     ? '“Alarms & reminders” is off, so timers may ring late.'
                     : 'Notifications are off, so timers won’t ring. Keep the app open.'}
             </Text>
-            <Text variant="captionBold" color="primary" maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}>
+            <Text variant="captionBold" color="primary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 Turn on
             </Text>
         </Touchable>

@@ -1,4 +1,4 @@
-import {type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
 import {RecipeLoader} from '../../components/challenges/RecipeLoader';
 import {EmptyState} from '../../components/EmptyState';
@@ -6,8 +6,9 @@ import {ScrollScreen} from '../../components/ScrollScreen';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCookById} from '../../store/cooks/cooksSlice';
+import {NewPostForm} from '../Submit/NewPostForm';
 import {CookSteps} from './CookSteps';
-import {CookSummary} from './CookSummary';
+import {FinishHeader} from './FinishHeader';
 
 interface Props {
     cookId: string;
@@ -17,8 +18,10 @@ export function CookModeScreen({cookId}: Props): ReactElement {
     const closeScreen = useCloseScreen();
     const cook = useAppSelector(state => selectCookById(state, cookId));
 
-    // An old timer notification can name a cook that has expired.
-    if (cook === undefined) {
+    const [wasCompletedEarlier] = useState(cook?.status === 'completed');
+
+    // An old timer notification can name a cook that has ended.
+    if (cook === undefined || wasCompletedEarlier) {
         return (
             <ScrollScreen>
                 <EmptyState icon="utensils" title="This cook has ended" message="Open the recipe to cook it again.">
@@ -31,7 +34,7 @@ export function CookModeScreen({cookId}: Props): ReactElement {
         <RecipeLoader challengeId={cook.challenge_id}>
             {recipe =>
                 cook.status === 'completed' ? (
-                    <CookSummary recipe={recipe} />
+                    <NewPostForm cookId={cook.id} challenge={recipe} header={<FinishHeader />} />
                 ) : (
                     <CookSteps cook={cook} recipe={recipe} />
                 )

@@ -1,6 +1,8 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Footer} from '../../components/Footer';
+import {PresenceSheet} from '../../components/presence/PresenceSheet';
+import {usePresence} from '../../components/presence/usePresence';
 import {CookTimerBar} from '../../components/timers/CookTimerBar';
 import {CustomTimerSheet} from '../../components/timers/CustomTimerSheet';
 import {type Challenge} from '../../entities/challenge';
@@ -9,13 +11,19 @@ import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
 import {moveCookToStep} from '../../store/cooks/cookThunks';
+import {prefetchStepNotes} from '../../store/stepNotes/stepNoteThunks';
 import {SCREEN_MARGIN} from '../../styles/metrics';
 import {IngredientsSheet} from './IngredientsSheet';
+import {PresenceStrip} from './PresenceStrip';
 import {StepButtons} from './StepButtons';
+import {StepNotesHandle} from './StepNotesHandle';
+import {StepNotesSheet} from './StepNotesSheet';
 import {StepPage} from './StepPage';
 import {StepProgressBar} from './StepProgressBar';
 import {useConfirmFinish} from './useConfirmFinish';
 import {useKeepAwake} from './useKeepAwake';
+import {usePublishPosition} from './usePublishPosition';
+import {useStepNotes} from './useStepNotes';
 
 interface Props {
     cook: Cook;
@@ -25,12 +33,20 @@ interface Props {
 export function CookSteps({cook, recipe}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {Pager} = useDependencies();
-    const [openSheet, setOpenSheet] = useState<'ingredients' | 'customTimer' | null>(null);
+    const [openSheet, setOpenSheet] = useState<'ingredients' | 'customTimer' | 'notes' | 'presence' | null>(null);
     const confirmFinish = useConfirmFinish(cook);
     const currentStepIndex = getStepIndex(cook, recipe);
     const currentStep = getCurrentStep(cook, recipe);
 
+    const stepReference = {challengeId: recipe.id, stepId: currentStep.id};
+    const noteList = useStepNotes(stepReference);
+    const presence = usePresence(recipe.id, currentStepIndex);
+
     useKeepAwake();
+    usePublishPosition(recipe.id, currentStepIndex);
+    useEffect(() => {
+        dispatch(prefetchStepNotes(recipe));
+    }, [dispatch, recipe]);
     // A screen reader's focus stays on Next, so it would not read the new step.
     useEffect(() => AccessibilityInfo.announceForAccessibility(currentStep.text), [currentStep.text]);
     useTopBar({
@@ -50,6 +66,7 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
     return (
         <>
             <StepProgressBar stepIndex={currentStepIndex} stepCount={recipe.steps.length} />
+            <PresenceStrip presence={presence} onPress={() => setOpenSheet('presence')} />
             <Pager pageIndex={currentStepIndex} onPageChange={moveToStep}>
                 {recipe.steps.map((step, stepIndex) => (
                     <StepPage key={step.id} cook={cook} recipe={recipe} step={step} stepIndex={stepIndex} />
@@ -62,7 +79,8 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
                     onAddTimer={() => setOpenSheet('customTimer')}
                 />
             </View>
-            <Footer>
+            <StepNotesHandle list={noteList} onOpen={() => setOpenSheet('notes')} />
+            <Footer hasDivider={false}>
                 <StepButtons
                     stepIndex={currentStepIndex}
                     stepCount={recipe.steps.length}
@@ -72,6 +90,18 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
             </Footer>
             {openSheet === 'ingredients' && (
                 <IngredientsSheet recipe={recipe} servings={cook.servings} onClose={closeSheet} />
+            )}
+            {openSheet === 'notes' && (
+                <StepNotesSheet
+                    cookId={cook.id}
+                    step={stepReference}
+                    stepIndex={currentStepIndex}
+                    list={noteList}
+                    onClose={closeSheet}
+                />
+            )}
+            {openSheet === 'presence' && (
+                <PresenceSheet summary={presence.data} stepIndex={currentStepIndex} onClose={closeSheet} />
             )}
             {openSheet === 'customTimer' && (
                 <CustomTimerSheet cookId={cook.id} stepIndex={currentStepIndex} onClose={closeSheet} />

@@ -27,7 +27,7 @@ export function StepProgressBar({stepIndex, stepCount}: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    bar: {flexDirection: 'row', gap: 4, marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 12},
+    bar: {flexDirection: 'row', gap: 4, marginHorizontal: SCREEN_MARGIN, marginTop: 4},
     segment: {flex: 1, height: 5, borderRadius: 3, backgroundColor: colors.border},
     reachedSegment: {backgroundColor: colors.primary},
 }));

@@ -1,5 +1,7 @@
 import {type ReactElement} from 'react';
-import {ScrollScreen} from '../../components/ScrollScreen';
+import {EmptyState} from '../../components/EmptyState';
+import {FeedList} from '../../components/submissions/FeedList';
+import {ThisWeekButton} from '../../components/ThisWeekButton';
 import {GroupHeader} from './GroupHeader';
 import {GroupLoader} from './GroupLoader';
 
@@ -8,12 +10,23 @@ interface Props {
 }
 
 export function GroupDetailScreen({groupId}: Props): ReactElement {
+    const emptyState = (
+        <EmptyState
+            icon="camera"
+            title="No posts yet"
+            message="What members post to this group shows here, and only to them.">
+            <ThisWeekButton />
+        </EmptyState>
+    );
+
     return (
         <GroupLoader groupId={groupId}>
             {entry => (
-                <ScrollScreen>
-                    <GroupHeader entry={entry} />
-                </ScrollScreen>
+                <FeedList
+                    filter={{groupId}}
+                    renderHeader={feed => <GroupHeader entry={entry} feed={feed} />}
+                    emptyState={emptyState}
+                />
             )}
         </GroupLoader>
     );

@@ -5,7 +5,10 @@ import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
+import {type FeedPage} from '../../entities/feed';
+import {type Submission} from '../../entities/submission';
 import {useDependencies} from '../../hooks/useDependencies';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {InviteCard} from './InviteCard';
@@ -17,9 +20,11 @@ import {useIsGroupOwner} from './useIsGroupOwner';
 
 interface Props {
     entry: GroupEntry;
+    /** Undefined until the group's posts have loaded. */
+    feed: FeedPage<Submission> | undefined;
 }
 
-export function GroupHeader({entry}: Props): ReactElement {
+export function GroupHeader({entry, feed}: Props): ReactElement {
     const {group} = entry;
     const {router} = useDependencies();
     const isOwner = useIsGroupOwner(group);
@@ -57,7 +62,8 @@ export function GroupHeader({entry}: Props): ReactElement {
                     />
                 </ListCard>
             )}
-            <MembersCard entry={entry} />
+            <MembersCard entry={entry} feed={feed} />
+            <Section title="Posts" />
         </View>
     );
 }

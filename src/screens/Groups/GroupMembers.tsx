@@ -5,6 +5,7 @@ import {Text} from '../../components/Text';
 import {type Member} from '../../entities/group';
 import {formatCount} from '../../entities/text';
 import {type MenuAction, useActionMenu} from '../../hooks/useActionMenu';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {MemberList} from './MemberList';
 import {MemberRow} from './MemberRow';
@@ -19,6 +20,7 @@ interface Props {
 export function GroupMembers({entry}: Props): ReactElement {
     const {group} = entry;
     const showMenu = useActionMenu();
+    const openProfile = useOpenProfile();
     const isOwner = useIsGroupOwner(group);
     const {isPending, removeMember, transferOwnership} = useGroupActions(group);
 
@@ -35,7 +37,13 @@ export function GroupMembers({entry}: Props): ReactElement {
                 onPress={() => showMenu(menuActions, member.display_name)}
             />
         );
-        return <MemberRow member={member} trailing={isOwner && member.user_id !== group.owner_id && menuButton} />;
+        return (
+            <MemberRow
+                member={member}
+                trailing={isOwner && member.user_id !== group.owner_id && menuButton}
+                onPress={() => openProfile(member.user_id)}
+            />
+        );
     }
 
     return (

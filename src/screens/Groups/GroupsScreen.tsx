@@ -1,5 +1,6 @@
 import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {EmptyState} from '../../components/EmptyState';
 import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
@@ -8,7 +9,6 @@ import {ScrollScreen} from '../../components/ScrollScreen';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectAreGroupsLoaded, selectGroups} from '../../store/groups/groupsSlice';
-import {ButtonRow} from './ButtonRow';
 import {GroupList} from './GroupList';
 
 export function GroupsScreen(): ReactElement {

@@ -1,6 +1,7 @@
 import {type ReactElement, useCallback, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Skeleton} from '../../components/Skeleton';
@@ -13,7 +14,6 @@ import {type Subscribe, useSubscription} from '../../hooks/useSubscription';
 import {watchGroupInvite} from '../../services/groups';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
-import {ButtonRow} from './ButtonRow';
 import {CopyableInviteCode} from './CopyableInviteCode';
 import {useGroupActions} from './useGroupActions';
 

@@ -3,25 +3,35 @@ import {AvatarStack} from '../../components/AvatarStack';
 import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
+import {type FeedPage, formatWeeklyAuthorCount} from '../../entities/feed';
+import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
+import {getLocalWeekStartMs} from '../../entities/week';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCurrentWeekDate} from '../../store/calendar/calendarSlice';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {useFirstMembers} from './useFirstMembers';
 
 interface Props {
     entry: GroupEntry;
+    feed: FeedPage<Submission> | undefined;
 }
 
 const MAX_AVATAR_COUNT = 4;
 
-export function MembersCard({entry: {group, members: cachedMembers}}: Props): ReactElement {
+export function MembersCard({entry: {group, members: cachedMembers}, feed}: Props): ReactElement {
     const {router} = useDependencies();
     const members = useFirstMembers(group.id, MAX_AVATAR_COUNT).data ?? cachedMembers?.slice(0, MAX_AVATAR_COUNT);
+    const weekStartMs = getLocalWeekStartMs(useAppSelector(selectCurrentWeekDate));
+    const activityText = feed && formatWeeklyAuthorCount(feed, weekStartMs);
+    const invitationText = group.member_count === 1 ? 'Just you so far. Share the code!' : undefined;
     return (
         <ListCard>
             <ListRow
                 title={formatCount(group.member_count, 'member')}
-                subtitle={group.member_count === 1 ? 'Just you so far. Share the code!' : undefined}
+                subtitle={activityText ?? invitationText}
+                subtitleColor={activityText ? 'success' : 'mutedText'}
                 leading={members === undefined ? <IconTile icon="user-group" /> : <AvatarStack people={members} />}
                 onPress={() => router.push({name: 'Groups/Members', groupId: group.id})}
             />

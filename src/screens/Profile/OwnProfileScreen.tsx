@@ -1,41 +1,77 @@
 import {type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../components/Avatar';
-import {IconLabel} from '../../components/IconLabel';
-import {ScrollScreen} from '../../components/ScrollScreen';
-import {StreakCard} from '../../components/streak/StreakCard';
-import {Text} from '../../components/Text';
-import {getAuthor} from '../../entities/profile';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {IconTile} from '../../components/IconTile';
+import {ListCard} from '../../components/ListCard';
+import {ListRow} from '../../components/ListRow';
+import {ThisWeekButton} from '../../components/ThisWeekButton';
 import {formatCount} from '../../entities/text';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useHistorySync} from '../../hooks/useHistorySync';
 import {useProfile} from '../../hooks/useProfile';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
-import {selectStreakRecord} from '../../store/streak/streakSelectors';
+import {selectDraftCount} from '../../store/drafts/draftsSlice';
+import {selectCookCount} from '../../store/history/historySlice';
+import {syncCookCount} from '../../store/history/historyThunks';
+import {FollowedTags} from './FollowedTags';
+import {OwnStatsCard} from './OwnStatsCard';
+import {ProfileHeader} from './ProfileHeader';
+import {SubmissionGrid} from './SubmissionGrid';
 
 export function OwnProfileScreen(): ReactElement {
+    const dispatch = useAppDispatch();
     const {router} = useDependencies();
     const [profile] = useProfile();
-    const {best_streak} = useAppSelector(selectStreakRecord);
+    const draftCount = useAppSelector(selectDraftCount);
+    const hasCooked = Boolean(useAppSelector(selectCookCount));
     useTopBar({button: {icon: 'settings', label: 'Settings', onPress: () => router.push({name: 'Settings/Home'})}});
+    useHistorySync(syncCookCount);
+
+    function openHistory(): void {
+        router.push({name: 'Profile/History'});
+    }
+
+    const emptyState = (
+        <EmptyState
+            icon="camera"
+            title="Your dishes go here"
+            message="Every photo that you post or save joins this grid.">
+            {hasCooked ? (
+                <Button label="Post a past cook" variant="secondary" onPress={openHistory} />
+            ) : (
+                <ThisWeekButton />
+            )}
+        </EmptyState>
+    );
+
     return (
-        <ScrollScreen>
-            <View style={styles.header}>
-                <Avatar person={getAuthor(profile)} size={80} />
-                <Text variant="title" style={styles.name}>
-                    {profile.display_name}
-                </Text>
-            </View>
-            <StreakCard>
-                {best_streak > 0 && (
-                    <IconLabel icon="trophy" text={`Best streak: ${formatCount(best_streak, 'week')}`} />
-                )}
-            </StreakCard>
-        </ScrollScreen>
+        <SubmissionGrid
+            authorId={profile.id}
+            emptyState={emptyState}
+            onRefresh={() => dispatch(syncCookCount({isForced: true}))}>
+            <ProfileHeader profile={profile} />
+            <FollowedTags tags={profile.followed_tags}>
+                <Button
+                    label={profile.followed_tags.length === 0 ? 'Follow some tags' : 'Edit tags'}
+                    variant="text"
+                    onPress={() => router.push({name: 'Profile/FollowedTags'})}
+                />
+            </FollowedTags>
+            <OwnStatsCard />
+            <ListCard>
+                <ListRow
+                    title="Cooking history"
+                    subtitle={draftCount > 0 ? `${formatCount(draftCount, 'draft')} to finish` : undefined}
+                    leading={<IconTile icon="clock-rotate-left" />}
+                    onPress={openHistory}
+                />
+                <ListRow
+                    title="Find people by tag"
+                    leading={<IconTile icon="magnifying-glass" />}
+                    onPress={() => router.push({name: 'Profile/PeopleSearch'})}
+                />
+            </ListCard>
+        </SubmissionGrid>
     );
 }
-
-const styles = StyleSheet.create({
-    header: {alignItems: 'center', gap: 8, paddingVertical: 12},
-    name: {alignSelf: 'stretch', textAlign: 'center'},
-});

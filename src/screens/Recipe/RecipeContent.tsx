@@ -16,6 +16,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
 import {selectServings} from '../../store/challenges/challengeSelectors';
 import {changeServings} from '../../store/cooks/cookThunks';
+import {LastReflection} from './LastReflection';
 import {RecipeActions} from './RecipeActions';
 import {ServingsStepper} from './ServingsStepper';
 import {StepRow} from './StepRow';
@@ -43,6 +44,7 @@ export function RecipeContent({recipe}: Props): ReactElement {
                     {DIFFICULTY_LABELS[recipe.difficulty]} · {formatCookingTimes(recipe)}
                 </Text>
             </View>
+            <LastReflection challengeId={recipe.id} />
             <View style={styles.controls}>
                 <View style={styles.units}>
                     <UnitsToggle units={profile.units} onChange={units => updateProfile({units})} />

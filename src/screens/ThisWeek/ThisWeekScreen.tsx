@@ -1,18 +1,37 @@
-import {type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
+import {PresenceSheet} from '../../components/presence/PresenceSheet';
+import {usePresence} from '../../components/presence/usePresence';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {StreakCard} from '../../components/streak/StreakCard';
-import {useAppDispatch} from '../../hooks/useStore';
+import {DraftList} from '../../components/submissions/DraftList';
+import {useActivityButton} from '../../hooks/useActivityButton';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectCurrentChallenge} from '../../store/challenges/challengeSelectors';
 import {refreshChallenges} from '../../store/challenges/challengeThunks';
+import {CookingNowCard} from './CookingNowCard';
 import {CurrentChallenge} from './CurrentChallenge';
 import {EarlierCooks} from './EarlierCooks';
 
 export function ThisWeekScreen(): ReactElement {
     const dispatch = useAppDispatch();
+    const challenge = useAppSelector(selectCurrentChallenge);
+    const {data: presence} = usePresence(challenge?.id, null);
+    const [isPresenceOpen, setIsPresenceOpen] = useState(false);
+
+    useActivityButton();
+
     return (
-        <ScrollScreen onRefresh={() => dispatch(refreshChallenges())}>
-            <EarlierCooks />
-            <CurrentChallenge />
-            <StreakCard />
-        </ScrollScreen>
+        <>
+            <ScrollScreen onRefresh={() => dispatch(refreshChallenges())}>
+                <DraftList />
+                <EarlierCooks />
+                <CurrentChallenge />
+                {presence !== undefined && (
+                    <CookingNowCard summary={presence} onPress={() => setIsPresenceOpen(true)} />
+                )}
+                <StreakCard />
+            </ScrollScreen>
+            {isPresenceOpen && <PresenceSheet summary={presence} onClose={() => setIsPresenceOpen(false)} />}
+        </>
     );
 }

@@ -1,3 +1,5 @@
+import {join} from 'node:path';
+import {PROJECT_DIRECTORY} from '../../../dev/directories';
 import {PORTS} from './backend';
 
 /** `target` is `auth`, `firestore`, `functions`, `media`, or the name of one callable. */
@@ -32,6 +34,15 @@ export class PreviewApp {
 
     selectTab(name) {
         return this.page.getByRole('tab', {name, exact: true}).click();
+    }
+
+    /** Picks the pictures of the bundled challenges `challengeIds` as the user's photos. */
+    async choosePhotos(...challengeIds) {
+        const fileChooser = this.page.waitForEvent('filechooser');
+        await this.pressButton('Library');
+        await (
+            await fileChooser
+        ).setFiles(challengeIds.map(id => join(PROJECT_DIRECTORY, `content/pictures/${id}.jpg`)));
     }
 
     updateSettings(changes) {

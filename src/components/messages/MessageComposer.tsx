@@ -1,0 +1,71 @@
+import {type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {type z} from 'zod';
+import {getValidationMessage, normalizeText} from '../../entities/text';
+import {IconButton} from '../IconButton';
+import {TextField} from '../TextField';
+
+interface Props {
+    /** Also the placeholder: "Add a comment". */
+    label: string;
+    /** The send button's label for screen readers: "Send comment". */
+    sendLabel: string;
+    value: string;
+    onChangeText: (text: string) => void;
+    /** Says who can read the message. */
+    hint?: string;
+    /** Called with the normalized text, after the field has been cleared. */
+    onSend: (body: string) => void;
+    bodySchema: z.ZodString;
+    lengthLimit: number;
+}
+
+/** The counter shows from this fraction of `lengthLimit`. */
+const COUNTER_THRESHOLD = 0.8;
+
+/** The field and the send button for a comment or a step note. */
+export function MessageComposer({
+    label,
+    sendLabel,
+    hint,
+    value,
+    onChangeText,
+    onSend,
+    bodySchema,
+    lengthLimit,
+}: Props): ReactElement {
+    const body = normalizeText(value);
+    const validationMessage = getValidationMessage(bodySchema, value);
+    function sendMessage(): void {
+        onChangeText('');
+        onSend(body);
+    }
+
+    return (
+        <TextField
+            label={label}
+            hint={hint}
+            isLabelHidden
+            placeholder={label}
+            multiline
+            value={value}
+            onChangeText={onChangeText}
+            errorMessage={body === '' ? null : validationMessage}
+            lengthLimit={body.length >= COUNTER_THRESHOLD * lengthLimit ? lengthLimit : undefined}
+            style={styles.input}
+            trailing={
+                <IconButton
+                    icon="paper-plane"
+                    label={sendLabel}
+                    color="primary"
+                    isDisabled={validationMessage !== null}
+                    onPress={sendMessage}
+                />
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    input: {maxHeight: 116},
+});

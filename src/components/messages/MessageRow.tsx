@@ -1,0 +1,111 @@
+import {type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {formatRelativeTime} from '../../entities/relativeTime';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
+import {useProfile} from '../../hooks/useProfile';
+import {useAppDispatch} from '../../hooks/useStore';
+import {type Write} from '../../store/writeQueue/write';
+import {writeDiscarded, writeEnqueued, writeRetried} from '../../store/writeQueue/writeQueueSlice';
+import {Avatar} from '../Avatar';
+import {Button} from '../Button';
+import {IconButton} from '../IconButton';
+import {IconLabel} from '../IconLabel';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {type MessageItem} from './messageItems';
+
+interface Props {
+    item: MessageItem;
+    noun: 'comment' | 'note';
+    /** The write that deletes the message. It is needed for a queued one too, whose reply may have been lost. */
+    deletion: Write;
+    /** Receives the text of a refused message, which is then removed. */
+    onEdit: (body: string) => void;
+}
+
+/** These extend the avatar and the name to the minimum touch size. */
+const AVATAR_HIT_SLOP = 4;
+const NAME_HIT_SLOP = 12;
+
+export function MessageRow({item: {message, job}, noun, deletion, onEdit}: Props): ReactElement {
+    const dispatch = useAppDispatch();
+    const {dialogs} = useDependencies();
+    const [profile] = useProfile();
+    const openProfile = useOpenProfile();
+
+    function openAuthor(): void {
+        openProfile(message.user_id);
+    }
+
+    function deleteMessage(): void {
+        if (job !== undefined) {
+            dispatch(writeDiscarded(job));
+        }
+        dispatch(writeEnqueued(deletion));
+    }
+
+    function editMessage(): void {
+        onEdit(message.body);
+        deleteMessage();
+    }
+
+    async function confirmDeletion(): Promise<void> {
+        const isConfirmed = await dialogs.requestConfirmation({
+            title: `Delete this ${noun}?`,
+            message: 'It will be gone for everyone.',
+            confirmLabel: 'Delete',
+            cancelLabel: 'Keep',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            deleteMessage();
+        }
+    }
+
+    return (
+        <View style={styles.row}>
+            <Touchable role="none" accessible={false} tabIndex={-1} hitSlop={AVATAR_HIT_SLOP} onPress={openAuthor}>
+                <Avatar person={message} />
+            </Touchable>
+            <View style={styles.content}>
+                <View style={styles.line}>
+                    <Touchable role="link" hitSlop={NAME_HIT_SLOP} onPress={openAuthor} style={styles.name}>
+                        <Text variant="captionBold">{message.display_name}</Text>
+                    </Touchable>
+                    {job === undefined && (
+                        <Text variant="caption" color="mutedText">
+                            {formatRelativeTime(message.created_at, Date.now())}
+                        </Text>
+                    )}
+                    {job?.error === null && (
+                        <IconLabel icon="cloud-arrow-up" text="Waiting to upload" color="mutedText" />
+                    )}
+                    {job?.error && <IconLabel icon="triangle-exclamation" text="Not sent" color="primary" />}
+                </View>
+                <Text selectable>{message.body}</Text>
+                {job?.error && (
+                    <View style={[styles.line, styles.actions]}>
+                        <Button label="Retry" variant="text" onPress={() => dispatch(writeRetried(job.id))} />
+                        <Button label="Edit" variant="text" onPress={editMessage} />
+                    </View>
+                )}
+            </View>
+            {message.user_id === profile.id && (
+                <View style={styles.trailing}>
+                    <IconButton icon="trash" color="mutedText" label={`Delete ${noun}`} onPress={confirmDeletion} />
+                </View>
+            )}
+        </View>
+    );
+}
+
+// The negative margins cancel the buttons' padding, so that their content lines up with the text.
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+    content: {flex: 1},
+    line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+    name: {flexShrink: 1},
+    actions: {marginLeft: -8},
+    trailing: {marginLeft: -12, marginVertical: -4},
+});

@@ -1,0 +1,58 @@
+import {type ReactElement} from 'react';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectSubmissionsById} from '../../store/feed/feedsSlice';
+import {selectReportedSubmissionIds} from '../../store/moderation/moderationSlice';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {LoadingState} from '../LoadingState';
+import {ScrollScreen} from '../ScrollScreen';
+import {SubmissionSkeleton} from './SubmissionSkeleton';
+
+interface Props {
+    submissionId: string;
+    isLoaded: boolean;
+    hasFailed: boolean;
+    onRetry: () => void;
+}
+
+/** Fills a screen whose post is loading, or is not there for this user. */
+export function SubmissionFallback({submissionId, isLoaded, hasFailed, onRetry}: Props): ReactElement {
+    const closeScreen = useCloseScreen();
+    const isReported = useAppSelector(state => selectReportedSubmissionIds(state).includes(submissionId));
+    const isCached = useAppSelector(state => selectSubmissionsById(state)[submissionId] !== undefined);
+    const backButton = <Button label="Go back" variant="secondary" onPress={closeScreen} />;
+
+    function renderState(): ReactElement {
+        if (isReported) {
+            return (
+                <EmptyState
+                    icon="flag"
+                    title="Thanks for telling us"
+                    message="You won't see this post again, and our team will take a look.">
+                    {backButton}
+                </EmptyState>
+            );
+        }
+        if (isLoaded || isCached) {
+            return (
+                <EmptyState
+                    icon="eye-slash"
+                    title="This post isn't available"
+                    message="It has been deleted, or it's no longer shared with you.">
+                    {backButton}
+                </EmptyState>
+            );
+        }
+        return (
+            <LoadingState
+                subject="this post"
+                hasFailed={hasFailed}
+                onRetry={onRetry}
+                skeleton={<SubmissionSkeleton />}
+            />
+        );
+    }
+
+    return <ScrollScreen>{renderState()}</ScrollScreen>;
+}

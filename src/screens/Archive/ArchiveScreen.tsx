@@ -1,0 +1,28 @@
+import {type ReactElement} from 'react';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {useHistorySync} from '../../hooks/useHistorySync';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectArchiveIndex} from '../../store/challenges/challengeSelectors';
+import {refreshAllChallenges} from '../../store/challenges/challengeThunks';
+import {syncCookedChallenges} from '../../store/history/historyThunks';
+import {ArchiveFallback} from './ArchiveFallback';
+import {ArchiveGrid} from './ArchiveGrid';
+
+export function ArchiveScreen(): ReactElement {
+    const dispatch = useAppDispatch();
+    const archiveIndex = useAppSelector(selectArchiveIndex);
+    useHistorySync(syncCookedChallenges);
+
+    function refreshArchive(): Promise<unknown> {
+        return Promise.all([dispatch(refreshAllChallenges()), dispatch(syncCookedChallenges({isForced: true}))]);
+    }
+
+    if (archiveIndex.challenges.length === 0) {
+        return (
+            <ScrollScreen onRefresh={refreshArchive}>
+                <ArchiveFallback onRetry={refreshArchive} />
+            </ScrollScreen>
+        );
+    }
+    return <ArchiveGrid archiveIndex={archiveIndex} onRefresh={refreshArchive} />;
+}

@@ -1,0 +1,73 @@
+import {type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Icon, type IconName} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {type PresenceSummary} from '../../entities/presence';
+import {useAppSelector} from '../../hooks/useStore';
+import {type Subscription} from '../../hooks/useSubscription';
+import {selectIsOnline} from '../../store/connection/connectionSlice';
+import {selectEndedTimers} from '../../store/timers/timersSlice';
+import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../../styles/metrics';
+import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {PresenceAvatars} from './PresenceAvatars';
+
+interface Props {
+    presence: Subscription<PresenceSummary>;
+    onPress: () => void;
+}
+
+/** Returns the reason why there is nobody to show. */
+function getEmptyStatus({data, error}: Props['presence'], isOnline: boolean): {icon: IconName; message: string} {
+    if (!isOnline) {
+        return {icon: 'plug-circle-xmark', message: 'Offline. Steps and timers still work.'};
+    }
+    if (error !== undefined) {
+        return {icon: 'user-group', message: "Can't see who's cooking"};
+    }
+    return {icon: 'user-group', message: data === undefined ? 'Looking for other cooks…' : "It's just you for now"};
+}
+
+/** Has the same height in every state, so the step does not move when people join or leave. */
+export function PresenceStrip({presence, onPress}: Props): ReactElement {
+    const isOnline = useAppSelector(selectIsOnline);
+    const hasEndedTimer = useAppSelector(state => selectEndedTimers(state).length > 0);
+
+    // The banner of an ended timer takes its height from the strip, not from the step.
+    if (hasEndedTimer) {
+        return <View style={styles.spacer} />;
+    }
+    if (presence.data !== undefined && presence.data.totalCount > 0) {
+        return (
+            <View style={styles.strip}>
+                <PresenceAvatars summary={presence.data} onPress={onPress} />
+            </View>
+        );
+    }
+    const {icon, message} = getEmptyStatus(presence, isOnline);
+    return (
+        <View style={styles.strip}>
+            <Icon name={icon} size={14} color="mutedText" />
+            <Text
+                variant="caption"
+                color="mutedText"
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                style={styles.message}>
+                {message}
+            </Text>
+            {presence.error !== undefined && <Button label="Retry" variant="text" onPress={presence.retry} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    strip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: MIN_TOUCH_SIZE,
+        marginHorizontal: SCREEN_MARGIN,
+        marginTop: 4,
+    },
+    spacer: {height: 12},
+    message: {flex: 1, paddingLeft: 8},
+});

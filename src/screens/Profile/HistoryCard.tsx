@@ -1,0 +1,96 @@
+import {type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {type IconName} from '../../components/Icon';
+import {IconLabel} from '../../components/IconLabel';
+import {DishPicture} from '../../components/submissions/DishPicture';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {
+    formatCompletionDate,
+    getHistoryStatus,
+    type HistoryEntry,
+    type HistoryStatus,
+    isPostable,
+} from '../../entities/history';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useAppSelector} from '../../hooks/useStore';
+import {type Route} from '../../navigation/routes';
+import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
+import {selectDraft, selectIsSubmissionQueued} from '../../store/drafts/draftsSlice';
+import {selectQueuedCookIds} from '../../store/history/historySlice';
+import {type ColorName} from '../../styles/colors';
+
+interface Props {
+    entry: HistoryEntry;
+}
+
+const STATUS_LABELS: Record<Exclude<HistoryStatus, 'unknown'>, {icon: IconName; text: string; color: ColorName}> = {
+    posted: {icon: 'circle-check', text: 'Posted', color: 'success'},
+    private: {icon: 'lock', text: 'Saved for you', color: 'text'},
+    queued: {icon: 'cloud-arrow-up', text: 'Waiting to upload', color: 'mutedText'},
+    draft: {icon: 'pen', text: 'Draft', color: 'primary'},
+    not_posted: {icon: 'camera', text: 'Not posted', color: 'mutedText'},
+};
+
+/** With large text, the labels need the whole width and the button wraps below them. */
+const MIN_SUMMARY_WIDTH = 180;
+
+export function HistoryCard({entry}: Props): ReactElement {
+    const {cook, submission} = entry;
+    const {router} = useDependencies();
+    const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+    const challenge = useAppSelector(state => selectChallengeSummary(state, cook.challenge_id));
+    const status = useAppSelector(state =>
+        getHistoryStatus(entry, {
+            isCookQueued: selectQueuedCookIds(state).includes(cook.id),
+            isSubmissionQueued: selectIsSubmissionQueued(state, cook.id),
+            hasDraft: selectDraft(state, cook.id) !== undefined,
+        }),
+    );
+    const title = challenge?.title ?? submission?.challenge_title ?? 'A past challenge';
+    const detailRoute: Route = submission
+        ? {name: 'Submission/Detail', submissionId: submission.id}
+        : {name: 'Recipe/Detail', challengeId: cook.challenge_id};
+    const submitRoute: Route = submission
+        ? {name: 'Submit/Edit', submissionId: submission.id}
+        : {name: 'Submit/Form', cookId: cook.id, challengeId: cook.challenge_id};
+
+    return (
+        <Card style={styles.card}>
+            <Touchable onPress={() => router.push(detailRoute)} style={[styles.summary, {flexBasis}]}>
+                <DishPicture challengeId={cook.challenge_id} photo={submission?.photos[0]} style={styles.picture} />
+                <View style={styles.labels}>
+                    <Text variant="bodyBold">{title}</Text>
+                    <Text variant="caption" color="mutedText">
+                        {formatCompletionDate(cook)}
+                    </Text>
+                    {status !== 'unknown' && <IconLabel {...STATUS_LABELS[status]} />}
+                </View>
+            </Touchable>
+            {isPostable(status) && (
+                <Button
+                    label="Post"
+                    accessibilityLabel={`Post ${title}`}
+                    variant="text"
+                    onPress={() => router.push(submitRoute)}
+                />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: 0,
+        padding: 12,
+    },
+    summary: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12},
+    picture: {width: 72, height: 72, borderRadius: 12},
+    labels: {flex: 1, gap: 2},
+});

@@ -1,0 +1,35 @@
+import {type ReactElement} from 'react';
+import {Avatar} from '../../components/Avatar';
+import {ListCard} from '../../components/ListCard';
+import {ListRow} from '../../components/ListRow';
+import {getAuthor, type Profile} from '../../entities/profile';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
+
+interface Props {
+    profile: Profile;
+}
+
+const MAX_LISTED_TAG_COUNT = 3;
+
+/** Returns "#bread #baking #pasta +2". */
+function formatTags(tags: string[]): string {
+    const text = tags
+        .slice(0, MAX_LISTED_TAG_COUNT)
+        .map(tag => `#${tag}`)
+        .join(' ');
+    return tags.length > MAX_LISTED_TAG_COUNT ? `${text} +${tags.length - MAX_LISTED_TAG_COUNT}` : text;
+}
+
+export function PersonCard({profile}: Props): ReactElement {
+    const openProfile = useOpenProfile();
+    return (
+        <ListCard>
+            <ListRow
+                title={profile.display_name}
+                subtitle={formatTags(profile.followed_tags)}
+                leading={<Avatar person={getAuthor(profile)} size={44} />}
+                onPress={() => openProfile(profile.id)}
+            />
+        </ListCard>
+    );
+}

@@ -1,0 +1,60 @@
+import {type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {LoadingState} from '../../components/LoadingState';
+import {PagedList} from '../../components/PagedList';
+import {Section} from '../../components/Section';
+import {useFeed} from '../../hooks/useFeed';
+import {GRID_COLUMN_COUNT, GRID_GAP} from './gridMetrics';
+import {GridSkeleton} from './GridSkeleton';
+import {SubmissionTile} from './SubmissionTile';
+
+interface Props {
+    authorId: string;
+    emptyState: ReactElement;
+    /** Refreshes what `children` show. */
+    onRefresh: () => Promise<unknown>;
+    /** Scrolls with the grid, above it. */
+    children: ReactNode;
+}
+
+/** A new tile does not disturb a reader, so the grid always lists it. */
+function isAtTop(): boolean {
+    return true;
+}
+
+/** The layout of a profile: `children`, then the author's posts that the user may see. */
+export function SubmissionGrid({authorId, emptyState, onRefresh, children}: Props): ReactElement {
+    const {feed, hasFailed, retry, refresh, paging} = useFeed({authorId}, isAtTop);
+    const loadingState = (
+        <LoadingState subject="these posts" hasFailed={hasFailed} onRetry={retry} skeleton={<GridSkeleton />} />
+    );
+    return (
+        <PagedList
+            numColumns={GRID_COLUMN_COUNT}
+            contentContainerStyle={styles.content}
+            columnWrapperStyle={styles.row}
+            data={feed?.entries}
+            renderItem={({item}) => (
+                <View style={styles.cell}>
+                    <SubmissionTile submission={item} />
+                </View>
+            )}
+            ListHeaderComponent={
+                <View style={styles.header}>
+                    {children}
+                    <Section title="Posts" />
+                </View>
+            }
+            ListEmptyComponent={feed === undefined ? loadingState : emptyState}
+            onRefresh={() => Promise.all([refresh(), onRefresh()])}
+            {...paging}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {gap: GRID_GAP},
+    header: {gap: 12, marginBottom: 8},
+    row: {marginHorizontal: -GRID_GAP / 2},
+    cell: {width: `${100 / GRID_COLUMN_COUNT}%`, paddingHorizontal: GRID_GAP / 2},
+});

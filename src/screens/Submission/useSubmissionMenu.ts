@@ -1,0 +1,57 @@
+import {type Author} from '../../entities/profile';
+import {type Submission} from '../../entities/submission';
+import {type MenuAction, useActionMenu} from '../../hooks/useActionMenu';
+import {useBlockUser} from '../../hooks/useBlockUser';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useProfile} from '../../hooks/useProfile';
+import {useAppDispatch} from '../../hooks/useStore';
+import {useTopBar} from '../../hooks/useTopBar';
+import {enqueueSubmissionDeletion} from '../../store/drafts/draftThunks';
+
+/** Offers Edit and Delete to the author, and Report and Block to everyone else. */
+export function useSubmissionMenu(submission: Submission | undefined): void {
+    const dispatch = useAppDispatch();
+    const {dialogs, router} = useDependencies();
+    const [profile] = useProfile();
+    const closeScreen = useCloseScreen();
+    const showMenu = useActionMenu();
+    const {blockUser} = useBlockUser();
+
+    async function deletePost(submissionId: string): Promise<void> {
+        const isConfirmed = await dialogs.requestConfirmation({
+            title: 'Delete this post?',
+            message: 'Its photos, reactions and comments go with it. The cook still counts towards your streak.',
+            confirmLabel: 'Delete',
+            cancelLabel: 'Keep',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            closeScreen();
+            dispatch(enqueueSubmissionDeletion(submissionId));
+        }
+    }
+
+    async function blockAuthor(author: Author): Promise<void> {
+        if (await blockUser(author)) {
+            closeScreen();
+        }
+    }
+
+    function listActions(post: Submission): MenuAction[] {
+        if (post.user_id === profile.id) {
+            return [
+                {label: 'Edit post', onPress: () => router.push({name: 'Submit/Edit', submissionId: post.id})},
+                {label: 'Delete post', isDestructive: true, onPress: () => deletePost(post.id)},
+            ];
+        }
+        return [
+            {label: 'Report post', onPress: () => router.push({name: 'Submission/Report', submissionId: post.id})},
+            {label: `Block ${post.display_name}`, isDestructive: true, onPress: () => blockAuthor(post)},
+        ];
+    }
+
+    useTopBar({
+        button: submission && {icon: 'more', label: 'Post options', onPress: () => showMenu(listActions(submission))},
+    });
+}

@@ -1,0 +1,105 @@
+import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {IconLabel} from '../../components/IconLabel';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {TagField} from '../../components/TagField';
+import {Text} from '../../components/Text';
+import {TextField} from '../../components/TextField';
+import {type Draft} from '../../entities/draft';
+import {MAX_REFLECTION_LENGTH} from '../../entities/submission';
+import {MAX_TAG_COUNT} from '../../entities/tag';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectSuggestedTags} from '../../store/challenges/challengeSelectors';
+import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
+import {selectDraft} from '../../store/drafts/draftsSlice';
+import {changeDraft, startEditingDraft} from '../../store/drafts/draftThunks';
+import {AudienceField} from './AudienceField';
+import {PhotoField} from './PhotoField';
+import {usePhotoImport} from './usePhotoImport';
+import {useSubmitDraft} from './useSubmitDraft';
+
+interface Props {
+    /** Shown until the first change stores a draft. */
+    initialDraft: Draft;
+    header?: ReactNode;
+}
+
+/** Every change is stored at once, so neither leaving the screen nor a kill loses any. */
+export function DraftForm({initialDraft, header}: Props): ReactElement {
+    const dispatch = useAppDispatch();
+    const cookId = initialDraft.cook_id;
+    const draft = useAppSelector(state => selectDraft(state, cookId)) ?? initialDraft;
+    const challenge = useAppSelector(state => selectChallengeSummary(state, draft.challenge_id));
+    const suggestedTags = useAppSelector(selectSuggestedTags);
+    const {errors, isSubmitted, submitDraft} = useSubmitDraft(draft);
+    const photoImport = usePhotoImport(draft);
+    const firstError = errors.photos ?? errors.reflection ?? errors.audience;
+    const isFirstShare = draft.origin !== 'shared_post' && draft.visibility !== 'private';
+
+    useEffect(() => dispatch(startEditingDraft(cookId)), [dispatch, cookId]);
+
+    function updateDraft(changes: Partial<Draft>): void {
+        dispatch(changeDraft(draft, () => changes));
+    }
+
+    const footer = (
+        <>
+            {firstError !== undefined && (
+                <IconLabel icon="arrow-up" color="primary" text={`${firstError}, then try again`} />
+            )}
+            <Button
+                label={isFirstShare ? 'Post' : 'Save'}
+                isDisabled={photoImport.isImporting}
+                onPress={() => submitDraft(draft.visibility)}
+            />
+            {draft.origin === 'cook' && isFirstShare && (
+                <Button
+                    label="Save without posting"
+                    variant="text"
+                    isDisabled={photoImport.isImporting}
+                    onPress={() => submitDraft('private')}
+                    style={styles.saveButton}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <ScrollScreen footer={footer}>
+            {header}
+            <Text variant="title">{draft.challenge_title}</Text>
+            <PhotoField
+                draft={draft}
+                photoImport={photoImport}
+                errorMessage={errors.photos}
+                onChange={photos => updateDraft({photos})}
+            />
+            <TextField
+                label="How did it go?"
+                placeholder="What worked, and what would you change?"
+                multiline
+                lengthLimit={MAX_REFLECTION_LENGTH}
+                errorMessage={errors.reflection}
+                value={draft.reflection}
+                onChangeText={reflection => updateDraft({reflection})}
+                style={styles.reflection}
+            />
+            <AudienceField draft={draft} errorMessage={errors.audience} onChange={updateDraft} />
+            <TagField
+                label="Tags"
+                hint={`Up to ${MAX_TAG_COUNT}, to help people find it.`}
+                value={draft.tag_input}
+                onChange={tag_input => updateDraft({tag_input})}
+                maxTagCount={MAX_TAG_COUNT}
+                suggestedTags={[...(challenge?.tags ?? []), ...suggestedTags]}
+                isSubmitted={isSubmitted}
+            />
+        </ScrollScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    reflection: {minHeight: 96},
+    saveButton: {marginVertical: -4},
+});

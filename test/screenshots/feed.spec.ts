@@ -1,0 +1,64 @@
+import {captureScreen} from '../browser/support/captureScreen';
+import {expect, test} from '../browser/support/fixtures';
+
+async function openFeed(openApp, user = 'maya', options = {}) {
+    const app = await openApp(user, options);
+    await app.selectTab('Feed');
+    return app;
+}
+
+async function waitForPhoto(app) {
+    await expect(app.screen.locator('img[src*="/users/"]').first()).toBeAttached();
+}
+
+test('Feed, its tag search and its offline copy', async ({openApp}) => {
+    const app = await openFeed(openApp);
+    await waitForPhoto(app);
+    await captureScreen(app.page, 'feed');
+
+    await app.pressButton('Search tags');
+    await captureScreen(app.page, 'feed-tag-search');
+
+    await app.screen.getByLabel('Search by tag').fill('Campfire');
+    await app.page.keyboard.press('Enter');
+    await expect(app.screen.getByText('Nothing tagged #campfire yet')).toBeVisible();
+    await captureScreen(app.page, 'feed-empty');
+
+    await app.stallRequests('firestore');
+    await app.screen.getByRole('checkbox', {name: '#bread'}).click();
+    await captureScreen(app.page, 'feed-loading');
+
+    await app.setOffline(true);
+    await app.screen.getByRole('checkbox', {name: 'All'}).click();
+    await captureScreen(app.page, 'feed-offline');
+});
+
+test('a post with its comments, and its report', async ({openApp}) => {
+    const app = await openFeed(openApp, 'alexandra');
+    await app.pressButton(/Took it off the heat/);
+    await expect(app.screen.getByText('Those yolks!')).toBeAttached();
+    await waitForPhoto(app);
+    await captureScreen(app.page, 'post');
+
+    await app.screen.getByText('Right, you are making this on Sunday.').scrollIntoViewIfNeeded();
+    await captureScreen(app.page, 'post-comments');
+
+    await app.setOffline(true);
+    await app.pressButton('Post options');
+    await app.pressButton('Report post');
+    await app.screen.getByRole('radio', {name: 'Unsafe advice'}).click();
+    await captureScreen(app.page, 'post-report');
+
+    await app.pressButton('Send report');
+    await expect(app.screen.getByText('Thanks for telling us')).toBeVisible();
+    await captureScreen(app.page, 'post-reported');
+});
+
+test('a group with posts', async ({openApp}) => {
+    const app = await openApp('maya');
+    await app.selectTab('Groups');
+    await app.pressButton(/Sunday Supper Club/);
+    await waitForPhoto(app);
+    await expect(app.screen.getByText(/posted this week/)).toBeVisible();
+    await captureScreen(app.page, 'group-posts');
+});
