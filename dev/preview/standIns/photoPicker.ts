@@ -1,6 +1,6 @@
 import {type PhotoPicker, type PickerResult} from '../../../src/platform/photoPicker';
 
-function chooseFiles(attributes: Partial<HTMLInputElement>): Promise<PickerResult> {
+function chooseFiles(attributes: {capture?: string; multiple?: boolean}): Promise<PickerResult> {
     const input = Object.assign(document.createElement('input'), {type: 'file', accept: 'image/*'}, attributes);
     return new Promise(resolve => {
         input.onchange = () => resolve({uris: Array.from(input.files ?? [], file => URL.createObjectURL(file))});

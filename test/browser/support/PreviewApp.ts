@@ -42,7 +42,7 @@ export class PreviewApp {
         await this.pressButton('Library');
         await (
             await fileChooser
-        ).setFiles(challengeIds.map(id => join(PROJECT_DIRECTORY, `content/pictures/${id}.jpg`)));
+        ).setFiles(challengeIds.map(id => join(PROJECT_DIRECTORY, `content/challenges/${id}.jpg`)));
     }
 
     updateSettings(changes) {
