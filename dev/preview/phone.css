@@ -67,3 +67,8 @@ textarea {
     font-size: var(--font-size) !important;
     line-height: var(--line-height) !important;
 }
+
+/* A phone's multiline field grows with its text. */
+textarea {
+    field-sizing: content;
+}

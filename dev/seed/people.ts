@@ -5,7 +5,7 @@ import {getLocalReleaseMs} from '../../src/entities/week';
 import {LOGIN_IDS, type LoginId, TEST_LOGINS} from '../testLogins/testLogins';
 import {type ChallengeId} from './challenges';
 import {PEOPLE} from './data/people';
-import {callSeedFunction, getCookId, type SeedContext} from './seedContext';
+import {backdateDocument, callSeedFunction, getCookId, type SeedContext} from './seedContext';
 
 /** From the release to Friday evening, so that each cook counts its challenge's week. */
 const COOKING_PERIOD_MS = 6.5 * DAY_MS;
@@ -59,5 +59,6 @@ export async function seedHistory(context: SeedContext, loginId: LoginId): Promi
     // `updateStreak` counts no cook that is over 30 days old, but it derives the streak from these weeks.
     const weekDates = cookedChallengeIds.map(id => context.challengeFiles[id].content.week_date).sort();
     await context.adminFirestore.doc(`accounts/${loginId}`).update({counted_weeks: weekDates});
+    await backdateDocument(context, `profiles/${loginId}`, weekDates[0] ? getLocalReleaseMs(weekDates[0]) : Date.now());
     await Promise.all(cookedChallengeIds.map(challengeId => seedCook(context, loginId, challengeId)));
 }

@@ -1,12 +1,12 @@
 import {waitFor} from '@testing-library/react-native';
 import {MINUTE_MS} from '../../src/entities/time';
 import {addWeeks, getLocalWeekDate} from '../../src/entities/week';
-import {loadStoredState} from '../../src/store/persistence';
 import {launchApp} from '../support/app';
+import {assertDocument, assertQueueEmpty, assertStoredState} from '../support/assertions';
 import {createUser, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
 import {buildCook, getDocumentFields} from '../support/builders';
-import {buildWeeklyChallenge, cookChallenge} from '../support/cooking';
-import {findText, pressButton, pullToRefresh} from '../support/screen';
+import {buildWeeklyChallenge, cookChallenge, moveToLastStep} from '../support/cooking';
+import {findText, pressBarButton, pressButton, pullToRefresh} from '../support/screen';
 
 const EMPTY_MESSAGE = 'First challenge arrives Saturday morning';
 
@@ -33,11 +33,7 @@ async function resumeCookAtLastStep() {
 }
 
 function assertServerProfile(user, expectedFields) {
-    return waitFor(async () => expect(await readDocument(`profiles/${user.id}`)).toMatchObject(expectedFields));
-}
-
-function assertStoredState(app, user, expectedState) {
-    return waitFor(() => expect(loadStoredState(app.storage, user.id)).toMatchObject(expectedState));
+    return assertDocument(`profiles/${user.id}`, expectedFields);
 }
 
 test('This Week shows the empty message when there is no challenge', async () => {
@@ -46,6 +42,15 @@ test('This Week shows the empty message when there is no challenge', async () =>
     await launchApp(await createUser());
 
     expect(await findText(EMPTY_MESSAGE)).toBeOnTheScreen();
+});
+
+test('Archive is empty when there is no challenge', async () => {
+    await replaceChallenges([]);
+    await launchApp(await createUser());
+
+    await pressBarButton('Archive tab');
+
+    expect(await findText('No past challenges yet')).toBeOnTheScreen();
 });
 
 test('a pull to refresh shows a challenge once its release_at has passed', async () => {
@@ -79,6 +84,20 @@ describe('with a current and a past challenge', () => {
         await assertServerProfile(user, {units: 'imperial'});
     });
 
+    test('a cook from the Archive raises a streak of 3 to 4', async () => {
+        const user = await createUserWithStreak();
+        await launchApp(user);
+        await pressBarButton('Archive tab');
+        await pressButton(/Squash soup/);
+        await pressButton('Start');
+        await moveToLastStep();
+
+        await pressButton('Finish');
+
+        expect(await findText('4-week streak')).toBeOnTheScreen();
+        await assertServerProfile(user, {current_streak: 4});
+    });
+
     test('finishing a past challenge that another phone started raises a streak of 3 to 4', async () => {
         const user = await createUserWithStreak();
         await writeCookAtLastStep(user, {challenge_id: 'soup'});
@@ -109,7 +128,7 @@ describe('with a current and a past challenge', () => {
         // Opening Firestore's write stream needs a reply, so an earlier write opens it.
         await pressButton('Back');
         await pressButton('Next');
-        await assertStoredState(app, user, {writeQueue: {jobs: []}});
+        await assertQueueEmpty(app, user);
         app.networkMonitor.setMode('dropping_replies');
         await pressButton('Finish');
         await waitFor(async () => expect((await readDocument(cookPath)).status).toBe('completed'));
@@ -117,7 +136,7 @@ describe('with a current and a past challenge', () => {
         await app.relaunch();
         app.networkMonitor.setMode('online');
 
-        await assertStoredState(app, user, {writeQueue: {jobs: []}});
+        await assertQueueEmpty(app, user);
         await assertServerProfile(user, {current_streak: 4});
     });
 
@@ -127,7 +146,7 @@ describe('with a current and a past challenge', () => {
 
         await pressButton('Finish');
 
-        await assertStoredState(app, user, {writeQueue: {jobs: []}});
+        await assertQueueEmpty(app, user);
     });
 
     test('a cook that the server abandons while Cook Mode is open can be finished', async () => {

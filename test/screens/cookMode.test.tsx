@@ -106,11 +106,11 @@ test('Finish shows the new streak on a stalled network', async () => {
     expect(getScreen().getByText('1-week streak')).toBeOnTheScreen();
 });
 
-test('Done returns to This Week with the week counted', async () => {
+test('Save without posting returns to This Week with the week counted', async () => {
     await launchCachedApp(buildCacheActions());
     await cookChallenge();
 
-    await pressButton('Done');
+    await pressButton('Save without posting');
 
     expect(await findText("You've cooked this week")).toBeOnTheScreen();
 });

@@ -26,14 +26,30 @@ export async function readDocument(path) {
     return (await getDoc(doc(adminFirestore, path))).data();
 }
 
+export async function readCollection(path) {
+    return (await getDocs(collection(adminFirestore, path))).docs.map(snapshot => ({
+        id: snapshot.id,
+        ...snapshot.data(),
+    }));
+}
+
+export async function deleteCollection(path) {
+    const batch = writeBatch(adminFirestore);
+    (await getDocs(collection(adminFirestore, path))).forEach(snapshot => batch.delete(snapshot.ref));
+    await batch.commit();
+}
+
+/** Writes each of `entities` to the document of `collectionPath` that has its id. */
+export function writeEntities(collectionPath, entities) {
+    return writeDocuments(
+        Object.fromEntries(entities.map(entity => [`${collectionPath}/${entity.id}`, getDocumentFields(entity)])),
+    );
+}
+
 /** Makes `challenges` the only challenges in the project. */
 export async function replaceChallenges(challenges) {
-    const batch = writeBatch(adminFirestore);
-    (await getDocs(collection(adminFirestore, 'challenges'))).forEach(snapshot => batch.delete(snapshot.ref));
-    challenges.forEach(challenge =>
-        batch.set(doc(adminFirestore, `challenges/${challenge.id}`), getDocumentFields(challenge)),
-    );
-    await batch.commit();
+    await deleteCollection('challenges');
+    await writeEntities('challenges', challenges);
 }
 
 /**

@@ -96,6 +96,20 @@ export function buildCompletedCook(overrides = {}) {
     return buildCook({status: 'completed', completed_at: Date.now(), utc_offset_minutes: 0, ...overrides});
 }
 
+export function buildStepNote(overrides = {}) {
+    return {
+        id: 'note-1',
+        user_id: 'user-2',
+        display_name: 'Tom',
+        avatar_url: null,
+        cook_id: 'cook-2',
+        step_id: 'knead',
+        body: 'It starts sticky.',
+        created_at: Date.now(),
+        ...overrides,
+    };
+}
+
 /** Returns the Firestore fields of `entity`: without `id`, and with each numeric `*_at` field as a Date. */
 export function getDocumentFields(entity) {
     const entries = Object.entries(entity)

@@ -1,5 +1,6 @@
 import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
@@ -52,11 +53,9 @@ export function OwnProfileScreen(): ReactElement {
             onRefresh={() => dispatch(syncCookCount({isForced: true}))}>
             <ProfileHeader profile={profile} />
             <FollowedTags tags={profile.followed_tags}>
-                <Button
-                    label={profile.followed_tags.length === 0 ? 'Follow some tags' : 'Edit tags'}
-                    variant="text"
-                    onPress={() => router.push({name: 'Profile/FollowedTags'})}
-                />
+                <Chip icon="pen" onPress={() => router.push({name: 'Profile/FollowedTags'})}>
+                    {profile.followed_tags.length === 0 ? 'Follow some tags' : 'Edit tags'}
+                </Chip>
             </FollowedTags>
             <OwnStatsCard />
             <ListCard>

@@ -25,7 +25,7 @@ export function StreakStats({streak, children}: Props): ReactElement {
             <Stat
                 icon="trophy"
                 value={streak.best_streak}
-                label="Best streak"
+                label="Best"
                 accessibilityLabel={`Best streak: ${formatCount(streak.best_streak, 'week')}`}
             />
             {children}

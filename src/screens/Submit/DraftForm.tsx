@@ -1,7 +1,5 @@
 import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {IconLabel} from '../../components/IconLabel';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {TagField} from '../../components/TagField';
 import {Text} from '../../components/Text';
@@ -16,6 +14,7 @@ import {selectDraft} from '../../store/drafts/draftsSlice';
 import {changeDraft, startEditingDraft} from '../../store/drafts/draftThunks';
 import {AudienceField} from './AudienceField';
 import {PhotoField} from './PhotoField';
+import {SubmitActions} from './SubmitActions';
 import {usePhotoImport} from './usePhotoImport';
 import {useSubmitDraft} from './useSubmitDraft';
 
@@ -34,8 +33,6 @@ export function DraftForm({initialDraft, header}: Props): ReactElement {
     const suggestedTags = useAppSelector(selectSuggestedTags);
     const {errors, isSubmitted, submitDraft} = useSubmitDraft(draft);
     const photoImport = usePhotoImport(draft);
-    const firstError = errors.photos ?? errors.reflection ?? errors.audience;
-    const isFirstShare = draft.origin !== 'shared_post' && draft.visibility !== 'private';
 
     useEffect(() => dispatch(startEditingDraft(cookId)), [dispatch, cookId]);
 
@@ -44,25 +41,7 @@ export function DraftForm({initialDraft, header}: Props): ReactElement {
     }
 
     const footer = (
-        <>
-            {firstError !== undefined && (
-                <IconLabel icon="arrow-up" color="primary" text={`${firstError}, then try again`} />
-            )}
-            <Button
-                label={isFirstShare ? 'Post' : 'Save'}
-                isDisabled={photoImport.isImporting}
-                onPress={() => submitDraft(draft.visibility)}
-            />
-            {draft.origin === 'cook' && isFirstShare && (
-                <Button
-                    label="Save without posting"
-                    variant="text"
-                    isDisabled={photoImport.isImporting}
-                    onPress={() => submitDraft('private')}
-                    style={styles.saveButton}
-                />
-            )}
-        </>
+        <SubmitActions draft={draft} errors={errors} isDisabled={photoImport.isImporting} onSubmit={submitDraft} />
     );
 
     return (
@@ -101,5 +80,4 @@ export function DraftForm({initialDraft, header}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     reflection: {minHeight: 96},
-    saveButton: {marginVertical: -4},
 });

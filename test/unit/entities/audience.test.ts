@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import {canReadSubmission, getAudienceFields, removeGroupFromAudience} from '../../../src/entities/audience';
+import {
+    canReadSubmission,
+    formatAudience,
+    getAudienceFields,
+    removeGroupFromAudience,
+} from '../../../src/entities/audience';
 
 const GROUP_IDS = ['family', 'bakers', 'club'];
 const audienceArbitrary = fc.record({
@@ -45,4 +50,14 @@ test.each([
     [['bakers'], {id: 'reader', group_ids: ['family']}, false],
 ])('canReadSubmission for the audience %j and the reader %j returns %s', (audience_ids, reader, expected) => {
     expect(canReadSubmission({user_id: 'author', audience_ids}, reader)).toBe(expected);
+});
+
+test.each([
+    [{visibility: 'public'}, 'Everyone'],
+    [{visibility: 'private'}, 'Only you'],
+    [{visibility: 'groups', group_ids: ['group-1']}, 'Saturday Bakers'],
+    [{visibility: 'groups', group_ids: ['other-group', 'group-1']}, 'Saturday Bakers + 1 more'],
+    [{visibility: 'public', hidden: true}, 'Hidden by our team'],
+])('formatAudience of %j is "%s"', (audience, expected) => {
+    expect(formatAudience(audience, [{id: 'group-1', name: 'Saturday Bakers'}])).toBe(expected);
 });

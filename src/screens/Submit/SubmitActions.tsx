@@ -1,0 +1,58 @@
+import {type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {IconLabel} from '../../components/IconLabel';
+import {formatAudience, type Visibility} from '../../entities/audience';
+import {type Draft, type DraftErrors} from '../../entities/draft';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectGroups} from '../../store/groups/groupsSlice';
+
+interface Props {
+    draft: Draft;
+    errors: DraftErrors;
+    isDisabled: boolean;
+    onSubmit: (visibility: Visibility | null) => void;
+}
+
+/** The form's buttons. They repeat its first error or its audience, because either field can be scrolled out of view. */
+export function SubmitActions({draft, errors, isDisabled, onSubmit}: Props): ReactElement {
+    const groups = useAppSelector(selectGroups);
+    const {origin, visibility} = draft;
+    const errorMessage = errors.photos ?? errors.reflection ?? errors.audience;
+    const isFirstShare = origin !== 'shared_post' && visibility !== 'private';
+    const group_ids = groups.map(({id}) => id).filter(id => draft.group_ids.includes(id));
+    const hasAudience = visibility !== null && (visibility !== 'groups' || group_ids.length > 0);
+
+    return (
+        <>
+            {errorMessage !== undefined && (
+                <IconLabel icon="circle-exclamation" color="primary" text={`Not yet: ${errorMessage.toLowerCase()}`} />
+            )}
+            {errorMessage === undefined && hasAudience && (
+                <IconLabel
+                    icon="eye"
+                    color="mutedText"
+                    text={`Visible to: ${formatAudience({visibility, group_ids, hidden: false}, groups)}`}
+                />
+            )}
+            <Button
+                label={isFirstShare ? 'Post' : 'Save'}
+                isDisabled={isDisabled}
+                onPress={() => onSubmit(visibility)}
+            />
+            {origin === 'cook' && isFirstShare && (
+                <Button
+                    label="Save without posting"
+                    variant="text"
+                    isDisabled={isDisabled}
+                    onPress={() => onSubmit('private')}
+                    style={styles.saveButton}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    saveButton: {marginVertical: -4},
+});

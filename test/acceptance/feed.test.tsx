@@ -1,0 +1,133 @@
+import {fireEvent, waitFor} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {callFunction} from '../../src/services/callable';
+import {assertCollection, assertQueueEmpty} from '../support/assertions';
+import {createUser} from '../support/backend';
+import {buildIds} from '../support/groupBuilders';
+import {choosePostAction, launchFeed, launchPost, REFLECTION, resetFeed, writePost} from '../support/posting';
+import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+
+let author;
+let reader;
+
+beforeEach(async () => {
+    await resetFeed();
+    author = await createUser();
+    reader = await createUser({profile: {display_name: 'Tom'}});
+});
+
+function listReflections() {
+    return getScreen()
+        .UNSAFE_getByType(FlatList)
+        .props.data.map(post => post.reflection);
+}
+
+test('selecting #bread lists only the posts that have that tag', async () => {
+    await writePost(author, {reflection: 'Loaf', tags: ['first-try', 'bread']});
+    await writePost(author, {reflection: 'Broth', tags: ['soup']});
+    await launchFeed(reader);
+    await findText('Broth');
+
+    await pressButton('#bread', 'checkbox');
+
+    await findText('Loaf');
+    expect(listReflections()).toEqual(['Loaf']);
+});
+
+describe('a post that arrives while the Feed is open', () => {
+    beforeEach(async () => {
+        await writePost(author, {reflection: 'First'});
+        await launchFeed(reader);
+        await findText('First');
+        await writePost(author, {reflection: 'Second'});
+        await findText('1 new post');
+    });
+
+    test('moves nothing', () => {
+        expect(listReflections()).toEqual(['First']);
+    });
+
+    test('is listed first after a tap on "1 new post"', async () => {
+        await pressButton('1 new post');
+
+        expect(listReflections()).toEqual(['Second', 'First']);
+    });
+});
+
+test('paging lists each of 30 posts with the same created_at once', async () => {
+    const reflections = buildIds('post', 30);
+    const created_at = Date.now();
+    await Promise.all(reflections.map(reflection => writePost(author, {reflection, created_at})));
+    await launchFeed(reader);
+    await waitFor(() => expect(listReflections()).toHaveLength(24));
+
+    fireEvent(getScreen().UNSAFE_getByType(FlatList), 'endReached');
+
+    await waitFor(() => expect(listReflections().sort()).toEqual(reflections.sort()));
+});
+
+test('the Feed shows its stored copy after an offline launch', async () => {
+    await writePost(author);
+    const app = await launchFeed(reader);
+    await findText(REFLECTION);
+    app.networkMonitor.setMode('offline');
+
+    await app.relaunch();
+    await pressBarButton('Feed tab');
+
+    await findText('Offline');
+    expect(listReflections()).toEqual([REFLECTION]);
+});
+
+test("a reported post is hidden on the reporter's other phone", async () => {
+    await writePost(author);
+    const app = await launchPost(reader);
+    await choosePostAction('Report post');
+    await pressButton('Spam or an ad', 'radio');
+    await pressButton('Send report');
+    await assertQueueEmpty(app, reader);
+    await app.kill();
+
+    await launchFeed(reader);
+
+    expect(await findText('No dishes yet')).toBeOnTheScreen();
+});
+
+test("blocking a post's author removes their posts from the Feed", async () => {
+    await writePost(author);
+    await launchPost(reader);
+
+    await choosePostAction('Block Maya');
+
+    expect(await findText('No dishes yet')).toBeOnTheScreen();
+    await assertCollection(`accounts/${reader.id}/blocked_users`, [{id: author.id}]);
+});
+
+test("the author's edit shows on the post", async () => {
+    await writePost(author);
+    await launchPost(author);
+
+    await choosePostAction('Edit post');
+    await typeText('How did it go?', 'Even better cold.');
+    await pressButton('Save');
+
+    expect(await findText('Even better cold.')).toBeOnTheScreen();
+});
+
+test('the author deletes a post', async () => {
+    await writePost(author);
+    await launchPost(author);
+
+    await choosePostAction('Delete post');
+
+    await assertCollection('submissions', []);
+});
+
+test('an open post says so when it is deleted', async () => {
+    const post = await writePost(author);
+    await launchPost(reader);
+
+    await callFunction(author.firebase, 'deleteSubmission', {submission_id: post.id});
+
+    expect(await findText("This post isn't available")).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import {waitFor} from '@testing-library/react-native';
+import {getUtcOffsetMinutes} from '../../src/entities/time';
+import {launchApp} from '../support/app';
+import {assertDocument, assertStoredState} from '../support/assertions';
+import {createUser, writeDocuments, writeEntities} from '../support/backend';
+import {REFLECTION, resetFeed, writePost} from '../support/posting';
+import {findText} from '../support/screen';
+import {openSettings, setSwitch} from '../support/settingsScreens';
+import {buildComment} from '../support/submissionBuilders';
+
+let author;
+let post;
+
+beforeEach(async () => {
+    await resetFeed();
+    author = await createUser();
+    post = await writePost(author);
+});
+
+async function receiveCommentAlert(app) {
+    const commenter = await createUser({profile: {display_name: '<b>Jo</b>'}});
+    await assertStoredState(app, author, {notifications: {inbox: []}});
+    await writeEntities(`submissions/${post.id}/comments`, [buildComment({user_id: commenter.id})]);
+    await waitFor(() => expect(app.pushService.getDisplayed('social')).toHaveLength(1));
+    return app.pushService.getDisplayed('social')[0];
+}
+
+test("a comment raises an alert with its author's name as typed", async () => {
+    const alert = await receiveCommentAlert(await launchApp(author));
+
+    expect(alert).toMatchObject({title: '<b>Jo</b> commented on your post', body: 'Lovely colour.'});
+});
+
+test('a tap on an alert opens its post from a cold start', async () => {
+    const app = await launchApp(author);
+    app.pushService.setLaunchNotification(await receiveCommentAlert(app));
+
+    await app.relaunch();
+
+    expect(await findText(REFLECTION)).toBeOnTheScreen();
+});
+
+test("a launch saves the phone's push token and UTC offset", async () => {
+    await writeDocuments({[`notification_prefs/${author.id}`]: {utc_offset_minutes: 1}});
+
+    await launchApp(author);
+
+    await assertDocument(`notification_prefs/${author.id}`, {
+        push_token: 'push-token-1',
+        utc_offset_minutes: getUtcOffsetMinutes(Date.now()),
+    });
+});
+
+test('a toggle in Settings reaches the server', async () => {
+    await launchApp(author);
+    await openSettings();
+
+    await setSwitch('Group posts', false);
+
+    await assertDocument(`notification_prefs/${author.id}`, {group_posts: false});
+});

@@ -1,0 +1,182 @@
+import {waitFor} from '@testing-library/react-native';
+import sharp from 'sharp';
+import {callFunction} from '../../src/services/callable';
+import {createMediaStore} from '../../src/services/mediaStore';
+import {launchApp} from '../support/app';
+import {assertCollection, assertQueueEmpty} from '../support/assertions';
+import {createUser, readCollection} from '../support/backend';
+import {cookChallenge, moveToLastStep, startCooking} from '../support/cooking';
+import {createGroup} from '../support/groups';
+import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION, resetFeed, setMediaFailure} from '../support/posting';
+import {findText, pressBarButton, pressButton} from '../support/screen';
+
+const POST_WITH_TWO_PHOTOS = {reflection: REFLECTION, photos: [{width: 40}, {width: 30}]};
+
+let app;
+let user;
+
+beforeEach(resetFeed);
+
+async function launchSubmit(author) {
+    user = author;
+    app = await launchApp(user);
+    await cookChallenge();
+    await assertQueueEmpty(app, user);
+}
+
+/** Makes the server carry out the request that creates the post, and loses its reply. */
+async function postWithLostReply() {
+    const uploadFile = app.fileStore.uploadFile.getMockImplementation();
+    app.fileStore.uploadFile.mockImplementation(async (...args) => {
+        const status = await uploadFile(...args);
+        if (app.fileStore.uploadFile.mock.calls.length === app.fileStore.files.size) {
+            app.networkMonitor.setMode('dropping_replies');
+        }
+        return status;
+    });
+    await pressButton('Post');
+    await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+    app.networkMonitor.setMode('offline');
+}
+
+describe('a cook that is finished and posted offline', () => {
+    beforeEach(async () => {
+        user = await createUser();
+        app = await launchApp(user);
+        await startCooking();
+        app.networkMonitor.setMode('offline');
+        await moveToLastStep();
+        await pressButton('Finish');
+        await fillSubmitForm(app);
+        await pressButton('Post');
+    });
+
+    test('shows "Waiting to upload", and appears in the Feed after a reconnect', async () => {
+        await findText('Waiting to upload');
+
+        app.networkMonitor.setMode('online');
+
+        expect(await findText(REFLECTION)).toBeOnTheScreen();
+    });
+
+    test("uploads after the system has cleared the picker's cache", async () => {
+        app.photoPicker.temporaryFiles.clear();
+
+        app.networkMonitor.setMode('online');
+
+        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+    });
+
+    test('leaves no file on the phone once it has uploaded', async () => {
+        app.networkMonitor.setMode('online');
+
+        await waitFor(() => expect(app.fileStore.files.size).toBe(0));
+    });
+});
+
+describe('a filled form', () => {
+    beforeEach(async () => {
+        await launchSubmit(await createUser());
+        await fillSubmitForm(app);
+    });
+
+    afterEach(() => setMediaFailure(false));
+
+    test('becomes one post with two photos when the app is killed between the photos', async () => {
+        const uploadFile = app.fileStore.uploadFile.getMockImplementation();
+        app.fileStore.uploadFile
+            .mockImplementationOnce(uploadFile)
+            .mockImplementationOnce(uploadFile)
+            .mockReturnValueOnce(new Promise(() => {}));
+        await pressButton('Post');
+        await waitFor(() => expect(app.fileStore.uploadFile).toHaveBeenCalledTimes(3));
+
+        await app.relaunch();
+
+        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+    });
+
+    test('is posted by Retry after the media store has failed', async () => {
+        await setMediaFailure(true);
+        await pressButton('Post');
+        await findText(/That didn't upload/);
+        await setMediaFailure(false);
+
+        await pressButton('Retry');
+
+        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+    });
+
+    test('leaves no post when it is discarded after a lost reply', async () => {
+        await postWithLostReply();
+
+        await pressButton('Discard');
+        app.networkMonitor.setMode('online');
+
+        await assertCollection('submissions', []);
+    });
+
+    test('is posted without the photo that was removed after a lost reply', async () => {
+        await postWithLostReply();
+
+        await pressButton(/Skillet flatbread.*upload/i);
+        await pressButton('Remove photo 1');
+        await pressButton('Post');
+        app.networkMonitor.setMode('online');
+
+        await assertCollection('submissions', [{photos: [{width: 30}]}]);
+    });
+
+    test('is kept for its author alone by "Save without posting"', async () => {
+        await pressButton('Save without posting');
+
+        await assertCollection('submissions', [{...POST_WITH_TWO_PHOTOS, audience_ids: []}]);
+    });
+
+    test('that was saved without posting is posted later from the history', async () => {
+        await pressButton('Save without posting');
+        await assertQueueEmpty(app, user);
+        await pressBarButton('Profile tab');
+        await pressButton('Cooking history');
+
+        await pressButton('Post Skillet flatbread');
+        await pressButton('Everyone', 'radio');
+        await pressButton('Post');
+
+        await assertCollection('submissions', [{...POST_WITH_TWO_PHOTOS, audience_ids: ['public']}]);
+    });
+});
+
+test('a portrait photo that is stored sideways with a location uploads upright, resized and without metadata', async () => {
+    const sourceBytes = await sharp(await createJpeg(4000, 3000))
+        .withExif({IFD3: {GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1'}})
+        .withMetadata({orientation: 6})
+        .toBuffer();
+    await launchSubmit(await createUser());
+    await choosePhotos(app, [sourceBytes]);
+
+    await pressButton('Save without posting');
+
+    await assertCollection('submissions', [{photos: [{width: 1536, height: 2048}]}]);
+    const [{photos}] = await readCollection('submissions');
+    const {url} = await createMediaStore(user.firebase, app.fileStore).urlFor(photos[0].object_key);
+    const {width, height, exif} = await sharp(Buffer.from(await (await fetch(url)).arrayBuffer())).metadata();
+    expect({width, height, exif}).toEqual({width: 1536, height: 2048, exif: undefined});
+});
+
+test('a queued post for a group that its author has left stays, and says why', async () => {
+    const {
+        groupId,
+        members: [member],
+    } = await createGroup({memberNames: ['Jo']});
+    await launchSubmit(member);
+    await fillSubmitForm(app);
+    await pressButton('Saturday Bakers', 'checkbox');
+    app.networkMonitor.setMode('offline');
+    await pressButton('Post');
+
+    await callFunction(member.firebase, 'leaveGroup', {group_id: groupId});
+    app.networkMonitor.setMode('online');
+
+    expect(await findText("Not posted: you're no longer in a group that you chose.")).toBeOnTheScreen();
+});

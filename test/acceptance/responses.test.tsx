@@ -1,0 +1,119 @@
+import {waitFor} from '@testing-library/react-native';
+import {assertCollection, assertDocument, assertQueueEmpty} from '../support/assertions';
+import {createUser, readCollection, writeEntities} from '../support/backend';
+import {launchFeed, launchPost, resetFeed, writePost} from '../support/posting';
+import {findText, getScreen, pressButton, typeText} from '../support/screen';
+import {buildBlockedUser, buildComment} from '../support/submissionBuilders';
+
+let app;
+let author;
+let postPath;
+let reader;
+
+async function launchReader(authorPrefs) {
+    await resetFeed();
+    author = await createUser({prefs: authorPrefs});
+    reader = await createUser({profile: {display_name: 'Tom'}});
+    postPath = `submissions/${(await writePost(author)).id}`;
+    app = await launchPost(reader);
+}
+
+async function toggleFire(expectedCount) {
+    await pressButton(/^Fire/, 'checkbox');
+    await assertDocument(postPath, {reaction_counts: {fire: expectedCount}});
+}
+
+async function sendComment(text) {
+    await typeText('Add a comment', text);
+    await pressButton('Send comment');
+}
+
+test.each([
+    [true, ['comment', 'reaction']],
+    [false, ['comment']],
+])(
+    'with reactions set to %s, toggling fire and then commenting sends the author %j',
+    async (reactions, expectedKinds) => {
+        await launchReader({reactions});
+
+        await toggleFire(1);
+        await toggleFire(0);
+        await toggleFire(1);
+        await sendComment('Lovely.');
+
+        await waitFor(async () => {
+            const entries = await readCollection(`accounts/${author.id}/notifications`);
+            expect(entries.map(entry => entry.kind).sort()).toEqual(expectedKinds);
+        });
+    },
+);
+
+describe('on an open post', () => {
+    beforeEach(() => launchReader());
+
+    test('tapping fire twice returns its count to 0', async () => {
+        await toggleFire(1);
+        await toggleFire(0);
+
+        expect(getScreen().getByLabelText('Fire, 0')).not.toBeChecked();
+    });
+
+    test('a reaction counts at once on a stalled network', async () => {
+        app.networkMonitor.setMode('stalled');
+
+        await pressButton('Yum, 0', 'checkbox');
+
+        expect(getScreen().getByLabelText('Yum, 1')).toBeChecked();
+    });
+
+    test("a reaction shows as the user's own on their other phone", async () => {
+        await toggleFire(1);
+        await app.kill();
+
+        await launchFeed(reader);
+
+        await waitFor(() => expect(getScreen().getByLabelText('Fire, 1')).toBeChecked());
+    });
+
+    test('a comment that ends in an emoji at exactly the limit is stored', async () => {
+        const body = `${'a'.repeat(498)}🔥`;
+
+        await sendComment(body);
+
+        await assertCollection(`${postPath}/comments`, [{body, display_name: 'Tom'}]);
+    });
+
+    test('a comment that an emoji takes over the limit is refused at its field', async () => {
+        await typeText('Add a comment', `${'a'.repeat(499)}🔥`);
+
+        expect(await findText('A comment has 1–500 characters')).toBeOnTheScreen();
+    });
+
+    test("another person's comment appears live", async () => {
+        await findText('No comments yet.');
+
+        await writeEntities(`${postPath}/comments`, [buildComment({user_id: author.id})]);
+
+        expect(await findText('Lovely colour.')).toBeOnTheScreen();
+    });
+
+    test('the user deletes their own comment', async () => {
+        await sendComment('Oops');
+        await assertQueueEmpty(app, reader);
+
+        await pressButton('Delete comment');
+
+        await assertCollection(`${postPath}/comments`, []);
+    });
+
+    test('Edit returns the text of a refused comment to the field', async () => {
+        await writeEntities(`accounts/${author.id}/blocked_users`, [
+            buildBlockedUser({id: reader.id, user_id: reader.id}),
+        ]);
+        await sendComment('Hello again');
+
+        await pressButton('Edit');
+
+        expect(getScreen().getByLabelText('Add a comment')).toHaveDisplayValue('Hello again');
+    });
+});

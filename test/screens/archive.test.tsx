@@ -1,0 +1,56 @@
+import {recipeReceived} from '../../src/store/challenges/recipesSlice';
+import {cookReceived} from '../../src/store/cooks/cooksSlice';
+import {launchCachedApp} from '../support/app';
+import {buildCompletedCook} from '../support/builders';
+import {buildChallengeListAction, buildWeeklyChallenge} from '../support/cooking';
+import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+
+let app;
+
+beforeEach(async () => {
+    const dessert = buildWeeklyChallenge({id: 'dessert', title: 'Crème brûlée', tags: ['dessert']}, -1);
+    const soup = buildWeeklyChallenge({id: 'soup', title: 'Squash soup', tags: ['soup']}, -2);
+    app = await launchCachedApp([
+        buildChallengeListAction([buildWeeklyChallenge(), dessert, soup]),
+        recipeReceived({recipe: dessert, pinnedIds: []}),
+        cookReceived(buildCompletedCook({challenge_id: 'soup'})),
+    ]);
+    await pressBarButton('Archive tab');
+});
+
+function listTitles() {
+    return getScreen()
+        .getAllByRole('heading')
+        .map(heading => heading.props.children);
+}
+
+test('Archive lists every challenge but the current one, newest first', () => {
+    expect(listTitles()).toEqual(['Crème brûlée', 'Squash soup']);
+});
+
+test('Archive marks a cooked challenge', () => {
+    expect(getScreen().getByRole('button', {name: /Cooked/})).toHaveTextContent(/Squash soup/);
+});
+
+test('a search narrows the Archive', async () => {
+    await typeText('Search by title', 'creme');
+
+    expect(listTitles()).toEqual(['Crème brûlée']);
+});
+
+test('a tag narrows the Archive', async () => {
+    await pressButton('#soup', 'checkbox');
+
+    expect(listTitles()).toEqual(['Squash soup']);
+});
+
+test.each([
+    ['an opened', /Crème brûlée/, 'Ingredients'],
+    ['an unopened', /Squash soup/, 'This needs a connection'],
+])('offline, %s recipe (%s) shows "%s"', async (_, name, expected) => {
+    app.networkMonitor.setMode('offline');
+
+    await pressButton(name);
+
+    expect(await findText(expected)).toBeOnTheScreen();
+});

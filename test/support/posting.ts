@@ -1,0 +1,68 @@
+import {randomUUID} from 'node:crypto';
+import {waitFor} from '@testing-library/react-native';
+import sharp from 'sharp';
+import {BACKEND_HOST, TEST_PORTS} from '../../dev/backend';
+import {MEDIA_FAULTS_PATH} from '../../dev/media/faults';
+import {launchApp} from './app';
+import {deleteCollection, replaceChallenges, writeEntities} from './backend';
+import {buildWeeklyChallenge} from './cooking';
+import {chooseMenuAction, getScreen, pressBarButton, pressButton, typeText} from './screen';
+import {buildSubmission} from './submissionBuilders';
+
+export const REFLECTION = 'A hotter pan gave better blisters.';
+
+export function createJpeg(width = 40, height = 30) {
+    return sharp({create: {width, height, channels: 3, background: 'tomato'}})
+        .jpeg()
+        .toBuffer();
+}
+
+/** Leaves one challenge and no posts, because every user's Feed lists the public posts of earlier tests. */
+export async function resetFeed() {
+    await replaceChallenges([buildWeeklyChallenge()]);
+    await deleteCollection('submissions');
+}
+
+/** Stores a post of `author` as the server would, and resolves to it. */
+export async function writePost(author, overrides = {}) {
+    const post = buildSubmission({id: randomUUID(), user_id: author.id, created_at: Date.now(), ...overrides});
+    await writeEntities('submissions', [post]);
+    return post;
+}
+
+export async function launchFeed(user) {
+    const app = await launchApp(user);
+    await pressBarButton('Feed tab');
+    return app;
+}
+
+/** Launches the app and opens the post whose reflection is `REFLECTION`. */
+export async function launchPost(user) {
+    const app = await launchFeed(user);
+    await pressButton(new RegExp(REFLECTION));
+    return app;
+}
+
+export async function choosePostAction(label) {
+    await pressBarButton('Post options');
+    await chooseMenuAction(label);
+}
+
+/** Picks `files` from the library, and waits until Submit has imported them. */
+export async function choosePhotos(app, files) {
+    app.photoPicker.selection = files;
+    await pressButton('Library');
+    await waitFor(() => getScreen().getByRole('button', {name: /^(Post|Save)$/, disabled: false}));
+}
+
+/** Fills Submit with two photos and `REFLECTION`, for everyone. */
+export async function fillSubmitForm(app) {
+    await choosePhotos(app, [await createJpeg(40, 30), await createJpeg(30, 40)]);
+    await typeText('How did it go?', REFLECTION);
+    await pressButton('Everyone', 'radio');
+}
+
+export async function setMediaFailure(isFailing) {
+    const url = `http://${BACKEND_HOST}:${TEST_PORTS.media}${MEDIA_FAULTS_PATH}`;
+    await fetch(url, {method: 'PUT', body: JSON.stringify({isFailing})});
+}

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import {formatBusiestStep, getLiveEntries, summarizePresence} from '../../../src/entities/presence';
+
+const NO_OVERFLOW = {totalCount: 0, stepIndex: null, sameStepCount: 0};
+
+function buildEntries(stepIndexes) {
+    return stepIndexes.map((step, index) => ({user_id: `user-${index}`, display_name: `Cook${index} Smith`, step}));
+}
+
+test("getLiveEntries drops an entry at 60 s, whatever the error of the phone's clock", () => {
+    const entries = [
+        {user_id: 'live', lastBeat: 40_001},
+        {user_id: 'expired', lastBeat: 40_000},
+    ];
+    fc.assert(
+        fc.property(fc.integer({min: -600_000, max: 600_000}), clockErrorMs => {
+            const viewer = {userId: 'viewer', serverClockOffsetMs: -clockErrorMs};
+
+            expect(getLiveEntries(entries, viewer, 100_000 + clockErrorMs)).toMatchObject([{user_id: 'live'}]);
+        }),
+    );
+});
+
+test("summarizePresence lists the people on the viewer's step first", () => {
+    const {people} = summarizePresence({entries: buildEntries([0, 3, 1, 3]), overflow: NO_OVERFLOW}, 3, []);
+
+    expect(people.map(({step}) => step)).toEqual([3, 3, 0, 1]);
+});
+
+test('summarizePresence omits a blocked person', () => {
+    const summary = summarizePresence({entries: buildEntries([0, 0]), overflow: NO_OVERFLOW}, 0, ['user-0']);
+
+    expect(summary).toMatchObject({people: [{user_id: 'user-1'}], totalCount: 1});
+});
+
+test.each([
+    [[], null],
+    [[4], 'Cook0 is on step 5'],
+    [[0, 2, 2], 'Cook1 and Cook2 are on step 3'],
+])('formatBusiestStep of the steps %j is %j', (stepIndexes, expected) => {
+    expect(formatBusiestStep(buildEntries(stepIndexes))).toBe(expected);
+});
