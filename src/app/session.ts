@@ -1,6 +1,7 @@
 import {type Unsubscribe} from '../platform/subscription';
 import {startAlertAccessMonitor} from '../store/alerts/alertAccess';
 import {startPermissionOffer} from '../store/alerts/permissionOffer';
+import {api} from '../store/api';
 import {startCalendarSync} from '../store/calendar/calendarSync';
 import {startChallengeSync} from '../store/challenges/challengeSync';
 import {startConnectionMonitor} from '../store/connection/connectionMonitor';
@@ -91,7 +92,10 @@ export function startSession(context: SessionContext, onProfileLoaded: () => voi
     return {
         userId: context.userId,
         store,
-        stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()),
+        stop() {
+            unsubscribes.forEach(unsubscribe => unsubscribe());
+            store.dispatch(api.util.resetApiState());
+        },
         eraseData() {
             deleteStoredState(context.storage, context.userId);
             deletePhotoFiles(context);

@@ -1,7 +1,7 @@
-import {Skeleton as ElementsSkeleton, makeStyles} from '@rneui/themed';
+import {useTheme} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {type DimensionValue} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 
 interface Props {
     height: number;
@@ -9,21 +9,19 @@ interface Props {
     radius?: number;
 }
 
-/** One block of a loading layout. */
+/** One block of a loading layout. The Skeleton of React Native Elements keeps its animation running after unmounting. */
 export function Skeleton({height, width = '100%', radius = 8}: Props): ReactElement {
-    const styles = useStyles();
+    const {colors} = useTheme().theme;
     const isMotionReduced = useReducedMotion();
-    return (
-        <ElementsSkeleton
-            aria-hidden
-            animation={isMotionReduced ? 'none' : 'pulse'}
-            style={[styles.block, {width, height, borderRadius: radius}]}
-            skeletonStyle={styles.highlight}
-        />
-    );
+    const shape = {width, height, borderRadius: radius, backgroundColor: colors.border};
+    return <Animated.View aria-hidden style={[shape, !isMotionReduced && styles.pulse]} />;
 }
 
-const useStyles = makeStyles(({colors}) => ({
-    block: {backgroundColor: colors.border},
-    highlight: {backgroundColor: colors.softPrimary},
-}));
+const styles = css.create({
+    pulse: {
+        animationName: {to: {opacity: 0.5}},
+        animationDuration: 900,
+        animationDirection: 'alternate',
+        animationIterationCount: 'infinite',
+    },
+});

@@ -2,12 +2,13 @@ import {buildGoogleIdToken} from '../../dev/testLogins/testLogins';
 import {launchApp} from '../support/app';
 import {assertCollection} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
-import {cookChallenge} from '../support/cooking';
-import {fillSubmitForm, resetFeed, writePost} from '../support/posting';
+import {cookChallenge, startCooking} from '../support/cooking';
+import {fillSubmitForm, writePost} from '../support/posting';
+import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton, typeText} from '../support/screen';
 import {openSettings} from '../support/settingsScreens';
 
-beforeEach(resetFeed);
+beforeEach(resetSharedContent);
 
 describe('after a user with a timer and an unsent post signs out, and another signs in', () => {
     let app;
@@ -20,8 +21,7 @@ describe('after a user with a timer and an unsent post signs out, and another si
         app.networkMonitor.setMode('offline');
         await fillSubmitForm(app);
         await pressButton('Save without posting');
-        await pressButton(/^(Start cooking|Cook it again)$/);
-        await pressButton('Start');
+        await startCooking();
         await pressButton('Start timer: Knead');
         await pressBarButton('Back');
         await pressBarButton('Back');

@@ -1,41 +1,18 @@
 import {waitFor} from '@testing-library/react-native';
 import {launchApp} from '../support/app';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
-import {createUser, deleteCollection, readCollection, replaceChallenges, writeEntities} from '../support/backend';
+import {createUser, readCollection, writeEntities} from '../support/backend';
 import {buildStepNote} from '../support/builders';
-import {buildWeeklyChallenge, startCooking} from '../support/cooking';
+import {addNote, NOTES_PATH, PRESENCE_PATH, writePresence} from '../support/cookAlong';
+import {startCooking} from '../support/cooking';
 import {buildIds} from '../support/groupBuilders';
-import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
-
-const PRESENCE_PATH = 'challenges/flatbread/presence';
-const NOTES_PATH = 'challenges/flatbread/step_notes';
+import {resetSharedContent} from '../support/resetSharedContent';
+import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 
 let app;
 let user;
 
-function writePresence(userIds, {step = 0, ageMs = 0} = {}) {
-    const fields = {
-        display_name: 'Jo',
-        avatar_url: null,
-        step,
-        joined_at: Date.now(),
-        lastBeat: new Date(Date.now() - ageMs),
-    };
-    return writeEntities(
-        PRESENCE_PATH,
-        userIds.map(id => ({id, user_id: id, ...fields})),
-    );
-}
-
-async function addNote(text) {
-    await typeText('Add a note', text);
-    await pressButton('Send note');
-}
-
-beforeEach(async () => {
-    await replaceChallenges([buildWeeklyChallenge()]);
-    await Promise.all([PRESENCE_PATH, NOTES_PATH].map(deleteCollection));
-});
+beforeEach(resetSharedContent);
 
 test('This Week counts the people who are cooking', async () => {
     await writePresence(['jo', 'tom']);

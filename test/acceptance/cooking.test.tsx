@@ -1,20 +1,13 @@
 import {waitFor} from '@testing-library/react-native';
 import {MINUTE_MS} from '../../src/entities/time';
-import {addWeeks, getLocalWeekDate} from '../../src/entities/week';
 import {launchApp} from '../support/app';
 import {assertDocument, assertQueueEmpty, assertStoredState} from '../support/assertions';
-import {createUser, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
+import {createUser, createUserWithStreak, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
 import {buildCook, getDocumentFields} from '../support/builders';
 import {buildWeeklyChallenge, cookChallenge, moveToLastStep} from '../support/cooking';
 import {findText, pressBarButton, pressButton, pullToRefresh} from '../support/screen';
 
 const EMPTY_MESSAGE = 'First challenge arrives Saturday morning';
-
-/** Creates a user with a streak of 3 as of last week. */
-function createUserWithStreak() {
-    const last_streak_week = addWeeks(getLocalWeekDate(Date.now()), -1);
-    return createUser({profile: {current_streak: 3, best_streak: 3, last_streak_week}});
-}
 
 /** Stores a cook of `user` at its last step, as another phone would. Resolves to its path. */
 async function writeCookAtLastStep(user, overrides) {

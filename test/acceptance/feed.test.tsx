@@ -4,14 +4,15 @@ import {callFunction} from '../../src/services/callable';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser} from '../support/backend';
 import {buildIds} from '../support/groupBuilders';
-import {choosePostAction, launchFeed, launchPost, REFLECTION, resetFeed, writePost} from '../support/posting';
+import {choosePostAction, launchFeed, launchPost, REFLECTION, writePost} from '../support/posting';
+import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
 
 let author;
 let reader;
 
 beforeEach(async () => {
-    await resetFeed();
+    await resetSharedContent();
     author = await createUser();
     reader = await createUser({profile: {display_name: 'Tom'}});
 });

@@ -3,7 +3,8 @@ import {launchApp} from '../support/app';
 import {createUser, writeEntities} from '../support/backend';
 import {createGroup} from '../support/groups';
 import {openGroup, submitInviteCode} from '../support/groupScreens';
-import {launchFeed, launchPost, REFLECTION, resetFeed, writePost} from '../support/posting';
+import {launchFeed, launchPost, REFLECTION, writePost} from '../support/posting';
+import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, waitForTextRemoval} from '../support/screen';
 import {buildComment} from '../support/submissionBuilders';
 
@@ -12,7 +13,7 @@ let member;
 let post;
 
 beforeEach(async () => {
-    await resetFeed();
+    await resetSharedContent();
     group = await createGroup({memberNames: ['Jo']});
     [member] = group.members;
     post = await writePost(group.owner, {group_ids: [group.groupId]});

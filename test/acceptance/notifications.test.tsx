@@ -3,7 +3,8 @@ import {getUtcOffsetMinutes} from '../../src/entities/time';
 import {launchApp} from '../support/app';
 import {assertDocument, assertStoredState} from '../support/assertions';
 import {createUser, writeDocuments, writeEntities} from '../support/backend';
-import {REFLECTION, resetFeed, writePost} from '../support/posting';
+import {REFLECTION, writePost} from '../support/posting';
+import {resetSharedContent} from '../support/resetSharedContent';
 import {findText} from '../support/screen';
 import {openSettings, setSwitch} from '../support/settingsScreens';
 import {buildComment} from '../support/submissionBuilders';
@@ -12,7 +13,7 @@ let author;
 let post;
 
 beforeEach(async () => {
-    await resetFeed();
+    await resetSharedContent();
     author = await createUser();
     post = await writePost(author);
 });

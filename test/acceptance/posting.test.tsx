@@ -7,7 +7,8 @@ import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
 import {cookChallenge, moveToLastStep, startCooking} from '../support/cooking';
 import {createGroup} from '../support/groups';
-import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION, resetFeed, setMediaFailure} from '../support/posting';
+import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION, setMediaFailure} from '../support/posting';
+import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton} from '../support/screen';
 
 const POST_WITH_TWO_PHOTOS = {reflection: REFLECTION, photos: [{width: 40}, {width: 30}]};
@@ -15,7 +16,7 @@ const POST_WITH_TWO_PHOTOS = {reflection: REFLECTION, photos: [{width: 40}, {wid
 let app;
 let user;
 
-beforeEach(resetFeed);
+beforeEach(resetSharedContent);
 
 async function launchSubmit(author) {
     user = author;
@@ -119,7 +120,7 @@ describe('a filled form', () => {
     test('is posted without the photo that was removed after a lost reply', async () => {
         await postWithLostReply();
 
-        await pressButton(/Skillet flatbread.*upload/i);
+        await pressButton(/Waiting to upload/);
         await pressButton('Remove photo 1');
         await pressButton('Post');
         app.networkMonitor.setMode('online');

@@ -5,11 +5,12 @@ import {assertCollection, assertDocument} from '../support/assertions';
 import {createUser, writeEntities} from '../support/backend';
 import {buildCompletedCook} from '../support/builders';
 import {createGroup} from '../support/groups';
-import {fillSubmitForm, launchFeed, resetFeed, writePost} from '../support/posting';
+import {fillSubmitForm, launchFeed, writePost} from '../support/posting';
+import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
 import {buildBlockedUser} from '../support/submissionBuilders';
 
-beforeEach(resetFeed);
+beforeEach(resetSharedContent);
 
 async function launchProfile(user) {
     await launchApp(user);

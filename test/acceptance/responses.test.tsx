@@ -1,7 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
 import {assertCollection, assertDocument, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection, writeEntities} from '../support/backend';
-import {launchFeed, launchPost, resetFeed, writePost} from '../support/posting';
+import {launchFeed, launchPost, writePost} from '../support/posting';
+import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressButton, typeText} from '../support/screen';
 import {buildBlockedUser, buildComment} from '../support/submissionBuilders';
 
@@ -11,7 +12,7 @@ let postPath;
 let reader;
 
 async function launchReader(authorPrefs) {
-    await resetFeed();
+    await resetSharedContent();
     author = await createUser({prefs: authorPrefs});
     reader = await createUser({profile: {display_name: 'Tom'}});
     postPath = `submissions/${(await writePost(author)).id}`;

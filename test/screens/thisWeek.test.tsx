@@ -99,5 +99,5 @@ test('Profile keeps the best streak after a missed week', async () => {
 
     await pressBarButton('Profile tab');
 
-    expect(getScreen().getByText('Best streak: 5 weeks')).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('Best streak: 5 weeks')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import {deleteApp, initializeApp} from 'firebase/app';
 import {collection, connectFirestoreEmulator, doc, getDoc, getDocs, getFirestore, writeBatch} from 'firebase/firestore';
 import {BACKEND_HOST, TEST_PORTS} from '../../dev/backend';
 import {EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
+import {addWeeks, getLocalWeekDate} from '../../src/entities/week';
 import {buildUserDocuments, getDocumentFields} from './builders';
 import {connectFirebase, createPhone, signInToFirebase} from './phone';
 
@@ -62,4 +63,10 @@ export async function createUser(overrides) {
     const id = await signInToFirebase(firebase, googleId);
     await writeDocuments(buildUserDocuments(id, overrides));
     return {id, googleId, firebase};
+}
+
+/** Creates a user with a streak of 3 as of last week. */
+export function createUserWithStreak() {
+    const last_streak_week = addWeeks(getLocalWeekDate(Date.now()), -1);
+    return createUser({profile: {current_streak: 3, best_streak: 3, last_streak_week}});
 }

@@ -4,8 +4,7 @@ import sharp from 'sharp';
 import {BACKEND_HOST, TEST_PORTS} from '../../dev/backend';
 import {MEDIA_FAULTS_PATH} from '../../dev/media/faults';
 import {launchApp} from './app';
-import {deleteCollection, replaceChallenges, writeEntities} from './backend';
-import {buildWeeklyChallenge} from './cooking';
+import {writeEntities} from './backend';
 import {chooseMenuAction, getScreen, pressBarButton, pressButton, typeText} from './screen';
 import {buildSubmission} from './submissionBuilders';
 
@@ -15,12 +14,6 @@ export function createJpeg(width = 40, height = 30) {
     return sharp({create: {width, height, channels: 3, background: 'tomato'}})
         .jpeg()
         .toBuffer();
-}
-
-/** Leaves one challenge and no posts, because every user's Feed lists the public posts of earlier tests. */
-export async function resetFeed() {
-    await replaceChallenges([buildWeeklyChallenge()]);
-    await deleteCollection('submissions');
 }
 
 /** Stores a post of `author` as the server would, and resolves to it. */

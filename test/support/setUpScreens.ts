@@ -8,14 +8,22 @@ import {mockNativeComponents} from 'react-native-navigation/Mock';
 const MAX_STACK_DEPTH = 10;
 
 mockNativeComponents();
+const mergeOptions = Navigation.mergeOptions.bind(Navigation);
 configure({asyncUtilTimeout: 20_000});
 // Firestore logs every injected network fault as an error.
 setLogLevel('silent');
 
-beforeEach(() => {
+beforeAll(() => {
     // Replies from the emulators render outside `act`, by design.
     global.IS_REACT_ACT_ENVIRONMENT = false;
     jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(() => {});
+    // The library's mock stores `currentTabId`, and would select that tab again at every later `mergeOptions`.
+    jest.spyOn(Navigation, 'mergeOptions').mockImplementation((componentId, options) => {
+        mergeOptions(componentId, options);
+        if (options.bottomTabs?.currentTabId) {
+            mergeOptions(componentId, {bottomTabs: {currentTabId: ''}});
+        }
+    });
     // The library's mock of `popToRoot` emits no appear event, unlike the native command and the mock of `pop`.
     jest.spyOn(Navigation, 'popToRoot').mockImplementation(stackId =>
         Promise.all(Array.from({length: MAX_STACK_DEPTH}, () => Navigation.pop(stackId))),

@@ -1,21 +1,11 @@
-/**
- * Runs against the media fake by default. To run it against a real S3 server that has both buckets, set each variable
- * of functions/.env.dist with the prefix `CONTRACT_`, as in `CONTRACT_MEDIA_ENDPOINT_URL`.
- */
 import {randomUUID} from 'node:crypto';
-import {readMediaSettings} from '../../../functions/src/media/mediaSettings';
 import {S3MediaClient} from '../../../functions/src/media/S3MediaClient';
 import {HOUR_MS} from '../../../src/entities/time';
-import {startTemporaryMediaServer} from './temporaryMediaServer';
+import {openContractObjectStore} from './contractObjectStore';
 
-const VARIABLE_PREFIX = 'CONTRACT_';
 const CONTENT = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0x00, 0xff, 0xd9]);
 
-const contractVariables = Object.entries(process.env)
-    .filter(([name]) => name.startsWith(`${VARIABLE_PREFIX}MEDIA_`))
-    .map(([name, value]) => [name.slice(VARIABLE_PREFIX.length), value]);
-
-let fakeServer;
+let objectStore;
 let settings;
 let prefix;
 let objectKey;
@@ -42,10 +32,10 @@ async function listPages(keyPrefix) {
 }
 
 beforeAll(async () => {
-    fakeServer = contractVariables.length === 0 ? await startTemporaryMediaServer() : null;
-    settings = fakeServer?.settings ?? readMediaSettings(Object.fromEntries(contractVariables));
+    objectStore = await openContractObjectStore();
+    settings = objectStore.settings;
 });
-afterAll(() => fakeServer?.close());
+afterAll(() => objectStore.close());
 beforeEach(() => {
     prefix = `users/${randomUUID()}/`;
     objectKey = `${prefix}cook-1/photo-1.jpg`;
