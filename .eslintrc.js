@@ -64,6 +64,9 @@ module.exports = {
         {
             files: ['{test,bench}/**'],
             env: {jest: true},
+        },
+        {
+            files: ['test/**'],
             rules: {'jest/expect-expect': ['error', {assertFunctionNames: ['expect', 'expect.*', 'assert*']}]},
         },
     ],

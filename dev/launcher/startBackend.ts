@@ -2,8 +2,8 @@ import {execFileSync} from 'node:child_process';
 import {mkdir, mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {type BackendPorts, PROJECT_ID} from '../backend';
-import {PROJECT_DIRECTORY} from '../directories';
+import {type BackendPorts, PROJECT_ID, TEST_PORTS} from '../backend';
+import {LOCAL_DIRECTORY, PROJECT_DIRECTORY} from '../directories';
 import {startMediaServer} from '../media/mediaServer';
 import {getMediaEnvironment} from '../media/settings';
 import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
@@ -21,7 +21,18 @@ export interface BackendOptions {
     /** Deletes the data of the previous run. */
     shouldReset: boolean;
     shouldExportOnExit: boolean;
+    /** False starts only Auth and Firestore, so that no trigger runs and `ports.functions` stays free. */
+    hasFunctions?: boolean;
 }
+
+export const TEST_BACKEND_OPTIONS: BackendOptions = {
+    configFileName: 'firebase.test.json',
+    ports: TEST_PORTS,
+    inspectorPort: 19230,
+    directory: join(LOCAL_DIRECTORY, 'test'),
+    shouldReset: true,
+    shouldExportOnExit: false,
+};
 
 export function getBackendPaths(directory: string): Record<'logPath' | 'dataDirectory' | 'exportDirectory', string> {
     const dataDirectory = join(directory, 'data');
@@ -33,7 +44,7 @@ export function getBackendPaths(directory: string): Record<'logPath' | 'dataDire
 }
 
 async function startEmulators(launcher: Launcher, options: BackendOptions): Promise<void> {
-    const {configFileName, ports, inspectorPort, directory, shouldExportOnExit} = options;
+    const {configFileName, ports, inspectorPort, directory, shouldExportOnExit, hasFunctions = true} = options;
     const {logPath, exportDirectory} = getBackendPaths(directory);
     // The CLI finds the emulators to export through a file in TMPDIR that is named after the project alone.
     const temporaryDirectory = await mkdtemp(join(tmpdir(), 'sauteday-'));
@@ -45,7 +56,7 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
             'emulators:start',
             `--config=${join(PROJECT_DIRECTORY, configFileName)}`,
             `--project=${PROJECT_ID}`,
-            '--only=auth,firestore,functions',
+            hasFunctions ? '--only=auth,firestore,functions' : '--only=auth,firestore',
             // Runs all functions in one process, one call at a time. The default is a process for each function.
             `--inspect-functions=${inspectorPort}`,
             ...(shouldExportOnExit ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
@@ -81,6 +92,6 @@ export async function startBackend(launcher: Launcher, options: BackendOptions):
     await mkdir(dataDirectory, {recursive: true});
     const mediaServer = await startMediaServer({port: ports.media, directory: join(dataDirectory, 'media')});
     launcher.registerCleanup(mediaServer.close);
-    console.log('Starting the emulators…');
+    console.error('Starting the emulators…');
     await startEmulators(launcher, options);
 }
