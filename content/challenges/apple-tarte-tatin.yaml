@@ -35,6 +35,8 @@ steps:
       text: Peel, quarter and core the apples. Have the butter and salt ready by the hob, as caramel burns in seconds.
       step_ingredients:
           - {ingredient_id: apples}
+          - {ingredient_id: butter}
+          - {ingredient_id: salt}
     - id: dissolve-sugar
       text: Stir the sugar and water in the pan over low heat until clear. From here on, never touch or taste it, as hot sugar burns badly.
       timer_seconds: 180

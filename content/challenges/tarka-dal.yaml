@@ -55,8 +55,16 @@ steps:
       step_ingredients:
           - {ingredient_id: salt}
           - {ingredient_id: lemon-juice}
+    - id: measure-spices
+      text: The tarka takes seconds once it starts, so measure the spices and garlic now and set them by the hob.
+      step_ingredients:
+          - {ingredient_id: mustard-seeds}
+          - {ingredient_id: cumin-seeds}
+          - {ingredient_id: garlic}
+          - {ingredient_id: dried-chillies}
+          - {ingredient_id: chilli-powder}
     - id: heat-ghee
-      text: The tarka is quick, so have the spices and garlic to hand. Warm the ghee in the skillet over medium heat until a seed sizzles in it.
+      text: Warm the ghee in the skillet over medium heat until a seed sizzles in it.
       timer_seconds: 90
       timer_label: Heat the ghee
       step_ingredients:

@@ -10,14 +10,16 @@ interface RecipeIssue {
 const NUMERAL = String.raw`[\d¼-¾⅓-⅞](?:[.,/]?[\d¼-¾⅓-⅞]){0,8}`;
 const NUMBER_WORD = String.raw`\b(?:half an?|one|two|three|four|five|six|seven|eight|nine|ten)\b`;
 const UNIT = String.raw`k?g|m?l|(?:tsp|tbsp|cup|lb|pound|ounce|(?:kilo)?gram|(?:milli)?lit(?:re|er)|(?:tea|table)spoon)s?|(?:fl )?oz|pinch(?:es)?`;
-const MEASURE_PATTERN = new RegExp(String.raw`(?:${NUMERAL}|${NUMBER_WORD}) ?(?:${UNIT})(?!\p{L})`, 'iu');
-const COUNT_PATTERN = new RegExp(String.raw`${NUMERAL} (?:small |medium |large )?(\p{L}{3,})`, 'giu');
+const NUMBER = `(?:${NUMERAL}(?: an?)?|${NUMBER_WORD})`;
+const MEASURE_PATTERN = new RegExp(String.raw`${NUMBER} ?(?:${UNIT})(?!\p{L})|\ban? (?:${UNIT})(?= of )`, 'iu');
+const COUNT_PATTERN = new RegExp(String.raw`${NUMBER} (?:(?:small|medium|large|ripe|whole|fresh) )?(\p{L}{3,})`, 'giu');
+const CONNECTING_WORDS = ['and', 'for', 'the', 'with'];
 
 /** Returns the first measure ("200 g") or ingredient count ("3 eggs"). Times, temperatures and lengths are allowed. */
 function findAmount(text: string, ingredients: Ingredient[]): string | undefined {
-    const nameWords = ingredients.flatMap(({name, singular_name}) =>
-        [name, singular_name].join(' ').toLowerCase().split(' '),
-    );
+    const nameWords = ingredients
+        .flatMap(({name, singular_name}) => [name, singular_name].join(' ').toLowerCase().split(' '))
+        .filter(word => !CONNECTING_WORDS.includes(word));
     const countMatch = [...text.matchAll(COUNT_PATTERN)].find(([, noun = '']) =>
         nameWords.includes(noun.toLowerCase()),
     );

@@ -42,9 +42,10 @@ function* findBreakingChanges({content}: ChallengeFile, snapshots: QueryDocument
     if (getReleaseMs(content) > Date.now()) {
         yield `id: ${content.id} was released for ${storedChallenge.week_date}; a future release requires a new id`;
     }
-    for (const step of storedChallenge.steps) {
-        if (!content.steps.some(({id}) => id === step.id)) {
-            yield `steps: The released step ${step.id} is missing; keep its id and change its text`;
+    for (const [index, step] of storedChallenge.steps.entries()) {
+        const newIndex = content.steps.findIndex(({id}) => id === step.id);
+        if (newIndex !== index) {
+            yield `steps: The released step ${step.id} ${newIndex === -1 ? 'is missing' : 'has moved'}; keep it at index ${index} and change its text`;
         }
     }
 }

@@ -106,6 +106,10 @@ describe('publishChallengeFiles', () => {
         ['soup.yaml: id: soup is also the id in soup.yaml', {...soup, week_date: '2099-01-24'}],
         ['released.yaml: id: released was released for 2020-01-04', {...released, week_date: '2099-01-24'}],
         ['released.yaml: steps: The released step knead is missing', {...released, steps: [buildStep()]}],
+        [
+            'released.yaml: steps: The released step knead has moved',
+            {...released, steps: [buildStep({id: 'preheat'}), ...buildChallenge().steps]},
+        ],
     ])('rejects with %s', async (expectedMessage, content) => {
         await expect(publishFiles(soup, content)).rejects.toThrow(expectedMessage);
     });

@@ -92,14 +92,24 @@ test.each([
     await expect(readFileWith(buildYaml(overrides))).rejects.toThrow(`flatbread.yaml: ${message}`);
 });
 
-test.each(['200 g', '200g', '1.5 litres', '½ tsp', '1/2 cup', 'two tablespoons', '4 fl oz', '3 large eggs', '1 egg'])(
-    'readChallengeFiles refuses %s in step text',
-    async amount => {
-        const steps = [buildStep({text: `Add ${amount} and stir.`})];
+test.each([
+    '200 g',
+    '200g',
+    '1.5 litres',
+    '½ tsp',
+    '1/2 cup',
+    'two tablespoons',
+    '4 fl oz',
+    '3 large eggs',
+    '1 egg',
+    'two eggs',
+    'a tablespoon',
+    '½ a cup',
+])('readChallengeFiles refuses %s in step text', async amount => {
+    const steps = [buildStep({text: `Add ${amount} of your choice.`})];
 
-        await expect(readFileWith(buildYaml({steps}))).rejects.toThrow(`steps[0].text: The amount "${amount}"`);
-    },
-);
+    await expect(readFileWith(buildYaml({steps}))).rejects.toThrow(`steps[0].text: The amount "${amount}"`);
+});
 
 test.each([
     ['a temperature', [buildStep({text: 'Heat the oven to 220 °C / 425 °F.'})]],
