@@ -1,12 +1,12 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import {parseDocument} from '../../src/entities/document';
+import {HEARTBEAT_INTERVAL_MS} from '../../src/entities/presence';
 import {getAuthor, profileSchema} from '../../src/entities/profile';
-import {MINUTE_MS, SECOND_MS} from '../../src/entities/time';
+import {MINUTE_MS} from '../../src/entities/time';
 import {getReleasedWeekDate} from '../../src/entities/week';
 import {type Unsubscribe} from '../../src/platform/subscription';
 import {type LoginId} from '../testLogins/testLogins';
 
-const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 const STEP_DURATION_MS = 3 * MINUTE_MS;
 const INITIAL_STEP_INDEXES = {priya: 3, tom: 3, elena: 0, kenji: 1} satisfies Partial<Record<LoginId, number>>;
 

@@ -6,6 +6,7 @@ import {definePurgeDeletedAccounts} from './accounts/purgeDeletedAccounts';
 import {defineGetChallenge} from './challenges/getChallenge';
 import {defineListChallenges} from './challenges/listChallenges';
 import {defineAbandonStaleCooks} from './cooks/abandonStaleCooks';
+import {defineDeleteStalePresence} from './cooks/deleteStalePresence';
 import {defineUpdateStreak} from './cooks/updateStreak';
 import {defineCompleteGroupCleanup} from './groups/completeGroupCleanup';
 import {defineCreateGroup} from './groups/createGroup';
@@ -51,6 +52,7 @@ export const listChallenges = defineListChallenges(firestore);
 export const getChallenge = defineGetChallenge(firestore);
 export const updateStreak = defineUpdateStreak(firestore);
 export const abandonStaleCooks = defineAbandonStaleCooks(firestore);
+export const deleteStalePresence = defineDeleteStalePresence(firestore);
 
 export const createGroup = defineCreateGroup(firestore);
 export const getGroupPreview = defineGetGroupPreview(firestore);

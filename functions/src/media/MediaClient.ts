@@ -14,7 +14,7 @@ export interface MediaClient {
     listObjects(prefix: string): AsyncIterable<MediaObject[]>;
     /** Resolves for a missing object too. */
     deleteObject(objectKey: string): Promise<void>;
-    /** Stores a JPEG in the public bucket and returns its URL. It is cached for good: new content needs a new key. */
+    /** Stores a JPEG in the public bucket and returns its URL. It is cached indefinitely, so new content needs a new key. */
     putPublicImage(objectKey: string, jpegBytes: Uint8Array): Promise<string>;
     getPublicUrl(objectKey: string): string;
 }
