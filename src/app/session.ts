@@ -9,7 +9,7 @@ import {startCookSync} from '../store/cooks/cookSync';
 import {createStore} from '../store/createStore';
 import {deletePhotoFiles, startPhotoFileCleanup} from '../store/drafts/photoFiles';
 import {startUploadRetry} from '../store/drafts/uploadRetry';
-import {startFeedCopySync} from '../store/feed/feedCopySync';
+import {startFeedCacheSync} from '../store/feed/feedCacheSync';
 import {startGroupsSync} from '../store/groups/groupsSync';
 import {startMembershipMonitor} from '../store/groups/membershipMonitor';
 import {startModerationSync} from '../store/moderation/moderationSync';
@@ -53,7 +53,7 @@ const FEATURE_EFFECTS: SessionEffect[] = [
     startPresencePublisher,
     startUploadRetry,
     startModerationSync,
-    startFeedCopySync,
+    startFeedCacheSync,
     startReactionExpiry,
     startNotificationPrefsSync,
     startInboxSync,
@@ -66,8 +66,6 @@ export interface Session {
     store: AppStore;
     /** Stops the background work. The stored state remains, and the user's next session continues from it. */
     stop(): void;
-    /** Removes everything that the phone holds for the user. */
-    eraseData(): void;
 }
 
 export function startSession(context: SessionContext, onProfileLoaded: () => void): Session {
@@ -96,10 +94,11 @@ export function startSession(context: SessionContext, onProfileLoaded: () => voi
             unsubscribes.forEach(unsubscribe => unsubscribe());
             store.dispatch(api.util.resetApiState());
         },
-        eraseData() {
-            deleteStoredState(context.storage, context.userId);
-            deletePhotoFiles(context);
-            context.pushService.unregister();
-        },
     };
+}
+
+/** Removes the state and the files that the phone holds for the user. */
+export function eraseUserData(context: SessionContext): void {
+    deleteStoredState(context.storage, context.userId);
+    deletePhotoFiles(context);
 }

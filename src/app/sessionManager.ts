@@ -1,12 +1,14 @@
 import {onAuthStateChanged} from 'firebase/auth';
 import {type Router} from '../navigation/router';
-import {signInWithGoogle} from '../services/auth';
+import {type Identity, signInWithGoogle} from '../services/auth';
 import {type AppDependencies, type Dependencies} from '../services/dependencies';
 import {createMediaStore} from '../services/mediaStore';
 import {cancelAccountAlerts} from '../store/notifications/cancelAccountAlerts';
-import {type Session, startSession} from './session';
+import {eraseUserData, type Session, startSession} from './session';
 
 export const SIGNED_IN_USER_KEY = 'signed_in_user_id';
+/** The `Identity` whose data the phone holds. It outlasts a session that Firebase Auth ends. */
+const LAST_IDENTITY_KEY = 'last_identity';
 
 export interface SessionManager {
     appDependencies: AppDependencies;
@@ -25,19 +27,33 @@ export function createSessionManager(dependencies: Dependencies, router: Router,
     const storedUserId = storage.getItem(SIGNED_IN_USER_KEY);
     let session = storedUserId === null ? null : startSession({...appDependencies, userId: storedUserId}, onChange);
 
+    /** A new user id for the same Google account means that the earlier account was deleted from another phone. */
+    function eraseDeletedAccount({google_id, user_id}: Identity): void {
+        const lastIdentity: Identity | null = JSON.parse(storage.getItem(LAST_IDENTITY_KEY) ?? 'null');
+        if (lastIdentity !== null && lastIdentity.google_id === google_id && lastIdentity.user_id !== user_id) {
+            eraseUserData({...appDependencies, userId: lastIdentity.user_id});
+        }
+    }
+
     async function signIn(): Promise<void> {
-        const userId = await signInWithGoogle(dependencies);
-        if (userId !== null && session === null) {
-            storage.setItem(SIGNED_IN_USER_KEY, userId);
-            session = startSession({...appDependencies, userId}, onChange);
+        const identity = await signInWithGoogle(dependencies);
+        if (identity !== null && session === null) {
+            eraseDeletedAccount(identity);
+            storage.setItem(LAST_IDENTITY_KEY, JSON.stringify(identity));
+            storage.setItem(SIGNED_IN_USER_KEY, identity.user_id);
+            session = startSession({...appDependencies, userId: identity.user_id}, onChange);
             onChange();
         }
     }
 
     function signOut(): void {
-        const endedSession = session;
+        const userId = session?.userId;
         endSession();
-        endedSession?.eraseData();
+        if (userId !== undefined) {
+            eraseUserData({...appDependencies, userId});
+        }
+        storage.removeItem(LAST_IDENTITY_KEY);
+        dependencies.pushService.unregister();
         firebase.auth.signOut();
     }
 

@@ -18,11 +18,12 @@ const FAILURE_MESSAGES: Partial<Record<Write['kind'], string>> = {
     step_note_deletion: "Your step note wasn't deleted",
     comment: "Your comment wasn't sent",
     comment_deletion: "Your comment wasn't deleted",
-    reaction: "Your reaction wasn't saved",
+
     report: "Your report wasn't sent",
     block: "Your change to blocked people wasn't saved",
     submission_deletion: "Your post wasn't deleted",
-    submission_unshare: "Your post wasn't made private",
+    submission_withdrawal: 'Your discarded post may still be up',
+    submission_revert: "Your post wasn't changed back",
 };
 
 interface Props {

@@ -12,16 +12,20 @@ interface Props {
     previewUrl?: string;
     /** Omit it for a picture that repeats the text beside it. */
     accessibilityLabel?: string;
+    resizeMode?: 'cover' | 'contain';
     /** Must give the picture its size. */
     style: StyleProp<ViewStyle>;
 }
 
-/** A picture over a tinted placeholder of the same size. One that failed offline is loaded again on reconnect. */
-export function Picture({url, previewUrl, accessibilityLabel, style}: Props): ReactElement {
+const MAX_RETRY_COUNT = 2;
+
+/** A picture over a tinted placeholder of the same size. One that fails is retried, and again after a reconnect. */
+export function Picture({url, previewUrl, accessibilityLabel, resizeMode, style}: Props): ReactElement {
     const styles = useStyles();
     const isOnline = useAppSelector(selectIsOnline);
-    const [failedUrl, setFailedUrl] = useState<string | null>(null);
+    const [retryCount, setRetryCount] = useState(0);
     const hasLabel = accessibilityLabel !== undefined;
+
     return (
         <View
             accessible={hasLabel}
@@ -30,12 +34,19 @@ export function Picture({url, previewUrl, accessibilityLabel, style}: Props): Re
             style={[styles.placeholder, style]}>
             <Icon name="utensils" size={20} color="primary" />
             {previewUrl !== undefined && (
-                <Image source={{uri: previewUrl, cache: 'force-cache'}} style={StyleSheet.absoluteFill} />
-            )}
-            {url !== undefined && (isOnline || url !== failedUrl) && (
                 <Image
+                    source={{uri: previewUrl, cache: 'force-cache'}}
+                    resizeMode={resizeMode}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+            {url !== undefined && (
+                <Image
+                    // A new key loads the picture again.
+                    key={retryCount === 0 ? 'first' : `${retryCount}/${isOnline}`}
                     source={{uri: url, cache: 'force-cache'}}
-                    onError={() => setFailedUrl(url)}
+                    resizeMode={resizeMode}
+                    onError={() => setRetryCount(Math.min(retryCount + 1, MAX_RETRY_COUNT))}
                     style={StyleSheet.absoluteFill}
                 />
             )}

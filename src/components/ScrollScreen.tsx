@@ -31,6 +31,7 @@ export function ScrollScreen({ref, children, header, footer, onRefresh}: Props):
             <KeyboardAwareScrollView
                 ref={ref}
                 bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+                keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}
                 contentContainerStyle={styles.scrollContent}>

@@ -7,6 +7,8 @@ import {normalizeText} from './text';
 
 const AUDIENCE_REQUIRED_MESSAGE = 'Choose who can see this';
 
+type ContentFieldName = keyof SubmissionContent;
+
 export interface DraftPhoto extends Photo {
     /** The phone's copies of the photo and its thumbnail. Empty for a photo that a saved entry already lists. */
     files_by_key: Record<string, MediaFile>;
@@ -19,6 +21,10 @@ export interface Draft {
     challenge_title: string;
     /** What the server held when the draft began. The photos of a `shared_post` cannot change. */
     origin: 'cook' | 'private_entry' | 'shared_post';
+    /** Null when `origin` is `cook`. */
+    initial_content: SubmissionContent | null;
+    /** The fields that have differed from `initial_content` in any queued version. An edit sends only these. */
+    changed_field_names: ContentFieldName[];
     photos: DraftPhoto[];
     reflection: string;
     tag_input: TagInput;
@@ -48,6 +54,8 @@ export function createDraft(
     return {
         ...cook,
         origin: 'cook',
+        initial_content: null,
+        changed_field_names: [],
         photos: [],
         reflection: '',
         tag_input: {tags: [], text: ''},
@@ -58,16 +66,19 @@ export function createDraft(
 }
 
 export function createEditDraft(submission: Submission): Draft {
+    const {photos, reflection, tags, visibility, group_ids} = submission;
     return {
         cook_id: submission.id,
         challenge_id: submission.challenge_id,
         challenge_title: submission.challenge_title,
         origin: submission.shared_at === null ? 'private_entry' : 'shared_post',
-        photos: submission.photos.map(photo => ({...photo, files_by_key: {}})),
-        reflection: submission.reflection,
-        tag_input: {tags: submission.tags, text: ''},
-        visibility: submission.visibility,
-        group_ids: submission.group_ids,
+        initial_content: {photos, reflection, tags, visibility, group_ids},
+        changed_field_names: [],
+        photos: photos.map(photo => ({...photo, files_by_key: {}})),
+        reflection,
+        tag_input: {tags, text: ''},
+        visibility,
+        group_ids,
         sent_photo_keys: null,
     };
 }
@@ -97,6 +108,11 @@ export function parseDraft(draft: Draft, memberGroupIds: string[]): ParsedDraft 
     };
 }
 
+/** Returns the fields of `content` that an edit by `draft` changes. */
+export function pickChangedFields(draft: Draft, content: SubmissionContent): Partial<SubmissionContent> {
+    return Object.fromEntries(draft.changed_field_names.map(name => [name, content[name]]));
+}
+
 /** True for a new, unsent draft that holds nothing but an audience. */
 export function isBlankDraft({origin, sent_photo_keys, photos, reflection, tag_input}: Draft): boolean {
     const hasContent =
@@ -107,4 +123,9 @@ export function isBlankDraft({origin, sent_photo_keys, photos, reflection, tag_i
 /** Returns the files on the phone, by the object key to which each is uploaded. */
 export function getFilesByKey({photos}: Draft): Record<string, MediaFile> {
     return Object.fromEntries(photos.flatMap(photo => Object.entries(photo.files_by_key)));
+}
+
+/** True when submitting `draft` adds a post to other people's feeds, or would once an audience is chosen. */
+export function isFirstShare({origin, visibility}: Draft): boolean {
+    return origin !== 'shared_post' && visibility !== 'private';
 }

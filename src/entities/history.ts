@@ -8,12 +8,13 @@ export interface HistoryEntry {
     submission?: Submission | null;
 }
 
-export type HistoryStatus = 'posted' | 'private' | 'queued' | 'draft' | 'not_posted' | 'unknown';
+export type HistoryStatus = 'posted' | 'private' | 'queued' | 'failed' | 'draft' | 'not_posted' | 'unknown';
 
 /** What the phone holds for a cook and has not sent. */
 interface UnsentState {
     isCookQueued: boolean;
     isSubmissionQueued: boolean;
+    hasSubmissionFailed: boolean;
     hasDraft: boolean;
 }
 
@@ -40,7 +41,7 @@ export function mergeHistory(
 
 export function getHistoryStatus({submission}: HistoryEntry, unsentState: UnsentState): HistoryStatus {
     if (unsentState.isSubmissionQueued) {
-        return 'queued';
+        return unsentState.hasSubmissionFailed ? 'failed' : 'queued';
     }
     if (submission) {
         return submission.visibility === 'private' ? 'private' : 'posted';
@@ -51,15 +52,15 @@ export function getHistoryStatus({submission}: HistoryEntry, unsentState: Unsent
     return submission === null || unsentState.isCookQueued ? 'not_posted' : 'unknown';
 }
 
-/** A cook whose status is `unknown` may have a post already, and the server would ignore a second one. */
+/** A cook whose status is `unknown` may have a private entry, which a new draft would overwrite. */
 export function isPostable(status: HistoryStatus): boolean {
-    return status === 'not_posted' || status === 'draft' || status === 'private';
+    return ['not_posted', 'draft', 'failed', 'private'].includes(status);
 }
 
-/** Returns "8 January 2027", in the time zone in which the cook was finished. */
+/** Returns "8 Jan 2027", in the time zone in which the cook was finished. */
 export function formatCompletionDate({completed_at, utc_offset_minutes}: CompletedCook): string {
     const zone = FixedOffsetZone.instance(utc_offset_minutes);
-    return DateTime.fromMillis(completed_at, {zone}).toFormat('d MMMM yyyy', {locale: 'en-US'});
+    return DateTime.fromMillis(completed_at, {zone}).toFormat('d MMM yyyy', {locale: 'en-US'});
 }
 
 /** Returns "January 2027", in local time. */

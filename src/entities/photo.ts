@@ -85,9 +85,6 @@ export const createDownloadUrlsRequestSchema = z.object({
 export const deleteMediaObjectRequestSchema = z.object({object_key: objectKeySchema});
 
 export type Photo = z.infer<typeof photoSchema>;
-export type CreateUploadUrlRequest = z.infer<typeof createUploadUrlRequestSchema>;
-export type CreateDownloadUrlsRequest = z.infer<typeof createDownloadUrlsRequestSchema>;
-export type DeleteMediaObjectRequest = z.infer<typeof deleteMediaObjectRequestSchema>;
 
 /** A JPEG on the phone that awaits upload. */
 export interface MediaFile {

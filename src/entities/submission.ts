@@ -105,7 +105,6 @@ export type Submission = z.infer<typeof submissionSchema>;
 export type SubmissionContent = z.infer<typeof submissionContentSchema>;
 export type CreateSubmissionRequest = z.infer<typeof createSubmissionRequestSchema>;
 export type UpdateSubmissionRequest = z.infer<typeof updateSubmissionRequestSchema>;
-export type DeleteSubmissionRequest = z.infer<typeof deleteSubmissionRequestSchema>;
 export type SubmissionErrorDetails = z.infer<typeof submissionErrorDetailsSchema>;
 
 export function getTagFields(tags: string[]): TagFields {
@@ -122,12 +121,15 @@ export function hasSamePhotos(first: SubmissionContent, second: SubmissionConten
     return areListsEqual(getObjectKeys(first.photos), getObjectKeys(second.photos));
 }
 
-export function hasSameContent(first: SubmissionContent, second: SubmissionContent): boolean {
-    return (
-        hasSamePhotos(first, second) &&
-        first.reflection === second.reflection &&
-        areListsEqual(first.tags, second.tags) &&
-        first.visibility === second.visibility &&
-        areListsEqual(first.group_ids, second.group_ids)
-    );
+/** `visibility` and `group_ids` form one choice, so they are listed together. */
+export function listChangedFields(first: SubmissionContent, second: SubmissionContent): (keyof SubmissionContent)[] {
+    const isSameAudience = first.visibility === second.visibility && areListsEqual(first.group_ids, second.group_ids);
+    const isSameByField = {
+        photos: hasSamePhotos(first, second),
+        reflection: first.reflection === second.reflection,
+        tags: areListsEqual(first.tags, second.tags),
+        visibility: isSameAudience,
+        group_ids: isSameAudience,
+    };
+    return submissionContentSchema.keyof().options.filter(name => !isSameByField[name]);
 }

@@ -50,8 +50,10 @@ export function useFeed({tag, groupId, authorId}: FeedFilter, isAtTop: () => boo
     }, [dispatch, filter, reader, isOnline, isAtTop]);
     const {error, retry} = useSubscription(subscribe);
 
-    // An empty list has nothing to move, and the user expects their own post to appear.
-    const isMergeExpected = feed?.newEntries.some(post => feed.entries.length === 0 || post.user_id === reader?.id);
+    // An empty list has nothing to move. The user expects their own post to appear, and on a profile, its author's.
+    const isMergeExpected = feed?.newEntries.some(
+        post => feed.entries.length === 0 || post.user_id === (authorId ?? reader?.id),
+    );
     useEffect(() => {
         if (isMergeExpected && isAtTop()) {
             dispatch(pendingPageMerged(filter));

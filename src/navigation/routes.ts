@@ -18,7 +18,7 @@ export interface RouteParams {
     'Groups/Members': {groupId: string};
     'Groups/Transfer': {groupId: string; isLeaving: boolean};
     'Submit/Form': {cookId: string; challengeId: string};
-    'Submit/Edit': {submissionId: string};
+    'Submit/Edit': {submissionId: string; isSharing?: boolean};
     'Feed/Home': NoParams;
     'Feed/Tag': {tag: string};
     'Submission/Detail': {submissionId: string};

@@ -4,7 +4,7 @@ export type PermissionName = 'camera' | 'notifications';
 export type PermissionStatus = 'granted' | 'requestable' | 'blocked';
 
 export interface Permissions {
-    /** Android never reports `blocked` here: only `requestPermission` reveals it. */
+    /** Android 13 and later never report `blocked` here: only `requestPermission` reveals it. */
     checkPermission(name: PermissionName): Promise<PermissionStatus>;
     requestPermission(name: PermissionName): Promise<PermissionStatus>;
     openSettings(): Promise<void>;

@@ -12,7 +12,7 @@ import {callFunction} from './callable';
 import {NetworkError} from './errors';
 import {type FirebaseClient} from './firebase';
 
-const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+const UPLOAD_IDLE_TIMEOUT_MS = MINUTE_MS;
 
 export interface DownloadUrl {
     url: string;
@@ -56,7 +56,7 @@ export function createMediaStore(firebase: FirebaseClient, fileStore: FileStore)
             const status = await fileStore.uploadFile(name, {
                 url: upload_url,
                 contentType: PHOTO_CONTENT_TYPE,
-                timeoutMs: UPLOAD_TIMEOUT_MS,
+                idleTimeoutMs: UPLOAD_IDLE_TIMEOUT_MS,
                 onProgress,
             });
             if (status !== 200) {

@@ -75,7 +75,7 @@ export function watchPresence(
             return;
         }
         pollTimeoutId = setTimeout(pollOverflow, HEARTBEAT_INTERVAL_MS);
-        overflow = await fetchOverflow(firebase, challengeId, getViewer(), page).catch(() => NO_OVERFLOW);
+        overflow = await fetchOverflow(firebase, challengeId, getViewer(), page).catch(() => overflow);
         if (!isStopped) {
             emitSnapshot();
         }

@@ -1,6 +1,7 @@
 import {
     type CreateSubmissionRequest,
     type Submission,
+    type SubmissionContent,
     type SubmissionErrorDetails,
     submissionErrorDetailsSchema,
     type UpdateSubmissionRequest,
@@ -23,10 +24,14 @@ export function deleteSubmission(firebase: FirebaseClient, submissionId: string)
     return callFunction(firebase, 'deleteSubmission', {submission_id: submissionId});
 }
 
-/** Makes a post private. Resolves for a missing post too. */
-export async function unshareSubmission(firebase: FirebaseClient, submissionId: string): Promise<void> {
+/** Restores `fields`, except the photos, whose objects may have been deleted. Resolves for a missing post too. */
+export async function revertSubmission(
+    firebase: FirebaseClient,
+    submissionId: string,
+    fields: Partial<SubmissionContent>,
+): Promise<void> {
     try {
-        await updateSubmission(firebase, {submission_id: submissionId, visibility: 'private'});
+        await updateSubmission(firebase, {submission_id: submissionId, ...fields, photos: null});
     } catch (error) {
         if (toRequestError(error).code !== 'not-found') {
             throw error;

@@ -10,7 +10,7 @@ import {connectionSlice} from './connection/connectionSlice';
 import {cooksSlice} from './cooks/cooksSlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {uploadProgressSlice} from './drafts/uploadProgressSlice';
-import {feedCopySlice} from './feed/feedCopySlice';
+import {feedCacheSlice} from './feed/feedCacheSlice';
 import {feedsSlice} from './feed/feedsSlice';
 import {groupsSlice} from './groups/groupsSlice';
 import {historySlice} from './history/historySlice';
@@ -46,7 +46,7 @@ export const rootReducer = combineSlices(
     draftsSlice,
     uploadProgressSlice,
     feedsSlice,
-    feedCopySlice,
+    feedCacheSlice,
     photoUrlsSlice,
     reactionsSlice,
     moderationSlice,
@@ -70,7 +70,7 @@ export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = [
     'stepNotes',
     'textDrafts',
     'drafts',
-    'feedCopy',
+    'feedCache',
     'moderation',
     'notifications',
 ];

@@ -1,4 +1,5 @@
 import {buildGoogleIdToken} from '../../dev/testLogins/testLogins';
+import {deleteAccount} from '../../src/services/users';
 import {launchApp} from '../support/app';
 import {assertCollection} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
@@ -82,4 +83,19 @@ test('signing in after "Delete my account" starts a new account', async () => {
     await pressButton('Continue with Google');
 
     expect(await findText("Let's cook")).toBeOnTheScreen();
+});
+
+test('signing in again erases the state of an account that another phone deleted', async () => {
+    const user = await createUser();
+    const app = await launchApp(null);
+    app.googleSignIn.requestIdToken.mockResolvedValue(buildGoogleIdToken(user.googleId));
+    await pressButton('Continue with Google');
+    await findText('Start cooking');
+    await app.firebase.auth.signOut();
+    await deleteAccount(user.firebase);
+
+    await pressButton('Continue with Google');
+
+    await findText("Let's cook");
+    expect([...app.storage.items].join()).not.toContain(user.id);
 });

@@ -6,6 +6,7 @@ import {buildStepNote} from '../support/builders';
 import {addNote, NOTES_PATH, PRESENCE_PATH, writePresence} from '../support/cookAlong';
 import {startCooking} from '../support/cooking';
 import {buildIds} from '../support/groupBuilders';
+import {writeBlock} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 
@@ -95,6 +96,15 @@ describe('in Cook Mode', () => {
         await pressButton('Delete note');
 
         await assertCollection(NOTES_PATH, []);
+    });
+
+    test("a blocked person's note disappears", async () => {
+        await writeEntities(NOTES_PATH, [buildStepNote()]);
+        await findText('1 note on this step');
+
+        await writeBlock(user, {id: 'user-2'});
+
+        expect(await findText('Add the first note')).toBeOnTheScreen();
     });
 
     test('a cached note shows after an offline launch', async () => {

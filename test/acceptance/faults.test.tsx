@@ -77,7 +77,7 @@ async function runCooks(user) {
                 await fillSubmitForm(app);
                 await typeText('How did it go?', text);
             },
-            () => pressButton('Draft'),
+            () => pressButton(/^Draft/),
         );
         await runWithFault(() => pressButton('Post'));
         await pressBarButton('This Week tab');

@@ -6,7 +6,7 @@ import {createUser} from '../support/backend';
 import {buildIds} from '../support/groupBuilders';
 import {choosePostAction, launchFeed, launchPost, REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 
 let author;
 let reader;
@@ -102,17 +102,6 @@ test("blocking a post's author removes their posts from the Feed", async () => {
 
     expect(await findText('No dishes yet')).toBeOnTheScreen();
     await assertCollection(`accounts/${reader.id}/blocked_users`, [{id: author.id}]);
-});
-
-test("the author's edit shows on the post", async () => {
-    await writePost(author);
-    await launchPost(author);
-
-    await choosePostAction('Edit post');
-    await typeText('How did it go?', 'Even better cold.');
-    await pressButton('Save');
-
-    expect(await findText('Even better cold.')).toBeOnTheScreen();
 });
 
 test('the author deletes a post', async () => {

@@ -7,7 +7,7 @@ import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
 import {cookChallenge, moveToLastStep, startCooking} from '../support/cooking';
 import {createGroup} from '../support/groups';
-import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION, setMediaFailure} from '../support/posting';
+import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION, setMediaFailure, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton} from '../support/screen';
 
@@ -68,6 +68,15 @@ describe('a cook that is finished and posted offline', () => {
         await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
     });
 
+    test('uploads after the app is killed with its form open', async () => {
+        await pressButton('Waiting to upload');
+
+        await app.relaunch();
+        app.networkMonitor.setMode('online');
+
+        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+    });
+
     test('leaves no file on the phone once it has uploaded', async () => {
         app.networkMonitor.setMode('online');
 
@@ -115,6 +124,18 @@ describe('a filled form', () => {
         app.networkMonitor.setMode('online');
 
         await assertCollection('submissions', []);
+    });
+
+    test("leaves another phone's post of the same cook when it is discarded", async () => {
+        await postWithLostReply();
+        const [{id}] = await readCollection('submissions');
+        await writePost(user, {id, reflection: 'From the other phone'});
+
+        await pressButton('Discard');
+        app.networkMonitor.setMode('online');
+
+        await assertQueueEmpty(app, user);
+        await assertCollection('submissions', [{reflection: 'From the other phone'}]);
     });
 
     test('is posted without the photo that was removed after a lost reply', async () => {

@@ -5,10 +5,9 @@ import {assertCollection, assertDocument} from '../support/assertions';
 import {createUser, writeEntities} from '../support/backend';
 import {buildCompletedCook} from '../support/builders';
 import {createGroup} from '../support/groups';
-import {fillSubmitForm, launchFeed, writePost} from '../support/posting';
+import {fillSubmitForm, launchFeed, writeBlock, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
-import {buildBlockedUser} from '../support/submissionBuilders';
 
 beforeEach(resetSharedContent);
 
@@ -94,9 +93,7 @@ test('"Find people by tag" lists the followers of a tag, except a blocked one', 
     const user = await createUser();
     const blockedUser = await createUser({profile: {display_name: 'Tom', followed_tags: [tag]}});
     await createUser({profile: {display_name: 'Jo', followed_tags: [tag]}});
-    await writeEntities(`accounts/${user.id}/blocked_users`, [
-        buildBlockedUser({id: blockedUser.id, user_id: blockedUser.id}),
-    ]);
+    await writeBlock(user, blockedUser);
     await launchProfile(user);
     await pressButton('Find people by tag');
 

@@ -1,10 +1,10 @@
 import {waitFor} from '@testing-library/react-native';
 import {assertCollection, assertDocument, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection, writeEntities} from '../support/backend';
-import {launchFeed, launchPost, writePost} from '../support/posting';
+import {launchFeed, launchPost, writeBlock, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressButton, typeText} from '../support/screen';
-import {buildBlockedUser, buildComment} from '../support/submissionBuilders';
+import {buildComment} from '../support/submissionBuilders';
 
 let app;
 let author;
@@ -106,15 +106,26 @@ describe('on an open post', () => {
 
         await assertCollection(`${postPath}/comments`, []);
     });
+});
+
+describe('for a reader whom the author has blocked', () => {
+    beforeEach(async () => {
+        await launchReader();
+        await writeBlock(author, reader);
+    });
 
     test('Edit returns the text of a refused comment to the field', async () => {
-        await writeEntities(`accounts/${author.id}/blocked_users`, [
-            buildBlockedUser({id: reader.id, user_id: reader.id}),
-        ]);
         await sendComment('Hello again');
 
         await pressButton('Edit');
 
         expect(getScreen().getByLabelText('Add a comment')).toHaveDisplayValue('Hello again');
+    });
+
+    test('a refused reaction reverts', async () => {
+        await pressButton('Yum, 0', 'checkbox');
+
+        await assertQueueEmpty(app, reader);
+        expect(getScreen().getByLabelText('Yum, 0')).not.toBeChecked();
     });
 });

@@ -6,7 +6,7 @@ import {MEDIA_FAULTS_PATH} from '../../dev/media/faults';
 import {launchApp} from './app';
 import {writeEntities} from './backend';
 import {chooseMenuAction, getScreen, pressBarButton, pressButton, typeText} from './screen';
-import {buildSubmission} from './submissionBuilders';
+import {buildBlockedUser, buildSubmission} from './submissionBuilders';
 
 export const REFLECTION = 'A hotter pan gave better blisters.';
 
@@ -58,4 +58,8 @@ export async function fillSubmitForm(app) {
 export async function setMediaFailure(isFailing) {
     const url = `http://${BACKEND_HOST}:${TEST_PORTS.media}${MEDIA_FAULTS_PATH}`;
     await fetch(url, {method: 'PUT', body: JSON.stringify({isFailing})});
+}
+
+export function writeBlock(user, {id}) {
+    return writeEntities(`accounts/${user.id}/blocked_users`, [buildBlockedUser({id, user_id: id})]);
 }

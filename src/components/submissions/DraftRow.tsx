@@ -35,11 +35,12 @@ export function DraftRow({draft}: Props): ReactElement {
     }
 
     async function confirmDiscard(): Promise<void> {
+        const sentNotice = draft.sent_photo_keys === null ? '' : ", even if they're already in the Feed";
         const isConfirmed = await dialogs.requestConfirmation({
             title: isNewPost ? 'Discard this post?' : 'Discard these changes?',
             message: isNewPost
-                ? 'Its photos and words will be lost. The cook still counts.'
-                : 'Your post stays as it was.',
+                ? `Its photos and words will be deleted${sentNotice}. The cook still counts.`
+                : 'Your post goes back to how it was.',
             confirmLabel: 'Discard',
             cancelLabel: 'Keep',
             isDestructive: true,

@@ -46,6 +46,7 @@ export function FeedList({filter, renderHeader, emptyState}: Props): ReactElemen
 
                 initialNumToRender={3}
                 windowSize={7}
+                maintainVisibleContentPosition={{minIndexForVisible: 0, autoscrollToTopThreshold: MAX_TOP_OFFSET}}
                 data={feed?.entries}
                 renderItem={({item}) => <MemoizedCard submission={item} />}
                 ListHeaderComponent={renderHeader?.(feed)}

@@ -12,6 +12,7 @@ interface Props {
     /** A smaller copy, which shows until the photo has loaded. */
     previewKey?: string;
     accessibilityLabel?: string;
+    resizeMode?: 'cover' | 'contain';
     style: StyleProp<ViewStyle>;
 }
 

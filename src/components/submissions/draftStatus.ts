@@ -36,7 +36,11 @@ export function getDraftStatus(
     uploadPercentage: number | undefined,
 ): DraftStatus {
     if (job === undefined) {
-        return {icon: 'pen', text: draft.origin === 'cook' ? 'Draft' : 'Unsaved changes', color: 'mutedText'};
+        return {
+            icon: 'pen',
+            text: draft.origin === 'cook' ? 'Draft, not posted' : 'Unsaved changes',
+            color: 'mutedText',
+        };
     }
     if (job.error !== null) {
         return {icon: 'triangle-exclamation', text: formatFailure(job.error), color: 'primary'};

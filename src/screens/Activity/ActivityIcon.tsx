@@ -2,8 +2,10 @@ import {type ReactElement} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {type IconName} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
+import {Touchable} from '../../components/Touchable';
 import {isSocialNotification, type NotificationContent} from '../../entities/notification';
 import {type ReminderKind} from '../../entities/reminder';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
 
 interface Props {
     content: NotificationContent;
@@ -11,11 +13,16 @@ interface Props {
 
 const REMINDER_ICONS: Record<ReminderKind, IconName> = {saturday_drop: 'utensils', friday_reminder: 'fire'};
 
-/** The actor's avatar, or the icon of a reminder. */
+/** The actor's avatar, which opens their profile, or the icon of a reminder. */
 export function ActivityIcon({content}: Props): ReactElement {
+    const openProfile = useOpenProfile();
     if (!isSocialNotification(content)) {
         return <IconTile icon={REMINDER_ICONS[content.kind]} />;
     }
     const actor = {user_id: content.actor_id, display_name: content.actor_name, avatar_url: content.actor_avatar_url};
-    return <Avatar person={actor} size={40} />;
+    return (
+        <Touchable role="link" aria-label={actor.display_name} hitSlop={4} onPress={() => openProfile(actor.user_id)}>
+            <Avatar person={actor} size={40} />
+        </Touchable>
+    );
 }

@@ -21,26 +21,27 @@ export function ActivityRow({entry, isNew}: Props): ReactElement {
     const {title, body} = formatNotification(entry);
     const age = formatRelativeTime(entry.created_at, Date.now());
     return (
-        <Card hasPadding={false}>
-            <Touchable onPress={() => openNotificationTarget(router, getNotificationTarget(entry))} style={styles.row}>
-                <ActivityIcon content={entry} />
-                <View style={styles.labels}>
-                    <Text variant={isNew ? 'bodyBold' : 'body'}>{title}</Text>
-                    <Text variant="caption" color="mutedText" numberOfLines={3}>
-                        {body}
-                    </Text>
-                    <Text variant={isNew ? 'captionBold' : 'caption'} color={isNew ? 'primary' : 'mutedText'}>
-                        {isNew ? `New · ${age}` : age}
-                    </Text>
-                </View>
-                {isNew && <View style={styles.unreadMark} />}
+        <Card hasPadding={false} style={styles.row}>
+            <ActivityIcon content={entry} />
+            <Touchable
+                hitSlop={12}
+                onPress={() => openNotificationTarget(router, getNotificationTarget(entry))}
+                style={styles.labels}>
+                <Text variant={isNew ? 'bodyBold' : 'body'}>{title}</Text>
+                <Text variant="caption" color="mutedText" numberOfLines={3}>
+                    {body}
+                </Text>
+                <Text variant={isNew ? 'captionBold' : 'caption'} color={isNew ? 'primary' : 'mutedText'}>
+                    {isNew ? `New · ${age}` : age}
+                </Text>
             </Touchable>
+            {isNew && <View style={styles.unreadMark} />}
         </Card>
     );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    row: {flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12},
+    row: {flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingHorizontal: 16, paddingVertical: 12},
     labels: {flex: 1, gap: 2},
     unreadMark: {width: 8, height: 8, marginTop: 7, borderRadius: 4, backgroundColor: colors.primary},
 }));

@@ -41,11 +41,11 @@ export function ArchiveGrid({archiveIndex, onRefresh}: Props): ReactElement {
                 selectedTag={filter.tag}
                 onChange={tag => setFilter({...filter, tag})}
             />
-            {challenges.length > 0 && (
-                <Text aria-live="polite" variant="caption" color="mutedText">
-                    {formatArchiveProgress(challenges, cookedIds)}
+            <View aria-live="polite">
+                <Text variant="caption" color="mutedText">
+                    {challenges.length > 0 ? formatArchiveProgress(challenges, cookedIds) : 'No matches'}
                 </Text>
-            )}
+            </View>
         </View>
     );
     const emptyState = (

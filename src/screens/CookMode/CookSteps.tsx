@@ -8,8 +8,9 @@ import {CustomTimerSheet} from '../../components/timers/CustomTimerSheet';
 import {type Challenge} from '../../entities/challenge';
 import {type Cook, formatCookProgress, getCurrentStep, getStepIndex} from '../../entities/cook';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
+import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {moveCookToStep} from '../../store/cooks/cookThunks';
 import {prefetchStepNotes} from '../../store/stepNotes/stepNoteThunks';
 import {SCREEN_MARGIN} from '../../styles/metrics';
@@ -33,6 +34,7 @@ interface Props {
 export function CookSteps({cook, recipe}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {Pager} = useDependencies();
+    const isOnline = useAppSelector(selectIsOnline);
     const [openSheet, setOpenSheet] = useState<'ingredients' | 'customTimer' | 'notes' | 'presence' | null>(null);
     const confirmFinish = useConfirmFinish(cook);
     const currentStepIndex = getStepIndex(cook, recipe);
@@ -45,8 +47,10 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
     useKeepAwake();
     usePublishPosition(recipe.id, currentStepIndex);
     useEffect(() => {
-        dispatch(prefetchStepNotes(recipe));
-    }, [dispatch, recipe]);
+        if (isOnline) {
+            dispatch(prefetchStepNotes(recipe));
+        }
+    }, [dispatch, recipe, isOnline]);
     // A screen reader's focus stays on Next, so it would not read the new step.
     useEffect(() => AccessibilityInfo.announceForAccessibility(currentStep.text), [currentStep.text]);
     useTopBar({

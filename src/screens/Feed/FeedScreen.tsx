@@ -5,15 +5,21 @@ import {TagSearchField} from '../../components/search/TagSearchField';
 import {Sheet} from '../../components/Sheet';
 import {DraftList} from '../../components/submissions/DraftList';
 import {FeedList} from '../../components/submissions/FeedList';
+import {isFirstShare} from '../../entities/draft';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
 import {selectCurrentChallenge, selectSuggestedTags} from '../../store/challenges/challengeSelectors';
-import {selectDraftCount} from '../../store/drafts/draftsSlice';
+import {selectDraftCount, selectDraftJob, selectDrafts} from '../../store/drafts/draftsSlice';
+import {type RootState} from '../../store/rootReducer';
 import {SCREEN_MARGIN} from '../../styles/metrics';
 import {EmptyFeed} from './EmptyFeed';
 
 const MIN_CHIP_COUNT = 10;
+
+function selectLastQueuedPostId(state: RootState): string | undefined {
+    return selectDrafts(state).find(draft => isFirstShare(draft) && selectDraftJob(state, draft.cook_id))?.cook_id;
+}
 
 export function FeedScreen(): ReactElement {
     const [{followed_tags}] = useProfile();
@@ -23,12 +29,20 @@ export function FeedScreen(): ReactElement {
     const [tag, setTag] = useState<string | null>(null);
     const [searchedTags, setSearchedTags] = useState<string[]>([]);
     const [isSearching, setIsSearching] = useState(false);
+    const queuedPostId = useAppSelector(selectLastQueuedPostId);
+    const [listKey, setListKey] = useState(queuedPostId);
     const knownTags = [
         ...new Set([...searchedTags, ...followed_tags, ...(currentChallenge?.tags ?? []), ...suggestedTags]),
     ];
     const chipCount = searchedTags.length + Math.max(MIN_CHIP_COUNT, followed_tags.length);
 
     useTopBar({button: {icon: 'search', label: 'Search tags', onPress: () => setIsSearching(true)}});
+
+    // A new post resets the filter and the scroll position, so that its author sees it upload.
+    if (queuedPostId !== undefined && queuedPostId !== listKey) {
+        setListKey(queuedPostId);
+        setTag(null);
+    }
 
     function applySearch(searchedTag: string | null): void {
         if (searchedTag !== null) {
@@ -50,7 +64,7 @@ export function FeedScreen(): ReactElement {
                 />
             </View>
             <FeedList
-                key={tag}
+                key={`${listKey}/${tag}`}
                 filter={{tag: tag ?? undefined}}
                 renderHeader={() => (hasDrafts ? <DraftList /> : null)}
                 emptyState={<EmptyFeed tag={tag} />}

@@ -3,12 +3,12 @@ import {v4 as generateUuid} from 'uuid';
 import {type CreateGroupResult, GROUP_LIMIT_MESSAGE, type GroupDetails} from '../../entities/group';
 import {EMPTY_GROUP_DRAFT} from '../../entities/groupDraft';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useUnmountEffect} from '../../hooks/useUnmountEffect';
 import {useCreateGroupMutation, useUpdateGroupMutation} from '../../store/groups/groupsApi';
 import {groupDraftSaved, selectGroupDraft} from '../../store/groups/groupsSlice';
 import {GroupForm} from './GroupForm';
 import {type MutationResult, useGroupRequest} from './useGroupRequest';
 import {useOpenGroup} from './useOpenGroup';
-import {useUnmountEffect} from './useUnmountEffect';
 
 export function CreateGroupScreen(): ReactElement {
     const dispatch = useAppDispatch();

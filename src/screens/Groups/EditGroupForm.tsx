@@ -4,11 +4,11 @@ import {type GroupDetails} from '../../entities/group';
 import {buildGroupDraft} from '../../entities/groupDraft';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useUnmountEffect} from '../../hooks/useUnmountEffect';
 import {useUpdateGroupMutation} from '../../store/groups/groupsApi';
 import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
 import {GroupForm} from './GroupForm';
 import {useGroupRequest} from './useGroupRequest';
-import {useUnmountEffect} from './useUnmountEffect';
 
 interface Props {
     entry: GroupEntry;

@@ -10,6 +10,7 @@ import {Text} from '../../components/Text';
 import {type FeedPage} from '../../entities/feed';
 import {type Submission} from '../../entities/submission';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {InviteCard} from './InviteCard';
 import {MembersCard} from './MembersCard';
@@ -27,6 +28,7 @@ interface Props {
 export function GroupHeader({entry, feed}: Props): ReactElement {
     const {group} = entry;
     const {router} = useDependencies();
+    const openProfile = useOpenProfile();
     const isOwner = useIsGroupOwner(group);
     const actions = useGroupActions(group);
     const hasTags = group.tags.length > 0;
@@ -57,6 +59,7 @@ export function GroupHeader({entry, feed}: Props): ReactElement {
                 <ListCard>
                     <ListRow
                         title="You're a member"
+                        onPress={() => openProfile(group.owner_id)}
                         subtitle={`To invite someone, ask ${group.owner_name} for the code`}
                         trailing={<Button label="Leave" variant="text" onPress={actions.leaveGroup} />}
                     />

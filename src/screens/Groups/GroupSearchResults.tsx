@@ -2,14 +2,15 @@ import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {ListSkeleton} from '../../components/ListSkeleton';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
 import {type Group} from '../../entities/group';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {useAppSelector} from '../../hooks/useStore';
 import {MAX_GROUP_RESULT_COUNT} from '../../services/groups';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {useGetDiscoverableGroupsQuery} from '../../store/groups/groupsApi';
 import {selectGroupEntries} from '../../store/groups/groupsSlice';
 import {GroupCard} from './GroupCard';
@@ -21,7 +22,7 @@ interface Props {
 
 export function GroupSearchResults({tag}: Props): ReactElement {
     const {router} = useDependencies();
-    const isOnline = useAppSelector(selectIsOnline);
+    const openProfile = useOpenProfile();
     const ownEntries = useAppSelector(selectGroupEntries);
     const query = useGetDiscoverableGroupsQuery(tag, {refetchOnMountOrArgChange: true});
     const groups = query.currentData;
@@ -33,28 +34,34 @@ export function GroupSearchResults({tag}: Props): ReactElement {
         return (
             <Card key={group.id}>
                 <GroupSummary group={group} />
-                <Text color="mutedText">Ask {group.owner_name} for the invite code.</Text>
+                <Touchable role="link" hitSlop={12} onPress={() => openProfile(group.owner_id)}>
+                    <Text color="mutedText">
+                        Ask{' '}
+                        <Text variant="bodyBold" color="primary">
+                            {group.owner_name}
+                        </Text>{' '}
+                        for the invite code.
+                    </Text>
+                </Touchable>
                 <Button label="Join with code" variant="secondary" onPress={() => router.push({name: 'Groups/Join'})} />
             </Card>
         );
     }
 
-    if (groups === undefined) {
-        const hasFailed = !isOnline || (query.isError && !query.isFetching);
-        return hasFailed ? <ErrorState subject="these groups" onRetry={query.refetch} /> : <ListSkeleton />;
-    }
-    if (groups.length === 0) {
+    if (!groups?.length) {
         return (
-            <EmptyState
-                icon="user-group"
-                title={`No groups tagged #${tag}`}
-                message="Try another tag, or be the first.">
-                <Button
-                    label="Create a group"
-                    variant="secondary"
-                    onPress={() => router.push({name: 'Groups/Create'})}
-                />
-            </EmptyState>
+            <QueryFallback query={query} subject="these groups" skeleton={<ListSkeleton />}>
+                <EmptyState
+                    icon="user-group"
+                    title={`No groups tagged #${tag}`}
+                    message="Try another tag, or be the first.">
+                    <Button
+                        label="Create a group"
+                        variant="secondary"
+                        onPress={() => router.push({name: 'Groups/Create'})}
+                    />
+                </EmptyState>
+            </QueryFallback>
         );
     }
     return (

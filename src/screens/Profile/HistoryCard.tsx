@@ -18,7 +18,7 @@ import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {type Route} from '../../navigation/routes';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
-import {selectDraft, selectIsSubmissionQueued} from '../../store/drafts/draftsSlice';
+import {selectDraft, selectDraftJob} from '../../store/drafts/draftsSlice';
 import {selectQueuedCookIds} from '../../store/history/historySlice';
 import {type ColorName} from '../../styles/colors';
 
@@ -30,6 +30,7 @@ const STATUS_LABELS: Record<Exclude<HistoryStatus, 'unknown'>, {icon: IconName; 
     posted: {icon: 'circle-check', text: 'Posted', color: 'success'},
     private: {icon: 'lock', text: 'Saved for you', color: 'text'},
     queued: {icon: 'cloud-arrow-up', text: 'Waiting to upload', color: 'mutedText'},
+    failed: {icon: 'triangle-exclamation', text: "Didn't upload", color: 'primary'},
     draft: {icon: 'pen', text: 'Draft', color: 'primary'},
     not_posted: {icon: 'camera', text: 'Not posted', color: 'mutedText'},
 };
@@ -42,10 +43,12 @@ export function HistoryCard({entry}: Props): ReactElement {
     const {router} = useDependencies();
     const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
     const challenge = useAppSelector(state => selectChallengeSummary(state, cook.challenge_id));
+    const job = useAppSelector(state => selectDraftJob(state, cook.id));
     const status = useAppSelector(state =>
         getHistoryStatus(entry, {
             isCookQueued: selectQueuedCookIds(state).includes(cook.id),
-            isSubmissionQueued: selectIsSubmissionQueued(state, cook.id),
+            isSubmissionQueued: job !== undefined,
+            hasSubmissionFailed: Boolean(job?.error),
             hasDraft: selectDraft(state, cook.id) !== undefined,
         }),
     );
@@ -54,7 +57,7 @@ export function HistoryCard({entry}: Props): ReactElement {
         ? {name: 'Submission/Detail', submissionId: submission.id}
         : {name: 'Recipe/Detail', challengeId: cook.challenge_id};
     const submitRoute: Route = submission
-        ? {name: 'Submit/Edit', submissionId: submission.id}
+        ? {name: 'Submit/Edit', submissionId: submission.id, isSharing: true}
         : {name: 'Submit/Form', cookId: cook.id, challengeId: cook.challenge_id};
 
     return (

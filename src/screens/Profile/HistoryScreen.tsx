@@ -3,6 +3,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {NextPageStatus} from '../../components/NextPageStatus';
 import {PagedList} from '../../components/PagedList';
+import {QueryFallback} from '../../components/QueryFallback';
 import {ThisWeekButton} from '../../components/ThisWeekButton';
 import {mergeHistory} from '../../entities/history';
 import {useAppSelector} from '../../hooks/useStore';
@@ -10,7 +11,6 @@ import {selectCompletedCooks} from '../../store/cooks/cooksSlice';
 import {useGetHistoryInfiniteQuery} from '../../store/history/historyApi';
 import {HistoryCard} from './HistoryCard';
 import {getPagingProps} from './pagingProps';
-import {QueryFallback} from './QueryFallback';
 
 export function HistoryScreen(): ReactElement {
     const localCooks = useAppSelector(selectCompletedCooks);

@@ -12,7 +12,7 @@ import {useHistorySync} from '../../hooks/useHistorySync';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
-import {selectDraftCount} from '../../store/drafts/draftsSlice';
+import {selectUnfinishedDraftCount} from '../../store/drafts/draftsSlice';
 import {selectCookCount} from '../../store/history/historySlice';
 import {syncCookCount} from '../../store/history/historyThunks';
 import {FollowedTags} from './FollowedTags';
@@ -24,7 +24,7 @@ export function OwnProfileScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const {router} = useDependencies();
     const [profile] = useProfile();
-    const draftCount = useAppSelector(selectDraftCount);
+    const draftCount = useAppSelector(selectUnfinishedDraftCount);
     const hasCooked = Boolean(useAppSelector(selectCookCount));
     useTopBar({button: {icon: 'settings', label: 'Settings', onPress: () => router.push({name: 'Settings/Home'})}});
     useHistorySync(syncCookCount);

@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
+import {QueryFallback} from '../../components/QueryFallback';
 import {TagSearchField} from '../../components/search/TagSearchField';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
@@ -11,7 +12,6 @@ import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
 import {useGetTagFollowersInfiniteQuery} from '../../store/people/peopleApi';
 import {getPagingProps} from './pagingProps';
 import {PersonCard} from './PersonCard';
-import {QueryFallback} from './QueryFallback';
 
 interface Props {
     tag?: string;

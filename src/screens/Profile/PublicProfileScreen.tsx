@@ -1,5 +1,6 @@
 import {type ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
+import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectBlockedUsers} from '../../store/moderation/moderationSlice';
@@ -7,7 +8,6 @@ import {useGetProfileQuery} from '../../store/people/peopleApi';
 import {BlockedProfile} from './BlockedProfile';
 import {ProfileSkeleton} from './ProfileSkeleton';
 import {PublicProfile} from './PublicProfile';
-import {QueryFallback} from './QueryFallback';
 import {useProfileMenu} from './useProfileMenu';
 
 interface Props {

@@ -44,7 +44,7 @@ export function RecipeContent({recipe}: Props): ReactElement {
                     {DIFFICULTY_LABELS[recipe.difficulty]} · {formatCookingTimes(recipe)}
                 </Text>
             </View>
-            <LastReflection challengeId={recipe.id} />
+
             <View style={styles.controls}>
                 <View style={styles.units}>
                     <UnitsToggle units={profile.units} onChange={units => updateProfile({units})} />
@@ -68,6 +68,8 @@ export function RecipeContent({recipe}: Props): ReactElement {
                     </ChipGroup>
                 </Section>
             )}
+            {/* It arrives after the recipe, so it sits below every control that it would otherwise move. */}
+            <LastReflection challengeId={recipe.id} />
             <Section title="Steps">
                 <ListCard>
                     {recipe.steps.map((step, stepIndex) => (

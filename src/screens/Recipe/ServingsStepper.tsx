@@ -27,11 +27,9 @@ export function ServingsStepper({servings, onChange}: Props): ReactElement {
     }
 
     return (
-        <View style={styles.stepper}>
+        <View aria-live="polite" style={styles.stepper}>
             <IconButton icon="minus" label="Fewer servings" onPress={() => requestServings(servings - 1)} />
-            <Text variant="captionBold" aria-live="polite">
-                Serves {servings}
-            </Text>
+            <Text variant="captionBold">Serves {servings}</Text>
             <IconButton icon="plus" label="More servings" onPress={() => requestServings(servings + 1)} />
         </View>
     );

@@ -2,6 +2,7 @@ import {Switch, useTheme} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {Touchable} from '../../components/Touchable';
+import {LIGHT_PALETTE} from '../../styles/colors';
 
 interface Props {
     title: string;
@@ -23,10 +24,10 @@ export function SwitchRow({title, subtitle, isOn, onChange}: Props): ReactElemen
                         accessibilityLabel={title}
                         value={isOn}
                         onValueChange={onChange}
-                        color={colors.surface}
-                        thumbColor={colors.surface}
-                        trackColor={{true: colors.primary, false: colors.mutedText}}
-                        ios_backgroundColor={colors.mutedText}
+                        color={LIGHT_PALETTE.surface}
+                        thumbColor={LIGHT_PALETTE.surface}
+                        trackColor={{true: colors.primary, false: LIGHT_PALETTE.mutedText}}
+                        ios_backgroundColor={LIGHT_PALETTE.mutedText}
                     />
                 }
             />

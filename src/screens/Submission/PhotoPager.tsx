@@ -13,7 +13,7 @@ interface Props {
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 16 / 9;
 
-/** Takes the shape of the cover, to which the other photos are cropped. */
+/** Takes the shape of the cover. A photo of another shape is shown whole, with margins. */
 export function PhotoPager({photos}: Props): ReactElement {
     const {Pager} = useDependencies();
     const [pageIndex, setPageIndex] = useState(0);
@@ -29,6 +29,7 @@ export function PhotoPager({photos}: Props): ReactElement {
                         objectKey={object_key}
                         previewKey={thumbnail_key}
                         accessibilityLabel={`Photo ${photoIndex + 1} of ${photos.length}`}
+                        resizeMode="contain"
                         style={styles.photo}
                     />
                 ))}

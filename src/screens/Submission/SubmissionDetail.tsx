@@ -55,7 +55,10 @@ export function SubmissionDetail({submission}: Props): ReactElement {
         />
     );
     const shareButton = !submission.hidden && (
-        <Button label="Share this dish" onPress={() => router.push({name: 'Submit/Edit', submissionId: id})} />
+        <Button
+            label="Share this dish"
+            onPress={() => router.push({name: 'Submit/Edit', submissionId: id, isSharing: true})}
+        />
     );
 
     return (

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {TagField} from '../../components/TagField';
@@ -7,11 +7,14 @@ import {TextField} from '../../components/TextField';
 import {type Draft} from '../../entities/draft';
 import {MAX_REFLECTION_LENGTH} from '../../entities/submission';
 import {MAX_TAG_COUNT} from '../../entities/tag';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useUnmountEffect} from '../../hooks/useUnmountEffect';
 import {selectSuggestedTags} from '../../store/challenges/challengeSelectors';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
 import {selectDraft} from '../../store/drafts/draftsSlice';
-import {changeDraft, startEditingDraft} from '../../store/drafts/draftThunks';
+import {changeDraft, removeBlankDraft} from '../../store/drafts/draftThunks';
+import {isSameJson} from '../../store/observers';
 import {AudienceField} from './AudienceField';
 import {PhotoField} from './PhotoField';
 import {SubmitActions} from './SubmitActions';
@@ -27,17 +30,29 @@ interface Props {
 /** Every change is stored at once, so neither leaving the screen nor a kill loses any. */
 export function DraftForm({initialDraft, header}: Props): ReactElement {
     const dispatch = useAppDispatch();
+    const closeScreen = useCloseScreen();
     const cookId = initialDraft.cook_id;
-    const draft = useAppSelector(state => selectDraft(state, cookId)) ?? initialDraft;
+    const storedDraft = useAppSelector(state => selectDraft(state, cookId));
+    const [wasStored] = useState(storedDraft !== undefined);
+    const draft = storedDraft ?? initialDraft;
     const challenge = useAppSelector(state => selectChallengeSummary(state, draft.challenge_id));
     const suggestedTags = useAppSelector(selectSuggestedTags);
     const {errors, isSubmitted, submitDraft} = useSubmitDraft(draft);
     const photoImport = usePhotoImport(draft);
 
-    useEffect(() => dispatch(startEditingDraft(cookId)), [dispatch, cookId]);
+    useUnmountEffect(() => dispatch(removeBlankDraft(cookId)));
+    // A queued draft that is opened and not changed stays queued, and is removed once it has been sent.
+    const wasSent = wasStored && storedDraft === undefined && !isSubmitted;
+    useEffect(() => {
+        if (wasSent) {
+            closeScreen();
+        }
+    }, [wasSent, closeScreen]);
 
     function updateDraft(changes: Partial<Draft>): void {
-        dispatch(changeDraft(draft, () => changes));
+        if (!isSameJson({...draft, ...changes}, draft)) {
+            dispatch(changeDraft(draft, () => changes));
+        }
     }
 
     const footer = (

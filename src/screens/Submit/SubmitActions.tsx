@@ -1,9 +1,10 @@
 import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Button} from '../../components/Button';
 import {IconLabel} from '../../components/IconLabel';
 import {formatAudience, type Visibility} from '../../entities/audience';
-import {type Draft, type DraftErrors} from '../../entities/draft';
+import {type Draft, type DraftErrors, isFirstShare} from '../../entities/draft';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectGroups} from '../../store/groups/groupsSlice';
 
@@ -19,7 +20,7 @@ export function SubmitActions({draft, errors, isDisabled, onSubmit}: Props): Rea
     const groups = useAppSelector(selectGroups);
     const {origin, visibility} = draft;
     const errorMessage = errors.photos ?? errors.reflection ?? errors.audience;
-    const isFirstShare = origin !== 'shared_post' && visibility !== 'private';
+    const isKeyboardVisible = useKeyboardState(state => state.isVisible);
     const group_ids = groups.map(({id}) => id).filter(id => draft.group_ids.includes(id));
     const hasAudience = visibility !== null && (visibility !== 'groups' || group_ids.length > 0);
 
@@ -36,11 +37,11 @@ export function SubmitActions({draft, errors, isDisabled, onSubmit}: Props): Rea
                 />
             )}
             <Button
-                label={isFirstShare ? 'Post' : 'Save'}
+                label={isFirstShare(draft) ? 'Post' : 'Save'}
                 isDisabled={isDisabled}
                 onPress={() => onSubmit(visibility)}
             />
-            {origin === 'cook' && isFirstShare && (
+            {origin === 'cook' && isFirstShare(draft) && !isKeyboardVisible && (
                 <Button
                     label="Save without posting"
                     variant="text"

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {type Visibility} from '../../entities/audience';
-import {type Draft, type DraftErrors, parseDraft} from '../../entities/draft';
+import {type Draft, type DraftErrors, isFirstShare, parseDraft} from '../../entities/draft';
 import {MAX_TAG_COUNT} from '../../entities/tag';
 import {commitTagInput} from '../../entities/tagInput';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
@@ -42,9 +42,11 @@ export function useSubmitDraft(draft: Draft): DraftSubmission {
             return;
         }
         Keyboard.dismiss();
-        dispatch(enqueueDraft({...draft, visibility}, content));
-        if (draft.origin === 'cook') {
-            router.openTab(visibility === 'private' ? 'ThisWeek' : 'Feed');
+        dispatch(enqueueDraft(draft, content));
+        if (isFirstShare({...draft, visibility})) {
+            router.openTab('Feed');
+        } else if (draft.origin === 'cook') {
+            router.openTab('ThisWeek');
         } else {
             closeScreen();
         }

@@ -3,13 +3,16 @@ import {type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {AvatarStack} from '../../components/AvatarStack';
 import {Card} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {ListCard} from '../../components/ListCard';
+import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatBusiestStep, formatPresenceCounts, type PresenceSummary} from '../../entities/presence';
-import {NobodyCookingCard} from './NobodyCookingCard';
 
 interface Props {
-    summary: PresenceSummary;
+    /** Undefined until the first snapshot. */
+    summary: PresenceSummary | undefined;
     onPress: () => void;
 }
 
@@ -21,10 +24,16 @@ const MIN_LABEL_WIDTH = 120;
 export function CookingNowCard({summary, onPress}: Props): ReactElement {
     const styles = useStyles();
     const {fontScale} = useWindowDimensions();
-    const busiestStepText = formatBusiestStep(summary.people);
-    if (summary.totalCount === 0) {
-        return <NobodyCookingCard />;
+
+    if (!summary?.totalCount) {
+        const subtitle = summary === undefined ? 'Looking for other cooks…' : 'Nobody yet. Be the first!';
+        return (
+            <ListCard>
+                <ListRow title="Who's cooking now" subtitle={subtitle} leading={<IconTile icon="user-group" />} />
+            </ListCard>
+        );
     }
+    const busiestStepText = formatBusiestStep(summary.people);
     return (
         <Card hasPadding={false}>
             <Touchable onPress={() => onPress()} style={styles.row}>

@@ -8,6 +8,7 @@ import {useActivityButton} from '../../hooks/useActivityButton';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectCurrentChallenge} from '../../store/challenges/challengeSelectors';
 import {refreshChallenges} from '../../store/challenges/challengeThunks';
+import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {CookingNowCard} from './CookingNowCard';
 import {CurrentChallenge} from './CurrentChallenge';
 import {EarlierCooks} from './EarlierCooks';
@@ -15,7 +16,8 @@ import {EarlierCooks} from './EarlierCooks';
 export function ThisWeekScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const challenge = useAppSelector(selectCurrentChallenge);
-    const {data: presence} = usePresence(challenge?.id, null);
+    const isOnline = useAppSelector(selectIsOnline);
+    const {data: presence, error} = usePresence(challenge?.id, null);
     const [isPresenceOpen, setIsPresenceOpen] = useState(false);
 
     useActivityButton();
@@ -26,7 +28,7 @@ export function ThisWeekScreen(): ReactElement {
                 <DraftList />
                 <EarlierCooks />
                 <CurrentChallenge />
-                {presence !== undefined && (
+                {challenge !== undefined && isOnline && error === undefined && (
                     <CookingNowCard summary={presence} onPress={() => setIsPresenceOpen(true)} />
                 )}
                 <StreakCard />

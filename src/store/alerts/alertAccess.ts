@@ -38,8 +38,18 @@ export function offerNotificationPermission(reason: string): AppThunk<Promise<vo
 
 /** Shows the system's prompt, or opens the system settings when only they can grant the permission. */
 export function enableNotifications(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, {permissions}) => {
-        if ((await permissions.requestPermission('notifications')) === 'blocked') {
+    return async (dispatch, _getState, {dialogs, permissions}) => {
+        // After a request, `blocked` can mean that the user has just declined, so the settings do not open unasked.
+        const shouldOpenSettings =
+            (await permissions.checkPermission('notifications')) === 'blocked' ||
+            ((await permissions.requestPermission('notifications')) === 'blocked' &&
+                (await dialogs.requestConfirmation({
+                    title: 'Notifications are off',
+                    message: 'You can turn them on in your phone’s settings.',
+                    confirmLabel: 'Open settings',
+                    cancelLabel: 'Not now',
+                })));
+        if (shouldOpenSettings) {
             await permissions.openSettings();
         }
         await dispatch(refreshAlertAccess());

@@ -59,6 +59,8 @@ export function selectDraftJob(state: RootState, cookId: string): WriteJob | und
     return selectJobs(state).find(({write}) => write.kind === 'submission' && write.cook_id === cookId);
 }
 
-export function selectIsSubmissionQueued(state: RootState, cookId: string): boolean {
-    return selectDraftJob(state, cookId) !== undefined;
+/** Counts the new posts that their author has not submitted. */
+export function selectUnfinishedDraftCount(state: RootState): number {
+    return selectDrafts(state).filter(({origin, cook_id}) => origin === 'cook' && !selectDraftJob(state, cook_id))
+        .length;
 }

@@ -1,11 +1,11 @@
-import {type Draft} from '../../entities/draft';
-import {hasSameContent, hasSamePhotos} from '../../entities/submission';
+import {type Draft, pickChangedFields} from '../../entities/draft';
+import {hasSamePhotos, listChangedFields} from '../../entities/submission';
 import {toRequestError} from '../../services/errors';
 import {createSubmission, deleteSubmission, parseErrorDetails, updateSubmission} from '../../services/submissionWrites';
 import {type AppThunk} from '../types';
 import {type DraftWrite} from '../writeQueue/write';
 import {draftRemoved, selectDraft, sentPhotoKeysChanged} from './draftsSlice';
-import {selectIsCancelled, sendWithUploads} from './sendWithUploads';
+import {selectIsWriteCancelled, sendWithUploads} from './sendWithUploads';
 import {uploadEnded} from './uploadProgressSlice';
 
 /** `createSubmission` never changes an existing post, so one that an earlier request created is corrected here. */
@@ -18,18 +18,15 @@ function sendNewPost(write: DraftWrite, draft: Draft): AppThunk<Promise<void>> {
         );
 
         const post = await dispatch(createPost);
-        if (post === null || hasSameContent(post, content)) {
+        if (post === null || listChangedFields(post, content).length === 0) {
             return;
         }
-        if (post.shared_at === null || hasSamePhotos(post, content)) {
-            await dispatch(updatePost);
-        } else if (post.photos.some(photo => draft.sent_photo_keys?.includes(photo.object_key))) {
-            // The photos of a shared post cannot change, so the draft's earlier version is replaced.
+        const isEarlierVersion = post.photos.some(photo => draft.sent_photo_keys?.includes(photo.object_key));
+        if (isEarlierVersion && post.shared_at !== null && !hasSamePhotos(post, content)) {
+            // The photos of a shared post cannot change, so it is replaced.
             await deleteSubmission(firebase, cook_id);
             await dispatch(createPost);
         } else {
-            // Another phone shared this post. A discard must not delete it, and the server refuses the update.
-            dispatch(sentPhotoKeysChanged({cook_id, sent_photo_keys: null}));
             await dispatch(updatePost);
         }
     };
@@ -37,7 +34,7 @@ function sendNewPost(write: DraftWrite, draft: Draft): AppThunk<Promise<void>> {
 
 function sendEdit(write: DraftWrite, draft: Draft): AppThunk<Promise<void>> {
     return async (dispatch, _getState, {firebase}) => {
-        const request = {submission_id: write.cook_id, ...write.content};
+        const request = {submission_id: write.cook_id, ...pickChangedFields(draft, write.content)};
         try {
             await dispatch(sendWithUploads(write, draft, () => updateSubmission(firebase, request)));
         } catch (error) {
@@ -66,7 +63,7 @@ export function sendDraft(write: DraftWrite): AppThunk<Promise<void>> {
         } finally {
             dispatch(uploadEnded(cook_id));
         }
-        if (!selectIsCancelled(getState(), write)) {
+        if (!selectIsWriteCancelled(getState(), write)) {
             dispatch(draftRemoved(cook_id));
         }
     };

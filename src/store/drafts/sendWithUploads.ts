@@ -10,7 +10,7 @@ import {selectDraftJob} from './draftsSlice';
 import {uploadProgressed} from './uploadProgressSlice';
 
 /** True once an edit or a discard has taken `write` out of the queue. */
-export function selectIsCancelled(state: RootState, write: DraftWrite): boolean {
+export function selectIsWriteCancelled(state: RootState, write: DraftWrite): boolean {
     return selectDraftJob(state, write.cook_id)?.write !== write;
 }
 
@@ -27,7 +27,7 @@ function uploadFiles(write: DraftWrite, draft: Draft, objectKeys: string[]): App
         }
 
         for (const [key, file] of entries) {
-            if (selectIsCancelled(getState(), write)) {
+            if (selectIsWriteCancelled(getState(), write)) {
                 return;
             }
             reportProgress(0);
@@ -49,7 +49,7 @@ export function sendWithUploads(
 ): AppThunk<Promise<Submission | null>> {
     return async (dispatch, getState) => {
         async function sendUnlessCancelled(): Promise<Submission | null> {
-            if (selectIsCancelled(getState(), write)) {
+            if (selectIsWriteCancelled(getState(), write)) {
                 return null;
             }
             const submission = await sendRequest();

@@ -5,8 +5,8 @@ import {type AppStore} from '../types';
 import {selectJobs, writeRetried} from '../writeQueue/writeQueueSlice';
 
 /**
- * A weak signal can use up a post's attempts before the phone knows that it is offline. This queues such a post again
- * at launch, on foreground and whenever the connection changes. A post that the server refused stays failed.
+ * A post can reach its attempt limit before the connection monitor reports the phone as offline. This queues such a
+ * post again at launch, on foreground and whenever the connection changes. A post that the server refused stays failed.
  */
 export function startUploadRetry(store: AppStore): Unsubscribe {
     function retryTransientFailures(): void {

@@ -16,12 +16,14 @@ import {
 import {type Submission} from '../../entities/submission';
 import {isSameJson} from '../observers';
 import {accountReceived} from '../user/userSlice';
-import {feedCopyRestored} from './feedCopySlice';
+import {feedCacheRestored} from './feedCacheSlice';
 
 interface FeedsState {
     feedsByKey: Record<string, Feed>;
     /** Every feed and the detail screen share these, so a change shows in all of them. */
     submissionsById: Record<string, Submission>;
+    /** The groups in the account's last snapshot. */
+    groupIds: string[] | undefined;
 }
 
 interface ReceivedPage {
@@ -29,7 +31,7 @@ interface ReceivedPage {
     page: FeedPage<Submission>;
 }
 
-const initialState: FeedsState = {feedsByKey: {}, submissionsById: {}};
+const initialState: FeedsState = {feedsByKey: {}, submissionsById: {}, groupIds: undefined};
 
 /** An unchanged post keeps its identity, so its card does not render again. */
 function storeSubmissions(state: FeedsState, submissions: Submission[]): void {
@@ -77,16 +79,17 @@ export const feedsSlice = createSlice({
     },
     extraReducers: builder =>
         builder
-            .addCase(feedCopyRestored, (state, {payload: cards}) => {
+            .addCase(feedCacheRestored, (state, {payload: cards}) => {
                 const page = buildPage([cards.map(card => card.submission)], SUBMISSION_PAGE_SIZE);
                 storeSubmissions(state, page.entries);
                 state.feedsByKey[getFeedKey({})] = {...createFeed(toEntryPage(page)), isStale: true};
             })
             // The user may have joined a group whose posts belong between the loaded ones.
-            .addCase(accountReceived, state => {
+            .addCase(accountReceived, (state, {payload: account}) => {
                 for (const feed of Object.values(state.feedsByKey)) {
-                    feed.isStale = true;
+                    feed.isStale ||= !isSameJson(account?.group_ids, state.groupIds);
                 }
+                state.groupIds = account?.group_ids;
             }),
     selectors: {
         selectFeed: (state, filter: FeedFilter): Feed | undefined => state.feedsByKey[getFeedKey(filter)],

@@ -7,12 +7,17 @@ import {
     type Notification,
     TOGGLE_BY_KIND,
 } from '../../entities/notification';
+import {MINUTE_MS} from '../../entities/time';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {watchInbox} from '../../services/notifications';
 import {type ExpectedNotification, startNotificationSync} from '../alerts/notificationSync';
+import {selectServerClockOffsetMs} from '../challenges/challengesSlice';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
 import {inboxReceived, selectNotificationPrefs, selectUnreadEntries} from './notificationsSlice';
+
+/** An older entry arrived while the app was suspended or offline. It shows in Activity without an alert. */
+const MAX_ALERT_AGE_MS = 5 * MINUTE_MS;
 
 /** The server checks the toggles too, but it does not know of a change that is still queued. */
 function selectAlertableEntries(state: RootState): Notification[] {
@@ -50,7 +55,9 @@ export function startInboxSync(store: AppStore, context: SessionContext): Unsubs
     function handlePage(page: Notification[]): void {
         store.dispatch(inboxReceived(page));
         if (previousPage !== null) {
-            listArrivedEntries(previousPage, selectAlertableEntries(store.getState())).forEach(raiseAlert);
+            const cutoffMs = Date.now() + selectServerClockOffsetMs(store.getState()) - MAX_ALERT_AGE_MS;
+            const recentEntries = selectAlertableEntries(store.getState()).filter(entry => entry.created_at > cutoffMs);
+            listArrivedEntries(previousPage, recentEntries).forEach(raiseAlert);
         }
         previousPage = page;
     }

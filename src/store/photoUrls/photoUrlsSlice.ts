@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type DownloadUrl} from '../../services/mediaStore';
-import {feedCopyRestored} from '../feed/feedCopySlice';
+import {feedCacheRestored} from '../feed/feedCacheSlice';
 
 interface PhotoUrlsState {
     urlsByKey: Record<string, DownloadUrl>;
@@ -29,7 +29,7 @@ export const photoUrlsSlice = createSlice({
         },
     },
     extraReducers: builder =>
-        builder.addCase(feedCopyRestored, (state, {payload: cards}) => {
+        builder.addCase(feedCacheRestored, (state, {payload: cards}) => {
             for (const {submission, cover_url} of cards) {
                 if (submission.photos[0] !== undefined && cover_url !== null) {
                     state.urlsByKey[submission.photos[0].thumbnail_key] = cover_url;

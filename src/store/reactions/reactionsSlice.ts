@@ -8,7 +8,7 @@ import {
     summarizeReaction,
 } from '../../entities/reaction';
 import {type Submission} from '../../entities/submission';
-import {feedCopyRestored} from '../feed/feedCopySlice';
+import {feedCacheRestored} from '../feed/feedCacheSlice';
 import {type RootState} from '../rootReducer';
 import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
 
@@ -53,7 +53,7 @@ export const reactionsSlice = createSlice({
     },
     extraReducers: builder =>
         builder
-            .addCase(feedCopyRestored, (state, {payload: cards}) => {
+            .addCase(feedCacheRestored, (state, {payload: cards}) => {
                 for (const {submission, own_reaction_kinds} of cards) {
                     state.ownKindsById[submission.id] = own_reaction_kinds;
                 }

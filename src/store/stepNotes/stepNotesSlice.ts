@@ -10,6 +10,7 @@ interface StepNotePage {
     notes: StepNote[];
     /** The number of notes on the server that are older than `notes`. */
     older_count: number;
+    received_at_ms: number;
 }
 
 /** Most recently received first. */
@@ -23,12 +24,19 @@ export const stepNotesSlice = createSlice({
     name: 'stepNotes',
     initialState,
     reducers: {
-        stepNotesReceived(pages, {payload: {step, notes}}: PayloadAction<{step: StepReference; notes: StepNote[]}>) {
+        stepNotesReceived(
+            pages,
+            {payload}: PayloadAction<{step: StepReference; notes: StepNote[]; receivedAtMs: number}>,
+        ) {
+            const {step, notes, receivedAtMs} = payload;
             const step_key = getStepKey(step);
             // A full page keeps its previous count until `stepNotesCounted` replaces it.
             const older_count = notes.length < STEP_NOTE_PAGE_SIZE ? 0 : (findPage(pages, step)?.older_count ?? 0);
             const otherPages = pages.filter(page => page.step_key !== step_key);
-            return [{step_key, notes, older_count}, ...otherPages].slice(0, MAX_CACHED_STEP_COUNT);
+            return [{step_key, notes, older_count, received_at_ms: receivedAtMs}, ...otherPages].slice(
+                0,
+                MAX_CACHED_STEP_COUNT,
+            );
         },
         stepNotesCounted(pages, {payload}: PayloadAction<{step: StepReference; totalCount: number}>) {
             const page = findPage(pages, payload.step);

@@ -48,8 +48,10 @@ export function openTimerStep(timer: Timer): AppThunk {
         }
         dispatch(moveCookToStep(timer.cook_id, timer.step_index));
         const route: Route = {name: 'CookMode/Steps', cookId: timer.cook_id};
-        // The list may cover Cook Mode, which must not be in the stack twice.
-        if (router.getVisibleScreen()?.route.name === 'Timers/List') {
+        const visibleRoute = router.getVisibleScreen()?.route;
+        const showsOtherCook = visibleRoute?.name === 'CookMode/Steps' && visibleRoute.cookId !== timer.cook_id;
+        // Cook Mode must not cover itself, directly or above the list: closing one would end the other's keep-awake.
+        if (showsOtherCook || visibleRoute?.name === 'Timers/List') {
             router.resetStack(route);
         } else {
             router.push(route);

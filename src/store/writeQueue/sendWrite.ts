@@ -24,7 +24,8 @@ export function sendWrite(write: Write): AppThunk<Promise<void>> {
                 return;
             case 'submission':
             case 'submission_deletion':
-            case 'submission_unshare':
+            case 'submission_withdrawal':
+            case 'submission_revert':
                 return dispatch(sendSubmissionWrite(write));
             case 'step_note':
             case 'step_note_deletion':

@@ -26,7 +26,12 @@ export interface DraftWrite {
     content: SubmissionContent;
 }
 
-export type SubmissionWrite = DraftWrite | {kind: 'submission_deletion' | 'submission_unshare'; cook_id: string};
+export type SubmissionWrite =
+    | DraftWrite
+    | {kind: 'submission_deletion'; cook_id: string}
+    // These two undo a discarded draft that may have reached the server: a new post, and an edit.
+    | {kind: 'submission_withdrawal'; cook_id: string; sent_photo_keys: string[]}
+    | {kind: 'submission_revert'; cook_id: string; changes: Partial<SubmissionContent>};
 
 /** A change that must reach the server, however long the phone is offline. */
 export type Write =
@@ -50,7 +55,8 @@ export function getOrderingKey(write: Write): string {
             return `cook/${write.cook.id}`;
         case 'submission':
         case 'submission_deletion':
-        case 'submission_unshare':
+        case 'submission_withdrawal':
+        case 'submission_revert':
             return `cook/${write.cook_id}`;
         // A note has its own key, so a refused one never blocks its cook or the post.
         case 'step_note':

@@ -40,7 +40,9 @@ export const writeQueueSlice = createSlice({
         writeCompleted: removeJob,
         writeDiscarded: removeJob,
         writeFailed(state, {payload: {jobId, error}}: PayloadAction<{jobId: string; error: RequestError}>) {
-            state.jobs = setJobError(state.jobs, jobId, error);
+            // A reaction is refused only when its post is closed to the user, so it reverts instead of offering Retry.
+            const jobs = state.jobs.filter(({id, write}) => id !== jobId || write.kind !== 'reaction');
+            state.jobs = setJobError(jobs, jobId, error);
         },
         writeRetried(state, {payload: jobId}: PayloadAction<string>) {
             state.jobs = setJobError(state.jobs, jobId, null);
@@ -62,7 +64,9 @@ function isRename({write, error}: WriteJob): boolean {
  * The first job of each ordering key, unless it has failed. A note or a comment also waits for a rename, because the
  * rules refuse a copied name that differs from the profile's.
  */
-export const selectSendableJobs = createSelector([selectJobs], jobs => {
+export const selectSendableJobs = createSelector([selectJobs], allJobs => {
+    // A refused comment must not block the user's later ones.
+    const jobs = allJobs.filter(({write, error}) => error === null || write.kind !== 'comment');
     const orderingKeys = jobs.map(job => getOrderingKey(job.write));
     const waitingKinds: Write['kind'][] = jobs.some(isRename) ? ['step_note', 'comment'] : [];
     return jobs.filter(

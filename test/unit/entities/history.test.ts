@@ -22,6 +22,7 @@ test.each([
     ['posted', {visibility: 'groups'}, {}],
     ['private', {visibility: 'private'}, {}],
     ['queued', null, {isSubmissionQueued: true, hasDraft: true}],
+    ['failed', null, {isSubmissionQueued: true, hasSubmissionFailed: true}],
     ['draft', null, {hasDraft: true}],
     ['not_posted', undefined, {isCookQueued: true}],
     ['unknown', undefined, {}],
@@ -32,5 +33,5 @@ test.each([
 test('formatCompletionDate uses the zone in which the cook was finished', () => {
     const cook = buildCompletedCook({completed_at: Date.UTC(2027, 0, 9, 3), utc_offset_minutes: -480});
 
-    expect(formatCompletionDate(cook)).toBe('8 January 2027');
+    expect(formatCompletionDate(cook)).toBe('8 Jan 2027');
 });

@@ -15,11 +15,11 @@ export interface StoredCard {
 const initialState: {cards: StoredCard[] | null} = {cards: null};
 
 /** The top of the main feed, which is the only part of any feed that outlasts the process. */
-export const feedCopySlice = createSlice({
-    name: 'feedCopy',
+export const feedCacheSlice = createSlice({
+    name: 'feedCache',
     initialState,
     reducers: {
-        feedCopySaved(state, {payload: cards}: PayloadAction<StoredCard[]>) {
+        feedCacheSaved(state, {payload: cards}: PayloadAction<StoredCard[]>) {
             state.cards = cards;
         },
     },
@@ -29,7 +29,7 @@ export const feedCopySlice = createSlice({
 });
 
 /** Loads the copy into the slices that screens read: feeds, submissions, photo URLs and reactions. */
-export const feedCopyRestored = createAction<StoredCard[]>('feedCopy/feedCopyRestored');
+export const feedCacheRestored = createAction<StoredCard[]>('feedCache/feedCacheRestored');
 
-export const {feedCopySaved} = feedCopySlice.actions;
-export const {selectStoredCards} = feedCopySlice.selectors;
+export const {feedCacheSaved} = feedCacheSlice.actions;
+export const {selectStoredCards} = feedCacheSlice.selectors;

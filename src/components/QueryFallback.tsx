@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {LoadingState} from '../../components/LoadingState';
+import {LoadingState} from './LoadingState';
 
 interface Props {
     query: {currentData?: unknown; isError: boolean; isFetching: boolean; refetch: () => unknown};

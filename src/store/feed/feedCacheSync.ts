@@ -5,7 +5,7 @@ import {isSameJson, onStateChange} from '../observers';
 import {selectPhotoUrls} from '../photoUrls/photoUrlsSlice';
 import {selectOwnReactionKinds} from '../reactions/reactionsSlice';
 import {type AppStore} from '../types';
-import {feedCopyRestored, feedCopySaved, selectStoredCards, type StoredCard} from './feedCopySlice';
+import {feedCacheRestored, feedCacheSaved, selectStoredCards, type StoredCard} from './feedCacheSlice';
 import {createFeedSelector} from './feedSelectors';
 
 const selectMainFeed = createFeedSelector({});
@@ -21,14 +21,14 @@ const selectCards = createSelector(
 );
 
 /** Restores the stored copy of the main feed, and then keeps it equal to the feed's first page. */
-export function startFeedCopySync(store: AppStore): Unsubscribe {
+export function startFeedCacheSync(store: AppStore): Unsubscribe {
     const storedCards = selectStoredCards(store.getState());
     if (storedCards !== null) {
-        store.dispatch(feedCopyRestored(storedCards));
+        store.dispatch(feedCacheRestored(storedCards));
     }
     return onStateChange(store, selectCards, cards => {
         if (cards !== undefined && !isSameJson(cards, selectStoredCards(store.getState()))) {
-            store.dispatch(feedCopySaved(cards));
+            store.dispatch(feedCacheSaved(cards));
         }
     });
 }
