@@ -49,16 +49,18 @@ export function launchApp(user, phone = createPhone()) {
     });
 }
 
-/**
- * Launches the app as `user-1` on a stalled network, so no emulator is needed. The phone's stored state is the result
- * of `actions`, applied after the user's profile and account.
- */
+/** Like `launchStalledApp`, with the stored state that results from the user's profile, their account and `actions`. */
 export function launchCachedApp(actions = [], phone = createPhone()) {
     const state = [profileReceived(buildProfile()), accountReceived(buildAccount()), ...actions].reduce(
         rootReducer,
         undefined,
     );
     PERSISTED_SLICE_NAMES.forEach(sliceName => saveSlice(phone.storage, 'user-1', sliceName, state[sliceName]));
+    return launchStalledApp(phone);
+}
+
+/** Launches the app as `user-1` on a stalled network, so no emulator is needed. */
+export function launchStalledApp(phone) {
     phone.storage.setItem(SIGNED_IN_USER_KEY, 'user-1');
     phone.networkMonitor.setMode('stalled');
     // On a stalled network, Firebase Auth never reports its user.
