@@ -10,20 +10,17 @@ export interface LinkHandler {
 
 /** Opens join links. The router holds one back until the user has signed in. */
 export function createLinkHandler(links: Links, router: Router): LinkHandler {
-    const handledUrls = new Set<string>();
-
     function openUrl(url: string): void {
         if (isJoinUrl(url)) {
-            handledUrls.add(url);
             router.push({name: 'Groups/Invitation', inviteCode: parseJoinLink(url)});
         }
     }
 
     return {
         async openInitialUrl() {
-            // iOS also reports the initial URL as an event, and Android repeats it when it recreates the activity.
+            // iOS also reports the initial URL as an event. The router opens a repeated route once.
             const url = await links.getInitialUrl();
-            if (url !== null && !handledUrls.has(url)) {
+            if (url !== null) {
                 openUrl(url);
             }
         },

@@ -28,6 +28,8 @@ export const groupSchema = z.object({
     owner_id: idSchema,
     owner_name: z.string(),
     member_count: z.int(),
+    /** That of the `createGroup` call. */
+    request_id: idSchema.optional(),
     created_at: timestampSchema,
 });
 
@@ -70,6 +72,11 @@ export type MemberRequest = z.infer<typeof memberRequestSchema>;
 
 export interface CreateGroupResult extends GroupInvite {
     group_id: string;
+}
+
+export interface RemoveMemberResult {
+    /** False means that the call changed nothing, not even the invite code. */
+    was_member: boolean;
 }
 
 export function isDiscoverable(tags: string[]): boolean {

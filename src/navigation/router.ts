@@ -2,7 +2,7 @@ import {shallowEqual} from 'react-redux';
 import {combineUnsubscribes, createEmitter, type Unsubscribe} from '../platform/subscription';
 import {type Navigator, type ScreenInstance} from './navigator';
 import {type Route} from './routes';
-import {type TabName} from './tabs';
+import {isTabRoot, type TabName} from './tabs';
 
 export interface Router {
     /**
@@ -12,8 +12,10 @@ export interface Router {
     push(route: Route): void;
     /** Pops the selected tab to its root, then opens `route` if one is given. */
     resetStack(route?: Route): Promise<void>;
-    /** Pops the selected tab and `tabName` to their roots, and selects `tabName`. */
-    openTab(tabName: TabName): Promise<void>;
+    /** Pops the selected tab and `tabName` to their roots, selects `tabName`, and opens `route` there if one is given. */
+    openTab(tabName: TabName, route?: Route): Promise<void>;
+    /** Returns the routes of the selected tab from its root up, in the background too. */
+    getStackRoutes(): Route[];
     getVisibleScreen(): ScreenInstance | null;
     onVisibleScreenChange(listener: () => void): Unsubscribe;
     dispose(): void;
@@ -21,6 +23,7 @@ export interface Router {
 
 export function createRouter(navigator: Navigator): Router {
     const visibleScreenChanges = createEmitter();
+    const stacksByTabName = new Map<TabName | null, ScreenInstance[]>();
     let visibleScreen: ScreenInstance | null = null;
     let selectedTabName: TabName | null = null;
     let topRoute: Route | null = null;
@@ -47,13 +50,20 @@ export function createRouter(navigator: Navigator): Router {
         }
     }
 
-    async function openTab(tabName: TabName): Promise<void> {
+    async function openTab(tabName: TabName, route?: Route): Promise<void> {
         await resetStack();
         await navigator.popToRoot(tabName);
         navigator.selectTab(tabName);
+        if (route !== undefined) {
+            navigator.push(tabName, route);
+        }
     }
 
     function handleScreenAppear(screen: ScreenInstance): void {
+        const stack = isTabRoot(screen.route) ? [] : (stacksByTabName.get(screen.tabName) ?? []);
+        // A screen that appears again has had those above it popped.
+        const index = stack.findIndex(({componentId}) => componentId === screen.componentId);
+        stacksByTabName.set(screen.tabName, index === -1 ? [...stack, screen] : stack.slice(0, index + 1));
         visibleScreen = screen;
         selectedTabName = screen.tabName;
         topRoute = screen.route;
@@ -74,6 +84,7 @@ export function createRouter(navigator: Navigator): Router {
         push,
         resetStack,
         openTab,
+        getStackRoutes: () => stacksByTabName.get(selectedTabName)?.map(screen => screen.route) ?? [],
         getVisibleScreen: () => visibleScreen,
         onVisibleScreenChange: visibleScreenChanges.subscribe,
         dispose: combineUnsubscribes(

@@ -1,6 +1,6 @@
 import {type Firestore} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
-import {memberRequestSchema} from '../../../src/entities/group';
+import {memberRequestSchema, type RemoveMemberResult} from '../../../src/entities/group';
 import {type Callable, defineCallable} from '../common/callable';
 import {runCleanupJob} from './cleanupJobs';
 import {replaceInviteCode} from './inviteCodes';
@@ -12,9 +12,9 @@ import {readOwnedGroup, runCallerTransaction} from './transaction';
  * Takes `user_id` and their submissions out of the group, and replaces the invite code that they know. When `user_id`
  * is not a member, it succeeds and keeps the code.
  */
-export function defineRemoveMember(firestore: Firestore): Callable<void> {
+export function defineRemoveMember(firestore: Firestore): Callable<RemoveMemberResult> {
     return defineCallable(firestore, memberRequestSchema, async (caller, {group_id, user_id}) => {
-        await runCallerTransaction(firestore, caller.id, async context => {
+        const was_member = await runCallerTransaction(firestore, caller.id, async context => {
             const group = await readOwnedGroup(context, group_id, caller.id);
             if (user_id === group.owner_id) {
                 throw new HttpsError('failed-precondition', `user_id ${user_id} is the owner of group_id ${group_id}`);
@@ -24,7 +24,9 @@ export function defineRemoveMember(firestore: Firestore): Callable<void> {
                 await replaceInviteCode(context, group_id);
                 removeUserFromGroup(context, group, user_id);
             }
+            return member.exists;
         });
         await runCleanupJob(firestore, {group_id, user_id});
+        return {was_member};
     });
 }

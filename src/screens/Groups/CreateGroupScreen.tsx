@@ -1,30 +1,31 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {type CreateGroupResult, GROUP_LIMIT_MESSAGE, type GroupDetails} from '../../entities/group';
-import {EMPTY_GROUP_DRAFT} from '../../entities/groupDraft';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useUnmountEffect} from '../../hooks/useUnmountEffect';
 import {useCreateGroupMutation, useUpdateGroupMutation} from '../../store/groups/groupsApi';
-import {groupDraftSaved, selectGroupDraft} from '../../store/groups/groupsSlice';
+import {EMPTY_GROUP_CREATION, groupCreationChanged, selectGroupCreation} from '../../store/groups/groupsSlice';
 import {GroupForm} from './GroupForm';
 import {type MutationResult, useGroupRequest} from './useGroupRequest';
 import {useOpenGroup} from './useOpenGroup';
 
 export function CreateGroupScreen(): ReactElement {
     const dispatch = useAppDispatch();
-    const [draft, setDraft] = useState(useAppSelector(selectGroupDraft));
-    const [requestId] = useState(() => generateUuid());
+    const [creation, setCreation] = useState(useAppSelector(selectGroupCreation));
     const [groupId, setGroupId] = useState<string>();
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
     const {isPending, sendRequest} = useGroupRequest(setErrorMessage);
-    const [sendCreate, {isUninitialized: isFirstAttempt}] = useCreateGroupMutation();
+    const [sendCreate] = useCreateGroupMutation();
     const [sendUpdate] = useUpdateGroupMutation();
     useOpenGroup(groupId);
-    useUnmountEffect(() => dispatch(groupDraftSaved(groupId === undefined ? draft : EMPTY_GROUP_DRAFT)));
+    useEffect(() => {
+        dispatch(groupCreationChanged(groupId === undefined ? creation : EMPTY_GROUP_CREATION));
+    }, [dispatch, groupId, creation]);
 
     async function createGroup(details: GroupDetails): Promise<MutationResult<CreateGroupResult>> {
-        const result = await sendCreate({request_id: requestId, ...details});
-        if (isFirstAttempt || result.data === undefined) {
+        const request_id = creation.request_id ?? generateUuid();
+        setCreation({...creation, request_id});
+        const result = await sendCreate({request_id, ...details});
+        if (creation.request_id === null || result.data === undefined) {
             return result;
         }
         // An attempt whose reply was lost may have created the group with the details that the form held then.
@@ -40,8 +41,8 @@ export function CreateGroupScreen(): ReactElement {
 
     return (
         <GroupForm
-            draft={draft}
-            onChange={setDraft}
+            draft={creation.draft}
+            onChange={draft => setCreation({...creation, draft})}
             submitLabel="Create group"
             onSubmit={submitDetails}
             isPending={isPending || groupId !== undefined}

@@ -4,7 +4,6 @@ import {type GroupDetails} from '../../entities/group';
 import {buildGroupDraft} from '../../entities/groupDraft';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppDispatch} from '../../hooks/useStore';
-import {useUnmountEffect} from '../../hooks/useUnmountEffect';
 import {useUpdateGroupMutation} from '../../store/groups/groupsApi';
 import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
 import {GroupForm} from './GroupForm';
@@ -22,7 +21,9 @@ export function EditGroupForm({entry}: Props): ReactElement {
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
     const {isPending, sendRequest} = useGroupRequest(setErrorMessage);
     const [sendUpdate, {isSuccess}] = useUpdateGroupMutation();
-    useUnmountEffect(() => dispatch(groupEntryChanged({groupId: group.id, draft: isSuccess ? null : draft})));
+    useEffect(() => {
+        dispatch(groupEntryChanged({groupId: group.id, draft: isSuccess ? null : draft}));
+    }, [dispatch, group.id, isSuccess, draft]);
 
     useEffect(() => {
         if (isSuccess) {

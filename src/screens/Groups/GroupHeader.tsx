@@ -7,10 +7,9 @@ import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {type FeedPage} from '../../entities/feed';
-import {type Submission} from '../../entities/submission';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
+import {type VisibleFeed} from '../../store/feed/feedSelectors';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {InviteCard} from './InviteCard';
 import {MembersCard} from './MembersCard';
@@ -22,7 +21,7 @@ import {useIsGroupOwner} from './useIsGroupOwner';
 interface Props {
     entry: GroupEntry;
     /** Undefined until the group's posts have loaded. */
-    feed: FeedPage<Submission> | undefined;
+    feed: VisibleFeed | undefined;
 }
 
 export function GroupHeader({entry, feed}: Props): ReactElement {
@@ -54,15 +53,16 @@ export function GroupHeader({entry, feed}: Props): ReactElement {
                 </ChipGroup>
             </View>
             {isOwner ? (
-                <InviteCard entry={entry} />
+                // A new key restarts the card's listener, which restores a code that a failed request has cleared.
+                <InviteCard key={String(entry.invite_code === null)} entry={entry} />
             ) : (
                 <ListCard>
                     <ListRow
                         title="You're a member"
                         onPress={() => openProfile(group.owner_id)}
                         subtitle={`To invite someone, ask ${group.owner_name} for the code`}
-                        trailing={<Button label="Leave" variant="text" onPress={actions.leaveGroup} />}
                     />
+                    <Button label="Leave" variant="text" onPress={actions.leaveGroup} />
                 </ListCard>
             )}
             <MembersCard entry={entry} feed={feed} />

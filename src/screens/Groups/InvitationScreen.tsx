@@ -2,14 +2,12 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {ListSkeleton} from '../../components/ListSkeleton';
+import {LoadingState} from '../../components/LoadingState';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {formatJoinRefusal, type GroupPreviewResult} from '../../entities/groupJoin';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {useGetGroupPreviewQuery} from '../../store/groups/groupsApi';
 import {InvitationPreview} from './InvitationPreview';
 import {useOpenGroup} from './useOpenGroup';
@@ -23,8 +21,10 @@ interface Props {
 export function InvitationScreen({inviteCode}: Props): ReactElement {
     const {router} = useDependencies();
     const closeScreen = useCloseScreen();
-    const isOnline = useAppSelector(selectIsOnline);
-    const query = useGetGroupPreviewQuery(inviteCode === null ? skipToken : {invite_code: inviteCode});
+
+    const query = useGetGroupPreviewQuery(inviteCode === null ? skipToken : {invite_code: inviteCode}, {
+        refetchOnFocus: true,
+    });
     const result: GroupPreviewResult | undefined = inviteCode === null ? {status: 'invalid_code'} : query.data;
     useOpenGroup(result?.status === 'already_member' ? result.group_id : undefined);
 
@@ -46,11 +46,14 @@ export function InvitationScreen({inviteCode}: Props): ReactElement {
                 </EmptyState>
             );
         }
-        const hasFailed = !isOnline || (query.isError && !query.isFetching);
-        return hasFailed ? (
-            <ErrorState subject="this invitation" onRetry={query.refetch} />
-        ) : (
-            <ListSkeleton rowCount={1} />
+        const hasFailed = query.isError && !query.isFetching;
+        return (
+            <LoadingState
+                subject="this invitation"
+                hasFailed={hasFailed}
+                onRetry={query.refetch}
+                skeleton={<ListSkeleton rowCount={1} />}
+            />
         );
     }
 

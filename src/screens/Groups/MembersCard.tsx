@@ -3,19 +3,19 @@ import {AvatarStack} from '../../components/AvatarStack';
 import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
-import {type FeedPage, formatWeeklyAuthorCount} from '../../entities/feed';
-import {type Submission} from '../../entities/submission';
+import {formatWeeklyAuthorCount} from '../../entities/feed';
 import {formatCount} from '../../entities/text';
 import {getLocalWeekStartMs} from '../../entities/week';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentWeekDate} from '../../store/calendar/calendarSlice';
+import {type VisibleFeed} from '../../store/feed/feedSelectors';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {useFirstMembers} from './useFirstMembers';
 
 interface Props {
     entry: GroupEntry;
-    feed: FeedPage<Submission> | undefined;
+    feed: VisibleFeed | undefined;
 }
 
 const MAX_AVATAR_COUNT = 4;
@@ -24,7 +24,8 @@ export function MembersCard({entry: {group, members: cachedMembers}, feed}: Prop
     const {router} = useDependencies();
     const members = useFirstMembers(group.id, MAX_AVATAR_COUNT).data ?? cachedMembers?.slice(0, MAX_AVATAR_COUNT);
     const weekStartMs = getLocalWeekStartMs(useAppSelector(selectCurrentWeekDate));
-    const activityText = feed && formatWeeklyAuthorCount(feed, weekStartMs);
+    const activityText =
+        feed && formatWeeklyAuthorCount({...feed, entries: [...feed.newEntries, ...feed.entries]}, weekStartMs);
     const invitationText = group.member_count === 1 ? 'Just you so far. Share the code!' : undefined;
     return (
         <ListCard>

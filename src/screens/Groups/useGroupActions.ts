@@ -1,4 +1,4 @@
-import {type Group, type GroupRequest, type Member} from '../../entities/group';
+import {type Group, type GroupInvite, type GroupRequest, type Member} from '../../entities/group';
 import {useAppDispatch} from '../../hooks/useStore';
 import {
     useDeleteGroupMutation,
@@ -42,24 +42,30 @@ export function useGroupActions(group: Group): GroupActions {
     const request: GroupRequest = {group_id: group.id};
 
     function sendExit(mutate: (request: GroupRequest) => Promise<MutationResult<null>>): Promise<MutationResult<null>> {
-        dispatch(groupEntryChanged({groupId: group.id, is_exit_requested: true}));
+        dispatch(groupEntryChanged({groupId: group.id, exit_requested_at_ms: Date.now()}));
         return mutate(request);
+    }
+
+    /** A request without a reply may have replaced the code, so its failure also removes the cached one. */
+    async function replaceInviteCode(): Promise<MutationResult<GroupInvite>> {
+        const result = await sendRegenerate(request);
+        dispatch(groupEntryChanged({groupId: group.id, invite_code: result.data?.invite_code ?? null}));
+        return result;
     }
 
     return {
         isPending,
         async regenerateInviteCode() {
-            const invite = await sendRequest(() => sendRegenerate(request), {confirmation: REGENERATE_CONFIRMATION});
-            if (invite !== undefined) {
-                dispatch(groupEntryChanged({groupId: group.id, invite_code: invite.invite_code}));
-            }
+            await sendRequest(replaceInviteCode, {confirmation: REGENERATE_CONFIRMATION});
         },
         async removeMember(member) {
-            await sendRequest(
-                () => {
+            await sendRequest<object>(
+                async () => {
                     // The server replaces the code, so the cached one must not be shared again.
                     dispatch(groupEntryChanged({groupId: group.id, invite_code: null}));
-                    return sendRemove({...request, user_id: member.user_id});
+                    const result = await sendRemove({...request, user_id: member.user_id});
+                    // Someone who left just before their removal still knows the code.
+                    return result.data?.was_member === false ? replaceInviteCode() : result;
                 },
                 {confirmation: buildRemoveConfirmation(member)},
             );

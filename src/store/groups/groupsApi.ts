@@ -5,6 +5,7 @@ import {
     type GroupInvite,
     type GroupRequest,
     type MemberRequest,
+    type RemoveMemberResult,
     type UpdateGroupRequest,
 } from '../../entities/group';
 import {type GroupPreviewResult, type JoinGroupResult, type JoinRequest} from '../../entities/groupJoin';
@@ -32,7 +33,7 @@ const groupsApi = api.injectEndpoints({
         regenerateInviteCode: build.mutation<GroupInvite, GroupRequest>({
             query: buildCallableQuery('regenerateInviteCode'),
         }),
-        removeMember: build.mutation<null, MemberRequest>({query: buildCallableQuery('removeMember')}),
+        removeMember: build.mutation<RemoveMemberResult, MemberRequest>({query: buildCallableQuery('removeMember')}),
         transferOwnership: build.mutation<null, MemberRequest>({query: buildCallableQuery('transferOwnership')}),
         leaveGroup: build.mutation<null, GroupRequest>({query: buildCallableQuery('leaveGroup')}),
         deleteGroup: build.mutation<null, GroupRequest>({query: buildCallableQuery('deleteGroup')}),

@@ -9,21 +9,29 @@ export interface GroupEntry {
     members: Member[] | null;
     /** Null unless the user owns the group and has opened it. */
     invite_code: string | null;
-    /** The unsaved changes that the edit form held when it was closed. */
+    /** The unsaved changes of the edit form. */
     draft: GroupDraft | null;
-    /** True once the user has asked to leave or delete the group. A request that times out can still commit. */
-    is_exit_requested: boolean;
+    /** When the user last asked to leave or delete the group, or 0. A request that times out can still commit. */
+    exit_requested_at_ms: number;
+}
+
+export interface GroupCreation {
+    draft: GroupDraft;
+    /** Null before the first attempt. Later attempts repeat it, so that they create no second group. */
+    request_id: string | null;
 }
 
 interface GroupsState {
     entries_by_id: Record<string, GroupEntry>;
-    /** What the form for a new group held when it was closed. */
-    draft: GroupDraft;
+    /** The state of the form for a new group. */
+    creation: GroupCreation;
 }
 
 type GroupEntryChanges = {groupId: string} & Partial<Omit<GroupEntry, 'group'>>;
 
-const initialState: GroupsState = {entries_by_id: {}, draft: EMPTY_GROUP_DRAFT};
+export const EMPTY_GROUP_CREATION: GroupCreation = {draft: EMPTY_GROUP_DRAFT, request_id: null};
+
+const initialState: GroupsState = {entries_by_id: {}, creation: EMPTY_GROUP_CREATION};
 
 export const groupsSlice = createSlice({
     name: 'groups',
@@ -36,7 +44,7 @@ export const groupsSlice = createSlice({
                 members: entry?.members ?? null,
                 invite_code: entry?.group.owner_id === group.owner_id ? entry.invite_code : null,
                 draft: entry?.draft ?? null,
-                is_exit_requested: entry?.is_exit_requested ?? false,
+                exit_requested_at_ms: entry?.exit_requested_at_ms ?? 0,
             };
         },
         groupEntryChanged(state, {payload: {groupId, ...changes}}: PayloadAction<GroupEntryChanges>) {
@@ -45,8 +53,8 @@ export const groupsSlice = createSlice({
                 Object.assign(entry, changes);
             }
         },
-        groupDraftSaved(state, {payload: draft}: PayloadAction<GroupDraft>) {
-            state.draft = draft;
+        groupCreationChanged(state, {payload: creation}: PayloadAction<GroupCreation>) {
+            state.creation = creation;
         },
     },
     extraReducers: builder =>
@@ -56,14 +64,18 @@ export const groupsSlice = createSlice({
                 .forEach(groupId => delete state.entries_by_id[groupId]);
         }),
     selectors: {
-        selectGroupDraft: state => state.draft,
+        /** Empty once the group exists, even if the reply to its request was lost. */
+        selectGroupCreation: ({creation, entries_by_id}) =>
+            Object.values(entries_by_id).some(({group}) => group.request_id === creation.request_id)
+                ? EMPTY_GROUP_CREATION
+                : creation,
         selectGroupEntries: state => state.entries_by_id,
         selectGroupEntry: (state, groupId: string): GroupEntry | undefined => state.entries_by_id[groupId],
     },
 });
 
-export const {groupDraftSaved, groupEntryChanged, groupReceived} = groupsSlice.actions;
-export const {selectGroupDraft, selectGroupEntries, selectGroupEntry} = groupsSlice.selectors;
+export const {groupCreationChanged, groupEntryChanged, groupReceived} = groupsSlice.actions;
+export const {selectGroupCreation, selectGroupEntries, selectGroupEntry} = groupsSlice.selectors;
 
 /** The cached groups that the account lists, sorted by name. */
 export const selectGroups = createSelector([selectAccount, selectGroupEntries], (account, entries): Group[] =>

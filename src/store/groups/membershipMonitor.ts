@@ -1,7 +1,11 @@
+import {MINUTE_MS} from '../../entities/time';
 import {type Unsubscribe} from '../../platform/subscription';
 import {onStateChange} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {type GroupEntry, selectGroupEntries} from './groupsSlice';
+
+/** A membership that ends later than this after the user's request to leave was ended by the owner. */
+const MAX_EXIT_DELAY_MS = 2 * MINUTE_MS;
 
 /** Returns to the list of groups when the user's membership of the visible group ends. */
 export function startMembershipMonitor(store: AppStore, {dialogs, router}: SessionContext): Unsubscribe {
@@ -12,9 +16,9 @@ export function startMembershipMonitor(store: AppStore, {dialogs, router}: Sessi
         return route !== undefined && 'groupId' in route && route.groupId === groupId;
     }
 
-    function closeGroup({group, is_exit_requested}: GroupEntry): void {
+    function closeGroup({group, exit_requested_at_ms}: GroupEntry): void {
         router.openTab('Groups');
-        if (!is_exit_requested) {
+        if (Date.now() - exit_requested_at_ms > MAX_EXIT_DELAY_MS) {
             dialogs.showMessage({
                 title: `You're no longer in “${group.name}”`,
                 message: 'The owner has removed you or deleted the group. Your own posts are still on your profile.',

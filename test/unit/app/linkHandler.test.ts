@@ -29,30 +29,14 @@ test('createLinkHandler ignores the sign-in redirect', () => {
     expect(router.push).not.toHaveBeenCalled();
 });
 
-test('openInitialUrl skips a URL that has already arrived as an event', async () => {
+test('openInitialUrl opens the same link at a second launch', async () => {
     links.initialUrl = JOIN_URL;
-    links.incomingUrls.emit(JOIN_URL);
 
     await linkHandler.openInitialUrl();
+    await linkHandler.openInitialUrl();
 
-    expect(router.push).toHaveBeenCalledTimes(1);
+    expect(router.push).toHaveBeenCalledTimes(2);
 });
-
-test.each([
-    ['the same URL', JOIN_URL, 1],
-    ['another URL', 'sauteday://join/ABCD2345', 2],
-])(
-    'openInitialUrl, after a second launch with %s, has opened the invitation once for each URL',
-    async (_, url, pushCount) => {
-        links.initialUrl = JOIN_URL;
-        await linkHandler.openInitialUrl();
-        links.initialUrl = url;
-
-        await linkHandler.openInitialUrl();
-
-        expect(router.push).toHaveBeenCalledTimes(pushCount);
-    },
-);
 
 test('createLinkHandler opens a link that the user taps again', () => {
     links.incomingUrls.emit(JOIN_URL);
