@@ -90,7 +90,7 @@ export function buildJoinLink(inviteCode: string): string {
 /** Returns the text to share. It does not rely on the link, which some messaging apps show as plain text. */
 export function formatInvitation({groupName, inviteCode, downloadUrl}: Invitation): string {
     return [
-        `Come and cook with me in “${groupName}” on Sautéday. There’s a new recipe to try together every Saturday.`,
+        `Come and cook with me in “${groupName}” on Sautéday. There's a new recipe to try together every Saturday.`,
         '',
         `1. Get the app: ${downloadUrl}`,
         '2. Sign in, open Groups and tap “Join with code”',

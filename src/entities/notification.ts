@@ -81,8 +81,8 @@ export function formatNotification(content: NotificationContent): NotificationTe
             return {title: `${content.actor_name} posted in ${content.group_name}`, body: content.challenge_title};
         case 'saturday_drop':
             return {
-                title: 'This week’s challenge is here',
-                body: content.challenge?.title ?? 'Come and see what we’re all cooking.',
+                title: "This week's challenge is here",
+                body: content.challenge?.title ?? "Come and see what we're all cooking.",
             };
         case 'friday_reminder':
             return content.current_streak > 0
@@ -91,7 +91,7 @@ export function formatNotification(content: NotificationContent): NotificationTe
                       body: 'Finish any recipe before midnight on Friday and the week counts.',
                   }
                 : {
-                      title: 'There’s still time to cook this week',
+                      title: "There's still time to cook this week",
                       body: 'Finish any recipe before midnight on Friday to start a streak.',
                   };
     }

@@ -47,7 +47,7 @@ export function formatTimerStatus(timer: Timer, nowMs: number): string {
 }
 
 export function formatAlertTitle({label}: TimerDefinition): string {
-    return `Time’s up: ${label}`;
+    return `Time's up: ${label}`;
 }
 
 /** Returns "Step 4 · 7 min" or "Your timer · 5 min". */

@@ -27,7 +27,7 @@ export interface ListedNotification extends NotificationPayload {
 }
 
 export interface NotificationResponse {
-    /** `dismiss` is the Dismiss button or a swipe. `extend` is the "+1 min" button of a timer's alert. */
+    /** `dismiss` is the Dismiss button or, on iOS, a swipe. `extend` is the "+1 min" button of a timer's alert. */
     action: 'open' | 'dismiss' | 'extend';
     notification: NotificationPayload;
 }
@@ -55,4 +55,7 @@ export interface PushService {
     /** Resolves to false when Android denies exact alarms, which is the default from Android 14. */
     canScheduleExactAlarms(): Promise<boolean>;
     openExactAlarmSettings(): Promise<void>;
+    /** Resolves to true when the user has turned off the timer alerts alone, which only Android allows. */
+    isTimerChannelBlocked(): Promise<boolean>;
+    openTimerChannelSettings(): Promise<void>;
 }

@@ -20,4 +20,4 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export const MAX_FONT_SCALE = 2;
 
 /** The limit for timers and bars that never scroll away. Larger text would leave no room for the screen's content. */
-export const MAX_PINNED_FONT_SCALE = 1.25;
+export const MAX_FIXED_FONT_SCALE = 1.25;

@@ -2,6 +2,7 @@ import {act, fireEvent, waitFor} from '@testing-library/react-native';
 import {formatInviteCode} from '../../src/entities/inviteCode';
 import {callFunction} from '../../src/services/callable';
 import {launchApp} from '../support/app';
+import {assertDocument} from '../support/assertions';
 import {createUser, readDocument} from '../support/backend';
 import {createGroup} from '../support/groups';
 import {openGroup, submitInviteCode, typeGroupName} from '../support/groupScreens';
@@ -159,4 +160,20 @@ test('an owner who leaves through a transfer leaves the group to the new owner',
 
     await findText(EMPTY_LIST_TITLE);
     expect(await readDocument(`groups/${groupId}`)).toMatchObject({owner_name: 'Jo', member_count: 1});
+});
+
+test('the form for a new group is empty again once a request whose reply was lost has created it', async () => {
+    const user = await createUser();
+    const app = await launchApp(user);
+    await typeGroupName('Saturday Bakers');
+    app.networkMonitor.setMode('dropping_replies');
+    await pressButton('Create group');
+    await assertDocument(`accounts/${user.id}`, {group_ids: [expect.any(String)]});
+    await pressBarButton('Back');
+    app.networkMonitor.setMode('online');
+    await findText('Saturday Bakers');
+
+    await pressButton(/^Create/);
+
+    expect(getScreen().getByLabelText('Group name')).toHaveDisplayValue('');
 });

@@ -21,7 +21,9 @@ beforeEach(async () => {
 async function receiveCommentAlert(app) {
     const commenter = await createUser({profile: {display_name: '<b>Jo</b>'}});
     await assertStoredState(app, author, {notifications: {inbox: []}});
-    await writeEntities(`submissions/${post.id}/comments`, [buildComment({user_id: commenter.id})]);
+    await writeEntities(`submissions/${post.id}/comments`, [
+        buildComment({user_id: commenter.id, created_at: Date.now()}),
+    ]);
     await waitFor(() => expect(app.pushService.getDisplayed('social')).toHaveLength(1));
     return app.pushService.getDisplayed('social')[0];
 }

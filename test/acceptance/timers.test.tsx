@@ -19,6 +19,6 @@ test('a 90 s step timer notifies at 90 s while the app is in the background', as
     getNow.mockReturnValue(startMs + 90_000);
 
     expect(app.pushService.getDeliveries('timer_alerts')).toMatchObject([
-        {title: 'Time’s up: Knead', deliveryTimeMs: startMs + 90_000},
+        {title: "Time's up: Knead", deliveryTimeMs: startMs + 90_000},
     ]);
 });

@@ -1,7 +1,7 @@
 import {createCookingUser} from './support/backend';
 import {expect, test} from './support/fixtures';
 
-test('two people who cook side by side see each other and each other’s notes', async ({openApp}) => {
+test("two people who cook side by side see each other and each other's notes", async ({openApp}) => {
     async function startCooking(display_name) {
         const app = await openApp(await createCookingUser({'rosemary-focaccia': 1}, {display_name}));
         await app.pressButton(/Still cooking/);

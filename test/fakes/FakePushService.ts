@@ -70,6 +70,10 @@ export class FakePushService {
     canScheduleExactAlarms = async () => this.hasExactAlarms;
     openExactAlarmSettings = jest.fn(async () => {});
 
+    isTimerChannelBlocked = jest.fn(async () => false);
+
+    openTimerChannelSettings = jest.fn(async () => {});
+
     /** Each getter returns every channel's notifications when `channel` is undefined. */
     getScheduled(channel) {
         this.#deliverDueNotifications();

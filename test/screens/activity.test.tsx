@@ -60,7 +60,7 @@ test('a Saturday entry opens its recipe', async () => {
     await launchCachedApp([...buildCacheActions(), inboxReceived([entry])]);
     await pressBarButton('Activity, unread');
 
-    await pressButton(/This week’s challenge is here/);
+    await pressButton(/This week's challenge is here/);
 
     expect(await findText('Ingredients')).toBeOnTheScreen();
 });

@@ -92,7 +92,7 @@ test('Unblock removes the person from Blocked people', async () => {
 
     await pressButton('Unblock Tom');
 
-    expect(await findText('You haven’t blocked anyone')).toBeOnTheScreen();
+    expect(await findText("You haven't blocked anyone")).toBeOnTheScreen();
 });
 
 test('"Contact us" in the guidelines starts an email to the configured address', async () => {
@@ -114,7 +114,7 @@ test('"Contact us" copies the address on a phone with no mail app', async () => 
 });
 
 test.each([
-    [1, 'Will be deleted: you’re its only member'],
+    [1, "Will be deleted: you're its only member"],
     [3, 'Passes to its longest-standing member'],
 ])('Delete account says of an owned group of %d "%s"', async (member_count, expected) => {
     await launchSettings([

@@ -77,12 +77,12 @@ describe('with the notification permission denied', () => {
 
     describe('a timer that ends on another tab', () => {
         beforeEach(async () => {
-            await pressBarButton('Profile tab');
+            await pressBarButton('Feed tab');
             await advanceSeconds(5);
         });
 
         test('shows the banner', () => {
-            expect(getScreen().getByText('Time’s up: Fry')).toBeOnTheScreen();
+            expect(getScreen().getByText("Time's up: Fry")).toBeOnTheScreen();
         });
 
         test('vibrates', () => {
@@ -101,4 +101,15 @@ describe('with the notification permission denied', () => {
             expect(getScreen().getByRole('button', {name: 'Fry 1:00 left'})).toBeOnTheScreen();
         });
     });
+});
+
+test('a running timer offers the settings of a blocked "Timer alerts" channel', async () => {
+    const phone = createPhone();
+    phone.pushService.isTimerChannelBlocked.mockResolvedValue(true);
+    await launchWithTimers([buildRunningTimer()], phone);
+    await pressButton('Resume cooking');
+
+    await pressButton('Turn on');
+
+    expect(phone.pushService.openTimerChannelSettings).toHaveBeenCalledTimes(1);
 });

@@ -43,7 +43,7 @@ test('Settings', async ({openApp}) => {
     await captureText(app, 'Be kind', 'settings-guidelines');
     await app.pressButton('Back');
     await app.pressButton(/Blocked people/);
-    await captureText(app, 'You haven’t blocked anyone', 'settings-blocked-empty');
+    await captureText(app, "You haven't blocked anyone", 'settings-blocked-empty');
     await app.pressButton('Back');
     await app.setOffline(true);
     await app.screen.getByRole('switch', {name: 'Show me in cook-along'}).uncheck();
@@ -87,7 +87,7 @@ test('Delete account', async ({openApp}) => {
     const removeFault = await app.failRequests('deleteAccount');
     await app.pressButton('Delete my account');
     await app.pressAlertButton('Delete');
-    await captureText(app, 'We didn’t hear back', 'delete-account-failed');
+    await captureText(app, "We didn't hear back", 'delete-account-failed');
     await removeFault();
     await app.pressButton('Delete my account');
     await app.pressAlertButton('Delete');

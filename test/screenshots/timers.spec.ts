@@ -34,7 +34,7 @@ test('a step timer from idle to ended', async ({openApp}) => {
 
     await app.pressButton('Resume Simmer the sauce timer');
     await app.page.clock.fastForward('10:50');
-    await expect(app.screen.getByText('Time’s up: Simmer the sauce')).toBeVisible();
+    await expect(app.screen.getByText("Time's up: Simmer the sauce")).toBeVisible();
     await captureScreen(app.page, 'timer-ended');
 });
 
@@ -57,7 +57,7 @@ test('several timers in Cook Mode, on a tab and in their list', async ({openApp}
 
     await app.pressButton('Close');
     await app.page.clock.fastForward('04:00');
-    await expect(app.screen.getByText('Time’s up: Warm the bread')).toBeVisible();
+    await expect(app.screen.getByText("Time's up: Warm the bread")).toBeVisible();
     await captureScreen(app.page, 'timer-on-tab');
 
     await app.pressButton('Dismiss Warm the bread alert');

@@ -1,3 +1,4 @@
+import {Notification} from '../../../src/entities/notification';
 import {type Permissions} from '../../../src/platform/permissions';
 import {type LocalNotification, type NotificationResponse, type PushService} from '../../../src/platform/pushService';
 import {createEmitter} from '../../../src/platform/subscription';
@@ -58,6 +59,8 @@ export function createPushService(permissions: Permissions): PushService {
         listNotifications: async () =>
             [...entries.values()].map(({notification}) => ({...notification, hasPendingInexactAlarm: false})),
         onResponse: responses.subscribe,
+        isTimerChannelBlocked: async () => false,
+        openTimerChannelSettings: async () => {},
         canScheduleExactAlarms: async () => true,
         openExactAlarmSettings: () => permissions.openSettings(),
     };

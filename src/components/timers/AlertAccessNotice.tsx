@@ -6,7 +6,7 @@ import {enableNotifications} from '../../store/alerts/alertAccess';
 import {selectAlertAccess} from '../../store/alerts/alertAccessSlice';
 import {selectRunningTimerCount} from '../../store/timers/timersSlice';
 import {MIN_TOUCH_SIZE} from '../../styles/metrics';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -15,25 +15,37 @@ import {Touchable} from '../Touchable';
 export function AlertAccessNotice(): ReactElement | null {
     const dispatch = useAppDispatch();
     const {pushService} = useDependencies();
-    const {hasNotificationPermission, hasExactAlarms} = useAppSelector(selectAlertAccess);
+    const {hasNotificationPermission, hasExactAlarms, isTimerChannelBlocked} = useAppSelector(selectAlertAccess);
     const hasRunningTimer = useAppSelector(state => selectRunningTimerCount(state) > 0);
 
-    if (!hasRunningTimer || (hasNotificationPermission && hasExactAlarms)) {
+    const notice = [
+        {
+            isShown: !hasNotificationPermission,
+            message: "Notifications are off, so timers won't ring. Keep the app open.",
+            onPress: () => dispatch(enableNotifications()),
+        },
+        {
+            isShown: isTimerChannelBlocked,
+            message: "“Timer alerts” is off, so timers won't ring. Keep the app open.",
+            onPress: () => pushService.openTimerChannelSettings(),
+        },
+        {
+            isShown: !hasExactAlarms,
+            message: '“Alarms & reminders” is off, so timers may ring late.',
+            onPress: () => pushService.openExactAlarmSettings(),
+        },
+    ].find(({isShown}) => isShown);
+
+    if (!hasRunningTimer || notice === undefined) {
         return null;
     }
     return (
-        <Touchable
-            onPress={() =>
-                hasNotificationPermission ? pushService.openExactAlarmSettings() : dispatch(enableNotifications())
-            }
-            style={styles.notice}>
+        <Touchable onPress={notice.onPress} style={styles.notice}>
             <Icon name="bell-slash" size={14} color="primary" />
-            <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} style={styles.message}>
-                {hasNotificationPermission
-                    ? '“Alarms & reminders” is off, so timers may ring late.'
-                    : 'Notifications are off, so timers won’t ring. Keep the app open.'}
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.message}>
+                {notice.message}
             </Text>
-            <Text variant="captionBold" color="primary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            <Text variant="captionBold" color="primary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                 Turn on
             </Text>
         </Touchable>

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {formatDuration} from '../../entities/duration';
 import {getValidationMessage} from '../../entities/text';
 import {startTimer, type TimerDefinition} from '../../entities/timer';
@@ -29,7 +29,7 @@ export function CustomTimerSheet({cookId, stepIndex, onClose}: Props): ReactElem
     const dispatch = useAppDispatch();
     const {dialogs} = useDependencies();
     // One id for the sheet's lifetime, so a double tap starts one timer.
-    const [timerId] = useState(() => createUuid());
+    const [timerId] = useState(() => generateUuid());
     const [durationInput, setDurationInput] = useState<DurationInput>({hours: '', minutes: '', seconds: ''});
     const [labelInput, setLabelInput] = useState('');
     const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -60,7 +60,7 @@ export function CustomTimerSheet({cookId, stepIndex, onClose}: Props): ReactElem
             labelInput.trim() === '' ||
             (await dialogs.requestConfirmation({
                 title: 'Discard this timer?',
-                message: 'It hasn’t been started.',
+                message: "It hasn't been started.",
                 confirmLabel: 'Discard',
                 cancelLabel: 'Keep editing',
                 isDestructive: true,

@@ -6,7 +6,7 @@ import {formatAlertTitle} from '../../entities/timerText';
 import {useAppDispatch} from '../../hooks/useStore';
 import {openTimerStep, removeTimer, updateTimer} from '../../store/timers/timerThunks';
 import {CARD_RADIUS, MIN_TOUCH_SIZE} from '../../styles/metrics';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {TimerButton} from './TimerButton';
@@ -23,10 +23,10 @@ export function EndedTimerRow({timer}: Props): ReactElement {
     return (
         <View style={styles.row}>
             <Touchable onPress={() => dispatch(openTimerStep(timer))} style={styles.summary}>
-                <Text variant="bodyBold" color="onAccent" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+                <Text variant="bodyBold" color="onAccent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                     {formatAlertTitle(timer)}
                 </Text>
-                <Text variant="caption" color="onAccent" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+                <Text variant="caption" color="onAccent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                     {statusText}
                 </Text>
             </Touchable>

@@ -11,6 +11,7 @@ import {TimerButton} from './TimerButton';
 import {TimerControls} from './TimerControls';
 import {TimerDial} from './TimerDial';
 import {TimerReadout} from './TimerReadout';
+import {useHasJustChanged} from './useHasJustChanged';
 import {useUndoableRemoval} from './useUndoableRemoval';
 
 interface Props {
@@ -23,7 +24,8 @@ interface Props {
 const MIN_HEIGHT_FOR_DIAL = 760;
 
 /** The approximate height that each ended timer's banner takes from the screen. */
-const BANNER_ROW_HEIGHT = 80;
+const BANNER_ROW_HEIGHT = 96;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** The timer of a recipe step. Renders nothing for a step that has none. */
 export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null {
@@ -34,6 +36,8 @@ export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null
     const {removedTimer, removeWithUndo, restoreTimer} = useUndoableRemoval();
     const definition = timer ?? defineStepTimer(cookId, stepIndex, step);
     const isCompact = (height - bannerHeight) / Math.max(1, fontScale) < MIN_HEIGHT_FOR_DIAL;
+    // Pause replaces Start, and Start replaces Dismiss, so the second tap of a double tap would undo the first.
+    const isLocked = useHasJustChanged(timer === undefined, DOUBLE_TAP_INTERVAL_MS);
 
     if (definition === null) {
         return null;
@@ -41,7 +45,7 @@ export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null
     return (
         <Card style={isCompact && styles.compactCard}>
             {isCompact ? <TimerReadout timer={definition} /> : <TimerDial timer={definition} />}
-            <View style={[styles.buttons, !isCompact && styles.tallButtons]}>
+            <View style={[styles.buttons, !isCompact && styles.tallButtons, isLocked && styles.locked]}>
                 {timer === undefined && removedTimer?.id === definition.id && (
                     <TimerButton
                         label="Undo"
@@ -71,4 +75,5 @@ const styles = StyleSheet.create({
     compactCard: {padding: 12, paddingTop: 8, gap: 8},
     buttons: {flexDirection: 'row', gap: 8},
     tallButtons: {minHeight: CONTROL_HEIGHT},
+    locked: {pointerEvents: 'none'},
 });

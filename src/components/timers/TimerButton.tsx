@@ -3,7 +3,7 @@ import {type ReactElement} from 'react';
 import {type StyleProp, StyleSheet, useWindowDimensions, type ViewStyle} from 'react-native';
 import {type ColorName} from '../../styles/colors';
 import {CONTROL_RADIUS, MIN_TOUCH_SIZE} from '../../styles/metrics';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -37,7 +37,7 @@ export function TimerButton({label, accessibilityLabel, variant, icon, onPress, 
             onPress={() => onPress()}
             style={[styles.button, {backgroundColor: colors[background], borderColor: colors[border]}, style]}>
             {icon && fontScale <= 1 && <Icon name={icon} size={14} color={content} />}
-            <Text variant="bodyBold" color={content} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} numberOfLines={1}>
+            <Text variant="bodyBold" color={content} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={1}>
                 {label}
             </Text>
         </Touchable>

@@ -5,7 +5,7 @@ import {type Timer} from '../../entities/timer';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch} from '../../hooks/useStore';
 import {openTimerStep} from '../../store/timers/timerThunks';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -37,14 +37,14 @@ export function TimerChip({timer, isCondensed}: Props): ReactElement {
                 <Text
                     variant="captionBold"
                     color={color}
-                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                     style={styles.countdown}>
                     {countdownText}
                 </Text>
                 <Text
                     variant="caption"
                     color={color}
-                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                     numberOfLines={1}
                     style={styles.label}>
                     {timer.label}

@@ -1,7 +1,7 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type Timer, type TimerDefinition} from '../../entities/timer';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {Text} from '../Text';
 import {ProgressRing} from './ProgressRing';
 import {useTimerReading} from './useTimerReading';
@@ -22,7 +22,7 @@ export function TimerReadout({timer}: Props): ReactElement {
             <Text
                 variant="caption"
                 color="mutedText"
-                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                 numberOfLines={3}
                 style={styles.status}>
                 {statusText}

@@ -1,4 +1,5 @@
 import notifee, {type Event, EventType} from '@notifee/react-native';
+import {Platform} from 'react-native';
 import {
     type NotificationPayload,
     type NotificationResponse,
@@ -16,7 +17,9 @@ function getAction({type, detail}: Event): NotificationResponse['action'] | null
         case EventType.PRESS:
             return 'open';
         case EventType.DISMISSED:
-            return 'dismiss';
+            // On Android, Notifee numbers delete intents from 0 in each process. After a kill, the timeout of an
+            // older countdown can therefore be reported as the dismissal of a ringing alert.
+            return Platform.OS === 'ios' ? 'dismiss' : null;
         case EventType.ACTION_PRESS:
             return detail.pressAction?.id === 'extend' ? 'extend' : 'dismiss';
         default:

@@ -16,6 +16,7 @@ import {registerNotifeeHandlers} from './notifeeEvents';
 const MIN_TRIGGER_DELAY_MS = 2000;
 
 const INEXACT_ALARM_TYPE = AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+const TIMER_CHANNEL_ID = CHANNEL_OPTIONS.timer_alerts.androidChannel.id;
 
 async function canScheduleExactAlarms(): Promise<boolean> {
     const {android} = await notifee.getNotificationSettings();
@@ -86,5 +87,7 @@ export function createPushService(): PushService {
         listNotifications,
         canScheduleExactAlarms,
         openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+        isTimerChannelBlocked: () => notifee.isChannelBlocked(TIMER_CHANNEL_ID),
+        openTimerChannelSettings: () => notifee.openNotificationSettings(TIMER_CHANNEL_ID),
     };
 }

@@ -29,7 +29,7 @@ export function ActivityFallback({isLoaded, hasFailed, onRetry}: Props): ReactEl
         <EmptyState
             icon="bell"
             title="All quiet for now"
-            message="New challenges, your groups’ posts, and reactions and comments on your dishes will show up here.">
+            message="New challenges, your groups' posts, and reactions and comments on your dishes will show up here.">
             <Button label="Back to This Week" variant="secondary" onPress={closeScreen} />
         </EmptyState>
     );

@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatPresenceCounts, type PresenceSummary} from '../../entities/presence';
 import {MIN_TOUCH_SIZE} from '../../styles/metrics';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 interface Props {
     summary: PresenceSummary;
@@ -34,7 +34,7 @@ export function PresenceAvatars({summary, onPress}: Props): ReactElement {
                 <Text
                     variant="caption"
                     color="mutedText"
-                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                     numberOfLines={2}
                     style={styles.label}>
                     {formatPresenceCounts(summary)}

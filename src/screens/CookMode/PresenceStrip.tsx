@@ -9,7 +9,7 @@ import {type Subscription} from '../../hooks/useSubscription';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {selectEndedTimers} from '../../store/timers/timersSlice';
 import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../../styles/metrics';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {PresenceAvatars} from './PresenceAvatars';
 
 interface Props {
@@ -51,7 +51,7 @@ export function PresenceStrip({presence, onPress}: Props): ReactElement {
             <Text
                 variant="caption"
                 color="mutedText"
-                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                 style={styles.message}>
                 {message}
             </Text>

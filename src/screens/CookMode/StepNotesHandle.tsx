@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatStepNoteCount} from '../../entities/stepNote';
 import {CARD_RADIUS, MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../../styles/metrics';
-import {MAX_PINNED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {type StepNoteList} from './useStepNotes';
 
 interface Props {
@@ -34,7 +34,7 @@ export function StepNotesHandle({list: {items, totalCount}, onOpen}: Props): Rea
                     <DragHandle />
                     <View style={styles.row}>
                         <Icon name={hasFailedJob ? 'triangle-exclamation' : 'note-sticky'} color={color} />
-                        <Text variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+                        <Text variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                             {hasFailedJob ? 'Your note needs a look' : formatStepNoteCount(totalCount)}
                         </Text>
                     </View>

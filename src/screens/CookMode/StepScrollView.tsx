@@ -1,7 +1,8 @@
 import {makeStyles} from '@rneui/themed';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Icon} from '../../components/Icon';
+import {Touchable} from '../../components/Touchable';
 
 interface Props {
     children: ReactNode;
@@ -14,6 +15,7 @@ const INDICATOR_SIZE = 28;
 /** As tall as its content, until space runs out. An arrow then shows that the step continues below. */
 export function StepScrollView({children}: Props): ReactElement {
     const styles = useStyles();
+    const scrollViewRef = useRef<ScrollView>(null);
     const [viewportHeight, setViewportHeight] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
     const [scrollOffset, setScrollOffset] = useState(0);
@@ -21,6 +23,7 @@ export function StepScrollView({children}: Props): ReactElement {
     return (
         <View style={styles.container}>
             <ScrollView
+                ref={scrollViewRef}
                 alwaysBounceVertical={false}
                 scrollEventThrottle={100}
                 onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
@@ -30,9 +33,13 @@ export function StepScrollView({children}: Props): ReactElement {
                 {children}
             </ScrollView>
             {hasHiddenContent && (
-                <View style={styles.indicator}>
+                <Touchable
+                    aria-label="Show the rest of the step"
+                    hitSlop={8}
+                    onPress={() => scrollViewRef.current?.scrollTo({y: scrollOffset + 0.8 * viewportHeight})}
+                    style={styles.indicator}>
                     <Icon name="arrow-down" size={14} color="background" />
-                </View>
+                </Touchable>
             )}
         </View>
     );
@@ -51,6 +58,5 @@ const useStyles = makeStyles(({colors}) => ({
         justifyContent: 'center',
         borderRadius: INDICATOR_SIZE / 2,
         backgroundColor: colors.text,
-        pointerEvents: 'none',
     },
 }));

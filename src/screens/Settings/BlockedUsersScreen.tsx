@@ -19,8 +19,8 @@ export function BlockedUsersScreen(): ReactElement {
             <ScrollScreen>
                 <EmptyState
                     icon="user-shield"
-                    title="You haven’t blocked anyone"
-                    message="If you ever need to, open the menu on someone’s post or profile. We won’t tell them."
+                    title="You haven't blocked anyone"
+                    message="If you ever need to, open the menu on someone's post or profile. We won't tell them."
                 />
             </ScrollScreen>
         );
@@ -28,7 +28,7 @@ export function BlockedUsersScreen(): ReactElement {
     return (
         <ScrollScreen>
             <Text color="mutedText">
-                You don’t see these people’s posts, comments or notes, and they can’t comment on or react to your posts.
+                You don't see these people's posts, comments or notes, and they can't comment on or react to your posts.
             </Text>
             <ListCard>
                 {blockedUsers.map(user => (

@@ -14,7 +14,7 @@ export function ContactRow(): ReactElement {
             clipboard.copyText(config.contactEmail);
             dialogs.showMessage({
                 title: 'Address copied',
-                message: `We couldn’t open a mail app. Write to us at ${config.contactEmail}.`,
+                message: `We couldn't open a mail app. Write to us at ${config.contactEmail}.`,
             });
         }
     }

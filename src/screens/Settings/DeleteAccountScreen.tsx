@@ -38,7 +38,7 @@ export function DeleteAccountScreen(): ReactElement {
     const footer = (
         <>
             {!isOnline && <IconLabel icon="wifi" text="Go online to delete your account." color="mutedText" />}
-            {isOnline && isError && <ErrorMessage text="We didn’t hear back. Check your connection and try again." />}
+            {isOnline && isError && <ErrorMessage text="We didn't hear back. Check your connection and try again." />}
             <Button
                 label="Delete my account"
                 isDisabled={!isOnline}
@@ -50,7 +50,7 @@ export function DeleteAccountScreen(): ReactElement {
 
     return (
         <ScrollScreen footer={footer}>
-            <Text variant="title">This can’t be undone</Text>
+            <Text variant="title">This can't be undone</Text>
             <Text color="mutedText">All of this disappears at once, and is erased for good within 30 days.</Text>
             <ListCard>
                 {DELETED_DATA.map(({icon, title, text}) => (

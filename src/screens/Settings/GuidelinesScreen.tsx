@@ -15,21 +15,21 @@ const GUIDELINES: {icon: IconName; title: string; text: string}[] = [
     {
         icon: 'lock',
         title: 'Respect privacy',
-        text: 'What’s posted in a group stays there. Ask before showing other people.',
+        text: "What's posted in a group stays there. Ask before showing other people.",
     },
     {
         icon: 'kit-medical',
         title: 'Give safe advice',
-        text: 'Don’t suggest shortcuts that could hurt someone or make them ill.',
+        text: "Don't suggest shortcuts that could hurt someone or make them ill.",
     },
 ];
 
 export function GuidelinesScreen(): ReactElement {
     return (
         <ScrollScreen>
-            <Text variant="title">Everyone’s welcome at this table</Text>
+            <Text variant="title">Everyone's welcome at this table</Text>
             <Text color="mutedText">
-                We’re all here to get better at cooking. We hide posts that break these rules.
+                We're all here to get better at cooking. We hide posts that break these rules.
             </Text>
             <ListCard>
                 {GUIDELINES.map(({icon, title, text}) => (
@@ -38,7 +38,7 @@ export function GuidelinesScreen(): ReactElement {
             </ListCard>
             <Section title="Seen something wrong?">
                 <Text color="mutedText">
-                    Open the post’s menu to report it or block its author. It disappears for you at once, and we don’t
+                    Open the post's menu to report it or block its author. It disappears for you at once, and we don't
                     tell them.
                 </Text>
                 <ListCard>

@@ -12,7 +12,7 @@ import {SwitchRow} from './SwitchRow';
 
 const TOGGLES: {field: keyof NotificationToggles; title: string; subtitle: string}[] = [
     {field: 'saturday_drop', title: 'Saturday drop', subtitle: 'The new challenge, at 8 am'},
-    {field: 'friday_reminder', title: 'Friday reminder', subtitle: 'At 6 pm, if you haven’t cooked yet'},
+    {field: 'friday_reminder', title: 'Friday reminder', subtitle: "At 6 pm, if you haven't cooked yet"},
     {field: 'reactions', title: 'Reactions', subtitle: 'Someone reacts to your post'},
     {field: 'comments', title: 'Comments', subtitle: 'Someone comments on your post'},
     {field: 'group_posts', title: 'Group posts', subtitle: 'Someone posts in your group'},
@@ -30,7 +30,7 @@ export function NotificationToggleList(): ReactElement {
             <ListCard>
                 <ListRow
                     title="This needs a connection"
-                    subtitle="Go online to choose what you’re sent."
+                    subtitle="Go online to choose what you're sent."
                     leading={<IconTile icon="wifi" />}
                 />
             </ListCard>

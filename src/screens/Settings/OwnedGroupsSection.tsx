@@ -24,7 +24,7 @@ export function OwnedGroupsSection(): ReactElement | null {
                         subtitle={
                             member_count > 1
                                 ? 'Passes to its longest-standing member'
-                                : 'Will be deleted: you’re its only member'
+                                : "Will be deleted: you're its only member"
                         }
                         leading={<IconTile icon={member_count > 1 ? 'people-arrows' : 'trash'} />}
                     />

@@ -31,7 +31,7 @@ export function PermissionCard(): ReactElement {
         <Card hasPadding={false}>
             <ListRow
                 title="Off on this phone"
-                subtitle="Timers won’t ring, and everything below shows only in Activity."
+                subtitle="Timers won't ring, and everything below shows only in Activity."
                 leading={<IconTile icon="bell-slash" />}
             />
             <Button

@@ -13,7 +13,7 @@ const SIGN_OUT_NOTICE = 'Timers and reminders on this phone will stop.';
 
 export const DELETE_ACCOUNT_CONFIRMATION: ConfirmationDialog = {
     title: 'Delete your account?',
-    message: 'Your posts, photos and streak will be gone for good, and you’ll be signed out on every phone.',
+    message: "Your posts, photos and streak will be gone for good, and you'll be signed out on every phone.",
     confirmLabel: 'Delete',
     cancelLabel: 'Cancel',
     isDestructive: true,
@@ -22,7 +22,7 @@ export const DELETE_ACCOUNT_CONFIRMATION: ConfirmationDialog = {
 export function buildSignOutConfirmation({postCount, draftCount, changeCount}: UnsentCounts): ConfirmationDialog {
     const lossLines = [
         postCount > 0 && `• ${formatCount(postCount, 'post')} waiting to upload`,
-        draftCount > 0 && `• ${formatCount(draftCount, 'draft')} you haven’t posted`,
+        draftCount > 0 && `• ${formatCount(draftCount, 'draft')} you haven't posted`,
         changeCount > 0 && `• ${formatCount(changeCount, 'change')} to your cooks, notes or settings`,
     ].filter(line => line !== false);
 
@@ -30,7 +30,7 @@ export function buildSignOutConfirmation({postCount, draftCount, changeCount}: U
         return {title: 'Sign out?', message: SIGN_OUT_NOTICE, confirmLabel: 'Sign out', cancelLabel: 'Cancel'};
     }
     return {
-        title: 'Sign out and lose what’s unsent?',
+        title: "Sign out and lose what's unsent?",
         message: `${lossLines.join('\n')}\n\n${SIGN_OUT_NOTICE}`,
         confirmLabel: 'Sign out anyway',
         cancelLabel: 'Stay signed in',

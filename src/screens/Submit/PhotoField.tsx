@@ -22,7 +22,7 @@ interface Props {
 
 const FAILURE_MESSAGES: Record<PhotoFailure, string> = {
     camera_denied: 'Camera access is off. You can still pick from your library.',
-    permission_denied: 'Photo access is off. Allow it in your phone’s settings.',
+    permission_denied: "Photo access is off. Allow it in your phone's settings.",
     camera_unavailable: "The camera isn't available. You can still pick from your library.",
     unreadable: "We couldn't open that photo. Try again.",
     not_an_image: "One file wasn't a picture, so we left it out.",

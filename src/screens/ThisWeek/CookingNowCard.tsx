@@ -16,7 +16,7 @@ interface Props {
     onPress: () => void;
 }
 
-const MAX_AVATAR_COUNT = 4;
+const MAX_AVATAR_COUNT = 3;
 
 /** With less width than this at the default text size, the labels move below the avatars. */
 const MIN_LABEL_WIDTH = 120;

@@ -8,7 +8,8 @@ function refreshAlertAccess(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, {permissions, pushService}) => {
         const hasNotificationPermission = (await permissions.checkPermission('notifications')) === 'granted';
         const hasExactAlarms = await pushService.canScheduleExactAlarms();
-        dispatch(alertAccessChanged({hasNotificationPermission, hasExactAlarms}));
+        const isTimerChannelBlocked = await pushService.isTimerChannelBlocked();
+        dispatch(alertAccessChanged({hasNotificationPermission, hasExactAlarms, isTimerChannelBlocked}));
     };
 }
 
@@ -45,7 +46,7 @@ export function enableNotifications(): AppThunk<Promise<void>> {
             ((await permissions.requestPermission('notifications')) === 'blocked' &&
                 (await dialogs.requestConfirmation({
                     title: 'Notifications are off',
-                    message: 'You can turn them on in your phone’s settings.',
+                    message: "You can turn them on in your phone's settings.",
                     confirmLabel: 'Open settings',
                     cancelLabel: 'Not now',
                 })));
@@ -65,7 +66,7 @@ export function offerTimerAlertAccess(): AppThunk<Promise<void>> {
         dispatch(alertAccessChanged({wasOfferedForTimers: true}));
         await dispatch(
             offerNotificationPermission(
-                'Your timer is running. With notifications on, it rings even when your phone is locked or you’re in another app.',
+                "Your timer is running. With notifications on, it rings even when your phone is locked or you're in another app.",
             ),
         );
         const {hasNotificationPermission, hasExactAlarms} = selectAlertAccess(getState());

@@ -4,6 +4,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 interface AlertAccessState {
     hasNotificationPermission: boolean;
     hasExactAlarms: boolean;
+    isTimerChannelBlocked: boolean;
     /** True once the first timer has offered the settings that were missing. */
     wasOfferedForTimers: boolean;
 }
@@ -11,6 +12,7 @@ interface AlertAccessState {
 const initialState: AlertAccessState = {
     hasNotificationPermission: true,
     hasExactAlarms: true,
+    isTimerChannelBlocked: false,
     wasOfferedForTimers: false,
 };
 

@@ -6,7 +6,7 @@ import {offerNotificationPermission} from './alertAccess';
 import {runWhenTabVisible} from './runWhenTabVisible';
 
 const REASON =
-    'We’ll tell you when Saturday’s challenge arrives, when a timer ends and when your streak needs a cook. You can change what you get in Settings.';
+    "We'll tell you when Saturday's challenge arrives, when a timer ends and when your streak needs a cook. You can change what you get in Settings.";
 
 /** Offers the notification permission when the tabs first appear after a sign-in, and not at later launches. */
 export function startPermissionOffer(store: AppStore, {router}: SessionContext): Unsubscribe {

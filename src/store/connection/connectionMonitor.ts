@@ -4,7 +4,7 @@ import {watchServerReachability} from '../../services/users';
 import {api} from '../api';
 import {onStateEntered} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
-import {connectionChanged, selectIsOnline} from './connectionSlice';
+import {connectionChanged, selectIsForeground, selectIsOnline} from './connectionSlice';
 
 /** Firestore is briefly out of sync whenever it reconnects. A shorter interruption than this is not reported. */
 const UNREACHABLE_DELAY_MS = 2000;
@@ -40,6 +40,7 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
         networkMonitor.onChange(handleNetworkChange),
         watchServerReachability(firebase, userId, handleReachabilityChange),
         onStateEntered(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
+        onStateEntered(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),
         () => clearTimeout(unreachableTimeoutId),
     );
 }

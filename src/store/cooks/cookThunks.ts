@@ -24,6 +24,17 @@ export function recordCookActivity(
     return updateCook(cookId, cook => ({...cook, ...changes, status: 'in_progress', updated_at: Date.now()}));
 }
 
+/** A timer can outlive its cook, and must not revive one that another cook of the same challenge has replaced. */
+export function recordTimerActivity(cookId: string): AppThunk {
+    return (dispatch, getState) => {
+        const cook = selectCookById(getState(), cookId);
+        const activeCook = cook && selectActiveCook(getState(), cook.challenge_id);
+        if (activeCook === undefined || activeCook.id === cookId) {
+            dispatch(recordCookActivity(cookId));
+        }
+    };
+}
+
 export function moveCookToStep(cookId: string, stepIndex: number): AppThunk {
     return recordCookActivity(cookId, {current_step: stepIndex});
 }

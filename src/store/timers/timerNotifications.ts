@@ -53,7 +53,7 @@ function applyResponse({action, notification}: NotificationResponse): AppThunk {
         if (action === 'open') {
             dispatch(openTimerStep(timer));
         } else if (timer.status !== 'paused' && notification.id === getAlertId(timer)) {
-            // The id check ignores a repeated press, and the dismissal that Android reports when a countdown times out.
+            // The id check ignores a repeated press.
             dispatch(action === 'extend' ? updateTimer(timer.id, extendTimer) : removeTimer(timer));
         }
     };

@@ -1,9 +1,10 @@
+import {shallowEqual} from 'react-redux';
 import {findExceededLimit, type Timer} from '../../entities/timer';
 import {TIMER_LIMIT_MESSAGES} from '../../entities/timerText';
 import {type Route} from '../../navigation/routes';
 import {offerTimerAlertAccess} from '../alerts/alertAccess';
 import {selectCookById} from '../cooks/cooksSlice';
-import {moveCookToStep, recordCookActivity} from '../cooks/cookThunks';
+import {moveCookToStep, recordTimerActivity} from '../cooks/cookThunks';
 import {type AppThunk} from '../types';
 import {selectTimerById, selectTimers, timerRemoved, timerSaved} from './timersSlice';
 
@@ -12,11 +13,11 @@ export function saveTimer(timer: Timer): AppThunk<boolean> {
     return (dispatch, getState, {dialogs}) => {
         const exceededLimit = findExceededLimit(timer, selectTimers(getState()), Date.now());
         if (exceededLimit !== null) {
-            dialogs.showMessage({title: 'That’s the limit', message: TIMER_LIMIT_MESSAGES[exceededLimit]});
+            dialogs.showMessage({title: "That's the limit", message: TIMER_LIMIT_MESSAGES[exceededLimit]});
             return false;
         }
         dispatch(timerSaved(timer));
-        dispatch(recordCookActivity(timer.cook_id));
+        dispatch(recordTimerActivity(timer.cook_id));
         dispatch(offerTimerAlertAccess());
         return true;
     };
@@ -35,7 +36,7 @@ export function updateTimer(timerId: string, transition: (timer: Timer, nowMs: n
 export function removeTimer(timer: Timer): AppThunk {
     return dispatch => {
         dispatch(timerRemoved(timer.id));
-        dispatch(recordCookActivity(timer.cook_id));
+        dispatch(recordTimerActivity(timer.cook_id));
     };
 }
 
@@ -48,10 +49,9 @@ export function openTimerStep(timer: Timer): AppThunk {
         }
         dispatch(moveCookToStep(timer.cook_id, timer.step_index));
         const route: Route = {name: 'CookMode/Steps', cookId: timer.cook_id};
-        const visibleRoute = router.getVisibleScreen()?.route;
-        const showsOtherCook = visibleRoute?.name === 'CookMode/Steps' && visibleRoute.cookId !== timer.cook_id;
-        // Cook Mode must not cover itself, directly or above the list: closing one would end the other's keep-awake.
-        if (showsOtherCook || visibleRoute?.name === 'Timers/List') {
+        const stackRoutes = router.getStackRoutes();
+        // Cook Mode must not be in the stack twice: closing one would end the other's keep-awake and presence.
+        if (stackRoutes.some(({name}) => name === route.name) && !shallowEqual(stackRoutes.at(-1), route)) {
             router.resetStack(route);
         } else {
             router.push(route);

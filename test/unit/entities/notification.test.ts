@@ -25,15 +25,15 @@ test.each([
     ['Jo commented on your post', 'Lovely! Which flour?', comment],
     ['Jo posted in The Lins', 'Skillet flatbread', groupPost],
     ['<b>Jo</b> posted in The Lins', 'Skillet flatbread', {...groupPost, actor_name: '<b>Jo</b>'}],
-    ['This week’s challenge is here', 'Tarka dal', saturdayDrop],
-    ['This week’s challenge is here', 'Come and see what we’re all cooking.', {...saturdayDrop, challenge: null}],
+    ["This week's challenge is here", 'Tarka dal', saturdayDrop],
+    ["This week's challenge is here", "Come and see what we're all cooking.", {...saturdayDrop, challenge: null}],
     [
         'Keep your 3-week streak going',
         'Finish any recipe before midnight on Friday and the week counts.',
         fridayReminder,
     ],
     [
-        'There’s still time to cook this week',
+        "There's still time to cook this week",
         'Finish any recipe before midnight on Friday to start a streak.',
         {...fridayReminder, current_streak: 0},
     ],

@@ -28,8 +28,8 @@ test('requestIdToken asks Google to show the account chooser', async () => {
 });
 
 test.each([
-    ['authentication_failed', 'The operation couldn’t be completed. (org.openid.appauth.general error -3.)'],
-    ['authentication_failed', 'L’opération n’a pas pu s’achever. (org.openid.appauth.general erreur -3.)'],
+    ['authentication_failed', "The operation couldn't be completed. (org.openid.appauth.general error -3.)"],
+    ['authentication_failed', "L'opération n'a pas pu s'achever. (org.openid.appauth.general erreur -3.)"],
     ['authentication_error', 'User cancelled flow'],
     ['authentication_error', 'Data intent is null'],
     ['access_denied', 'access_denied'],
@@ -41,7 +41,7 @@ test.each([
 
 test.each([
     ['service_configuration_fetch_error', 'Network error'],
-    ['authentication_failed', 'The operation couldn’t be completed. (org.openid.appauth.general error -5.)'],
+    ['authentication_failed', "The operation couldn't be completed. (org.openid.appauth.general error -5.)"],
 ])('requestIdToken rejects for the failure %s: %s', async (code, message) => {
     authorize.mockRejectedValue(buildError(code, message));
 

@@ -159,7 +159,7 @@ describe('onResponse', () => {
         ['PRESS', 'default', ['open']],
         ['ACTION_PRESS', 'extend', ['extend']],
         ['ACTION_PRESS', 'dismiss', ['dismiss']],
-        ['DISMISSED', undefined, ['dismiss']],
+        ['DISMISSED', undefined, []],
         ['DELIVERED', undefined, []],
     ])('reports a foreground %s event with action id %s as %j', async (typeName, actionId, expected) => {
         const actions = recordActions();

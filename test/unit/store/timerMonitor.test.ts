@@ -48,7 +48,7 @@ test("a timer's end is announced once, also across a relaunch", async () => {
     await session.advanceClock(100_000);
     await session.relaunch();
 
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Time’s up: Eggs']]);
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["Time's up: Eggs"]]);
 });
 
 test.each([

@@ -63,7 +63,7 @@ describe('a 90 s timer', () => {
 
         await session.dispatch(cookTimersRemoved('cook-2'));
 
-        expect(getTitles(pushService.getScheduled())).toEqual(['Time’s up: Eggs']);
+        expect(getTitles(pushService.getScheduled())).toEqual(["Time's up: Eggs"]);
     });
 
     test('survives the dismissal of its countdown', async () => {
@@ -81,7 +81,7 @@ describe('a 90 s timer', () => {
         });
 
         test('keeps ringing in the foreground', () => {
-            expect(getTitles(pushService.getDisplayed())).toEqual(['Time’s up: Eggs']);
+            expect(getTitles(pushService.getDisplayed())).toEqual(["Time's up: Eggs"]);
         });
 
         test('stops ringing when it is dismissed in the app', async () => {
@@ -126,7 +126,7 @@ test('two timers that end in the same second raise two labelled alerts', async (
 
     await session.advanceClock(90_000);
 
-    expect(getTitles(pushService.getDisplayed())).toEqual(['Time’s up: Eggs', 'Time’s up: Toast']);
+    expect(getTitles(pushService.getDisplayed())).toEqual(["Time's up: Eggs", "Time's up: Toast"]);
 });
 
 describe('with a 20-minute timer and then a 5-minute timer, the lock screen', () => {

@@ -1,0 +1,13 @@
+import {useSyncExternalStore} from 'react';
+import {useComponentId} from './useComponentId';
+import {useDependencies} from './useDependencies';
+
+/** False while another screen or tab covers the screen that contains the calling component. */
+export function useIsScreenOnTop(): boolean {
+    const {router} = useDependencies();
+    const componentId = useComponentId();
+    return useSyncExternalStore(
+        router.onVisibleScreenChange,
+        () => router.getVisibleScreen()?.componentId === componentId,
+    );
+}
