@@ -6,6 +6,7 @@ import {
     limit,
     orderBy,
     query,
+    type Query,
     serverTimestamp,
     setDoc,
     updateDoc,
@@ -16,7 +17,7 @@ import {type Author} from '../entities/profile';
 import {type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocuments} from './firestoreListeners';
-import {awaitRequest, fetchCount} from './firestoreRequests';
+import {awaitRequest, fetchCount, fetchDocuments} from './firestoreRequests';
 
 function getPresenceCollection({firestore}: FirebaseClient, challengeId: string): CollectionReference {
     return collection(firestore, `challenges/${challengeId}/presence`);
@@ -47,15 +48,26 @@ export function deletePresence(firebase: FirebaseClient, userId: string, challen
     return awaitAcknowledgement(firebase, deleteDoc(doc(getPresenceCollection(firebase, challengeId), userId)));
 }
 
-/** Includes expired entries. Ordered by `lastBeat`, the listener would read everyone's heartbeats despite its limit. */
+/** Includes expired entries. Ordered by `lastBeat`, a listener would read everyone's heartbeats despite its limit. */
+function buildNewestEntriesQuery(firebase: FirebaseClient, challengeId: string, maxCount: number): Query {
+    return query(getPresenceCollection(firebase, challengeId), orderBy('joined_at', 'desc'), limit(maxCount));
+}
+
 export function watchNewestEntries(
     firebase: FirebaseClient,
     challengeId: string,
     maxCount: number,
     observer: Observer<Presence[]>,
 ): Unsubscribe {
-    const entries = getPresenceCollection(firebase, challengeId);
-    return watchDocuments(query(entries, orderBy('joined_at', 'desc'), limit(maxCount)), presenceSchema, observer);
+    return watchDocuments(buildNewestEntriesQuery(firebase, challengeId, maxCount), presenceSchema, observer);
+}
+
+export function fetchNewestEntries(
+    firebase: FirebaseClient,
+    challengeId: string,
+    maxCount: number,
+): Promise<Presence[]> {
+    return fetchDocuments(buildNewestEntriesQuery(firebase, challengeId, maxCount), presenceSchema);
 }
 
 /**

@@ -11,7 +11,7 @@ import {
 import {type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
 import {type Observer} from './firestoreListeners';
-import {countLiveEntries, watchNewestEntries} from './presence';
+import {countLiveEntries, fetchNewestEntries, watchNewestEntries} from './presence';
 
 /** One of the entries may be the viewer's. */
 const PAGE_SIZE = MAX_LISTED_PERSON_COUNT + 1;
@@ -42,7 +42,8 @@ async function fetchOverflow(
 
 /**
  * Reports who else is cooking a challenge, at a cost that does not grow with their number. It listens to one page of
- * the people who joined last and, while that page is full, counts the others once a heartbeat interval.
+ * the people who joined last. A listener is billed for every join, so while that page is full, it is fetched once a
+ * heartbeat interval instead, and the other people are counted.
  */
 export function watchPresence(
     firebase: FirebaseClient,
@@ -55,6 +56,7 @@ export function watchPresence(
     let isStopped = false;
     let pollTimeoutId: ReturnType<typeof setTimeout> | undefined;
     let expiryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    let stopListener: Unsubscribe | undefined;
 
     function emitSnapshot(): void {
         const viewer = getViewer();
@@ -65,36 +67,46 @@ export function watchPresence(
             const nextExpiryMs = Math.min(...entries.map(getExpiryMs)) - viewer.serverClockOffsetMs;
             expiryTimeoutId = setTimeout(emitSnapshot, nextExpiryMs - Date.now());
         }
-        onData({entries, overflow: page.length < PAGE_SIZE ? NO_OVERFLOW : overflow});
+        onData({entries, overflow});
     }
 
-    async function pollOverflow(): Promise<void> {
-        if (page.length < PAGE_SIZE) {
-            pollTimeoutId = undefined;
-            overflow = NO_OVERFLOW;
-            return;
+    function startListener(): void {
+        stopListener ??= watchNewestEntries(firebase, challengeId, PAGE_SIZE, {onData: handlePage, onError});
+    }
+
+    async function pollPage(): Promise<void> {
+        const entries = await fetchNewestEntries(firebase, challengeId, PAGE_SIZE).catch(() => page);
+        if (!isStopped) {
+            handlePage(entries);
         }
-        pollTimeoutId = setTimeout(pollOverflow, HEARTBEAT_INTERVAL_MS);
+    }
+
+    async function updateOverflow(): Promise<void> {
         overflow = await fetchOverflow(firebase, challengeId, getViewer(), page).catch(() => overflow);
         if (!isStopped) {
             emitSnapshot();
         }
     }
 
-    const stopListening = watchNewestEntries(firebase, challengeId, PAGE_SIZE, {
-        onData(entries) {
-            page = entries;
-            if (pollTimeoutId === undefined) {
-                pollOverflow();
-            }
-            emitSnapshot();
-        },
-        onError,
-    });
+    function handlePage(entries: Presence[]): void {
+        page = entries;
+        if (page.length < PAGE_SIZE) {
+            overflow = NO_OVERFLOW;
+            startListener();
+        } else {
+            stopListener?.();
+            stopListener = undefined;
+            pollTimeoutId = setTimeout(pollPage, HEARTBEAT_INTERVAL_MS);
+            updateOverflow();
+        }
+        emitSnapshot();
+    }
+
+    startListener();
     return () => {
         isStopped = true;
         clearTimeout(pollTimeoutId);
         clearTimeout(expiryTimeoutId);
-        stopListening();
+        stopListener?.();
     };
 }

@@ -39,7 +39,8 @@ export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null
     // Pause replaces Start, and Start replaces Dismiss, so the second tap of a double tap would undo the first.
     const isLocked = useHasJustChanged(timer === undefined, DOUBLE_TAP_INTERVAL_MS);
 
-    if (definition === null) {
+    // The banner has an ended timer's controls, so a small screen gives the card's height to the step.
+    if (definition === null || (isCompact && timer?.status === 'ended')) {
         return null;
     }
     return (
