@@ -3,6 +3,7 @@ import {
     collection,
     doc,
     documentId,
+    endAt,
     limit,
     or,
     orderBy,
@@ -68,6 +69,10 @@ function buildPageQuery({firestore}: FirebaseClient, filter: QueryFilterConstrai
     );
 }
 
+function fetchEach(queries: Query[]): Promise<Submission[][]> {
+    return Promise.all(queries.map(pageQuery => fetchDocuments(pageQuery, submissionSchema)));
+}
+
 /** Fetches the page that follows `cursor`, or the first page when that is null. */
 export async function fetchFeedPage(
     firebase: FirebaseClient,
@@ -79,10 +84,13 @@ export async function fetchFeedPage(
         tag === undefined
             ? [buildUntaggedFilter(feedQuery)]
             : buildTagFilters(getReaderAudienceIds(reader.group_ids), tag);
-    const results = await Promise.all(
-        filters.map(filter => fetchDocuments(buildPageQuery(firebase, filter, cursor), submissionSchema)),
-    );
-    return buildPage(results, SUBMISSION_PAGE_SIZE);
+    const queries = filters.map(filter => buildPageQuery(firebase, filter, cursor));
+    // The first query has the public posts. When it fills the page, the others need not read anything older.
+    const firstResults = await fetchEach(queries.slice(0, 1));
+    const oldestPost = firstResults[0]?.[SUBMISSION_PAGE_SIZE - 1];
+    const bounds = oldestPost === undefined ? [] : [endAt(Timestamp.fromMillis(oldestPost.created_at))];
+    const otherResults = await fetchEach(queries.slice(1).map(pageQuery => query(pageQuery, ...bounds)));
+    return buildPage([...firstResults, ...otherResults], SUBMISSION_PAGE_SIZE);
 }
 
 /** A page with a tag is merged from several queries, so it is fetched once instead. */

@@ -1,6 +1,7 @@
 import {fireEvent, waitFor} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
 import {callFunction} from '../../src/services/callable';
+import {fetchFeedPage} from '../../src/services/submissionQueries';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser} from '../support/backend';
 import {buildIds} from '../support/groupBuilders';
@@ -33,6 +34,17 @@ test('selecting #bread lists only the posts that have that tag', async () => {
 
     await findText('Loaf');
     expect(listReflections()).toEqual(['Loaf']);
+});
+
+test("a tag filter merges a full page of public posts with those of the reader's 25th group", async () => {
+    await Promise.all(buildIds('post', 24).map(reflection => writePost(author, {reflection, tags: ['bread']})));
+    await writePost(author, {reflection: 'Loaf', tags: ['bread'], group_ids: ['group-25']});
+    const member = await createUser({account: {group_ids: buildIds('group', 25)}});
+    const feedQuery = {tag: 'bread', reader: {id: member.id, group_ids: buildIds('group', 25)}};
+
+    const {entries} = await fetchFeedPage(member.firebase, feedQuery, null);
+
+    expect([entries[0].reflection, entries.length]).toEqual(['Loaf', 24]);
 });
 
 describe('a post that arrives while the Feed is open', () => {

@@ -1,10 +1,10 @@
-import {AwsClient} from 'aws4fetch';
+import {AwsClient, AwsV4Signer} from 'aws4fetch';
 import {XMLParser} from 'fast-xml-parser';
 import {DateTime} from 'luxon';
 import {z} from 'zod';
 import {DOWNLOAD_URL_LIFETIME_MS, PHOTO_CONTENT_TYPE} from '../../../src/entities/photo';
 import {MINUTE_MS, SECOND_MS} from '../../../src/entities/time';
-import {type MediaClient, type MediaObject} from './MediaClient';
+import {MediaClient, type MediaObject} from './MediaClient';
 import {type MediaSettings} from './mediaSettings';
 
 const UPLOAD_URL_LIFETIME_MS = 10 * MINUTE_MS;
@@ -23,6 +23,8 @@ const listResponseSchema = z.object({
 
 /** Speaks the S3 protocol with path-style URLs, so it works with any compatible object store. */
 export class S3MediaClient implements MediaClient {
+    /** One key for each day. Deriving it costs more than signing a URL. */
+    private readonly signingKeys = new Map<string, ArrayBuffer>();
     /**
      * `getSettings` is not called until a method is, because deployment loads the functions without their settings.
      * `timeoutMs` limits a request together with its retries.
@@ -44,10 +46,18 @@ export class S3MediaClient implements MediaClient {
 
     async signDownloadUrl(objectKey: string, signedAtMs: number): Promise<string> {
         const datetime = DateTime.fromMillis(signedAtMs, {zone: 'utc'}).toFormat("yyyyMMdd'T'HHmmss'Z'");
-        const request = await this.createAwsClient().sign(this.getExpiringUrl(objectKey, DOWNLOAD_URL_LIFETIME_MS), {
-            aws: {signQuery: true, datetime},
+        const {accessKeyId, secretAccessKey, region} = this.getSettings();
+        const signer = new AwsV4Signer({
+            url: this.getExpiringUrl(objectKey, DOWNLOAD_URL_LIFETIME_MS),
+            accessKeyId,
+            secretAccessKey,
+            region,
+            service: 's3',
+            signQuery: true,
+            datetime,
+            cache: this.signingKeys,
         });
-        return request.url;
+        return (await signer.sign()).url.toString();
     }
 
     async hasObject(objectKey: string): Promise<boolean> {
