@@ -1,6 +1,6 @@
 @import './navigator/navigator.css';
-@import './standIns/modal.css';
-@import './standIns/pager.css';
+@import './fakes/modal.css';
+@import './fakes/pager.css';
 
 @font-face {
     font-family: Fraunces-Medium;

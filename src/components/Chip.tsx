@@ -14,17 +14,26 @@ interface Props {
     /** When defined, the chip is a toggle. */
     isSelected?: boolean;
     accessibilityLabel?: string;
+    maxFontScale?: number;
     onPress?: () => void;
 }
 
-export function Chip({children, icon, trailingIcon, isSelected, accessibilityLabel, onPress}: Props): ReactElement {
+export function Chip({
+    children,
+    icon,
+    trailingIcon,
+    isSelected,
+    accessibilityLabel,
+    maxFontScale,
+    onPress,
+}: Props): ReactElement {
     const styles = useStyles();
     const color = isSelected ? 'background' : 'text';
     const style = [styles.chip, isSelected && styles.selected];
     const content = (
         <>
             {icon && <Icon name={icon} size={13} color={color} />}
-            <Text variant="caption" color={color} style={styles.label}>
+            <Text variant="caption" color={color} style={styles.label} maxFontSizeMultiplier={maxFontScale}>
                 {children}
             </Text>
             {trailingIcon && <Icon name={trailingIcon} size={12} color={color} />}

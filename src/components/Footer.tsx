@@ -3,6 +3,7 @@ import {type ReactElement, type ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomGap} from '../hooks/useBottomGap';
 import {SCREEN_MARGIN} from '../styles/metrics';
 
 interface Props {
@@ -18,8 +19,9 @@ const VERTICAL_PADDING = 12;
 export function Footer({children, hasDivider = true, onLayout}: Props): ReactElement {
     const styles = useStyles();
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, VERTICAL_PADDING);
+    const bottomGap = useBottomGap();
     return (
-        <KeyboardStickyView offset={{opened: paddingBottom - VERTICAL_PADDING}}>
+        <KeyboardStickyView offset={{opened: bottomGap + paddingBottom - VERTICAL_PADDING}}>
             <View onLayout={onLayout} style={[styles.footer, hasDivider && styles.divider, {paddingBottom}]}>
                 {children}
             </View>

@@ -5,6 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomGap} from '../hooks/useBottomGap';
 import {useDependencies} from '../hooks/useDependencies';
 import {useIsScreenVisible} from '../hooks/useIsScreenVisible';
 import {CARD_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
@@ -31,6 +32,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
     const {navigator} = useDependencies();
     const isScreenVisible = useIsScreenVisible();
     const bottomInset = useSafeAreaInsets().bottom;
+    const bottomGap = useBottomGap();
     // The library reports the keyboard's height as a negative offset.
     const {height: keyboardOffset} = useReanimatedKeyboardAnimation();
     const dragOffset = useSharedValue(ENTRY_OFFSET);
@@ -48,7 +50,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
         .onEnd(({translationY}) => (translationY > CLOSE_DRAG_DISTANCE ? onClose() : dragOffset.set(withTiming(0))));
 
     const animatedStyle = useAnimatedStyle(() => ({
-        paddingBottom: Math.max(bottomInset, 12 - keyboardOffset.value),
+        paddingBottom: Math.max(bottomInset, 12 - keyboardOffset.value - bottomGap),
         transform: [{translateY: dragOffset.value}],
     }));
 

@@ -1,6 +1,6 @@
 import {useTheme} from '@rneui/themed';
 import {type ReactElement} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
+import {PixelRatio, Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import {type ColorName} from '../styles/colors';
 import {MAX_FONT_SCALE, TEXT_STYLES, type TextVariant} from '../styles/typography';
 
@@ -11,13 +11,25 @@ interface Props extends TextProps {
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
 
-export function Text({variant = 'body', color = 'text', style, ...textProps}: Props): ReactElement {
+export function Text({
+    variant = 'body',
+    color = 'text',
+    maxFontSizeMultiplier,
+    style,
+    ...textProps
+}: Props): ReactElement {
     const {colors} = useTheme().theme;
+    const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+    const textStyle = StyleSheet.flatten<TextStyle>([TEXT_STYLES[variant], {color: colors[color]}, style]);
+    // Android applies the limit to the font size, but scales the line height without one.
+    if (Platform.OS === 'android' && textStyle.lineHeight !== undefined) {
+        textStyle.lineHeight *= Math.min(1, maxFontScale / PixelRatio.getFontScale());
+    }
     return (
         <NativeText
             role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[TEXT_STYLES[variant], {color: colors[color]}, style]}
+            maxFontSizeMultiplier={maxFontScale}
+            style={textStyle}
             {...textProps}
         />
     );

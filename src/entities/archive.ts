@@ -1,12 +1,9 @@
 import Fuse from 'fuse.js';
 import {DateTime} from 'luxon';
 import {type ChallengeSummary} from './challenge';
-import {FUZZY_SEARCH_OPTIONS} from './tagSearch';
+import {FUZZY_SEARCH_OPTIONS, MAX_PATTERN_LENGTH} from './tagSearch';
 import {formatCount, normalizeLine} from './text';
 import {type WeekDate} from './week';
-
-/** Fuse scans every title once for each 32 characters of a pattern, so longer text is truncated. */
-const MAX_PATTERN_LENGTH = 32;
 
 export interface ArchiveIndex {
     challenges: ChallengeSummary[];

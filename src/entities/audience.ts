@@ -30,6 +30,13 @@ export type Reader = Pick<Account, 'id' | 'group_ids'>;
 
 type ModeratedAudience = Omit<AudienceFields, 'audience_ids'>;
 
+/** Includes `visibility`, so that restoring a hidden post gives it no audience. */
+export const PRIVATE_AUDIENCE: Omit<AudienceFields, 'hidden'> = {
+    visibility: 'private',
+    group_ids: [],
+    audience_ids: [],
+};
+
 /** Derives `audience_ids`. A hidden post keeps its author's choice, which applies again when staff restore it. */
 export function getAudienceFields({visibility, group_ids, hidden}: ModeratedAudience): AudienceFields {
     const groupIds = visibility === 'groups' ? group_ids : [];

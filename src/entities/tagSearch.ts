@@ -7,8 +7,8 @@ export const FUZZY_SEARCH_OPTIONS = {threshold: 0.3, ignoreDiacritics: true, ign
 /** Two swapped letters count as two errors, which is 0.4 of a five-letter tag. */
 const TAG_SEARCH_OPTIONS = {...FUZZY_SEARCH_OPTIONS, threshold: 0.4};
 
-/** Longer text matches no tag, and the search's cost grows with its length. */
-const MAX_PATTERN_LENGTH = 32;
+/** Fuse scans every item once for each 32 characters of a pattern. No tag is this long. */
+export const MAX_PATTERN_LENGTH = 32;
 const MAX_SEARCH_SUGGESTION_COUNT = 10;
 
 /** Suggested in every tag field, so that people converge on one spelling. The most general are first. */

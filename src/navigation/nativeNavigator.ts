@@ -1,4 +1,4 @@
-import {Appearance, BackHandler} from 'react-native';
+import {Appearance, BackHandler, Keyboard} from 'react-native';
 import {type Layout, type LayoutComponent, Navigation} from 'react-native-navigation';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {BAR_ICONS} from './icons';
@@ -8,6 +8,7 @@ import {type RootName, type Route, type RouteName} from './routes';
 import {isTabRoot, type TabName, TABS} from './tabs';
 
 const ROOT_ID = 'Root';
+const KEYBOARD_CLOSE_DURATION_MS = 300;
 
 /** The library adds `componentId` to these props. */
 type PassedProps = Omit<ScreenInstance, 'componentId'>;
@@ -46,7 +47,7 @@ export function createNativeNavigator(): Navigator {
                 options: {bottomTab: {text: label, icon: BAR_ICONS[icon], testID: `${label} tab`}},
             },
         }));
-        return {bottomTabs: {id: ROOT_ID, children}};
+        return {bottomTabs: {id: ROOT_ID, children, options: {hardwareBackButton: {bottomTabsOnPress: 'first'}}}};
     }
 
     return {
@@ -64,8 +65,16 @@ export function createNativeNavigator(): Navigator {
             Navigation.setRoot({root: buildRoot(rootName)});
         },
         selectTab: tabName => Navigation.mergeOptions(ROOT_ID, {bottomTabs: {currentTabId: tabName}}),
-        push: (tabName, route) => Navigation.push(tabName, {component: buildComponent(route, tabName)}),
-        pop: componentId => Navigation.pop(componentId),
+        async push(tabName, route) {
+            // Android detaches a covered screen, whose footer would then miss the keyboard's closing and stay raised.
+            if (Keyboard.isVisible()) {
+                Keyboard.dismiss();
+                await new Promise<void>(resolve => setTimeout(resolve, KEYBOARD_CLOSE_DURATION_MS));
+            }
+            Navigation.push(tabName, {component: buildComponent(route, tabName)});
+        },
+        // iOS keeps the options of `popToRoot` on the stack.
+        pop: componentId => Navigation.pop(componentId, {animations: {pop: {enabled: true}}}),
         async popToRoot(tabName) {
             await Navigation.popToRoot(tabName, {animations: {pop: {enabled: false}}});
         },
@@ -86,12 +95,24 @@ export function createNativeNavigator(): Navigator {
                     return true;
                 }),
             ),
-        onScreenAppear: listener =>
-            getUnsubscribe(
-                events.registerComponentDidAppearListener(({componentId, passProps}) =>
-                    listener({...(passProps as PassedProps), componentId}),
+        onScreenAppear(listener) {
+            let lastPoppedId: string | null = null;
+            return combineUnsubscribes(
+                getUnsubscribe(
+                    events.registerScreenPoppedListener(({componentId}) => {
+                        lastPoppedId = componentId;
+                    }),
                 ),
-            ),
+                getUnsubscribe(
+                    events.registerComponentDidAppearListener(({componentId, passProps = {}}) => {
+                        // Android also reports a screen whose push was cancelled by Back, after it has been removed.
+                        if ('route' in passProps && componentId !== lastPoppedId) {
+                            listener({...(passProps as PassedProps), componentId});
+                        }
+                    }),
+                ),
+            );
+        },
         onScreenDisappear: listener =>
             getUnsubscribe(events.registerComponentDidDisappearListener(({componentId}) => listener(componentId))),
     };

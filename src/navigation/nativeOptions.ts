@@ -25,6 +25,7 @@ export function buildDefaultOptions(): Options {
             componentBackgroundColor: getThemedColor('background'),
         },
         statusBar: buildStatusBarOptions(),
+        navigationBar: {backgroundColor: getThemedColor('surface')},
         topBar: {
             background: {color: getThemedColor('background')},
             title: {color: getThemedColor('text'), fontFamily: HEADING_FONT, fontSize: 18, alignment: 'center'},

@@ -21,12 +21,15 @@ export interface Router {
     dispose(): void;
 }
 
+/** A pushed screen that has not appeared after this time was cancelled by Android's back button. */
+const MAX_PUSH_DURATION_MS = 2000;
+
 export function createRouter(navigator: Navigator): Router {
     const visibleScreenChanges = createEmitter();
     const stacksByTabName = new Map<TabName | null, ScreenInstance[]>();
     let visibleScreen: ScreenInstance | null = null;
     let selectedTabName: TabName | null = null;
-    let topRoute: Route | null = null;
+    let lastPush: {route: Route; timeMs: number} | null = null;
     let pendingRoute: Route | null = null;
 
     function push(route: Route): void {
@@ -35,8 +38,12 @@ export function createRouter(navigator: Navigator): Router {
             return;
         }
         pendingRoute = null;
+        const topRoute =
+            lastPush !== null && Date.now() - lastPush.timeMs < MAX_PUSH_DURATION_MS
+                ? lastPush.route
+                : visibleScreen.route;
         if (!shallowEqual(route, topRoute)) {
-            topRoute = route;
+            lastPush = {route, timeMs: Date.now()};
             navigator.push(visibleScreen.tabName, route);
         }
     }
@@ -66,7 +73,7 @@ export function createRouter(navigator: Navigator): Router {
         stacksByTabName.set(screen.tabName, index === -1 ? [...stack, screen] : stack.slice(0, index + 1));
         visibleScreen = screen;
         selectedTabName = screen.tabName;
-        topRoute = screen.route;
+        lastPush = null;
         visibleScreenChanges.emit();
         if (pendingRoute !== null) {
             push(pendingRoute);

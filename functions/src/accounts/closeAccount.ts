@@ -1,12 +1,9 @@
 import {type Auth, FirebaseAuthError} from 'firebase-admin/auth';
 import {type Firestore} from 'firebase-admin/firestore';
-import {type AudienceFields} from '../../../src/entities/audience';
+import {PRIVATE_AUDIENCE} from '../../../src/entities/audience';
 import {deleteQueryResults, updateQueryResults} from '../common/queryWrites';
 import {endMemberships} from '../groups/endMemberships';
 import {listDeletionQueries} from './userCollections';
-
-/** `visibility` changes too, so that restoring a hidden post gives it no audience. */
-const PRIVATE_AUDIENCE: Omit<AudienceFields, 'hidden'> = {visibility: 'private', group_ids: [], audience_ids: []};
 
 /** Removes all that other people can read about `userId`, whose `deleted_at` must be set. It is safe to repeat. */
 export async function closeAccount(firestore: Firestore, userId: string): Promise<void> {

@@ -1,4 +1,5 @@
 import {type Firestore, Timestamp} from 'firebase-admin/firestore';
+import {PRIVATE_AUDIENCE} from '../../../src/entities/audience';
 import {getObjectKeys} from '../../../src/entities/photo';
 import {deleteSubmissionRequestSchema} from '../../../src/entities/submission';
 import {type Callable, defineCallable} from '../common/callable';
@@ -25,7 +26,7 @@ export async function deleteSubmissionData(
         if (parseOwnSubmission(await transaction.get(reference), userId) === null) {
             return false;
         }
-        transaction.update(reference, {visibility: 'private', group_ids: [], audience_ids: []});
+        transaction.update(reference, PRIVATE_AUDIENCE);
         return true;
     });
     if (!wasFound) {

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {getStepTimerId} from '../../entities/timer';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectTimers} from '../../store/timers/timersSlice';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {Chip} from '../Chip';
 import {AlertAccessNotice} from './AlertAccessNotice';
 import {TimerChipRow} from './TimerChipRow';
@@ -20,7 +21,11 @@ export function CookTimerBar({cookId, currentStepId, onAddTimer}: Props): ReactE
     return (
         <View>
             <TimerChipRow timers={timers}>
-                <Chip icon="plus" accessibilityLabel="Add a timer" onPress={onAddTimer}>
+                <Chip
+                    icon="plus"
+                    maxFontScale={MAX_FIXED_FONT_SCALE}
+                    accessibilityLabel="Add a timer"
+                    onPress={onAddTimer}>
                     Timer
                 </Chip>
             </TimerChipRow>

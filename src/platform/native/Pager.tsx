@@ -11,24 +11,27 @@ export function Pager({pageIndex, onPageChange, children}: PagerProps): ReactEle
     const [initialPageIndex] = useState(pageIndex);
     const nativePageIndexRef = useRef(pageIndex);
     // `setPage` also emits `onPageSelected`, late. After two quick taps on Next, reporting it would undo the second.
-    const isSwipeRef = useRef(false);
+    // The move to `initialPage` is such a command too.
+    const isSetPagePendingRef = useRef(pageIndex > 0);
 
     useEffect(() => {
         if (nativePageIndexRef.current !== pageIndex) {
             nativePageIndexRef.current = pageIndex;
-            isSwipeRef.current = false;
+            isSetPagePendingRef.current = true;
             pagerRef.current?.setPage(pageIndex);
         }
     }, [pageIndex]);
 
     function handleScrollStateChange({nativeEvent}: PageScrollStateChangedNativeEvent): void {
         if (nativeEvent.pageScrollState === 'dragging') {
-            isSwipeRef.current = true;
+            isSetPagePendingRef.current = false;
         }
     }
 
     function handlePageSelected({nativeEvent: {position}}: PagerViewOnPageSelectedEvent): void {
-        if (isSwipeRef.current && position !== nativePageIndexRef.current) {
+        if (position === nativePageIndexRef.current) {
+            isSetPagePendingRef.current = false;
+        } else if (!isSetPagePendingRef.current) {
             nativePageIndexRef.current = position;
             onPageChange(position);
         }

@@ -1,13 +1,11 @@
 import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {ListSkeleton} from '../../components/ListSkeleton';
+import {LoadingState} from '../../components/LoadingState';
 import {Skeleton} from '../../components/Skeleton';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {CARD_RADIUS} from '../../styles/metrics';
 import {useFirstMembers} from './useFirstMembers';
 
@@ -21,7 +19,7 @@ interface Props {
  */
 export function GroupFallback({groupId}: Props): ReactElement {
     const {router} = useDependencies();
-    const isOnline = useAppSelector(selectIsOnline);
+
     const {error, retry} = useFirstMembers(groupId, 1);
     useTopBar({button: undefined});
 
@@ -32,10 +30,7 @@ export function GroupFallback({groupId}: Props): ReactElement {
             </EmptyState>
         );
     }
-    if (error !== undefined || !isOnline) {
-        return <ErrorState subject="this group" onRetry={retry} />;
-    }
-    return (
+    const skeleton = (
         <>
             <Skeleton width="70%" height={34} />
             <Skeleton width="45%" height={36} radius={18} />
@@ -43,4 +38,5 @@ export function GroupFallback({groupId}: Props): ReactElement {
             <ListSkeleton rowCount={1} />
         </>
     );
+    return <LoadingState subject="this group" hasFailed={error !== undefined} onRetry={retry} skeleton={skeleton} />;
 }

@@ -13,6 +13,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {MAX_GROUP_RESULT_COUNT} from '../../services/groups';
 import {useGetDiscoverableGroupsQuery} from '../../store/groups/groupsApi';
 import {selectGroupEntries} from '../../store/groups/groupsSlice';
+import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
 import {GroupCard} from './GroupCard';
 import {GroupSummary} from './GroupSummary';
 
@@ -25,7 +26,10 @@ export function GroupSearchResults({tag}: Props): ReactElement {
     const openProfile = useOpenProfile();
     const ownEntries = useAppSelector(selectGroupEntries);
     const query = useGetDiscoverableGroupsQuery(tag, {refetchOnMountOrArgChange: true});
-    const groups = query.currentData;
+    const blockedUserIds = useAppSelector(selectBlockedUserIds);
+    const groups = query.currentData?.filter(
+        ({id, owner_id}) => id in ownEntries || !blockedUserIds.includes(owner_id),
+    );
 
     function renderGroup(group: Group): ReactElement {
         if (ownEntries[group.id] !== undefined) {

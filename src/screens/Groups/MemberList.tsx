@@ -1,10 +1,9 @@
 import {Fragment, type ReactElement, useEffect} from 'react';
-import {ErrorState} from '../../components/ErrorState';
 import {ListCard} from '../../components/ListCard';
 import {ListSkeleton} from '../../components/ListSkeleton';
+import {LoadingState} from '../../components/LoadingState';
 import {MAX_MEMBER_COUNT, type Member, sortMembers} from '../../entities/group';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
+import {useAppDispatch} from '../../hooks/useStore';
 import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
 import {useFirstMembers} from './useFirstMembers';
 
@@ -16,7 +15,7 @@ interface Props {
 /** Lists every member, live, and caches the list for offline use. */
 export function MemberList({entry: {group, members}, renderMember}: Props): ReactElement {
     const dispatch = useAppDispatch();
-    const isOnline = useAppSelector(selectIsOnline);
+
     const {data: liveMembers, error, retry} = useFirstMembers(group.id, MAX_MEMBER_COUNT);
 
     useEffect(() => {
@@ -26,10 +25,13 @@ export function MemberList({entry: {group, members}, renderMember}: Props): Reac
     }, [dispatch, group.id, liveMembers]);
 
     if (members === null) {
-        return isOnline && error === undefined ? (
-            <ListSkeleton />
-        ) : (
-            <ErrorState subject="the members" onRetry={retry} />
+        return (
+            <LoadingState
+                subject="the members"
+                hasFailed={error !== undefined}
+                onRetry={retry}
+                skeleton={<ListSkeleton />}
+            />
         );
     }
     return (

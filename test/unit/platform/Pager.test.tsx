@@ -55,3 +55,12 @@ test('Pager ignores the late event of an earlier pageIndex', () => {
 
     expect(onPageChange).not.toHaveBeenCalled();
 });
+
+test("Pager reports a screen reader's page change, which has no drag", () => {
+    const onPageChange = jest.fn();
+    render(buildPager(0, onPageChange));
+
+    emitNativeEvent('pageSelected', {position: 1});
+
+    expect(onPageChange.mock.calls).toEqual([[1]]);
+});

@@ -1,4 +1,3 @@
-import {Notification} from '../../../src/entities/notification';
 import {type Permissions} from '../../../src/platform/permissions';
 import {type LocalNotification, type NotificationResponse, type PushService} from '../../../src/platform/pushService';
 import {createEmitter} from '../../../src/platform/subscription';
