@@ -104,7 +104,6 @@ describe('with the notification permission denied', () => {
 });
 
 test('a running timer offers the settings of a blocked "Timer alerts" channel', async () => {
-    const phone = createPhone();
     phone.pushService.isTimerChannelBlocked.mockResolvedValue(true);
     await launchWithTimers([buildRunningTimer()], phone);
     await pressButton('Resume cooking');

@@ -4,7 +4,7 @@ import {DateTime} from 'luxon';
 import {z} from 'zod';
 import {DOWNLOAD_URL_LIFETIME_MS, PHOTO_CONTENT_TYPE} from '../../../src/entities/photo';
 import {MINUTE_MS, SECOND_MS} from '../../../src/entities/time';
-import {MediaClient, type MediaObject} from './MediaClient';
+import {type MediaClient, type MediaObject} from './MediaClient';
 import {type MediaSettings} from './mediaSettings';
 
 const UPLOAD_URL_LIFETIME_MS = 10 * MINUTE_MS;
