@@ -1,0 +1,56 @@
+import {createCookingUser, createUser} from './support/backend';
+import {expect, test} from './support/fixtures';
+
+test('two people share a week: invite, cook, post to the group, respond offline, and delete an account', async ({
+    openApp,
+}) => {
+    const ownerApp = await openApp(await createCookingUser({'shakshuka-with-feta': 6}, {display_name: 'Noor'}));
+    let memberApp;
+
+    await test.step('invite by link', async () => {
+        await ownerApp.selectTab('Groups');
+        await ownerApp.pressButton('Create a group');
+        await ownerApp.screen.getByLabel('Group name').fill('The Cousins');
+        await ownerApp.pressButton('Create group');
+        await ownerApp.pressButton('Share');
+        const [link] = (await ownerApp.shareSheet.innerText()).match(/sauteday:\/\/join\/\w+/);
+        await ownerApp.launch();
+        memberApp = await openApp(await createUser({profile: {display_name: 'Ines'}}), {link});
+        await memberApp.pressButton(/^Join/);
+        await expect(memberApp.screen.getByText('No posts yet')).toBeVisible();
+    });
+
+    await test.step('post to the group', async () => {
+        await ownerApp.pressButton('Resume cooking');
+        await ownerApp.pressButton('Finish');
+        await ownerApp.pressAlertButton('Finish');
+        await ownerApp.choosePhotos('shakshuka-with-feta');
+        await ownerApp.screen.getByLabel('How did it go?').fill('For family eyes only.');
+        await ownerApp.screen.getByRole('checkbox', {name: 'The Cousins'}).click();
+        await ownerApp.pressButton('Post');
+        await memberApp.pressButton(/For family eyes only/);
+    });
+
+    await test.step('react and comment offline', async () => {
+        await memberApp.setOffline(true);
+        await memberApp.screen.getByLabel('Yum, 0').click();
+        await memberApp.screen.getByLabel('Add a comment').fill('Save me some.');
+        await memberApp.pressButton('Send comment');
+        await memberApp.setOffline(false);
+        await ownerApp.selectTab('This Week');
+        await ownerApp.pressButton('Activity, unread');
+        await ownerApp.pressButton(/Ines commented/);
+        await expect(ownerApp.screen.getByLabel('Yum, 1')).toBeVisible();
+    });
+
+    await test.step("delete the owner's account", async () => {
+        await ownerApp.launch();
+        await ownerApp.selectTab('Profile');
+        await ownerApp.pressButton('Settings');
+        await ownerApp.pressButton('Delete account');
+        await ownerApp.pressButton('Delete my account');
+        await ownerApp.pressAlertButton('Delete');
+        await memberApp.pressButton('Go back');
+        await expect(memberApp.screen.getByText('Invite code · only you can see this')).toBeVisible();
+    });
+});
