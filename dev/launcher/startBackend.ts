@@ -14,8 +14,6 @@ export interface BackendOptions {
     /** The Firebase configuration that declares the emulators' `ports`. */
     configFileName: string;
     ports: BackendPorts;
-    /** A debugger can attach to the functions here. */
-    inspectorPort: number;
     /** Receives the logs and the data. */
     directory: string;
     /** Deletes the data of the previous run. */
@@ -28,7 +26,6 @@ export interface BackendOptions {
 export const TEST_BACKEND_OPTIONS: BackendOptions = {
     configFileName: 'firebase.test.json',
     ports: TEST_PORTS,
-    inspectorPort: 19230,
     directory: join(LOCAL_DIRECTORY, 'test'),
     shouldReset: true,
     shouldExportOnExit: false,
@@ -44,7 +41,7 @@ export function getBackendPaths(directory: string): Record<'logPath' | 'dataDire
 }
 
 async function startEmulators(launcher: Launcher, options: BackendOptions): Promise<void> {
-    const {configFileName, ports, inspectorPort, directory, shouldExportOnExit, hasFunctions = true} = options;
+    const {configFileName, ports, directory, shouldExportOnExit, hasFunctions = true} = options;
     const {logPath, exportDirectory} = getBackendPaths(directory);
     // The CLI finds the emulators to export through a file in TMPDIR that is named after the project alone.
     const temporaryDirectory = await mkdtemp(join(tmpdir(), 'sauteday-'));
@@ -57,14 +54,14 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
             `--config=${join(PROJECT_DIRECTORY, configFileName)}`,
             `--project=${PROJECT_ID}`,
             hasFunctions ? '--only=auth,firestore,functions' : '--only=auth,firestore',
-            // Runs all functions in one process, one call at a time. The default is a process for each function.
-            `--inspect-functions=${inspectorPort}`,
             ...(shouldExportOnExit ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
         ],
         workingDirectory: directory,
         environment: {
             ...getMediaEnvironment(ports.media),
             FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+            // The emulator starts another process for each concurrent call of a function, and keeps them all.
+            FUNCTIONS_EMULATOR_PARALLEL: '1',
             METADATA_SERVER_DETECTION: 'none',
             NO_UPDATE_NOTIFIER: '1',
             TMPDIR: temporaryDirectory,
@@ -80,9 +77,9 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
 
 /** Builds the functions, then runs the emulators and the media fake until `launcher` ends. */
 export async function startBackend(launcher: Launcher, options: BackendOptions): Promise<void> {
-    const {ports, inspectorPort, directory, shouldReset} = options;
+    const {ports, directory, shouldReset} = options;
     assertEmulatorsInstalled();
-    await assertPortsFree({...ports, 'functions inspector': inspectorPort});
+    await assertPortsFree({...ports});
     execFileSync('npm', ['run', '--silent', 'build', '--workspace=functions'], {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
 
     const {dataDirectory} = getBackendPaths(directory);
