@@ -14,6 +14,10 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
     let unreachableTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
     function handleForegroundChange(isForeground: boolean): void {
+        // The system can drop the connection of a suspended app without reporting it.
+        if (isForeground && !selectIsForeground(store.getState())) {
+            restartConnection(firebase.firestore);
+        }
         store.dispatch(connectionChanged({isForeground}));
     }
 
