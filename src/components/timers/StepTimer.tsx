@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {type Step} from '../../entities/challenge';
 import {defineStepTimer, getStepTimerId, startTimer} from '../../entities/timer';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectHasFullAlertAccess} from '../../store/alerts/alertAccessSlice';
 import {selectEndedTimers, selectTimerById} from '../../store/timers/timersSlice';
 import {saveTimer} from '../../store/timers/timerThunks';
 import {CONTROL_HEIGHT} from '../../styles/metrics';
@@ -23,7 +24,7 @@ interface Props {
 /** Below this window height, divided by the font scale, the dial would leave too little room for the step's text. */
 const MIN_HEIGHT_FOR_DIAL = 760;
 
-/** The approximate height that each ended timer's banner takes from the screen. */
+/** The approximate height that an ended timer's banner, or a notice, takes from the screen. */
 const BANNER_ROW_HEIGHT = 96;
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -35,12 +36,14 @@ export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null
     const bannerHeight = useAppSelector(state => selectEndedTimers(state).length * BANNER_ROW_HEIGHT);
     const {removedTimer, removeWithUndo, restoreTimer} = useUndoableRemoval();
     const definition = timer ?? defineStepTimer(cookId, stepIndex, step);
-    const isCompact = (height - bannerHeight) / Math.max(1, fontScale) < MIN_HEIGHT_FOR_DIAL;
+    const hasAccessNotice = useAppSelector(state => !selectHasFullAlertAccess(state));
+    const spareHeight = height / Math.max(1, fontScale) - MIN_HEIGHT_FOR_DIAL;
+    const isCompact = spareHeight < bannerHeight + (hasAccessNotice ? BANNER_ROW_HEIGHT : 0);
     // Pause replaces Start, and Start replaces Dismiss, so the second tap of a double tap would undo the first.
     const isLocked = useHasJustChanged(timer === undefined, DOUBLE_TAP_INTERVAL_MS);
 
     // The banner has an ended timer's controls, so a small screen gives the card's height to the step.
-    if (definition === null || (isCompact && timer?.status === 'ended')) {
+    if (definition === null || (spareHeight < 0 && timer?.status === 'ended')) {
         return null;
     }
     return (

@@ -26,8 +26,10 @@ export const alertAccessSlice = createSlice({
     },
     selectors: {
         selectAlertAccess: state => state,
+        selectHasFullAlertAccess: state =>
+            state.hasNotificationPermission && state.hasExactAlarms && !state.isTimerChannelBlocked,
     },
 });
 
 export const {alertAccessChanged} = alertAccessSlice.actions;
-export const {selectAlertAccess} = alertAccessSlice.selectors;
+export const {selectAlertAccess, selectHasFullAlertAccess} = alertAccessSlice.selectors;
