@@ -66,10 +66,10 @@ export async function startMediaServer({port, directory}: MediaServerOptions): P
         response.writeHead(status, {...CORS_HEADERS, ...headers}).end(body);
     });
 
-    async function close(): Promise<void> {
+    async function closeServer(): Promise<void> {
         server.close().closeAllConnections();
         await once(server, 'close');
     }
 
-    return {port: boundPort, settings, setFaults, close};
+    return {port: boundPort, settings, setFaults, close: closeServer};
 }

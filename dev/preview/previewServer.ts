@@ -61,7 +61,7 @@ export async function startPreviewServer({port, backendPorts, shouldWatch}: Prev
     // A context rebuilds whenever it serves a file, so an empty one serves the output.
     const fileServer = await context({});
 
-    async function close(): Promise<void> {
+    async function closeServer(): Promise<void> {
         await Promise.all([bundler.dispose(), fileServer.dispose()]);
         await rm(outputDirectory, {recursive: true, force: true});
     }
@@ -72,9 +72,9 @@ export async function startPreviewServer({port, backendPorts, shouldWatch}: Prev
             await bundler.watch();
         }
         const address = await fileServer.serve({host: BACKEND_HOST, port, servedir: outputDirectory});
-        return {url: `http://${BACKEND_HOST}:${address.port}`, close};
+        return {url: `http://${BACKEND_HOST}:${address.port}`, close: closeServer};
     } catch (error) {
-        await close();
+        await closeServer();
         throw error;
     }
 }

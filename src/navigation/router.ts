@@ -32,7 +32,7 @@ export function createRouter(navigator: Navigator): Router {
     let lastPush: {route: Route; timeMs: number} | null = null;
     let pendingRoute: Route | null = null;
 
-    function push(route: Route): void {
+    function pushRoute(route: Route): void {
         if (visibleScreen === null || visibleScreen.tabName === null) {
             pendingRoute = route;
             return;
@@ -53,7 +53,7 @@ export function createRouter(navigator: Navigator): Router {
             await navigator.popToRoot(selectedTabName);
         }
         if (route !== undefined) {
-            push(route);
+            pushRoute(route);
         }
     }
 
@@ -76,7 +76,7 @@ export function createRouter(navigator: Navigator): Router {
         lastPush = null;
         visibleScreenChanges.emit();
         if (pendingRoute !== null) {
-            push(pendingRoute);
+            pushRoute(pendingRoute);
         }
     }
 
@@ -88,7 +88,7 @@ export function createRouter(navigator: Navigator): Router {
     }
 
     return {
-        push,
+        push: pushRoute,
         resetStack,
         openTab,
         getStackRoutes: () => stacksByTabName.get(selectedTabName)?.map(screen => screen.route) ?? [],

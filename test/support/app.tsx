@@ -21,18 +21,18 @@ async function runApp(phone, createFirebase) {
     registerCleanup(stopApp);
     await flushUpdates();
 
-    async function kill() {
+    async function killApp() {
         stopApp();
         view.unmount();
         await deleteApp(firebase.firestore.app);
     }
 
-    async function relaunch() {
-        await kill();
+    async function relaunchApp() {
+        await killApp();
         return runApp(phone, createFirebase);
     }
 
-    return {...phone, firebase, kill, relaunch};
+    return {...phone, firebase, kill: killApp, relaunch: relaunchApp};
 }
 
 /** Launches the app against the emulators, signed in as `user` (from `createUser`), or signed out when it is null. */

@@ -26,17 +26,17 @@ export async function startTimerSession(phone = createPhone(), userId = 'user-1'
     registerCleanup(kill);
     await setImmediate();
 
-    async function dispatch(...actions) {
+    async function dispatchActions(...actions) {
         actions.forEach(action => store.dispatch(action));
         await setImmediate();
     }
 
     return {
         ...phone,
-        dispatch,
+        dispatch: dispatchActions,
         kill,
         getTimers: () => selectTimers(store.getState()),
-        setForeground: isForeground => dispatch(connectionChanged({isForeground})),
+        setForeground: isForeground => dispatchActions(connectionChanged({isForeground})),
         relaunch(downtimeMs = 0) {
             kill();
             jest.advanceTimersByTime(downtimeMs);

@@ -46,7 +46,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
                             key={screen.componentId}
                             screen={screen}
                             isVisible={screen === visibleScreen}
-                            onBackPress={() => pop(screen.componentId)}
+                            onBackPress={() => popScreen(screen.componentId)}
                             onButtonPress={() => buttonPresses.emit(screen.componentId)}
                         />
                     ))}
@@ -85,7 +85,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
         setScreens(screens);
     }
 
-    function pop(componentId: string): void {
+    function popScreen(componentId: string): void {
         setScreens(screens.filter(screen => screen.componentId !== componentId || !canPopScreen(screen)));
     }
 
@@ -98,7 +98,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
         setRoot,
         selectTab,
         push: (tabName, route) => setScreens([...screens, createScreen(route, tabName)]),
-        pop,
+        pop: popScreen,
         popToRoot: tabName => setScreens(screens.filter(screen => screen.tabName !== tabName || !canPopScreen(screen))),
         setTopBar: (componentId, {title, button}) =>
             setScreens(
@@ -125,7 +125,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
             if (listener !== undefined) {
                 listener();
             } else if (visibleScreen !== undefined) {
-                pop(visibleScreen.componentId);
+                popScreen(visibleScreen.componentId);
             }
         },
     };

@@ -20,7 +20,7 @@ export interface NotificationSource<Input> {
 
 export interface NotificationSync {
     /** Resolves once the system has been given the current state. Never rejects. */
-    reconcile(): Promise<void>;
+    reconcileNotifications(): Promise<void>;
     stop: Unsubscribe;
 }
 
@@ -62,7 +62,7 @@ export function startNotificationSync<Input>(
         } catch (error) {
             console.warn(`A PushService call for channels ${source.channels.join(', ')} failed`, error);
             clearTimeout(retryTimeoutId);
-            retryTimeoutId = setTimeout(reconcile, RETRY_DELAY_MS);
+            retryTimeoutId = setTimeout(reconcileNotifications, RETRY_DELAY_MS);
         }
     }
 
@@ -86,18 +86,18 @@ export function startNotificationSync<Input>(
         }
     }
 
-    function reconcile(): Promise<void> {
+    function reconcileNotifications(): Promise<void> {
         queuedPass ??= enqueueTask(runPass);
         return queuedPass;
     }
 
-    reconcile();
+    reconcileNotifications();
     return {
-        reconcile,
+        reconcileNotifications,
         stop: combineUnsubscribes(
-            onStateChange(store, source.selectInput, reconcile),
-            onStateChange(store, selectAlertAccess, reconcile),
-            onStateEntered(store, selectIsForeground, reconcile),
+            onStateChange(store, source.selectInput, reconcileNotifications),
+            onStateChange(store, selectAlertAccess, reconcileNotifications),
+            onStateEntered(store, selectIsForeground, reconcileNotifications),
             () => {
                 isStopped = true;
                 clearTimeout(retryTimeoutId);

@@ -28,7 +28,7 @@ export const feedCacheSlice = createSlice({
     },
 });
 
-/** Loads the copy into the slices that screens read: feeds, submissions, photo URLs and reactions. */
+/** Loads the cache into the slices that screens read: feeds, submissions, photo URLs and reactions. */
 export const feedCacheRestored = createAction<StoredCard[]>('feedCache/feedCacheRestored');
 
 export const {feedCacheSaved} = feedCacheSlice.actions;

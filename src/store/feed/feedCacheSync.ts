@@ -20,7 +20,7 @@ const selectCards = createSelector(
         })),
 );
 
-/** Restores the stored copy of the main feed, and then keeps it equal to the feed's first page. */
+/** Restores the cache of the main feed, and then keeps it equal to the feed's first page. */
 export function startFeedCacheSync(store: AppStore): Unsubscribe {
     const storedCards = selectStoredCards(store.getState());
     if (storedCards !== null) {

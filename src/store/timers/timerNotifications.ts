@@ -70,7 +70,7 @@ export function startTimerNotifications(store: AppStore, context: SessionContext
         sync.stop,
         context.pushService.onResponse(response => {
             store.dispatch(applyResponse(response));
-            return sync.reconcile();
+            return sync.reconcileNotifications();
         }),
     );
 }

@@ -23,7 +23,7 @@ let context;
 let store;
 let stopSession;
 
-async function dispatch(...actions) {
+async function dispatchActions(...actions) {
     actions.forEach(action => store.dispatch(action));
     await setImmediate();
 }
@@ -32,7 +32,7 @@ async function startSession(zone, actions = []) {
     Settings.defaultZone = zone;
     store = createStore(context);
     const stopPersistence = startPersistence(store, context);
-    await dispatch(...actions);
+    await dispatchActions(...actions);
     stopSession = combineUnsubscribes(stopPersistence, startCalendarSync(store), startReminderSync(store, context));
     registerCleanup(stopSession);
     await setImmediate();
@@ -48,7 +48,7 @@ function startFirstSession(zone = 'utc', upcomingWeekDates = ['2027-01-09']) {
 
 function returnToForeground(zone) {
     Settings.defaultZone = zone;
-    return dispatch(connectionChanged({isForeground: false}), connectionChanged({isForeground: true}));
+    return dispatchActions(connectionChanged({isForeground: false}), connectionChanged({isForeground: true}));
 }
 
 /** Closes the app, and returns the id and UTC time of each alert that the system has shown by `time`. */
@@ -122,7 +122,7 @@ test('startReminderSync repeats no alert at a launch in Los Angeles after both f
 test('startReminderSync cancels the Friday alert once a cook counts the week', async () => {
     await startFirstSession();
 
-    await dispatch(cookReceived(buildCompletedCook()));
+    await dispatchActions(cookReceived(buildCompletedCook()));
 
     expect(listDeliveries()).toEqual([[SATURDAY_ID, '2027-01-09T08:00']]);
 });
@@ -130,7 +130,7 @@ test('startReminderSync cancels the Friday alert once a cook counts the week', a
 test('startReminderSync cancels the Saturday alert when its challenge is withdrawn', async () => {
     await startFirstSession();
 
-    await dispatch(buildChallengeListAction([]));
+    await dispatchActions(buildChallengeListAction([]));
 
     expect(listDeliveries()).toEqual([[FRIDAY_ID, '2027-01-08T18:00']]);
 });
@@ -141,7 +141,7 @@ test.each([
 ])('startReminderSync cancels %s while the write that turns it off is queued', async (toggle, expectedDelivery) => {
     await startFirstSession();
 
-    await dispatch(writeEnqueued({kind: 'notification_prefs', changes: {[toggle]: false}}));
+    await dispatchActions(writeEnqueued({kind: 'notification_prefs', changes: {[toggle]: false}}));
 
     expect(listDeliveries()).toEqual([expectedDelivery]);
 });
@@ -150,7 +150,7 @@ test('startReminderSync schedules nothing again when a cook moves to another ste
     await startFirstSession();
     const scheduleNotification = jest.spyOn(context.pushService, 'scheduleNotification');
 
-    await dispatch(cookReceived(buildCook({current_step: 1})));
+    await dispatchActions(cookReceived(buildCook({current_step: 1})));
 
     expect(scheduleNotification).not.toHaveBeenCalled();
 });
