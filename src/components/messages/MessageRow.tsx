@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {formatRelativeTime} from '../../entities/relativeTime';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
@@ -35,7 +35,6 @@ export function MessageRow({item: {message, job}, noun, deletion, onEdit}: Props
     const openProfile = useOpenProfile();
 
     function openAuthor(): void {
-        Keyboard.dismiss();
         openProfile(message.user_id);
     }
 

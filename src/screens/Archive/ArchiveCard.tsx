@@ -1,6 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconLabel} from '../../components/IconLabel';
 import {Picture} from '../../components/Picture';
@@ -21,7 +21,6 @@ export function ArchiveCard({challenge, isCooked}: Props): ReactElement {
     const {router} = useDependencies();
 
     function openRecipe(): void {
-        Keyboard.dismiss();
         router.push({name: 'Recipe/Detail', challengeId: challenge.id});
     }
 
