@@ -15,9 +15,6 @@ connectFirestoreEmulator(adminFirestore, BACKEND_HOST, TEST_PORTS.firestore, {mo
 
 afterAll(() => deleteApp(adminApp));
 
-// The Firestore emulator occasionally corrupts a frame of a listen stream, and the SDK then backs off for a minute.
-jest.retryTimes(2, {logErrorsBeforeRetry: true});
-
 export async function writeDocuments(fieldsByPath) {
     const batch = writeBatch(adminFirestore);
     Object.entries(fieldsByPath).forEach(([path, fields]) =>
