@@ -17,7 +17,7 @@ import {startInboxSync} from '../store/notifications/inboxSync';
 import {startNotificationRouting} from '../store/notifications/notificationRouting';
 import {startNotificationPrefsSync} from '../store/notifications/prefsSync';
 import {startReminderSync} from '../store/notifications/reminderSync';
-import {onStateEntered} from '../store/observers';
+import {subscribeToCondition} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
 import {startPresencePublisher} from '../store/presence/presencePublisher';
 import {startReactionExpiry} from '../store/reactions/reactionExpiry';
@@ -81,7 +81,7 @@ export function startSession(context: SessionContext, onProfileLoaded: () => voi
         startEffects(FEATURE_EFFECTS);
     }
     unsubscribes.push(
-        onStateEntered(store, selectHasProfile, () => {
+        subscribeToCondition(store, selectHasProfile, () => {
             startEffects(FEATURE_EFFECTS);
             onProfileLoaded();
         }),

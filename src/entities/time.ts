@@ -16,3 +16,11 @@ export function getUtcOffsetMinutes(timeMs: number): number {
     // Adding 0 turns -0 into 0. Firestore stores -0 as a double, which fails the rules' integer check.
     return DateTime.fromMillis(timeMs).offset + 0;
 }
+
+/**
+ * True when `timeMs` is null or more than `maxAgeMs` from `nowMs`. A time that far ahead has expired too, because it
+ * was stored before the phone's clock was set back.
+ */
+export function isExpired(timeMs: number | null, maxAgeMs: number, nowMs: number): boolean {
+    return timeMs === null || Math.abs(nowMs - timeMs) > maxAgeMs;
+}

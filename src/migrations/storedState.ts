@@ -1,3 +1,5 @@
+import {VERSION_2_MIGRATION} from './version2';
+
 /** The functions that upgrade stored slices by one version, by slice name. A slice that is not listed is unchanged. */
 export type Migration = Record<string, (sliceState: unknown) => unknown>;
 
@@ -7,7 +9,7 @@ export interface StoredSlice {
 }
 
 /** `MIGRATIONS[0]` upgrades version 1 to version 2. Append one whenever the shape of a persisted slice changes. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [VERSION_2_MIGRATION];
 
 export const STORED_STATE_VERSION = MIGRATIONS.length + 1;
 

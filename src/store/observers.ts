@@ -4,7 +4,7 @@ import {type RootState} from './rootReducer';
 import {type AppStore} from './types';
 
 /** Calls `listener` whenever the result of `selector` stops being shallowly equal to the previous one. */
-export function onStateChange<Value>(
+export function subscribeToState<Value>(
     store: AppStore,
     selector: (state: RootState) => Value,
     listener: (value: Value) => void,
@@ -20,12 +20,12 @@ export function onStateChange<Value>(
 }
 
 /** Calls `listener` whenever `predicate` changes from false to true. */
-export function onStateEntered(
+export function subscribeToCondition(
     store: AppStore,
     predicate: (state: RootState) => boolean,
     listener: () => void,
 ): Unsubscribe {
-    return onStateChange(store, predicate, isTrue => {
+    return subscribeToState(store, predicate, isTrue => {
         if (isTrue) {
             listener();
         }

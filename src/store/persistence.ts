@@ -1,7 +1,7 @@
 import {migrateSlice, STORED_STATE_VERSION, type StoredSlice} from '../migrations/storedState';
 import {type KeyValueStorage} from '../platform/storage';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
-import {onStateChange} from './observers';
+import {subscribeToState} from './observers';
 import {PERSISTED_SLICE_NAMES, type RootState} from './rootReducer';
 import {type AppStore, type SessionContext} from './types';
 
@@ -29,7 +29,7 @@ export function deleteStoredState(storage: KeyValueStorage, userId: string): voi
 /** Saves each persisted slice synchronously whenever it changes, so that a kill loses nothing. */
 export function startPersistence(store: AppStore, {storage, userId}: SessionContext): Unsubscribe {
     const unsubscribes = PERSISTED_SLICE_NAMES.map(sliceName =>
-        onStateChange(
+        subscribeToState(
             store,
             state => state[sliceName],
             sliceState => saveSlice(storage, userId, sliceName, sliceState),

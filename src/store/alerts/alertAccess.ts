@@ -1,6 +1,6 @@
 import {type Unsubscribe} from '../../platform/subscription';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {onStateEntered} from '../observers';
+import {subscribeToCondition} from '../observers';
 import {type AppStore, type AppThunk} from '../types';
 import {alertAccessChanged, selectAlertAccess} from './alertAccessSlice';
 
@@ -16,7 +16,7 @@ function refreshAlertAccess(): AppThunk<Promise<void>> {
 /** Reads the settings at launch and on each return to the foreground, which follows any visit to the system settings. */
 export function startAlertAccessMonitor(store: AppStore): Unsubscribe {
     store.dispatch(refreshAlertAccess());
-    return onStateEntered(store, selectIsForeground, () => store.dispatch(refreshAlertAccess()));
+    return subscribeToCondition(store, selectIsForeground, () => store.dispatch(refreshAlertAccess()));
 }
 
 /** Shows `reason` before the system's prompt, which iOS shows only once. Does nothing when no prompt can be shown. */

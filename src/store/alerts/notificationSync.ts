@@ -2,7 +2,7 @@ import {type ListedNotification, type LocalNotification, type NotificationChanne
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {createTaskQueue} from '../../platform/taskQueue';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {onStateChange, onStateEntered} from '../observers';
+import {subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
 import {selectAlertAccess} from './alertAccessSlice';
@@ -95,9 +95,9 @@ export function startNotificationSync<Input>(
     return {
         reconcileNotifications,
         stop: combineUnsubscribes(
-            onStateChange(store, source.selectInput, reconcileNotifications),
-            onStateChange(store, selectAlertAccess, reconcileNotifications),
-            onStateEntered(store, selectIsForeground, reconcileNotifications),
+            subscribeToState(store, source.selectInput, reconcileNotifications),
+            subscribeToState(store, selectAlertAccess, reconcileNotifications),
+            subscribeToCondition(store, selectIsForeground, reconcileNotifications),
             () => {
                 isStopped = true;
                 clearTimeout(retryTimeoutId);

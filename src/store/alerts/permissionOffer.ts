@@ -1,5 +1,5 @@
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
-import {onStateEntered} from '../observers';
+import {subscribeToCondition} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {selectHasProfile} from '../user/userSlice';
 import {offerNotificationPermission} from './alertAccess';
@@ -16,5 +16,5 @@ export function startPermissionOffer(store: AppStore, {router}: SessionContext):
         cancelOffer = runWhenTabVisible(router, () => store.dispatch(offerNotificationPermission(REASON)));
     }
 
-    return combineUnsubscribes(onStateEntered(store, selectHasProfile, scheduleOffer), () => cancelOffer?.());
+    return combineUnsubscribes(subscribeToCondition(store, selectHasProfile, scheduleOffer), () => cancelOffer?.());
 }

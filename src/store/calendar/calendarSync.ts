@@ -1,7 +1,7 @@
 import {getNextCalendarChangeMs} from '../../entities/release';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {onStateEntered} from '../observers';
+import {subscribeToCondition} from '../observers';
 import {type AppStore} from '../types';
 import {calendarUpdated} from './calendarSlice';
 
@@ -17,7 +17,7 @@ export function startCalendarSync(store: AppStore): Unsubscribe {
     }
 
     updateCalendar();
-    return combineUnsubscribes(onStateEntered(store, selectIsForeground, updateCalendar), () =>
+    return combineUnsubscribes(subscribeToCondition(store, selectIsForeground, updateCalendar), () =>
         clearTimeout(timeoutId),
     );
 }

@@ -2,7 +2,7 @@ import {HOUR_MS, MINUTE_MS} from '../../entities/time';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {selectReleasedWeekDate} from '../calendar/calendarSlice';
 import {selectIsForeground, selectIsOnline} from '../connection/connectionSlice';
-import {onStateChange, onStateEntered} from '../observers';
+import {subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {type AppStore} from '../types';
 import {selectHasChallengeRefreshFailed} from './challengeRefreshSlice';
@@ -38,11 +38,11 @@ export function startChallengeSync(store: AppStore): Unsubscribe {
     const intervalId = setInterval(refreshListIfNeeded, CHECK_INTERVAL_MS);
     refreshList();
     return combineUnsubscribes(
-        onStateEntered(store, selectIsForeground, refreshList),
-        onStateEntered(store, selectIsOnline, refreshList),
-        onStateChange(store, selectReleasedWeekDate, refreshList),
+        subscribeToCondition(store, selectIsForeground, refreshList),
+        subscribeToCondition(store, selectIsOnline, refreshList),
+        subscribeToState(store, selectReleasedWeekDate, refreshList),
         // Each received list replaces the newest summaries, so this also runs after every refresh.
-        onStateChange(store, selectPinnedChallenges, () => store.dispatch(cachePinnedChallenges())),
+        subscribeToState(store, selectPinnedChallenges, () => store.dispatch(cachePinnedChallenges())),
         () => clearInterval(intervalId),
     );
 }

@@ -2,7 +2,7 @@ import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription
 import {restartConnection} from '../../services/firestoreRequests';
 import {watchServerReachability} from '../../services/users';
 import {api} from '../api';
-import {onStateEntered} from '../observers';
+import {subscribeToCondition} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {connectionChanged, selectIsForeground, selectIsOnline} from './connectionSlice';
 
@@ -43,8 +43,8 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
         appLifecycle.onChange(handleForegroundChange),
         networkMonitor.onChange(handleNetworkChange),
         watchServerReachability(firebase, userId, handleReachabilityChange),
-        onStateEntered(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
-        onStateEntered(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),
+        subscribeToCondition(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
+        subscribeToCondition(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),
         () => clearTimeout(unreachableTimeoutId),
     );
 }

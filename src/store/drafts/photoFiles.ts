@@ -4,7 +4,7 @@ import {getFilesByKey} from '../../entities/draft';
 import {type MediaFile} from '../../entities/photo';
 import {type ResizedImage} from '../../platform/imageResizer';
 import {type Unsubscribe} from '../../platform/subscription';
-import {onStateChange} from '../observers';
+import {subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {selectDrafts} from './draftsSlice';
 
@@ -37,7 +37,7 @@ export function startPhotoFileCleanup(store: AppStore, context: SessionContext):
     let listedNames = selectDraftFileNames(store.getState());
     deletePhotoFiles(context, name => !listedNames.includes(name));
 
-    return onStateChange(store, selectDraftFileNames, currentNames => {
+    return subscribeToState(store, selectDraftFileNames, currentNames => {
         // A photo that is still being imported is unlisted too, and must stay.
         const removedNames = listedNames.filter(name => !currentNames.includes(name));
         listedNames = currentNames;

@@ -1,6 +1,6 @@
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {selectIsForeground, selectIsOnline} from '../connection/connectionSlice';
-import {onStateChange, onStateEntered} from '../observers';
+import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore} from '../types';
 import {selectJobs, writeRetried} from '../writeQueue/writeQueueSlice';
 
@@ -17,7 +17,7 @@ export function startUploadRetry(store: AppStore): Unsubscribe {
 
     retryTransientFailures();
     return combineUnsubscribes(
-        onStateChange(store, selectIsOnline, retryTransientFailures),
-        onStateEntered(store, selectIsForeground, retryTransientFailures),
+        subscribeToState(store, selectIsOnline, retryTransientFailures),
+        subscribeToCondition(store, selectIsForeground, retryTransientFailures),
     );
 }

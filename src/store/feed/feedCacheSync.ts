@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {SUBMISSION_PAGE_SIZE} from '../../entities/feed';
 import {type Unsubscribe} from '../../platform/subscription';
-import {isSameJson, onStateChange} from '../observers';
+import {isSameJson, subscribeToState} from '../observers';
 import {selectPhotoUrls} from '../photoUrls/photoUrlsSlice';
 import {selectOwnReactionKinds} from '../reactions/reactionsSlice';
 import {type AppStore} from '../types';
@@ -26,7 +26,7 @@ export function startFeedCacheSync(store: AppStore): Unsubscribe {
     if (storedCards !== null) {
         store.dispatch(feedCacheRestored(storedCards));
     }
-    return onStateChange(store, selectCards, cards => {
+    return subscribeToState(store, selectCards, cards => {
         if (cards !== undefined && !isSameJson(cards, selectStoredCards(store.getState()))) {
             store.dispatch(feedCacheSaved(cards));
         }

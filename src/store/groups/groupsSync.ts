@@ -1,6 +1,6 @@
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {watchGroup} from '../../services/groups';
-import {onStateChange} from '../observers';
+import {subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {selectAccount} from '../user/userSlice';
 import {groupReceived} from './groupsSlice';
@@ -34,7 +34,7 @@ export function startGroupsSync(store: AppStore, {firebase}: SessionContext): Un
 
     reconcileListeners(selectAccount(store.getState())?.group_ids);
     return combineUnsubscribes(
-        onStateChange(store, selectAccount, account => reconcileListeners(account?.group_ids)),
+        subscribeToState(store, selectAccount, account => reconcileListeners(account?.group_ids)),
         () => reconcileListeners([]),
     );
 }

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '../../entities/time';
 import {type Unsubscribe} from '../../platform/subscription';
-import {onStateChange} from '../observers';
+import {subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {type GroupEntry, selectGroupEntries} from './groupsSlice';
 
@@ -26,7 +26,7 @@ export function startMembershipMonitor(store: AppStore, {dialogs, router}: Sessi
         }
     }
 
-    return onStateChange(store, selectGroupEntries, entries => {
+    return subscribeToState(store, selectGroupEntries, entries => {
         const removedEntries = Object.values(previousEntries).filter(({group}) => entries[group.id] === undefined);
         previousEntries = entries;
         removedEntries.filter(({group}) => isGroupVisible(group.id)).forEach(closeGroup);

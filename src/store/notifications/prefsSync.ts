@@ -3,7 +3,7 @@ import {getUtcOffsetMinutes} from '../../entities/time';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {watchNotificationPrefs} from '../../services/notifications';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {onStateChange, onStateEntered} from '../observers';
+import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {writeEnqueued} from '../writeQueue/writeQueueSlice';
 import {
@@ -50,7 +50,7 @@ export function startNotificationPrefsSync(
     );
     return combineUnsubscribes(
         watchNotificationPrefs(firebase, userId, {onData: handlePrefs}),
-        onStateChange(store, selectDevicePushToken, saveDeviceFields),
-        onStateEntered(store, selectIsForeground, saveDeviceFields),
+        subscribeToState(store, selectDevicePushToken, saveDeviceFields),
+        subscribeToCondition(store, selectIsForeground, saveDeviceFields),
     );
 }

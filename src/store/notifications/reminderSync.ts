@@ -4,7 +4,7 @@ import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription
 import {type ExpectedNotification, startNotificationSync} from '../alerts/notificationSync';
 import {selectChallengeSummaries, selectUpcomingWeekDates} from '../challenges/challengesSlice';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {isSameJson, onStateChange, onStateEntered} from '../observers';
+import {isSameJson, subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {selectStreakRecord} from '../streak/streakSelectors';
 import {type AppStore, type SessionContext} from '../types';
@@ -57,8 +57,8 @@ export function startReminderSync(store: AppStore, context: SessionContext): Uns
     });
     return combineUnsubscribes(
         sync.stop,
-        onStateChange(store, selectReminderState, refreshSchedule),
+        subscribeToState(store, selectReminderState, refreshSchedule),
         // The time zone may have changed in the background.
-        onStateEntered(store, selectIsForeground, refreshSchedule),
+        subscribeToCondition(store, selectIsForeground, refreshSchedule),
     );
 }

@@ -2,7 +2,7 @@ import {type CookingPosition, HEARTBEAT_INTERVAL_MS} from '../../entities/presen
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {createPresence, deletePresence, sendHeartbeat} from '../../services/presence';
 import {selectIsOnline} from '../connection/connectionSlice';
-import {onStateChange, onStateEntered} from '../observers';
+import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {selectServerAuthor} from '../user/userSlice';
 import {selectPublicPosition} from './presenceSelectors';
@@ -62,8 +62,8 @@ export function startPresencePublisher(store: AppStore, {firebase, userId}: Sess
     }
 
     return combineUnsubscribes(
-        onStateChange(store, selectPublicPosition, publishPosition),
-        onStateEntered(store, selectIsOnline, publishPosition),
+        subscribeToState(store, selectPublicPosition, publishPosition),
+        subscribeToCondition(store, selectIsOnline, publishPosition),
         () => {
             isStopped = true;
             clearTimeout(heartbeatTimeoutId);

@@ -3,7 +3,7 @@ import {SECOND_MS} from '../../entities/time';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {fetchSubmission} from '../../services/submissionQueries';
 import {submissionReceived} from '../feed/feedsSlice';
-import {onStateChange} from '../observers';
+import {subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {recentChangesExpired, selectRecentChanges} from './reactionsSlice';
 
@@ -31,7 +31,7 @@ export function startReactionExpiry(store: AppStore, {firebase}: SessionContext)
         }
     }
 
-    return combineUnsubscribes(onStateChange(store, selectRecentChanges, scheduleExpiry), () =>
+    return combineUnsubscribes(subscribeToState(store, selectRecentChanges, scheduleExpiry), () =>
         clearTimeout(timeoutId),
     );
 }

@@ -2,7 +2,7 @@ import {AccessibilityInfo} from 'react-native';
 import {formatAlertTitle} from '../../entities/timerText';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {onStateChange, onStateEntered} from '../observers';
+import {subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
 import {dueTimersEnded, selectEndedTimers, selectTimers} from './timersSlice';
@@ -32,9 +32,9 @@ export function startTimerEndDetection(store: AppStore, {pushService}: SessionCo
     }
 
     const unsubscribe = combineUnsubscribes(
-        onStateChange(store, selectTimers, checkTimers),
+        subscribeToState(store, selectTimers, checkTimers),
         // A timeout is suspended in the background, and does not follow a change of the system's clock.
-        onStateEntered(store, selectIsForeground, checkTimers),
+        subscribeToCondition(store, selectIsForeground, checkTimers),
         pushService.onMessage(checkTimers),
         () => clearTimeout(timeoutId),
     );
@@ -46,7 +46,7 @@ export function startTimerEndDetection(store: AppStore, {pushService}: SessionCo
 export function startTimerVibration(store: AppStore, {vibration}: SessionContext): Unsubscribe {
     vibration.setEnabled(selectShouldVibrate(store.getState()));
     return combineUnsubscribes(
-        onStateChange(store, selectShouldVibrate, shouldVibrate => vibration.setEnabled(shouldVibrate)),
+        subscribeToState(store, selectShouldVibrate, shouldVibrate => vibration.setEnabled(shouldVibrate)),
         () => vibration.setEnabled(false),
     );
 }

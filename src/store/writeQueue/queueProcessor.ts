@@ -1,7 +1,7 @@
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {toRequestError} from '../../services/errors';
 import {selectIsForeground, selectIsNetworkConnected, selectIsOnline} from '../connection/connectionSlice';
-import {onStateChange, onStateEntered} from '../observers';
+import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore} from '../types';
 import {sendWrite} from './sendWrite';
 import {getOrderingKey} from './write';
@@ -73,10 +73,10 @@ export function startQueueProcessor(store: AppStore): Unsubscribe {
 
     processQueue();
     return combineUnsubscribes(
-        onStateChange(store, selectSendableJobs, processQueue),
-        onStateEntered(store, selectIsNetworkConnected, resetBackoff),
-        onStateEntered(store, selectIsOnline, resetBackoff),
-        onStateEntered(store, selectIsForeground, resetBackoff),
+        subscribeToState(store, selectSendableJobs, processQueue),
+        subscribeToCondition(store, selectIsNetworkConnected, resetBackoff),
+        subscribeToCondition(store, selectIsOnline, resetBackoff),
+        subscribeToCondition(store, selectIsForeground, resetBackoff),
         () => {
             isStopped = true;
             resetBackoff();
