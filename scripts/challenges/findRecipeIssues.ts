@@ -1,6 +1,6 @@
-import {type Challenge, type Ingredient} from '../../src/entities/challenge';
+import {type Challenge, type Ingredient, type Step} from '../../src/entities/challenge';
 
-type Recipe = Pick<Challenge, 'ingredients' | 'equipment' | 'steps'>;
+type Recipe = Pick<Challenge, 'ingredients' | 'equipment'> & {steps: Omit<Step, 'image'>[]};
 
 interface RecipeIssue {
     path: (string | number)[];

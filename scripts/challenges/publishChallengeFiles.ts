@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import {type Firestore, type QueryDocumentSnapshot, Timestamp} from 'firebase-admin/firestore';
 import {type MediaClient} from '../../functions/src/media/MediaClient';
-import {challengeSchema} from '../../src/entities/challenge';
+import {type Challenge, challengeSchema} from '../../src/entities/challenge';
 import {DAY_MS} from '../../src/entities/time';
 import {type ChallengeFileContent} from './challengeFileSchema';
 import {type ChallengeFile} from './readChallengeFiles';
@@ -60,10 +60,31 @@ function assertNoConflicts(files: ChallengeFile[], snapshots: QueryDocumentSnaps
     }
 }
 
-/** Uploads the picture of `file` under a key with its hash, so that no cache serves a replaced picture. */
-function uploadImage(mediaClient: MediaClient, {content, jpegBytes}: ChallengeFile): Promise<string> {
+/** Uploads a picture under a key with its hash, so that no cache serves a replaced picture. */
+function uploadImage(mediaClient: MediaClient, challengeId: string, jpegBytes: Buffer): Promise<string> {
     const hash = createHash('sha256').update(jpegBytes).digest('hex').slice(0, 16);
-    return mediaClient.putPublicImage(`challenges/${content.id}-${hash}.jpg`, jpegBytes);
+    return mediaClient.putPublicImage(`challenges/${challengeId}-${hash}.jpg`, jpegBytes);
+}
+
+/** Uploads the pictures of `file` and returns its challenge, with their URLs. */
+async function uploadChallengeImages(mediaClient: MediaClient, file: ChallengeFile): Promise<Challenge> {
+    const {content} = file;
+    const steps = await Promise.all(
+        content.steps.map(async step => {
+            const jpegBytes = file.jpegBytesByStepId.get(step.id);
+            if (jpegBytes === undefined) {
+                return step;
+            }
+            const url = await uploadImage(mediaClient, content.id, jpegBytes);
+            return {...step, image: {url, description: step.image_description}};
+        }),
+    );
+    return challengeSchema.parse({
+        ...content,
+        steps,
+        release_at: getReleaseMs(content),
+        hero_image_url: await uploadImage(mediaClient, content.id, file.jpegBytes),
+    });
 }
 
 /** Rejects if `files` conflict with each other or with the stored challenges. Writes nothing. */
@@ -78,15 +99,7 @@ export async function publishChallengeFiles(
     files: ChallengeFile[],
 ): Promise<void> {
     await checkChallengeFiles(firestore, files);
-    const challenges = await Promise.all(
-        files.map(async file =>
-            challengeSchema.parse({
-                ...file.content,
-                release_at: getReleaseMs(file.content),
-                hero_image_url: await uploadImage(mediaClient, file),
-            }),
-        ),
-    );
+    const challenges = await Promise.all(files.map(file => uploadChallengeImages(mediaClient, file)));
     const collection = firestore.collection('challenges');
     await firestore.runTransaction(async transaction => {
         // Another editor may have published during the uploads.

@@ -18,6 +18,8 @@ export interface ChallengeFile {
     content: ChallengeFileContent;
     /** The picture that `content.hero_image` names, resized and without metadata. */
     jpegBytes: Buffer;
+    /** The same for each step that has an `image`. */
+    jpegBytesByStepId: Map<string, Buffer>;
 }
 
 async function readContent(path: string): Promise<ChallengeFileContent> {
@@ -36,7 +38,7 @@ async function readContent(path: string): Promise<ChallengeFileContent> {
     );
 }
 
-async function readImage(imagePath: string): Promise<Buffer> {
+async function readImage(imagePath: string, fieldName: string): Promise<Buffer> {
     try {
         return await sharp(imagePath)
             .autoOrient()
@@ -45,8 +47,20 @@ async function readImage(imagePath: string): Promise<Buffer> {
             .jpeg({quality: JPEG_QUALITY})
             .toBuffer();
     } catch (error) {
-        throw new Error(`hero_image: ${(error as Error).message}`);
+        throw new Error(`${fieldName}: ${(error as Error).message}`);
     }
+}
+
+async function readChallengeFile(path: string): Promise<ChallengeFile> {
+    const content = await readContent(path);
+    const jpegBytes = await readImage(resolve(dirname(path), content.hero_image), 'hero_image');
+    const jpegBytesByStepId = new Map<string, Buffer>();
+    for (const [index, {id, image}] of content.steps.entries()) {
+        if (image !== null) {
+            jpegBytesByStepId.set(id, await readImage(resolve(dirname(path), image), `steps[${index}].image`));
+        }
+    }
+    return {path, content, jpegBytes, jpegBytesByStepId};
 }
 
 /** Reads and validates every file. Rejects with one line for each fault, which names its file and field. */
@@ -55,8 +69,7 @@ export async function readChallengeFiles(paths: string[]): Promise<ChallengeFile
     const errorLines: string[] = [];
     for (const path of paths) {
         try {
-            const content = await readContent(path);
-            files.push({path, content, jpegBytes: await readImage(resolve(dirname(path), content.hero_image))});
+            files.push(await readChallengeFile(path));
         } catch (error) {
             const messages = error instanceof z.ZodError ? formatIssues(error) : [(error as Error).message];
             errorLines.push(...messages.map(message => `${path}: ${message}`));

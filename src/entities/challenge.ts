@@ -8,21 +8,52 @@ export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 24;
 export const MAX_TIMER_SECONDS = 24 * 60 * 60;
 
+/** A dish that takes this long is not ready for dinner when it is started in the morning. */
+const MIN_OVERNIGHT_MINUTES = 8 * 60;
+
 const requiredTextSchema = z.string().trim().min(1);
+const optionalTextSchema = requiredTextSchema.nullable().default(null);
 const quantitySchema = z.number().positive();
 
 export const servingsSchema = z.int().min(MIN_SERVINGS).max(MAX_SERVINGS);
 export const unitSchema = z.enum(['g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'cup', 'piece', 'pinch']);
 
+export const techniqueSchema = z.object({
+    name: requiredTextSchema,
+    explanation: requiredTextSchema,
+    reflection_question: requiredTextSchema,
+});
+
+export const volumeSchema = z.object({quantity: quantitySchema, unit: unitSchema.extract(['cup', 'tbsp', 'tsp'])});
+
 export const ingredientSchema = z.object({
     id: idSchema,
     name: requiredTextSchema,
     /** For the unit `piece`, `name` is the plural and this is shown at a quantity of 1 or less. */
-    singular_name: requiredTextSchema.nullable().default(null),
+    singular_name: optionalTextSchema,
+    american_name: optionalTextSchema,
+    american_singular_name: optionalTextSchema,
     quantity: quantitySchema.nullable().default(null),
     unit: unitSchema.nullable().default(null),
-    note: requiredTextSchema.nullable().default(null),
+    /** The cup or spoon measure of the whole `quantity`. */
+    volume: volumeSchema.nullable().default(null),
+    /** True for an item that scales only to whole numbers, such as an egg. */
+    is_indivisible: z.boolean().default(false),
+    /** Work that is done before the first step: "thinly sliced". */
+    preparation: optionalTextSchema,
+    /** What matters when shopping: "bone in". */
+    note: optionalTextSchema,
 });
+
+export const swapSchema = z.object({
+    ingredient_id: idSchema,
+    text: requiredTextSchema,
+    /** True when the swap replaces an ingredient that is not vegetarian. */
+    is_vegetarian: z.boolean().default(false),
+});
+
+/** Null means that the allergens are not stated, and an empty list that there are none. */
+export const allergensSchema = z.array(requiredTextSchema).nullable().default(null);
 
 export const equipmentSchema = z.object({id: idSchema, name: requiredTextSchema});
 
@@ -36,7 +67,8 @@ export const stepSchema = z.object({
     id: idSchema,
     text: requiredTextSchema,
     timer_seconds: z.int().positive().max(MAX_TIMER_SECONDS).nullable().default(null),
-    timer_label: requiredTextSchema.nullable().default(null),
+    timer_label: optionalTextSchema,
+    image: z.object({url: requiredTextSchema, description: requiredTextSchema}).nullable().default(null),
     step_ingredients: z.array(stepIngredientSchema).default([]),
 });
 
@@ -54,6 +86,7 @@ export const challengeSummarySchema = z.object({
     total_minutes: z.int().positive(),
     servings: servingsSchema,
     tags: tagListSchema,
+    technique: techniqueSchema.nullable().default(null),
 });
 
 export function checkActiveMinutes(
@@ -69,7 +102,9 @@ export function checkActiveMinutes(
 /** `challenges/{id}`. The array index is the position of an ingredient, a piece of equipment or a step. */
 export const challengeSchema = challengeSummarySchema
     .extend({
+        allergens: allergensSchema,
         ingredients: z.array(ingredientSchema).min(1),
+        swaps: z.array(swapSchema).default([]),
         equipment: z.array(equipmentSchema),
         steps: z.array(stepSchema).min(1),
     })
@@ -80,6 +115,9 @@ export const getChallengeRequestSchema = z.object({challenge_id: idSchema});
 
 export type Unit = z.infer<typeof unitSchema>;
 export type Ingredient = z.infer<typeof ingredientSchema>;
+export type Swap = z.infer<typeof swapSchema>;
+export type Technique = z.infer<typeof techniqueSchema>;
+export type Diet = 'vegan' | 'vegetarian';
 export type Step = z.infer<typeof stepSchema>;
 export type ChallengeSummary = z.infer<typeof challengeSummarySchema>;
 export type Challenge = z.infer<typeof challengeSchema>;
@@ -101,4 +139,16 @@ export const DIFFICULTY_LABELS: Record<ChallengeSummary['difficulty'], string> =
 /** Returns "Active 25 min · Total 1 h 10 min". */
 export function formatCookingTimes({active_minutes, total_minutes}: ChallengeSummary): string {
     return `Active ${formatDuration(active_minutes * 60)} · Total ${formatDuration(total_minutes * 60)}`;
+}
+
+/** Returns the diets that the dish suits, strictest first. */
+export function getDiets({tags}: Pick<ChallengeSummary, 'tags'>): Diet[] {
+    if (tags.includes('vegan')) {
+        return ['vegan', 'vegetarian'];
+    }
+    return tags.includes('vegetarian') ? ['vegetarian'] : [];
+}
+
+export function shouldStartDayBefore({total_minutes}: Pick<ChallengeSummary, 'total_minutes'>): boolean {
+    return total_minutes >= MIN_OVERNIGHT_MINUTES;
 }

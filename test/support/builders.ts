@@ -25,11 +25,45 @@ export function buildNotificationPrefs(overrides = {}) {
 }
 
 export function buildIngredient(overrides = {}) {
-    return {id: 'flour', name: 'flour', singular_name: null, quantity: 500, unit: 'g', note: null, ...overrides};
+    return {
+        id: 'flour',
+        name: 'flour',
+        singular_name: null,
+        american_name: null,
+        american_singular_name: null,
+        quantity: 500,
+        unit: 'g',
+        volume: null,
+        is_indivisible: false,
+        preparation: null,
+        note: null,
+        ...overrides,
+    };
 }
 
 export function buildStep(overrides = {}) {
-    return {id: 'serve', text: 'Serve.', timer_seconds: null, timer_label: null, step_ingredients: [], ...overrides};
+    return {
+        id: 'serve',
+        text: 'Serve.',
+        timer_seconds: null,
+        timer_label: null,
+        image: null,
+        step_ingredients: [],
+        ...overrides,
+    };
+}
+
+export function buildTechnique(overrides = {}) {
+    return {
+        name: 'Kneading by feel',
+        explanation: 'Working the dough aligns its gluten, which traps the steam.',
+        reflection_question: 'How did the dough change as you worked it?',
+        ...overrides,
+    };
+}
+
+export function buildSwap(overrides = {}) {
+    return {ingredient_id: 'oil', text: 'Melted butter works too.', is_vegetarian: false, ...overrides};
 }
 
 export function buildChallenge(overrides = {}) {
@@ -46,6 +80,9 @@ export function buildChallenge(overrides = {}) {
         total_minutes: 70,
         servings: 4,
         tags: ['bread'],
+        technique: null,
+        allergens: null,
+        swaps: [],
         ingredients: [
             buildIngredient(),
             buildIngredient({id: 'oil', name: 'olive oil', quantity: 60, unit: 'ml'}),

@@ -8,5 +8,5 @@ export function buildFileContent(overrides = {}) {
 
 export function buildChallengeFile(contentOverrides = {}, jpegBytes = Buffer.from('picture')) {
     const content = buildFileContent(contentOverrides);
-    return {path: `${content.id}.yaml`, content, jpegBytes};
+    return {path: `${content.id}.yaml`, content, jpegBytes, jpegBytesByStepId: new Map()};
 }
