@@ -41,7 +41,7 @@ export function updateDeviceSettings(changes: Partial<DeviceSettings>): void {
     window.dispatchEvent(new StorageEvent('storage', {key: DEVICE_SETTINGS_KEY}));
 }
 
-export function onDeviceSettingChange<Name extends keyof DeviceSettings>(
+export function subscribeToDeviceSetting<Name extends keyof DeviceSettings>(
     name: Name,
     listener: (value: DeviceSettings[Name]) => void,
 ): Unsubscribe {

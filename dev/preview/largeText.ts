@@ -1,6 +1,6 @@
 import {Dimensions, type TextProps} from 'react-native';
 import {MAX_FONT_SCALE} from '../../src/styles/typography';
-import {getDeviceSettings, onDeviceSettingChange} from './deviceSettings';
+import {getDeviceSettings, subscribeToDeviceSetting} from './deviceSettings';
 
 /** react-native-web sets `dir` on each outermost Text and on each TextInput. */
 const TEXT_SELECTOR = '[dir=auto], [dir=auto] span';
@@ -59,7 +59,7 @@ export function installLargeText(): void {
     // react-native-web measures the window again on each resize, with a `fontScale` of 1.
     Dimensions.addEventListener('change', reportFontScale);
     new MutationObserver(scaleText).observe(document.body, {childList: true, subtree: true});
-    onDeviceSettingChange('hasLargeText', () => {
+    subscribeToDeviceSetting('hasLargeText', () => {
         window.visualViewport?.dispatchEvent(new Event('resize'));
         scaleText();
     });

@@ -1,4 +1,4 @@
-import {getDeviceSettings, onDeviceSettingChange} from './deviceSettings';
+import {getDeviceSettings, subscribeToDeviceSetting} from './deviceSettings';
 
 /** A request for this URL ends in a network error without leaving the browser. */
 const UNREACHABLE_URL = 'blob:offline';
@@ -53,7 +53,7 @@ export function installOfflineMode(): void {
     interceptFetch();
     window.XMLHttpRequest = InterceptedXmlHttpRequest;
     window.Image = InterceptedImage;
-    onDeviceSettingChange('isOffline', isOffline => {
+    subscribeToDeviceSetting('isOffline', isOffline => {
         if (isOffline) {
             connection.abort(new TypeError('Failed to fetch'));
             connection = new AbortController();

@@ -24,6 +24,6 @@ export function createLinkHandler(links: Links, router: Router): LinkHandler {
                 openUrl(url);
             }
         },
-        dispose: links.onUrl(openUrl),
+        dispose: links.subscribeToUrls(openUrl),
     };
 }

@@ -52,7 +52,7 @@ export function startApp(dependencies: Dependencies): Unsubscribe {
 
     ROUTE_NAMES.forEach(name => navigator.registerScreen(name, ROUTE_TABLE[name], ScreenRoot));
     return combineUnsubscribes(
-        navigator.onLaunch(handleLaunch),
+        navigator.subscribeToLaunch(handleLaunch),
         linkHandler.dispose,
         sessionManager.dispose,
         router.dispose,

@@ -39,7 +39,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
 
     useEffect(() => dragOffset.set(withTiming(0, {duration: 200})), [dragOffset]);
     useEffect(
-        () => (isScreenVisible ? navigator.onHardwareBackPress(onClose) : undefined),
+        () => (isScreenVisible ? navigator.subscribeToHardwareBackPress(onClose) : undefined),
         [navigator, isScreenVisible, onClose],
     );
 

@@ -7,7 +7,7 @@ export function useIsScreenOnTop(): boolean {
     const {router} = useDependencies();
     const componentId = useComponentId();
     return useSyncExternalStore(
-        router.onVisibleScreenChange,
+        router.subscribeToVisibleScreen,
         () => router.getVisibleScreen()?.componentId === componentId,
     );
 }

@@ -21,5 +21,5 @@ export function useTopBar({title, button}: TopBarConfig): void {
         navigator.setTopBar(componentId, {title, button: icon && label ? {icon, label} : null});
     }, [navigator, componentId, title, icon, label]);
 
-    useEffect(() => navigator.onTopBarButtonPress(componentId, () => handlePress()), [navigator, componentId]);
+    useEffect(() => navigator.subscribeToTopBarButtonPress(componentId, () => handlePress()), [navigator, componentId]);
 }

@@ -55,7 +55,7 @@ export function createNativeNavigator(): Navigator {
             optionsByRouteName.set(name, options);
             Navigation.registerComponent(name, () => component);
         },
-        onLaunch: listener =>
+        subscribeToLaunch: listener =>
             combineUnsubscribes(
                 getUnsubscribe(events.registerAppLaunchedListener(listener)),
                 getUnsubscribe(Appearance.addChangeListener(updateStatusBar)),
@@ -79,7 +79,7 @@ export function createNativeNavigator(): Navigator {
             await Navigation.popToRoot(tabName, {animations: {pop: {enabled: false}}});
         },
         setTopBar: (componentId, topBar) => Navigation.mergeOptions(componentId, {topBar: buildTopBarOptions(topBar)}),
-        onTopBarButtonPress: (componentId, listener) =>
+        subscribeToTopBarButtonPress: (componentId, listener) =>
             getUnsubscribe(
                 events.registerNavigationButtonPressedListener(event => {
                     // Android also reports its back button here.
@@ -88,14 +88,14 @@ export function createNativeNavigator(): Navigator {
                     }
                 }),
             ),
-        onHardwareBackPress: listener =>
+        subscribeToHardwareBackPress: listener =>
             getUnsubscribe(
                 BackHandler.addEventListener('hardwareBackPress', () => {
                     listener();
                     return true;
                 }),
             ),
-        onScreenAppear(listener) {
+        subscribeToScreenAppear(listener) {
             let lastPoppedId: string | null = null;
             return combineUnsubscribes(
                 getUnsubscribe(
@@ -113,7 +113,7 @@ export function createNativeNavigator(): Navigator {
                 ),
             );
         },
-        onScreenDisappear: listener =>
+        subscribeToScreenDisappear: listener =>
             getUnsubscribe(events.registerComponentDidDisappearListener(({componentId}) => listener(componentId))),
     };
 }

@@ -35,16 +35,16 @@ export interface TopBar {
 export interface Navigator {
     registerScreen(name: RouteName, options: ScreenOptions, component: ComponentType<ScreenInstance>): void;
     /** Calls `listener` whenever a root must be set: Android recreates its activity while JavaScript keeps running. */
-    onLaunch(listener: () => void): Unsubscribe;
+    subscribeToLaunch(listener: () => void): Unsubscribe;
     setRoot(rootName: RootName): void;
     selectTab(tabName: TabName): void;
     push(tabName: TabName, route: Route): void;
     pop(componentId: string): void;
     popToRoot(tabName: TabName): Promise<void>;
     setTopBar(componentId: string, topBar: TopBar): void;
-    onTopBarButtonPress(componentId: string, listener: () => void): Unsubscribe;
+    subscribeToTopBarButtonPress(componentId: string, listener: () => void): Unsubscribe;
     /** While subscribed, Android's back button calls `listener` instead of popping the screen. */
-    onHardwareBackPress(listener: () => void): Unsubscribe;
-    onScreenAppear(listener: (screen: ScreenInstance) => void): Unsubscribe;
-    onScreenDisappear(listener: (componentId: string) => void): Unsubscribe;
+    subscribeToHardwareBackPress(listener: () => void): Unsubscribe;
+    subscribeToScreenAppear(listener: (screen: ScreenInstance) => void): Unsubscribe;
+    subscribeToScreenDisappear(listener: (componentId: string) => void): Unsubscribe;
 }

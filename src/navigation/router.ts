@@ -17,7 +17,7 @@ export interface Router {
     /** Returns the routes of the selected tab from its root up, in the background too. */
     getStackRoutes(): Route[];
     getVisibleScreen(): ScreenInstance | null;
-    onVisibleScreenChange(listener: () => void): Unsubscribe;
+    subscribeToVisibleScreen(listener: () => void): Unsubscribe;
     dispose(): void;
 }
 
@@ -93,10 +93,10 @@ export function createRouter(navigator: Navigator): Router {
         openTab,
         getStackRoutes: () => stacksByTabName.get(selectedTabName)?.map(screen => screen.route) ?? [],
         getVisibleScreen: () => visibleScreen,
-        onVisibleScreenChange: visibleScreenChanges.subscribe,
+        subscribeToVisibleScreen: visibleScreenChanges.subscribe,
         dispose: combineUnsubscribes(
-            navigator.onScreenAppear(handleScreenAppear),
-            navigator.onScreenDisappear(handleScreenDisappear),
+            navigator.subscribeToScreenAppear(handleScreenAppear),
+            navigator.subscribeToScreenDisappear(handleScreenDisappear),
         ),
     };
 }

@@ -2,5 +2,5 @@ import {type Unsubscribe} from './subscription';
 
 export interface AppLifecycle {
     isForeground(): boolean;
-    onChange(listener: (isForeground: boolean) => void): Unsubscribe;
+    subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
 }

@@ -4,7 +4,7 @@ export interface Links {
     /** Resolves to the URL that launched the app, or null. */
     getInitialUrl(): Promise<string | null>;
     /** Calls `listener` with each URL that reaches the running app. */
-    onUrl(listener: (url: string) => void): Unsubscribe;
+    subscribeToUrls(listener: (url: string) => void): Unsubscribe;
     /** Rejects when no app on the phone opens `url`. */
     openUrl(url: string): Promise<void>;
 }

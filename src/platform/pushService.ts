@@ -51,7 +51,7 @@ export interface PushService {
      * Calls `listener` once for each response, including the one that launched the app. In the background, the process
      * stays alive until the listener's promise settles.
      */
-    onResponse(listener: ResponseListener): Unsubscribe;
+    subscribeToResponses(listener: ResponseListener): Unsubscribe;
     /** Resolves to false when Android denies exact alarms, which is the default from Android 14. */
     canScheduleExactAlarms(): Promise<boolean>;
     openExactAlarmSettings(): Promise<void>;

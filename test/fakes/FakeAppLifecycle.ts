@@ -5,7 +5,7 @@ export class FakeAppLifecycle {
     isInForeground = true;
 
     isForeground = () => this.isInForeground;
-    onChange = this.changes.subscribe;
+    subscribeToForeground = this.changes.subscribe;
 
     setForeground(isForeground) {
         this.isInForeground = isForeground;

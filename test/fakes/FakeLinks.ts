@@ -5,6 +5,6 @@ export class FakeLinks {
     initialUrl = null;
 
     getInitialUrl = async () => this.initialUrl;
-    onUrl = this.incomingUrls.subscribe;
+    subscribeToUrls = this.incomingUrls.subscribe;
     openUrl = jest.fn(async () => {});
 }

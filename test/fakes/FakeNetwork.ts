@@ -16,7 +16,7 @@ export class FakeNetwork {
     sockets = new Set();
     mode = 'online';
 
-    onChange = listener => {
+    subscribeToNetwork = listener => {
         if (this.mode === 'offline') {
             listener(false);
         }

@@ -61,7 +61,7 @@ export class FakePushService {
         ...this.getDisplayed().map(notification => ({...notification, hasPendingInexactAlarm: false})),
     ];
 
-    onResponse = listener => {
+    subscribeToResponses = listener => {
         this.#responseListeners.add(listener);
         queueMicrotask(() => this.#emitLaunchResponse());
         return () => this.#responseListeners.delete(listener);

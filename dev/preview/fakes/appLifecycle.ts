@@ -1,7 +1,8 @@
 import {type AppLifecycle} from '../../../src/platform/appLifecycle';
-import {getDeviceSettings, onDeviceSettingChange} from '../deviceSettings';
+import {getDeviceSettings, subscribeToDeviceSetting} from '../deviceSettings';
 
 export const appLifecycle: AppLifecycle = {
     isForeground: () => !getDeviceSettings().isInBackground,
-    onChange: listener => onDeviceSettingChange('isInBackground', isInBackground => listener(!isInBackground)),
+    subscribeToForeground: listener =>
+        subscribeToDeviceSetting('isInBackground', isInBackground => listener(!isInBackground)),
 };

@@ -7,6 +7,6 @@ export const incomingUrls = createEmitter<string>();
 /** `phone.html?link=URL` launches the app from a link. */
 export const links: Links = {
     getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
-    onUrl: incomingUrls.subscribe,
+    subscribeToUrls: incomingUrls.subscribe,
     openUrl: url => dialogs.showMessage({title: 'A phone opens this in another app', message: url}),
 };

@@ -1,11 +1,11 @@
 import {type NetworkMonitor} from '../../../src/platform/networkMonitor';
-import {getDeviceSettings, onDeviceSettingChange} from '../deviceSettings';
+import {getDeviceSettings, subscribeToDeviceSetting} from '../deviceSettings';
 
 export const networkMonitor: NetworkMonitor = {
-    onChange(listener) {
+    subscribeToNetwork(listener) {
         if (getDeviceSettings().isOffline) {
             listener(false);
         }
-        return onDeviceSettingChange('isOffline', isOffline => listener(!isOffline));
+        return subscribeToDeviceSetting('isOffline', isOffline => listener(!isOffline));
     },
 };

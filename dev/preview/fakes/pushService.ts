@@ -57,7 +57,7 @@ export function createPushService(permissions: Permissions): PushService {
         cancelNotification: async id => removeEntry(id),
         listNotifications: async () =>
             [...entries.values()].map(({notification}) => ({...notification, hasPendingInexactAlarm: false})),
-        onResponse: responses.subscribe,
+        subscribeToResponses: responses.subscribe,
         isTimerChannelBlocked: async () => false,
         openTimerChannelSettings: async () => {},
         canScheduleExactAlarms: async () => true,

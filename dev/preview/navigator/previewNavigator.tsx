@@ -91,7 +91,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
 
     return {
         registerScreen: (name, options, Component) => registry.set(name, {options, Component}),
-        onLaunch(listener) {
+        subscribeToLaunch(listener) {
             listener();
             return () => {};
         },
@@ -106,20 +106,20 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
                     screen.componentId === componentId ? {...screen, title: title ?? screen.title, button} : screen,
                 ),
             ),
-        onTopBarButtonPress: (componentId, listener) =>
+        subscribeToTopBarButtonPress: (componentId, listener) =>
             buttonPresses.subscribe(pressedComponentId => {
                 if (pressedComponentId === componentId) {
                     listener();
                 }
             }),
-        onHardwareBackPress(listener) {
+        subscribeToHardwareBackPress(listener) {
             backListeners.push(listener);
             return () => {
                 backListeners = backListeners.filter(otherListener => otherListener !== listener);
             };
         },
-        onScreenAppear: appearEvents.subscribe,
-        onScreenDisappear: disappearEvents.subscribe,
+        subscribeToScreenAppear: appearEvents.subscribe,
+        subscribeToScreenDisappear: disappearEvents.subscribe,
         pressBackButton() {
             const listener = backListeners.at(-1);
             if (listener !== undefined) {

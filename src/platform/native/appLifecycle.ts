@@ -4,7 +4,7 @@ import {type AppLifecycle} from '../appLifecycle';
 // iOS reports `inactive` under a system prompt or the notification centre, where the app is still on screen.
 export const appLifecycle: AppLifecycle = {
     isForeground: () => AppState.currentState !== 'background',
-    onChange(listener) {
+    subscribeToForeground(listener) {
         const subscription = AppState.addEventListener('change', state => listener(state !== 'background'));
         return () => subscription.remove();
     },

@@ -3,7 +3,7 @@ import {type Links} from '../links';
 
 export const links: Links = {
     getInitialUrl: () => Linking.getInitialURL(),
-    onUrl(listener) {
+    subscribeToUrls(listener) {
         const subscription = Linking.addEventListener('url', ({url}) => listener(url));
         return () => subscription.remove();
     },

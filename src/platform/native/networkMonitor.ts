@@ -9,7 +9,7 @@ function getNetworkType(state: NetInfoState): string {
 }
 
 export const networkMonitor: NetworkMonitor = {
-    onChange(listener) {
+    subscribeToNetwork(listener) {
         let previousType: string | null = null;
         // NetInfo also reports the initial state and changes of signal strength. Neither is a change of network.
         return NetInfo.addEventListener(state => {

@@ -28,7 +28,7 @@ function getAction({type, detail}: Event): NotificationResponse['action'] | null
 }
 
 /** Must run while the entry point is evaluated: Android's headless task drops an event that has no handler. */
-export function registerNotifeeHandlers(): Pick<PushService, 'onMessage' | 'onResponse'> {
+export function registerNotifeeHandlers(): Pick<PushService, 'onMessage' | 'subscribeToResponses'> {
     const messages = createEmitter<NotificationPayload>();
     const responseListeners = new Set<ResponseListener>();
     let lastResponse = {key: '', receivedAtMs: 0};
@@ -68,7 +68,7 @@ export function registerNotifeeHandlers(): Pick<PushService, 'onMessage' | 'onRe
 
     return {
         onMessage: messages.subscribe,
-        onResponse(listener) {
+        subscribeToResponses(listener) {
             responseListeners.add(listener);
             return () => {
                 responseListeners.delete(listener);

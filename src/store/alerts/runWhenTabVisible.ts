@@ -10,7 +10,7 @@ export function runWhenTabVisible(router: Router, callback: () => void): Unsubsc
         }
     }
 
-    const unsubscribe = router.onVisibleScreenChange(checkVisibleScreen);
+    const unsubscribe = router.subscribeToVisibleScreen(checkVisibleScreen);
     checkVisibleScreen();
     return unsubscribe;
 }

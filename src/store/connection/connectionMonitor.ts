@@ -40,8 +40,8 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
 
     handleForegroundChange(appLifecycle.isForeground());
     return combineUnsubscribes(
-        appLifecycle.onChange(handleForegroundChange),
-        networkMonitor.onChange(handleNetworkChange),
+        appLifecycle.subscribeToForeground(handleForegroundChange),
+        networkMonitor.subscribeToNetwork(handleNetworkChange),
         watchServerReachability(firebase, userId, handleReachabilityChange),
         subscribeToCondition(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
         subscribeToCondition(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),

@@ -35,5 +35,5 @@ export function startNotificationRouting(store: AppStore, {pushService, router, 
         store.dispatch(notificationsApi.endpoints.markEntriesRead.initiate([notification.id], {track: false}));
     }
 
-    return combineUnsubscribes(pushService.onResponse(handleResponse), () => cancelNavigation?.());
+    return combineUnsubscribes(pushService.subscribeToResponses(handleResponse), () => cancelNavigation?.());
 }

@@ -68,7 +68,7 @@ export function startTimerNotifications(store: AppStore, context: SessionContext
     });
     return combineUnsubscribes(
         sync.stop,
-        context.pushService.onResponse(response => {
+        context.pushService.subscribeToResponses(response => {
             store.dispatch(applyResponse(response));
             return sync.reconcileNotifications();
         }),

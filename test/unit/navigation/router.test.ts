@@ -11,8 +11,8 @@ function setUpRouter() {
     const disappearances = createEmitter();
     const navigator = {
         push: jest.fn(),
-        onScreenAppear: appearances.subscribe,
-        onScreenDisappear: disappearances.subscribe,
+        subscribeToScreenAppear: appearances.subscribe,
+        subscribeToScreenDisappear: disappearances.subscribe,
     };
     return {router: createRouter(navigator), navigator, showScreen: appearances.emit, hideScreen: disappearances.emit};
 }

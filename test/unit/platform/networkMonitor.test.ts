@@ -21,7 +21,7 @@ test.each([
     [['wifi', 'cellular'], [true]],
 ])('networkMonitor reports the states %j as %j', (stateNames, expectedReports) => {
     const reports = [];
-    networkMonitor.onChange(isConnected => reports.push(isConnected));
+    networkMonitor.subscribeToNetwork(isConnected => reports.push(isConnected));
     const [emitState] = NetInfo.addEventListener.mock.lastCall;
 
     stateNames.forEach(stateName => emitState(STATES[stateName]));

@@ -25,7 +25,7 @@ function emitBackgroundEvent(event) {
 
 function recordActions() {
     const actions = [];
-    createPushService().onResponse(({action}) => actions.push(action));
+    createPushService().subscribeToResponses(({action}) => actions.push(action));
     return actions;
 }
 
@@ -154,7 +154,7 @@ describe('listNotifications', () => {
     });
 });
 
-describe('onResponse', () => {
+describe('subscribeToResponses', () => {
     test.each([
         ['PRESS', 'default', ['open']],
         ['ACTION_PRESS', 'extend', ['extend']],
@@ -197,7 +197,7 @@ describe('onResponse', () => {
 
     test('keeps the background task alive until the listener has finished', async () => {
         let hasFinished = false;
-        createPushService().onResponse(async () => {
+        createPushService().subscribeToResponses(async () => {
             await setImmediate();
             hasFinished = true;
         });
