@@ -6,6 +6,7 @@ import {type BackendPorts, PROJECT_ID, TEST_PORTS} from '../backend';
 import {LOCAL_DIRECTORY, PROJECT_DIRECTORY} from '../directories';
 import {startMediaServer} from '../media/mediaServer';
 import {getMediaEnvironment} from '../media/settings';
+import {writeLocalSecret} from './localSecret';
 import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
 import {type Launcher} from './runLauncher';
 import {startService} from './startService';
@@ -81,6 +82,7 @@ export async function startBackend(launcher: Launcher, options: BackendOptions):
     assertEmulatorsInstalled();
     await assertPortsFree({...ports});
     execFileSync('npm', ['run', '--silent', 'build', '--workspace=functions'], {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
+    writeLocalSecret(join(PROJECT_DIRECTORY, 'functions', '.secret.local'));
 
     const {dataDirectory} = getBackendPaths(directory);
     if (shouldReset) {

@@ -1,3 +1,6 @@
+/** The one variable that the functions receive from Secret Manager. */
+export const MEDIA_SECRET_NAME = 'MEDIA_SECRET_ACCESS_KEY';
+
 export interface MediaSettings {
     /** The S3 API's base URL, without a bucket. Phones must be able to reach it. */
     endpointUrl: string;
@@ -34,7 +37,7 @@ export function readMediaSettings(environment: Record<string, string | undefined
         endpointUrl: readUrlVariable('MEDIA_ENDPOINT_URL'),
         region: readVariable('MEDIA_REGION'),
         accessKeyId: readVariable('MEDIA_ACCESS_KEY_ID'),
-        secretAccessKey: readVariable('MEDIA_SECRET_ACCESS_KEY'),
+        secretAccessKey: readVariable(MEDIA_SECRET_NAME),
         photoBucket: readVariable('MEDIA_PHOTO_BUCKET'),
         publicBucket: readVariable('MEDIA_PUBLIC_BUCKET'),
         publicBaseUrl: readUrlVariable('MEDIA_PUBLIC_BASE_URL'),
