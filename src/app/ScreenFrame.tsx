@@ -12,7 +12,7 @@ import {type ScreenInstance} from '../navigation/navigator';
 import {type RouteName} from '../navigation/routes';
 import {isTabRoot} from '../navigation/tabs';
 import {type AppStore} from '../store/types';
-import {type Write} from '../store/writeQueue/write';
+import {type WriteKind} from '../store/writeQueue/write';
 import {renderRoute, ROUTE_TABLE} from './routeTable';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** The kinds of write whose failure a screen shows beside their content. */
-const INLINE_FAILURE_KINDS: Partial<Record<RouteName, Write['kind'][]>> = {
+const INLINE_FAILURE_KINDS: Partial<Record<RouteName, WriteKind[]>> = {
     'CookMode/Steps': ['step_note'],
     'Submission/Detail': ['comment'],
 };

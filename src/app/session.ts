@@ -8,7 +8,6 @@ import {startConnectionMonitor} from '../store/connection/connectionMonitor';
 import {startCookSync} from '../store/cooks/cookSync';
 import {createStore} from '../store/createStore';
 import {deletePhotoFiles, startPhotoFileCleanup} from '../store/drafts/photoFiles';
-import {startUploadRetry} from '../store/drafts/uploadRetry';
 import {startFeedCacheSync} from '../store/feed/feedCacheSync';
 import {startGroupsSync} from '../store/groups/groupsSync';
 import {startMembershipMonitor} from '../store/groups/membershipMonitor';
@@ -51,7 +50,6 @@ const FEATURE_EFFECTS: SessionEffect[] = [
     startChallengeSync,
     startCookSync,
     startPresencePublisher,
-    startUploadRetry,
     startModerationSync,
     startFeedCacheSync,
     startReactionExpiry,

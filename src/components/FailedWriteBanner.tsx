@@ -3,36 +3,20 @@ import {type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useDependencies} from '../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
-import {type Write} from '../store/writeQueue/write';
+import {type WriteKind} from '../store/writeQueue/write';
+import {getWriteDefinition} from '../store/writeQueue/writeDefinitions';
 import {selectJobs, writeDiscarded, type WriteJob, writeRetried} from '../store/writeQueue/writeQueueSlice';
 import {CONTROL_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
 import {Button} from './Button';
 import {Text} from './Text';
 
-/** A kind of write that is not listed shows its failure beside its own content. */
-const FAILURE_MESSAGES: Partial<Record<Write['kind'], string>> = {
-    profile: "Your profile changes weren't saved",
-    notification_prefs: "Your notification settings weren't saved",
-    cook: "Your cooking progress wasn't saved",
-    step_note: "Your step note wasn't added",
-    step_note_deletion: "Your step note wasn't deleted",
-    comment: "Your comment wasn't sent",
-    comment_deletion: "Your comment wasn't deleted",
-
-    report: "Your report wasn't sent",
-    block: "Your change to blocked people wasn't saved",
-    submission_deletion: "Your post wasn't deleted",
-    submission_withdrawal: 'Your discarded post may still be up',
-    submission_revert: "Your post wasn't changed back",
-};
-
 interface Props {
     /** The kinds of write whose failure the screen shows itself. */
-    ignoredKinds: Write['kind'][];
+    ignoredKinds: WriteKind[];
 }
 
-function isShownInBanner({error, write}: WriteJob, ignoredKinds: Write['kind'][]): boolean {
-    return error !== null && write.kind in FAILURE_MESSAGES && !ignoredKinds.includes(write.kind);
+function isShownInBanner({error, write}: WriteJob, ignoredKinds: WriteKind[]): boolean {
+    return error !== null && getWriteDefinition(write).failureMessage !== null && !ignoredKinds.includes(write.kind);
 }
 
 /** Offers Retry and Discard for the oldest write that the server refused. */
@@ -61,7 +45,7 @@ export function FailedWriteBanner({ignoredKinds}: Props): ReactElement | null {
     return (
         <View role="alert" style={styles.banner}>
             <Text variant="caption" style={styles.message}>
-                {FAILURE_MESSAGES[failedJob.write.kind]}
+                {getWriteDefinition(failedJob.write).failureMessage}
             </Text>
             <Button label="Discard" variant="text" onPress={() => discardJob(failedJob)} />
             <Button label="Retry" variant="text" onPress={() => dispatch(writeRetried(failedJob.id))} />

@@ -23,13 +23,13 @@ import {stepNotesSlice} from './stepNotes/stepNotesSlice';
 import {textDraftsSlice} from './textDrafts/textDraftsSlice';
 import {timersSlice} from './timers/timersSlice';
 import {userSlice} from './user/userSlice';
-import {writeQueueSlice} from './writeQueue/writeQueueSlice';
+import {writeQueueReducer} from './writeQueue/jobOrder';
 
 export const rootReducer = combineSlices(
     api,
     connectionSlice,
     userSlice,
-    writeQueueSlice,
+    {writeQueue: writeQueueReducer},
     groupsSlice,
     calendarSlice,
     challengesSlice,

@@ -10,7 +10,7 @@ import {watchNewestStepNotes} from '../../services/stepNotes';
 import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
 import {selectStepNotePage} from '../../store/stepNotes/stepNotesSlice';
 import {cacheStepNotes} from '../../store/stepNotes/stepNoteThunks';
-import {selectJobs} from '../../store/writeQueue/writeQueueSlice';
+import {selectJobsOfKind} from '../../store/writeQueue/writeQueueSlice';
 
 export interface StepNoteList extends Omit<PagedSubscription<StepNote>, 'items'> {
     /** Newest first, starting with the user's unsent notes. */
@@ -24,7 +24,8 @@ export function useStepNotes({challengeId, stepId}: StepReference): StepNoteList
     const dispatch = useAppDispatch();
     const {firebase} = useDependencies();
     const [profile] = useProfile();
-    const jobs = useAppSelector(selectJobs);
+    const noteJobs = useAppSelector(state => selectJobsOfKind(state, 'step_note'));
+    const deletionJobs = useAppSelector(state => selectJobsOfKind(state, 'step_note_deletion'));
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
     const cachedPage = useAppSelector(state => selectStepNotePage(state, {challengeId, stepId}));
 
@@ -46,13 +47,10 @@ export function useStepNotes({challengeId, stepId}: StepReference): StepNoteList
 
     const items = listMessageItems({
         serverMessages,
-        queuedItems: jobs.flatMap(job => {
-            const {write} = job;
-            const isOnStep =
-                write.kind === 'step_note' && write.challenge_id === challengeId && write.note.step_id === stepId;
-            return isOnStep ? {message: {...write.note, ...getAuthor(profile)}, job} : [];
-        }),
-        deletedIds: jobs.flatMap(({write}) => (write.kind === 'step_note_deletion' ? write.note.id : [])),
+        queuedItems: noteJobs
+            .filter(({write}) => write.challenge_id === challengeId && write.note.step_id === stepId)
+            .map(job => ({message: {...job.write.note, ...getAuthor(profile)}, job})),
+        deletedIds: deletionJobs.map(job => job.write.note.id),
         blockedUserIds,
     });
     const unloadedCount =

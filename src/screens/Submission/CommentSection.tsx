@@ -16,7 +16,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {watchComments} from '../../services/comments';
 import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
 import {selectReader} from '../../store/user/userSlice';
-import {selectJobs} from '../../store/writeQueue/writeQueueSlice';
+import {selectJobsOfKind} from '../../store/writeQueue/writeQueueSlice';
 import {useHasPrivateComments} from './useHasPrivateComments';
 
 interface Props {
@@ -31,7 +31,8 @@ export function CommentSection({submission, onEdit}: Props): ReactElement {
     const {firebase} = useDependencies();
     const [profile] = useProfile();
     const reader = useAppSelector(selectReader);
-    const jobs = useAppSelector(selectJobs);
+    const commentJobs = useAppSelector(state => selectJobsOfKind(state, 'comment'));
+    const deletionJobs = useAppSelector(state => selectJobsOfKind(state, 'comment_deletion'));
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
     const submissionId = submission.id;
     const isAuthor = submission.user_id === profile.id;
@@ -49,12 +50,10 @@ export function CommentSection({submission, onEdit}: Props): ReactElement {
 
     const items = listMessageItems({
         serverMessages: comments ?? [],
-        queuedItems: jobs.flatMap(job => {
-            const {write} = job;
-            const isOnPost = write.kind === 'comment' && write.submission_id === submissionId;
-            return isOnPost ? {message: {...write.comment, ...getAuthor(profile)}, job} : [];
-        }),
-        deletedIds: jobs.flatMap(({write}) => (write.kind === 'comment_deletion' ? write.comment.id : [])),
+        queuedItems: commentJobs
+            .filter(job => job.write.submission_id === submissionId)
+            .map(job => ({message: {...job.write.comment, ...getAuthor(profile)}, job})),
+        deletedIds: deletionJobs.map(job => job.write.comment.id),
         blockedUserIds,
     }).reverse();
 

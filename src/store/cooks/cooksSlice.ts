@@ -2,7 +2,7 @@ import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit'
 import {type Cook, getActiveCooks, isCompletedCook, markCookAbandoned} from '../../entities/cook';
 import {DAY_MS} from '../../entities/time';
 import {type RootState} from '../rootReducer';
-import {selectJobs, writeDiscarded} from '../writeQueue/writeQueueSlice';
+import {matchJobOfKind, selectJobsOfKind, writeDiscarded} from '../writeQueue/writeQueueSlice';
 
 /** How long a completed or abandoned cook stays on the phone after its last activity. */
 const COOK_RETENTION_MS = 30 * DAY_MS;
@@ -43,20 +43,16 @@ export const cooksSlice = createSlice({
     },
     extraReducers: builder =>
         // A cook that never reached the server exists only in its job, and Cook Mode may be showing it.
-        builder.addCase(writeDiscarded, (state, {payload: {write}}) => {
-            if (write.kind === 'cook') {
-                state[write.cook.id] ??= markCookAbandoned(write.cook);
-            }
+        builder.addMatcher(matchJobOfKind(writeDiscarded, 'cook'), (state, {payload: {write}}) => {
+            state[write.cook.id] ??= markCookAbandoned(write.cook);
         }),
 });
 
 export const {cookReceived, cooksInProgressReceived, expiredCooksRemoved} = cooksSlice.actions;
 
-const selectCooksById = createSelector([cooksSlice.selectSlice, selectJobs], (serverCooks, jobs) =>
-    jobs.reduce(
-        (cooks, {write}) => (write.kind === 'cook' ? {...cooks, [write.cook.id]: write.cook} : cooks),
-        serverCooks,
-    ),
+const selectCooksById = createSelector(
+    [cooksSlice.selectSlice, (state: RootState) => selectJobsOfKind(state, 'cook')],
+    (serverCooks, jobs) => jobs.reduce((cooks, {write}) => ({...cooks, [write.cook.id]: write.cook}), serverCooks),
 );
 
 export const selectCooks = createSelector([selectCooksById], cooksById => Object.values(cooksById));

@@ -2,7 +2,7 @@ import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit'
 import {type Audience} from '../../entities/audience';
 import {type Draft} from '../../entities/draft';
 import {type RootState} from '../rootReducer';
-import {selectJobs, writeEnqueued, type WriteJob} from '../writeQueue/writeQueueSlice';
+import {matchJobOfKind, selectJobsOfKind, writeEnqueued, type WriteJob} from '../writeQueue/writeQueueSlice';
 
 interface DraftsState {
     drafts_by_cook_id: Record<string, Draft>;
@@ -30,8 +30,8 @@ export const draftsSlice = createSlice({
         },
     },
     extraReducers: builder =>
-        builder.addCase(writeEnqueued, (state, {payload: {write}}) => {
-            if (write.kind !== 'submission' || write.content.visibility === 'private') {
+        builder.addMatcher(matchJobOfKind(writeEnqueued, 'submission'), (state, {payload: {write}}) => {
+            if (write.content.visibility === 'private') {
                 return;
             }
             if (state.drafts_by_cook_id[write.cook_id]?.origin !== 'shared_post') {
@@ -56,7 +56,7 @@ export const selectDrafts = createSelector([draftsSlice.selectSlice], state =>
 
 /** The job that sends the draft of `cookId`, whether it is waiting, in flight or failed. */
 export function selectDraftJob(state: RootState, cookId: string): WriteJob | undefined {
-    return selectJobs(state).find(({write}) => write.kind === 'submission' && write.cook_id === cookId);
+    return selectJobsOfKind(state, 'submission').find(({write}) => write.cook_id === cookId);
 }
 
 /** Counts the new posts that their author has not submitted. */

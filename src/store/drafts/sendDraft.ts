@@ -3,9 +3,9 @@ import {hasSamePhotos, listChangedFields} from '../../entities/submission';
 import {toRequestError} from '../../services/errors';
 import {createSubmission, deleteSubmission, parseErrorDetails, updateSubmission} from '../../services/submissionWrites';
 import {type AppThunk} from '../types';
-import {type DraftWrite} from '../writeQueue/write';
 import {draftRemoved, selectDraft, sentPhotoKeysChanged} from './draftsSlice';
 import {selectIsWriteCancelled, sendWithUploads} from './sendWithUploads';
+import {type DraftWrite} from './submissionWrites';
 import {uploadEnded} from './uploadProgressSlice';
 
 /** `createSubmission` never changes an existing post, so one that an earlier request created is corrected here. */

@@ -5,8 +5,8 @@ import {parseErrorDetails} from '../../services/submissionWrites';
 import {submissionReceived} from '../feed/feedsSlice';
 import {type RootState} from '../rootReducer';
 import {type AppThunk} from '../types';
-import {type DraftWrite} from '../writeQueue/write';
 import {selectDraftJob} from './draftsSlice';
+import {type DraftWrite} from './submissionWrites';
 import {uploadProgressed} from './uploadProgressSlice';
 
 /** True once an edit or a discard has taken `write` out of the queue. */

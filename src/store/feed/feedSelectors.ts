@@ -5,7 +5,7 @@ import {type Submission} from '../../entities/submission';
 import {selectBlockedUserIds, selectReportedSubmissionIds} from '../moderation/moderationSlice';
 import {type RootState} from '../rootReducer';
 import {selectReader} from '../user/userSlice';
-import {selectJobs} from '../writeQueue/writeQueueSlice';
+import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
 import {selectFeed, selectSubmissionsById} from './feedsSlice';
 
 export interface VisibleFeed extends FeedPage<Submission> {
@@ -15,7 +15,13 @@ export interface VisibleFeed extends FeedPage<Submission> {
 
 /** Returns a function that gives the cached post, unless the user can no longer read it or has hidden or deleted it. */
 const selectVisibleSubmissionLookup = createSelector(
-    [selectSubmissionsById, selectReader, selectBlockedUserIds, selectReportedSubmissionIds, selectJobs],
+    [
+        selectSubmissionsById,
+        selectReader,
+        selectBlockedUserIds,
+        selectReportedSubmissionIds,
+        (state: RootState) => selectJobsOfKind(state, 'submission_deletion'),
+    ],
     (submissionsById, reader, blockedUserIds, reportedIds, jobs) =>
         (submissionId: string): Submission | undefined => {
             const submission = submissionsById[submissionId];
@@ -25,7 +31,7 @@ const selectVisibleSubmissionLookup = createSelector(
                 canReadSubmission(submission, reader) &&
                 !blockedUserIds.includes(submission.user_id) &&
                 !reportedIds.includes(submissionId) &&
-                !jobs.some(({write}) => write.kind === 'submission_deletion' && write.cook_id === submissionId);
+                !jobs.some(({write}) => write.cook_id === submissionId);
             return isVisible ? submission : undefined;
         },
 );

@@ -1,7 +1,8 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type CompletedCook, isCompletedCook} from '../../entities/cook';
 import {cookReceived, selectCompletedCooks} from '../cooks/cooksSlice';
-import {selectJobs} from '../writeQueue/writeQueueSlice';
+import {type RootState} from '../rootReducer';
+import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
 
 /** What the phone knows about the completed cooks that the server holds. */
 interface HistoryState {
@@ -48,8 +49,8 @@ export const {completedCooksReceived, cookCountReceived} = historySlice.actions;
 export const {selectCountedAtMs, selectMissingCookCount} = historySlice.selectors;
 
 /** The ids of the completed cooks that are still in the write queue. */
-export const selectQueuedCookIds = createSelector([selectJobs], jobs =>
-    jobs.flatMap(({write}) => (write.kind === 'cook' && isCompletedCook(write.cook) ? [write.cook.id] : [])),
+export const selectQueuedCookIds = createSelector([(state: RootState) => selectJobsOfKind(state, 'cook')], jobs =>
+    jobs.flatMap(({write}) => (isCompletedCook(write.cook) ? [write.cook.id] : [])),
 );
 
 /** Includes queued cooks. Null until the server's have been counted. */

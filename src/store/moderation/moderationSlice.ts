@@ -1,7 +1,8 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type Author} from '../../entities/profile';
-import {type Write} from '../writeQueue/write';
-import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
+import {type RootState} from '../rootReducer';
+import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
+import {type BlockWrite, type ReportWrite} from './moderationWrites';
 
 /** The user's blocks and reports as the server holds them. */
 interface ModerationState {
@@ -11,15 +12,13 @@ interface ModerationState {
 
 const initialState: ModerationState = {blocked_users: [], reported_submission_ids: []};
 
-function applyWrite(state: ModerationState, write: Write): ModerationState {
-    if (write.kind === 'block') {
-        const otherUsers = state.blocked_users.filter(({user_id}) => user_id !== write.user.user_id);
-        return {...state, blocked_users: write.is_blocked ? [...otherUsers, write.user] : otherUsers};
-    }
-    if (write.kind === 'report' && !state.reported_submission_ids.includes(write.report.submission_id)) {
-        return {...state, reported_submission_ids: [...state.reported_submission_ids, write.report.submission_id]};
-    }
-    return state;
+function applyBlock(state: ModerationState, {user, is_blocked}: BlockWrite): ModerationState {
+    const otherUsers = state.blocked_users.filter(({user_id}) => user_id !== user.user_id);
+    return {...state, blocked_users: is_blocked ? [...otherUsers, user] : otherUsers};
+}
+
+function applyReport(state: ModerationState, {report}: ReportWrite): ModerationState {
+    return {...state, reported_submission_ids: [...new Set([...state.reported_submission_ids, report.submission_id])]};
 }
 
 export const moderationSlice = createSlice({
@@ -34,24 +33,31 @@ export const moderationSlice = createSlice({
         },
     },
     // The acknowledgement can precede the snapshot. Without this, hidden content would show between the two.
-    extraReducers: builder => builder.addCase(writeCompleted, (state, {payload: job}) => applyWrite(state, job.write)),
+    extraReducers: builder =>
+        builder
+            .addMatcher(matchJobOfKind(writeCompleted, 'block'), (state, {payload: job}) =>
+                applyBlock(state, job.write),
+            )
+            .addMatcher(matchJobOfKind(writeCompleted, 'report'), (state, {payload: job}) =>
+                applyReport(state, job.write),
+            ),
 });
 
 export const {blockedUsersReceived, reportsReceived} = moderationSlice.actions;
 
-/** The blocks and reports with the queued ones applied. */
-const selectModeration = createSelector([moderationSlice.selectSlice, selectJobs], (moderation, jobs) =>
-    jobs.reduce((state, {write}) => applyWrite(state, write), moderation),
-);
-
-/** Sorted by name. */
-export const selectBlockedUsers = createSelector([selectModeration], ({blocked_users}): Author[] =>
-    [...blocked_users].sort((first, second) => first.display_name.localeCompare(second.display_name)),
+/** Sorted by name, with the queued changes applied. */
+export const selectBlockedUsers = createSelector(
+    [moderationSlice.selectSlice, (state: RootState) => selectJobsOfKind(state, 'block')],
+    (moderation, jobs): Author[] => {
+        const {blocked_users} = jobs.map(job => job.write).reduce(applyBlock, moderation);
+        return [...blocked_users].sort((first, second) => first.display_name.localeCompare(second.display_name));
+    },
 );
 
 export const selectBlockedUserIds = createSelector([selectBlockedUsers], users => users.map(user => user.user_id));
 
+/** Includes the queued reports. */
 export const selectReportedSubmissionIds = createSelector(
-    [selectModeration],
-    moderation => moderation.reported_submission_ids,
+    [moderationSlice.selectSlice, (state: RootState) => selectJobsOfKind(state, 'report')],
+    (moderation, jobs) => jobs.map(job => job.write).reduce(applyReport, moderation).reported_submission_ids,
 );

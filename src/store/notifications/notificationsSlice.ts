@@ -3,7 +3,8 @@ import {type Notification, omitBlockedActors} from '../../entities/notification'
 import {type NotificationPrefs} from '../../entities/notificationPrefs';
 import {type LocalReminder} from '../../entities/reminder';
 import {selectBlockedUserIds} from '../moderation/moderationSlice';
-import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
+import {type RootState} from '../rootReducer';
+import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
 
 interface NotificationsState {
     /** As the server last sent them. Null until it has. */
@@ -43,8 +44,8 @@ export const notificationsSlice = createSlice({
     },
     extraReducers: builder =>
         // The acknowledgement can precede the snapshot. Without this, a toggle would revert between the two.
-        builder.addCase(writeCompleted, (state, {payload: {write}}) => {
-            if (write.kind === 'notification_prefs' && state.prefs !== null) {
+        builder.addMatcher(matchJobOfKind(writeCompleted, 'notification_prefs'), (state, {payload: {write}}) => {
+            if (state.prefs !== null) {
                 Object.assign(state.prefs, write.changes);
             }
         }),
@@ -62,13 +63,12 @@ export const {selectDevicePushToken, selectInbox, selectReminderSchedule} = noti
 
 /** The preferences with their queued changes applied, or null until the server has sent them. */
 export const selectNotificationPrefs = createSelector(
-    [notificationsSlice.selectors.selectServerPrefs, selectJobs],
+    [
+        notificationsSlice.selectors.selectServerPrefs,
+        (state: RootState) => selectJobsOfKind(state, 'notification_prefs'),
+    ],
     (serverPrefs, jobs): NotificationPrefs | null =>
-        serverPrefs &&
-        jobs.reduce(
-            (prefs, {write}) => (write.kind === 'notification_prefs' ? {...prefs, ...write.changes} : prefs),
-            serverPrefs,
-        ),
+        serverPrefs && jobs.reduce((prefs, {write}) => ({...prefs, ...write.changes}), serverPrefs),
 );
 
 export const selectUnreadEntries = createSelector([selectInbox, selectBlockedUserIds], (inbox, blockedUserIds) =>

@@ -10,7 +10,7 @@ import {
 import {type Submission} from '../../entities/submission';
 import {feedCacheRestored} from '../feed/feedCacheSlice';
 import {type RootState} from '../rootReducer';
-import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
+import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
 
 interface ReactionsState {
     /** The user's reactions as the server holds them, by submission id. */
@@ -58,11 +58,9 @@ export const reactionsSlice = createSlice({
                     state.ownKindsById[submission.id] = own_reaction_kinds;
                 }
             })
-            .addCase(writeCompleted, (state, {payload: {write}}) => {
-                if (write.kind === 'reaction') {
-                    applyChange(state, write.change);
-                    state.recentChanges.push(write.change);
-                }
+            .addMatcher(matchJobOfKind(writeCompleted, 'reaction'), (state, {payload: {write}}) => {
+                applyChange(state, write.change);
+                state.recentChanges.push(write.change);
             }),
     selectors: {
         selectOwnReactionKinds: state => state.ownKindsById,
@@ -76,8 +74,9 @@ export const {ownReactionsExpired, ownReactionsReceived, ownReactionsRequested, 
 export const {selectOwnReactionKinds, selectRecentChanges, selectRequestedReactionIds} = reactionsSlice.selectors;
 
 /** The recent and the queued toggles, newest first. */
-const selectChanges = createSelector([selectRecentChanges, selectJobs], (recentChanges, jobs) =>
-    [...recentChanges, ...jobs.flatMap(({write}) => (write.kind === 'reaction' ? write.change : []))].reverse(),
+const selectChanges = createSelector(
+    [selectRecentChanges, (state: RootState) => selectJobsOfKind(state, 'reaction')],
+    (recentChanges, jobs) => [...recentChanges, ...jobs.map(({write}) => write.change)].reverse(),
 );
 
 export function selectReactionSummary(

@@ -3,7 +3,8 @@ import {type Account} from '../../entities/account';
 import {type Reader} from '../../entities/audience';
 import {getAuthor, type Profile} from '../../entities/profile';
 import {isSameJson} from '../observers';
-import {selectJobs, writeCompleted} from '../writeQueue/writeQueueSlice';
+import {type RootState} from '../rootReducer';
+import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
 
 /** The signed-in user's documents as the server last sent them. */
 interface UserState {
@@ -29,8 +30,8 @@ export const userSlice = createSlice({
     },
     extraReducers: builder =>
         // The acknowledgement can precede the snapshot. Without this, the old value would show between the two.
-        builder.addCase(writeCompleted, (state, {payload: {write}}) => {
-            if (write.kind === 'profile' && state.profile !== null) {
+        builder.addMatcher(matchJobOfKind(writeCompleted, 'profile'), (state, {payload: {write}}) => {
+            if (state.profile !== null) {
                 Object.assign(state.profile, write.changes);
             }
         }),
@@ -52,16 +53,18 @@ export const {selectAccount, selectHasProfile, selectIsNewUser} = userSlice.sele
 
 /** The profile with its queued changes applied. Throws unless `selectHasProfile` is true, as it is on every tab. */
 export const selectProfile = createSelector(
-    [userSlice.selectors.selectServerProfile, selectJobs],
+    [userSlice.selectors.selectServerProfile, (state: RootState) => selectJobsOfKind(state, 'profile')],
     (serverProfile, jobs): Profile =>
-        jobs.reduce(
-            (profile, {write}) => (write.kind === 'profile' ? {...profile, ...write.changes} : profile),
-            serverProfile,
-        ),
+        jobs.reduce((profile, {write}) => ({...profile, ...write.changes}), serverProfile),
 );
 
 /** Omits a queued rename, because the rules check a copied name against the profile that the server holds. */
 export const selectServerAuthor = createSelector([userSlice.selectors.selectServerProfile], getAuthor);
+
+/** A write that copies the user's name waits while this is true, so that it carries the new name. */
+export function selectIsRenameQueued(state: RootState): boolean {
+    return selectJobsOfKind(state, 'profile').some(job => job.error === null && 'display_name' in job.write.changes);
+}
 
 /** Null until the account has reached the phone. The result keeps its identity while the user's groups are the same. */
 export const selectReader = createSelector(

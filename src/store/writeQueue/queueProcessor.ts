@@ -1,18 +1,23 @@
+import {type UnknownAction} from '@reduxjs/toolkit';
+import {getRetryDelayMs} from '../../entities/retry';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
-import {toRequestError} from '../../services/errors';
+import {type RequestError, toRequestError} from '../../services/errors';
 import {selectIsForeground, selectIsNetworkConnected, selectIsOnline} from '../connection/connectionSlice';
 import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore} from '../types';
-import {sendWrite} from './sendWrite';
-import {getOrderingKey} from './write';
-import {selectSendableJobs, writeCompleted, writeFailed, type WriteJob} from './writeQueueSlice';
+import {selectSendableJobs} from './jobOrder';
+import {getOrderingKey, getWriteDefinition} from './writeDefinitions';
+import {selectJobs, writeCompleted, writeDiscarded, writeFailed, type WriteJob} from './writeQueueSlice';
 
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
-/** After this many transient failures while online, a post offers Retry, Edit and Discard. */
-const MAX_POST_ATTEMPT_COUNT = 3;
+function getResultAction(job: WriteJob, refusal: RequestError | null): UnknownAction {
+    if (refusal === null) {
+        return writeCompleted(job);
+    }
+    const {refusalPolicy} = getWriteDefinition(job.write);
+    return refusalPolicy === 'discard' ? writeDiscarded(job) : writeFailed({jobId: job.id, error: refusal});
+}
 
-/** Sends queued writes, and retries transient failures with exponential backoff. */
+/** Sends queued writes, and retries a transient failure for as long as it lasts. */
 export function startQueueProcessor(store: AppStore): Unsubscribe {
     // All three are keyed by ordering key.
     const inFlightKeys = new Set<string>();
@@ -35,32 +40,29 @@ export function startQueueProcessor(store: AppStore): Unsubscribe {
 
     async function sendJob(job: WriteJob, orderingKey: string): Promise<void> {
         inFlightKeys.add(orderingKey);
-        const error = await store.dispatch(sendWrite(job.write)).then(() => null, toRequestError);
+        const error = await store
+            .dispatch(getWriteDefinition(job.write).sendWrite(job.write))
+            .then(() => null, toRequestError);
         if (isStopped) {
             return;
         }
-        const attemptCount = (failureCounts.get(orderingKey) ?? 0) + 1;
-        const isLastAttempt =
-            job.write.kind === 'submission' &&
-            attemptCount >= MAX_POST_ATTEMPT_COUNT &&
-            selectIsOnline(store.getState());
-        if (error?.isTransient && !isLastAttempt) {
-            scheduleRetry(orderingKey, attemptCount);
+        if (error?.isTransient) {
+            scheduleRetry(orderingKey);
         } else {
             failureCounts.delete(orderingKey);
-            store.dispatch(error === null ? writeCompleted(job) : writeFailed({jobId: job.id, error}));
+            store.dispatch(getResultAction(job, error));
         }
         inFlightKeys.delete(orderingKey);
         processQueue();
     }
 
-    function scheduleRetry(orderingKey: string, failureCount: number): void {
-        const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+    function scheduleRetry(orderingKey: string): void {
+        const failureCount = (failureCounts.get(orderingKey) ?? 0) + 1;
         failureCounts.set(orderingKey, failureCount);
         const timeoutId = setTimeout(() => {
             retryTimeoutIds.delete(orderingKey);
             processQueue();
-        }, delayMs);
+        }, getRetryDelayMs(failureCount));
         retryTimeoutIds.set(orderingKey, timeoutId);
     }
 
@@ -73,7 +75,7 @@ export function startQueueProcessor(store: AppStore): Unsubscribe {
 
     processQueue();
     return combineUnsubscribes(
-        subscribeToState(store, selectSendableJobs, processQueue),
+        subscribeToState(store, selectJobs, processQueue),
         subscribeToCondition(store, selectIsNetworkConnected, resetBackoff),
         subscribeToCondition(store, selectIsOnline, resetBackoff),
         subscribeToCondition(store, selectIsForeground, resetBackoff),

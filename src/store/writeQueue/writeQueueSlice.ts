@@ -1,17 +1,25 @@
-import {createSelector, createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
+import {createSelector, createSlice, lruMemoize, nanoid, type PayloadAction, weakMapMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {type RequestError} from '../../services/errors';
-import {getOrderingKey, mergeWrites, type Write} from './write';
+import {type RootState} from '../rootReducer';
+import {type Write, type WriteKind, type WriteOfKind} from './write';
 
-export interface WriteJob {
+export interface WriteJob<Content extends Write = Write> {
     id: string;
-    write: Write;
+    write: Content;
     /** Set when the server has refused the write. A failed job stays until the user retries or discards it. */
     error: RequestError | null;
 }
 
-const initialState: {jobs: WriteJob[]} = {jobs: []};
+export type JobOfKind<Kind extends WriteKind> = WriteJob<WriteOfKind<Kind>>;
 
-function removeJob(state: typeof initialState, {payload: job}: PayloadAction<WriteJob>): void {
+export interface WriteQueueState {
+    jobs: WriteJob[];
+}
+
+const initialState: WriteQueueState = {jobs: []};
+
+function removeJob(state: WriteQueueState, {payload: job}: PayloadAction<WriteJob>): void {
     state.jobs = state.jobs.filter(({id}) => id !== job.id);
 }
 
@@ -25,24 +33,14 @@ export const writeQueueSlice = createSlice({
     reducers: {
         writeEnqueued: {
             prepare: (write: Write) => ({payload: {id: nanoid(), write, error: null}}),
-            // A merged job takes the new id, so it is still sent if the job that it replaces was in flight.
             reducer(state, {payload: job}: PayloadAction<WriteJob>) {
-                const orderingKey = getOrderingKey(job.write);
-                const previousJob = state.jobs.filter(({write}) => getOrderingKey(write) === orderingKey).at(-1);
-                const mergedWrite = previousJob && mergeWrites(previousJob.write, job.write);
-                if (mergedWrite) {
-                    Object.assign(previousJob, job, {write: mergedWrite});
-                } else {
-                    state.jobs.push(job);
-                }
+                state.jobs.push(job);
             },
         },
         writeCompleted: removeJob,
         writeDiscarded: removeJob,
         writeFailed(state, {payload: {jobId, error}}: PayloadAction<{jobId: string; error: RequestError}>) {
-            // A reaction is refused only when its post is closed to the user, so it reverts instead of offering Retry.
-            const jobs = state.jobs.filter(({id, write}) => id !== jobId || write.kind !== 'reaction');
-            state.jobs = setJobError(jobs, jobId, error);
+            state.jobs = setJobError(state.jobs, jobId, error);
         },
         writeRetried(state, {payload: jobId}: PayloadAction<string>) {
             state.jobs = setJobError(state.jobs, jobId, null);
@@ -56,23 +54,23 @@ export const writeQueueSlice = createSlice({
 export const {writeCompleted, writeDiscarded, writeEnqueued, writeFailed, writeRetried} = writeQueueSlice.actions;
 export const {selectJobs} = writeQueueSlice.selectors;
 
-function isRename({write, error}: WriteJob): boolean {
-    return error === null && write.kind === 'profile' && write.changes.display_name !== undefined;
+const getJobSelector = weakMapMemoize((kind: WriteKind) =>
+    createSelector([selectJobs], jobs => jobs.filter(job => job.write.kind === kind), {
+        memoize: lruMemoize,
+        memoizeOptions: {resultEqualityCheck: shallowEqual},
+    }),
+);
+
+/** Oldest first. The result keeps its identity until a job of `kind` changes. */
+export function selectJobsOfKind<Kind extends WriteKind>(state: RootState, kind: Kind): JobOfKind<Kind>[] {
+    return getJobSelector(kind)(state) as JobOfKind<Kind>[];
 }
 
-/**
- * The first job of each ordering key, unless it has failed. A note or a comment also waits for a rename, because the
- * rules refuse a copied name that differs from the profile's.
- */
-export const selectSendableJobs = createSelector([selectJobs], allJobs => {
-    // A refused comment must not block the user's later ones.
-    const jobs = allJobs.filter(({write, error}) => error === null || write.kind !== 'comment');
-    const orderingKeys = jobs.map(job => getOrderingKey(job.write));
-    const waitingKinds: Write['kind'][] = jobs.some(isRename) ? ['step_note', 'comment'] : [];
-    return jobs.filter(
-        ({write, error}, index) =>
-            error === null &&
-            orderingKeys.indexOf(getOrderingKey(write)) === index &&
-            !waitingKinds.includes(write.kind),
-    );
-});
+/** Returns a matcher, for `builder.addMatcher`, of the actions of `actionCreator` whose job is of `kind`. */
+export function matchJobOfKind<Kind extends WriteKind>(
+    actionCreator: {match(action: unknown): action is PayloadAction<WriteJob>},
+    kind: Kind,
+): (action: unknown) => action is PayloadAction<JobOfKind<Kind>> {
+    return (action): action is PayloadAction<JobOfKind<Kind>> =>
+        actionCreator.match(action) && action.payload.write.kind === kind;
+}

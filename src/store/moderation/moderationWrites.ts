@@ -1,0 +1,40 @@
+import {type Author} from '../../entities/profile';
+import {type UnsentReport} from '../../entities/report';
+import {formatCount} from '../../entities/text';
+import {createReport, saveBlock} from '../../services/moderation';
+import {type WriteDefinition} from '../writeQueue/write';
+
+export interface ReportWrite {
+    kind: 'report';
+    report: UnsentReport;
+}
+
+export interface BlockWrite {
+    kind: 'block';
+    user: Author;
+    is_blocked: boolean;
+}
+
+export const reportWrite: WriteDefinition<'report'> = {
+    getOrderingKey: write => `report/${write.report.submission_id}`,
+    sendWrite:
+        write =>
+        (_dispatch, _getState, {firebase, userId}) =>
+            createReport(firebase, userId, write.report),
+    refusalPolicy: 'block',
+    failureMessage: "Your report wasn't sent",
+    describeUnsent: writes => [formatCount(writes.length, 'report')],
+};
+
+export const blockWrite: WriteDefinition<'block'> = {
+    getOrderingKey: write => `block/${write.user.user_id}`,
+    mergeWrites: (_earlierWrite, laterWrite) => laterWrite,
+    sendWrite:
+        write =>
+        (_dispatch, _getState, {firebase, userId}) =>
+            saveBlock(firebase, userId, write.user.user_id, write.is_blocked),
+    refusalPolicy: 'block',
+    failureMessage: "Your change to blocked people wasn't saved",
+    describeUnsent: writes =>
+        writes.map(({user, is_blocked}) => `${is_blocked ? 'Blocking' : 'Unblocking'} ${user.display_name}`),
+};

@@ -1,0 +1,32 @@
+import {commentDeletionWrite, commentWrite} from '../comments/commentWrites';
+import {cookWrite} from '../cooks/cookWrite';
+import {SUBMISSION_WRITE_DEFINITIONS} from '../drafts/submissionWrites';
+import {blockWrite, reportWrite} from '../moderation/moderationWrites';
+import {notificationPrefsWrite} from '../notifications/notificationPrefsWrite';
+import {reactionWrite} from '../reactions/reactionWrite';
+import {stepNoteDeletionWrite, stepNoteWrite} from '../stepNotes/stepNoteWrites';
+import {profileWrite} from '../user/profileWrites';
+import {type Write, type WriteDefinition, type WriteKind} from './write';
+
+/** Signing out lists the unsent changes in this order. */
+export const WRITE_DEFINITIONS: {[Kind in WriteKind]: WriteDefinition<Kind>} = {
+    cook: cookWrite,
+    ...SUBMISSION_WRITE_DEFINITIONS,
+    step_note: stepNoteWrite,
+    step_note_deletion: stepNoteDeletionWrite,
+    comment: commentWrite,
+    comment_deletion: commentDeletionWrite,
+    reaction: reactionWrite,
+    report: reportWrite,
+    block: blockWrite,
+    profile: profileWrite,
+    notification_prefs: notificationPrefsWrite,
+};
+
+export function getWriteDefinition(write: Write): WriteDefinition<WriteKind> {
+    return WRITE_DEFINITIONS[write.kind] as WriteDefinition<WriteKind>;
+}
+
+export function getOrderingKey(write: Write): string {
+    return getWriteDefinition(write).getOrderingKey(write);
+}
