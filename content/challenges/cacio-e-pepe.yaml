@@ -8,28 +8,45 @@ active_minutes: 20
 total_minutes: 25
 servings: 2
 tags: [pasta, weeknight]
+allergens: [milk, wheat]
+technique:
+    name: Emulsifying a sauce
+    explanation: Starch in the pasta water keeps melting cheese smooth, as long as the pan is warm and not hot.
+    reflection_question: Did your sauce turn creamy or clump, and how hot was the pan?
 ingredients:
     - {id: spaghetti, name: spaghetti, quantity: 200, unit: g, note: ideally bronze-cut}
-    - {id: pecorino, name: Pecorino Romano, quantity: 100, unit: g, note: at room temperature}
+    - id: pecorino
+      name: Pecorino Romano
+      quantity: 100
+      unit: g
+      preparation: brought to room temperature
+      note: in one piece
     - {id: peppercorns, name: black peppercorns, quantity: 1.5, unit: tsp}
     - {id: water, name: water, quantity: 1.5, unit: l}
     - {id: salt, name: fine salt, quantity: 0.5, unit: tsp}
+swaps:
+    - ingredient_id: pecorino
+      text: Pecorino Romano and Parmesan are made with animal rennet. Use an Italian-style hard cheese labelled vegetarian.
+      is_vegetarian: true
+    - ingredient_id: spaghetti
+      text: Bucatini or linguine work as well. Go by the time on their packet.
 equipment:
     - {id: saucepan, name: Wide saucepan}
     - {id: frying-pan, name: Large frying pan}
     - {id: grater, name: Fine grater}
     - {id: pestle-and-mortar, name: Pestle and mortar}
-    - {id: mixing-bowl, name: Mixing bowl}
+    - {id: mixing-bowl, name: Mixing bowl and fork}
     - {id: tongs, name: Tongs}
     - {id: ladle, name: Ladle}
+    - {id: mug, name: Mug}
 steps:
     - id: boil-water
-      text: Bring the water and salt to the boil. It is shallow on purpose, as starchier water makes a smoother sauce.
+      text: Put the water and salt on to boil in the saucepan, and carry on while it heats. It is shallow on purpose, as starchier water makes a smoother sauce.
       step_ingredients:
           - {ingredient_id: water}
           - {ingredient_id: salt}
     - id: grate-cheese
-      text: Grate the pecorino into the bowl as finely as you can. Coarse shreds clump before they melt.
+      text: Cut off this share of the pecorino and set the rest aside for serving. Grate the share into the bowl as finely as you can, as coarse shreds clump before they melt.
       step_ingredients:
           - {ingredient_id: pecorino, quantity: 90}
     - id: toast-pepper
@@ -39,19 +56,19 @@ steps:
       step_ingredients:
           - {ingredient_id: peppercorns}
     - id: boil-spaghetti
-      text: Boil the spaghetti until bendy but still chalky inside, about 3 minutes short of the packet time. Do not drain it.
+      text: You will need the pasta water, so do not drain it. Once it boils, stir in the spaghetti. Cook until bendy but still chalky inside, about 3 minutes short of the packet time.
       timer_seconds: 420
       timer_label: Boil the spaghetti
       step_ingredients:
           - {ingredient_id: spaghetti}
     - id: transfer-spaghetti
-      text: Ladle some pasta water into a mug to cool. Lift the spaghetti into the frying pan and add enough hot pasta water to cover the base.
+      text: Half fill the mug with pasta water and set it aside. Lift the spaghetti into the frying pan with the tongs. Ladle in enough water from the saucepan to cover the base.
     - id: finish-spaghetti
-      text: Toss over medium heat until the pasta is just tender and sits in a little silky liquid. Add more pasta water if the pan dries.
+      text: Toss over medium heat until the pasta is just tender and sits in a little silky liquid, adding pasta water if it dries. Take the pan off the heat.
       timer_seconds: 180
       timer_label: Finish the spaghetti
     - id: make-cheese-paste
-      text: Take the pan off the heat to cool, or the cheese will clump. Meanwhile, mash the pecorino to a thick paste with splashes from the mug.
+      text: A hot pan makes cheese clump. While it cools, mash the grated pecorino to a thick paste with the fork and small splashes from the mug.
       timer_seconds: 90
       timer_label: Let the pan cool
     - id: emulsify-sauce
@@ -59,6 +76,6 @@ steps:
       timer_seconds: 60
       timer_label: Toss until creamy
     - id: serve
-      text: Twirl onto warm plates and grate the remaining pecorino on top. Eat at once, as the sauce thickens quickly.
+      text: Twirl onto plates and grate the pecorino that you set aside on top. Eat at once, as the sauce thickens quickly.
       step_ingredients:
           - {ingredient_id: pecorino, quantity: 10}

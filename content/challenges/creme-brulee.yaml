@@ -8,29 +8,65 @@ active_minutes: 30
 total_minutes: 370
 servings: 4
 tags: [dessert, eggs, baking, vegetarian]
+allergens: [egg, milk]
+technique:
+    name: Baking in a water bath
+    explanation: Water never passes boiling point, so it shields the edges while the centre of the custard slowly sets.
+    reflection_question: How much did the custards wobble when they came out, and how did they set?
 ingredients:
-    - {id: vanilla, name: vanilla pods, singular_name: vanilla pod, quantity: 1, unit: piece, note: split lengthways}
-    - {id: cream, name: double cream, quantity: 400, unit: ml}
-    - {id: milk, name: whole milk, quantity: 100, unit: ml}
-    - {id: egg-yolks, name: large egg yolks, singular_name: large egg yolk, quantity: 5, unit: piece}
-    - {id: sugar, name: caster sugar, quantity: 90, unit: g}
+    - id: vanilla
+      name: vanilla pods
+      singular_name: vanilla pod
+      american_name: vanilla beans
+      american_singular_name: vanilla bean
+      quantity: 1
+      unit: piece
+      preparation: split lengthways
+    - id: cream
+      name: double cream
+      american_name: heavy cream
+      quantity: 400
+      unit: ml
+      volume: {quantity: 1.67, unit: cup}
+    - {id: milk, name: whole milk, quantity: 100, unit: ml, volume: {quantity: 7, unit: tbsp}}
+    - id: egg-yolks
+      name: large egg yolks
+      singular_name: large egg yolk
+      quantity: 5
+      unit: piece
+      is_indivisible: true
+      preparation: separated from the whites
+    - id: sugar
+      name: caster sugar
+      american_name: superfine sugar
+      quantity: 90
+      unit: g
+      volume: {quantity: 7, unit: tbsp}
     - {id: hot-water, name: hot water, note: for the water bath}
     - {id: raspberries, name: raspberries, note: to serve}
+swaps:
+    - ingredient_id: vanilla
+      text: Stir in a teaspoon of vanilla paste or extract for each pod.
 equipment:
-    - {id: ramekins, name: 175 ml (6 fl oz) ramekins}
-    - {id: roasting-tin, name: Deep roasting tin}
+    - {id: ramekins, name: 175 ml (6 fl oz) ceramic ramekins}
+    - {id: roasting-tin, name: Deep metal roasting tin}
     - {id: saucepan, name: Saucepan}
     - {id: mixing-bowl, name: Mixing bowl}
     - {id: whisk, name: Whisk}
     - {id: sieve, name: Fine sieve}
     - {id: jug, name: Jug}
-    - {id: blowtorch, name: Kitchen blowtorch}
+    - {id: kettle, name: Kettle}
+    - {id: knife, name: Knife and board}
+    - {id: spatula, name: Spatula}
+    - {id: kitchen-paper, name: Kitchen paper}
+    - {id: oven-gloves, name: Oven gloves}
+    - {id: blowtorch, name: Kitchen blowtorch or a grill (broiler)}
     - {id: thermometer, name: Thermometer (optional)}
 steps:
     - id: heat-oven
-      text: Heat the oven to 150 °C / 300 °F, or 130 °C / 265 °F with a fan. Stand a ramekin for each person in the roasting tin.
+      text: Heat the oven to 150 °C / 300 °F (fan 130 °C / 265 °F). Stand a ramekin for each person in the roasting tin. Boil a full kettle now, so it has cooled a little by the time you need it.
     - id: infuse-cream
-      text: Scrape the vanilla seeds into the cream and milk, and add the pod. Heat until steaming, not boiling. Leave off the heat to infuse.
+      text: Put the cream and milk in the saucepan. Scrape in the vanilla seeds and add the pod. Warm over medium heat until steaming, not boiling. Take it off the heat and start the timer.
       timer_seconds: 600
       timer_label: Infuse the cream
       step_ingredients:
@@ -38,22 +74,22 @@ steps:
           - {ingredient_id: cream}
           - {ingredient_id: milk}
     - id: temper-yolks
-      text: Whisk the yolks and sugar until smooth, not frothy. Trickle in the warm cream, stirring all the time so the yolks do not scramble.
+      text: Whisk the yolks in the bowl with this share of the sugar until smooth, not frothy. The rest is for the tops. So that the yolks do not scramble, keep stirring as you trickle in the warm cream.
       step_ingredients:
           - {ingredient_id: egg-yolks}
           - {ingredient_id: sugar, quantity: 50}
     - id: strain-custard
-      text: Sieve the custard into the jug and skim off any foam. Share it between the ramekins.
+      text: Sieve the custard into the jug and spoon off any foam. Divide it between the ramekins.
     - id: fill-water-bath
-      text: Set the tin on the oven shelf. Pour in hot, not boiling, water to halfway up the ramekins, keeping it out of the custard.
+      text: Wearing oven gloves, set the tin on the oven shelf. Pour in hot water to halfway up the ramekins, keeping it out of the custard.
       step_ingredients:
           - {ingredient_id: hot-water}
     - id: bake-custard
-      text: Bake until the edges are set and the centres wobble like jelly, at about 77 °C / 170 °F. If they ripple, check again in 5 minutes.
+      text: Bake, then nudge the tin with a gloved hand. The edges should be set and the centres wobble like jelly, at about 77 °C / 170 °F. If they ripple, add 5 minutes to the timer.
       timer_seconds: 2100
       timer_label: Bake the custard
     - id: cool-custard
-      text: Wearing oven gloves, take out the tin and keep it level. Lift the ramekins from the hot water and cool them until barely warm.
+      text: The water can scald, so wear oven gloves, keep them dry and hold the tin level as you take it out. Lift the ramekins out on the spatula and cool them until barely warm.
       timer_seconds: 3000
       timer_label: Cool the custard
     - id: chill-custard
@@ -61,11 +97,13 @@ steps:
       timer_seconds: 14400
       timer_label: Chill the custard
     - id: caramelise-sugar
-      text: Blot the tops dry and coat evenly with sugar. On a heatproof surface, circle the blowtorch over them until bubbling and deep amber.
+      text: Melted sugar burns, so do not touch it. Stand the ramekins in the dry tin, blot the tops and coat with the rest of the sugar. Torch in circles until deep amber, or set them close under a very hot grill (broiler) and keep watch.
+      timer_seconds: 120
+      timer_label: Check the sugar
       step_ingredients:
           - {ingredient_id: sugar, quantity: 40}
     - id: set-caramel
-      text: Hot caramel burns, so leave it to harden. When it clicks under a spoon, serve with the raspberries.
+      text: The ramekins are hot, so leave them while the caramel hardens. When it clicks under a spoon, serve with the raspberries.
       timer_seconds: 300
       timer_label: Let the caramel set
       step_ingredients:

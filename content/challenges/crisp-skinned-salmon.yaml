@@ -8,60 +8,80 @@ active_minutes: 25
 total_minutes: 50
 servings: 2
 tags: [fish, weeknight]
+allergens: [fish, milk]
+technique:
+    name: Searing fish skin
+    explanation: Skin only crisps once it is dry. Pressed flat on hot metal, it browns while it shields the flesh.
+    reflection_question: Did the skin lift freely and crackle, and what would you change?
 ingredients:
     - id: salmon
       name: skin-on salmon fillets
       singular_name: skin-on salmon fillet
       quantity: 2
       unit: piece
-      note: scales removed
-    - {id: potatoes, name: new potatoes, quantity: 350, unit: g, note: halved}
+      is_indivisible: true
+      note: scaled, each about 150 g / 5 oz and 3 cm / 1¼ in thick
+    - {id: potatoes, name: new potatoes, american_name: baby potatoes, quantity: 350, unit: g, preparation: halved}
     - {id: salt, name: fine salt, quantity: 1.5, unit: tsp}
-    - {id: green-beans, name: green beans, quantity: 160, unit: g, note: trimmed}
-    - {id: butter, name: unsalted butter, quantity: 30, unit: g}
-    - {id: dill, name: dill, quantity: 5, unit: g, note: roughly chopped}
+    - id: green-beans
+      name: green beans
+      quantity: 160
+      unit: g
+      volume: {quantity: 1.5, unit: cup}
+      preparation: trimmed
+    - {id: butter, name: unsalted butter, quantity: 30, unit: g, volume: {quantity: 2, unit: tbsp}}
+    - {id: dill, name: fresh dill, quantity: 2, unit: tbsp, preparation: roughly chopped}
     - {id: sunflower-oil, name: sunflower oil, quantity: 1, unit: tbsp}
-    - {id: lemon, name: lemons, singular_name: lemon, quantity: 0.5, unit: piece, note: cut into wedges}
+    - {id: lemon, name: lemons, singular_name: lemon, quantity: 0.5, unit: piece, preparation: cut into wedges}
     - {id: black-pepper, name: black pepper, note: to taste}
+    - {id: water, name: cold water, note: for the potatoes}
+swaps:
+    - ingredient_id: salmon
+      text: Use slabs of extra-firm tofu (soy) of the same size. Dry and sear them the same way, until crisp on both sides.
+      is_vegetarian: true
+    - ingredient_id: dill
+      text: Use parsley or chives.
 equipment:
-    - {id: skillet, name: Heavy skillet}
-    - {id: fish-slice, name: Fish slice}
+    - {id: skillet, name: 25 cm (10 in) heavy skillet}
+    - {id: fish-slice, name: Fish slice or thin spatula}
     - {id: saucepan, name: Saucepan with lid}
     - {id: colander, name: Colander}
+    - {id: plate, name: Plate}
     - {id: kitchen-paper, name: Kitchen paper}
-    - {id: knife, name: Knife}
+    - {id: knife, name: Knife and board}
     - {id: thermometer, name: Thermometer (optional)}
 steps:
     - id: dry-skin
-      text: Pat the salmon very dry. Chill it uncovered on a plate, skin up, low in the fridge. Wash your hands and carry on while it dries.
+      text: Pat the salmon very dry with kitchen paper. Chill it uncovered on the plate, skin up, low in the fridge. Wash your hands, start the timer and carry on while it dries.
       timer_seconds: 1200
       timer_label: Dry the skin
       step_ingredients:
           - {ingredient_id: salmon}
     - id: simmer-potatoes
-      text: Cover the potatoes with cold salted water and bring to the boil. Start the timer and simmer until almost tender.
+      text: Cover the potatoes well with cold water in the saucepan. Add this share of the salt and bring to the boil. Start the timer and simmer until almost tender.
       timer_seconds: 600
       timer_label: Simmer the potatoes
       step_ingredients:
           - {ingredient_id: potatoes}
+          - {ingredient_id: water}
           - {ingredient_id: salt, quantity: 1}
     - id: cook-beans
-      text: Add the beans and cook until a knife slips into the potatoes. Drain, toss with butter and dill, and cover to keep warm.
+      text: Add the beans and cook until a knife slips into the potatoes. Drain, toss in the saucepan with the dill and this share of the butter, and cover to keep warm.
       timer_seconds: 240
       timer_label: Cook the beans
       step_ingredients:
           - {ingredient_id: green-beans}
-          - {ingredient_id: butter, quantity: 15}
           - {ingredient_id: dill}
+          - {ingredient_id: butter, quantity: 15}
     - id: heat-skillet
-      text: Once the skin is dry, heat the oil over medium-high heat until it shimmers. Blot the salmon again and salt it all over.
+      text: Wet fish makes oil spit, so first blot the salmon again until the skin feels dry. Season it with the rest of the salt. Only then heat the oil in the skillet over medium-high heat, until it shimmers.
       timer_seconds: 120
       timer_label: Heat the skillet
       step_ingredients:
-          - {ingredient_id: sunflower-oil}
           - {ingredient_id: salt, quantity: 0.5}
+          - {ingredient_id: sunflower-oil}
     - id: press-fillets
-      text: Lay the salmon in skin down, away from you, as the oil may spit. Press it with the fish slice until it stops curling.
+      text: The oil may spit, so lay the salmon in away from you, skin down. Press it with the fish slice until it stops curling.
       timer_seconds: 30
       timer_label: Press the salmon flat
     - id: crisp-skin
@@ -69,13 +89,13 @@ steps:
       timer_seconds: 420
       timer_label: Crisp the skin
     - id: finish-salmon
-      text: Turn the salmon and add the butter, keeping it off the skin. Cook until the thickest part flakes and is opaque, or reads 63 °C / 145 °F.
+      text: Turn the salmon and add the rest of the butter, keeping it off the skin. Cook until the thickest part flakes and is opaque, or reads 63 °C / 145 °F.
       timer_seconds: 120
       timer_label: Finish the salmon
       step_ingredients:
           - {ingredient_id: butter, quantity: 15}
     - id: rest-and-serve
-      text: Rest the salmon on plates, skin up and uncovered. Add the vegetables, lemon and pepper, and spoon the pan butter around it.
+      text: Rest the salmon on clean plates, skin up and uncovered. Add the vegetables, lemon and pepper, and spoon the pan butter around it.
       timer_seconds: 120
       timer_label: Rest the salmon
       step_ingredients:

@@ -8,49 +8,80 @@ active_minutes: 25
 total_minutes: 75
 servings: 4
 tags: [soup, vegetarian]
+allergens: [celery, milk, sulphites]
+technique:
+    name: Browning in the oven
+    explanation: With space around them, vegetables lose their steam and their sugars brown, which boiling can never do.
+    reflection_question: How dark did you let the squash get, and could you taste it in the soup?
 ingredients:
     - {id: squash, name: butternut squash, quantity: 1.2, unit: kg}
-    - {id: onion, name: onions, singular_name: onion, quantity: 1, unit: piece}
+    - id: onion
+      name: onions
+      singular_name: onion
+      quantity: 1
+      unit: piece
+      preparation: peeled and cut into thick wedges
     - {id: olive-oil, name: olive oil, quantity: 3, unit: tbsp}
     - {id: salt, name: fine salt, quantity: 0.5, unit: tsp}
-    - {id: garlic, name: garlic cloves, singular_name: garlic clove, quantity: 4, unit: piece, note: unpeeled}
-    - {id: pumpkin-seeds, name: pumpkin seeds, quantity: 3, unit: tbsp}
-    - {id: sage, name: sage leaves, singular_name: sage leaf, quantity: 12, unit: piece, note: patted dry}
-    - {id: stock, name: vegetable stock, quantity: 900, unit: ml}
+    - id: garlic
+      name: garlic cloves
+      singular_name: garlic clove
+      quantity: 4
+      unit: piece
+      is_indivisible: true
+      note: unpeeled
+    - {id: pumpkin-seeds, name: pumpkin seeds, american_name: pepitas, quantity: 3, unit: tbsp}
+    - {id: sage, name: fresh sage leaves, quantity: 2, unit: tbsp, preparation: 'patted dry, large ones torn'}
+    - id: stock
+      name: vegetable stock
+      american_name: vegetable broth
+      quantity: 900
+      unit: ml
+      volume: {quantity: 3.75, unit: cup}
+      note: check the label for allergens
     - {id: paprika, name: smoked paprika, quantity: 0.5, unit: tsp}
-    - {id: vinegar, name: cider vinegar, quantity: 2, unit: tsp}
+    - {id: vinegar, name: cider vinegar, american_name: apple cider vinegar, quantity: 2, unit: tsp}
     - {id: black-pepper, name: black pepper, note: to taste}
-    - {id: cream, name: double cream, quantity: 4, unit: tbsp}
+    - {id: cream, name: double cream, american_name: heavy cream, quantity: 4, unit: tbsp}
+    - {id: hot-water, name: hot water, note: for thinning}
+swaps:
+    - ingredient_id: cream
+      text: Use coconut cream and a vegan stock to make the soup vegan.
+    - ingredient_id: squash
+      text: Use the same weight of sweet potatoes or carrots.
 equipment:
-    - {id: roasting-tray, name: Large roasting tray}
+    - {id: roasting-tray, name: Large metal roasting tray}
     - {id: saucepan, name: Large saucepan}
     - {id: blender, name: Stick blender}
-    - {id: knife, name: Knife}
+    - {id: knife, name: Large knife and board}
     - {id: peeler, name: Peeler}
     - {id: spatula, name: Spatula}
+    - {id: plate, name: Small plate}
+    - {id: ladle, name: Ladle}
+    - {id: oven-gloves, name: Oven gloves}
 steps:
     - id: cut-vegetables
-      text: Heat the oven to 220 °C / 425 °F. Peel and deseed the squash and cut it into 3 cm / 1¼ in chunks. Cut the onion into thick wedges.
+      text: Heat the oven to 220 °C / 425 °F (fan 200 °C / 400 °F). Squash can roll under the knife, so trim its ends and keep a flat side down. Peel, halve and deseed it, then cut it into 3 cm / 1¼ in chunks.
       step_ingredients:
           - {ingredient_id: squash}
-          - {ingredient_id: onion}
     - id: season-vegetables
-      text: Toss them on the tray with the oil and salt. Leave gaps, using another tray if needed, as crowded vegetables steam instead of browning.
+      text: Toss the squash and onion on the tray with the salt and this share of the oil. Crowded vegetables steam instead of browning, so leave gaps, using another tray if needed.
       step_ingredients:
-          - {ingredient_id: olive-oil, quantity: 2}
+          - {ingredient_id: onion}
           - {ingredient_id: salt}
+          - {ingredient_id: olive-oil, quantity: 2}
     - id: roast-first-side
-      text: Roast without stirring until the squash is golden brown underneath.
+      text: 'Roast without stirring. Wearing oven gloves, turn a piece of squash with the spatula: it should be golden brown underneath.'
       timer_seconds: 1500
       timer_label: Roast the squash
     - id: roast-second-side
-      text: Turn the pieces and add the garlic in its skin. Roast until the edges are deep brown and a knife slides through with no effort.
+      text: With the gloves on, turn all the pieces and add the garlic in its skin. Put the tray back, start the timer and go on to the topping while they roast.
       timer_seconds: 900
       timer_label: Brown the other side
       step_ingredients:
           - {ingredient_id: garlic}
     - id: fry-topping
-      text: Meanwhile, warm the oil in the saucepan over medium heat. Fry the seeds and sage until the seeds pop and the leaves crisp. Tip onto a plate.
+      text: The seeds jump and the sage spits, so stand back. Warm the rest of the oil in the saucepan over medium heat. Fry both until the seeds pop and the leaves crisp, then tip them onto the plate and turn off the hob.
       timer_seconds: 120
       timer_label: Fry the seeds and sage
       step_ingredients:
@@ -58,19 +89,21 @@ steps:
           - {ingredient_id: pumpkin-seeds}
           - {ingredient_id: sage}
     - id: deglaze-tray
-      text: Move the vegetables to the saucepan, slipping the garlic from its skin. Scrape the tray clean with a splash of stock, then add that and the rest.
+      text: When the squash is soft and its edges are deep brown, take the tray out with oven gloves. Move the vegetables to the saucepan, pressing the garlic from its skin. Scrape the tray with a splash of stock, then add that and the rest.
       step_ingredients:
           - {ingredient_id: stock}
     - id: simmer-soup
-      text: Add the paprika and bring to the boil. Simmer gently until the squash collapses under a spoon.
+      text: Add the paprika and bring to the boil. Start the timer and simmer gently until the squash collapses under a spoon. Take it off the heat.
       timer_seconds: 480
       timer_label: Simmer the soup
       step_ingredients:
           - {ingredient_id: paprika}
     - id: blend-soup
-      text: Off the heat, blend until silky, keeping the blade under the surface so it cannot splash. Thin with hot water if it is too thick to pour.
+      text: Hot soup can splash, so keep the blade under the surface. Blend until silky. Thin with hot water if it is too thick to pour.
       timer_seconds: 60
       timer_label: Blend the soup
+      step_ingredients:
+          - {ingredient_id: hot-water}
     - id: serve
       text: Stir in the vinegar and season with pepper. Ladle into bowls, swirl in the cream and top with the seeds and sage.
       step_ingredients:
