@@ -1,21 +1,23 @@
 import {type Unit} from './challenge';
+import {convertMeasure, isApproximate, type Measure, roundMeasure} from './measure';
 import {type Units} from './profile';
 
 export interface Amount {
     quantity: number | null;
     unit: Unit | null;
+    is_indivisible?: boolean;
 }
 
-const IMPERIAL_CONVERSIONS = {
-    g: {factor: 0.035274, label: 'oz'},
-    kg: {factor: 2.2046, label: 'lb'},
-    ml: {factor: 0.033814, label: 'fl oz'},
-};
-const CUPS_PER_LITRE = 4.2268;
+export interface DisplayedMeasure extends Measure {
+    isApproximate: boolean;
+}
 
-const SMALLEST_FRACTION = 1 / 8;
+const FRACTION_UNITS: Measure['unit'][] = ['tsp', 'tbsp', 'cup', 'piece', 'pinch'];
+const PLURAL_UNIT_LABELS: Partial<Record<Measure['unit'], string>> = {cup: 'cups', pinch: 'pinches'};
+
+/** Lets an editor write ⅓ as 0.33, and ⅔ as 0.66 or 0.67. */
+const FRACTION_TOLERANCE = 0.007;
 const FRACTIONS = [
-    {value: 0, glyph: ''},
     {value: 1 / 8, glyph: '⅛'},
     {value: 1 / 4, glyph: '¼'},
     {value: 1 / 3, glyph: '⅓'},
@@ -25,62 +27,39 @@ const FRACTIONS = [
     {value: 2 / 3, glyph: '⅔'},
     {value: 3 / 4, glyph: '¾'},
     {value: 7 / 8, glyph: '⅞'},
-    {value: 1, glyph: ''},
 ];
 
-function roundToPrecision(quantity: number, significantDigitCount: number): number {
-    return Number(quantity.toPrecision(significantDigitCount));
+/** A `quantity` that has no glyph stays a decimal. */
+function formatFraction(quantity: number): string {
+    const fraction = FRACTIONS.find(({value}) => Math.abs(value - (quantity % 1)) < FRACTION_TOLERANCE);
+    return fraction === undefined ? String(quantity) : `${Math.floor(quantity) || ''}${fraction.glyph}`;
 }
 
-/** Rounds to the nearest eighth or third. A `quantity` below ⅛ stays a decimal, so the result is never 0. */
-export function roundToFraction(quantity: number): {value: number; text: string} {
-    if (quantity < SMALLEST_FRACTION) {
-        const value = roundToPrecision(quantity, 2);
-        return {value, text: String(value)};
-    }
-    const remainder = quantity % 1;
-    const fraction = FRACTIONS.reduce((nearest, candidate) =>
-        Math.abs(candidate.value - remainder) <= Math.abs(nearest.value - remainder) ? candidate : nearest,
-    );
-    const value = Math.floor(quantity) + fraction.value;
-    return {value, text: `${Math.floor(value) || ''}${fraction.glyph}`};
+function formatMeasure({quantity, unit}: Measure): string {
+    const quantityText = FRACTION_UNITS.includes(unit) ? formatFraction(quantity) : String(quantity);
+    const unitLabel = quantity > 1 ? (PLURAL_UNIT_LABELS[unit] ?? unit) : unit;
+    return unit === 'piece' ? quantityText : `${quantityText} ${unitLabel}`;
 }
 
-function formatMeasure(quantity: number, singularLabel: string, pluralLabel = singularLabel): string {
-    const {value, text} = roundToFraction(quantity);
-    return `${text} ${value > 1 ? pluralLabel : singularLabel}`;
-}
-
-/** Rounds to the nearest quarter of a cup, unless that is 0. */
-function convertLitresToCups(litres: number): number {
-    const cups = litres * CUPS_PER_LITRE;
-    return Math.round(cups * 4) / 4 || cups;
-}
-
-/** `scale` is the chosen servings divided by the recipe's. An amount without a quantity gives an empty string. */
-export function formatAmount({quantity, unit}: Amount, units: Units, scale = 1): string {
+/** `scale` is the chosen servings divided by the challenge's. Returns null for an `amount` without a quantity. */
+export function getDisplayedMeasure(amount: Amount, units: Units, scale: number): DisplayedMeasure | null {
+    const {quantity, is_indivisible = false} = amount;
+    const unit = amount.unit ?? 'piece';
     if (quantity === null) {
+        return null;
+    }
+    if (scale === 1) {
+        return {...convertMeasure(quantity, unit, units), isApproximate: false};
+    }
+    const measure = roundMeasure(quantity * scale, unit, units, is_indivisible);
+    return {...measure, isApproximate: isApproximate(measure)};
+}
+
+/** Returns "1½ cups" or "about 2 tbsp", and an empty string for an `amount` without a quantity. */
+export function formatAmount(amount: Amount, units: Units, scale = 1): string {
+    const measure = getDisplayedMeasure(amount, units, scale);
+    if (measure === null) {
         return '';
     }
-    const scaledQuantity = quantity * scale;
-    switch (unit) {
-        case null:
-        case 'piece':
-            return roundToFraction(scaledQuantity).text;
-        case 'tsp':
-        case 'tbsp':
-            return formatMeasure(scaledQuantity, unit);
-        case 'cup':
-            return formatMeasure(scaledQuantity, 'cup', 'cups');
-        case 'pinch':
-            return formatMeasure(scaledQuantity, 'pinch', 'pinches');
-    }
-    if (units === 'metric') {
-        return `${scale === 1 ? quantity : roundToPrecision(scaledQuantity, 3)} ${unit}`;
-    }
-    if (unit === 'l') {
-        return formatAmount({quantity: convertLitresToCups(scaledQuantity), unit: 'cup'}, units);
-    }
-    const {factor, label} = IMPERIAL_CONVERSIONS[unit];
-    return `${roundToPrecision(scaledQuantity * factor, 2)} ${label}`;
+    return measure.isApproximate ? `about ${formatMeasure(measure)}` : formatMeasure(measure);
 }

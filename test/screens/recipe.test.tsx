@@ -78,7 +78,7 @@ test('the shopping list holds only the unchecked ingredients', async () => {
     await pressBarButton('Share shopping list');
 
     expect(app.sharing.shareText).toHaveBeenCalledWith(
-        'Skillet flatbread (serves 4)\n\n• 60 ml olive oil\n• flaky salt',
+        'Shopping list: Skillet flatbread (serves 4)\n\n• 60 ml olive oil\n• flaky salt, to taste',
     );
 });
 

@@ -16,24 +16,29 @@ interface Props {
 export function IngredientRow({line, isChecked, onToggle}: Props): ReactElement {
     const {fontScale} = useWindowDimensions();
     const styles = useStyles(fontScale);
-    const noteSuffix = line.note === null ? '' : `, ${line.note}`;
+    const details = [line.note, line.preparation].filter(detail => detail !== null);
     return (
         <Touchable
             role="checkbox"
             aria-checked={isChecked}
-            aria-label={formatIngredientLine(line) + noteSuffix}
+            aria-label={formatIngredientLine(line, details)}
             onPress={onToggle}
             style={styles.row}>
             <View style={[styles.box, isChecked && styles.checkedBox]}>
                 {isChecked && <Icon name="check" size={12} color="surface" />}
             </View>
             <View style={styles.labels}>
-                <Text variant="bodyBold" style={styles.amount}>
-                    {line.amount}
-                </Text>
+                <View style={styles.amount}>
+                    <Text variant="bodyBold">{line.amount}</Text>
+                    {line.volume !== null && (
+                        <Text variant="caption" color="mutedText">
+                            {line.volume}
+                        </Text>
+                    )}
+                </View>
                 <Text style={styles.name}>
                     {line.name}
-                    <Text color="mutedText">{noteSuffix}</Text>
+                    <Text color="mutedText">{details.map(detail => `, ${detail}`).join('')}</Text>
                 </Text>
             </View>
         </Touchable>
