@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getReaderAudienceIds} from './audience';
 import {idSchema, timestampSchema} from './document';
 import {authorSchema} from './profile';
 import {buildTextSchema} from './text';
@@ -16,7 +17,7 @@ export const commentSchema = z.object({
     id: idSchema,
     ...authorSchema.shape,
     body: z.string(),
-    /** The post's `audience_ids` when the comment was written, so widening the post does not expose the comment. */
+    /** From `getCommentAudienceIds`. It never grows, so widening the post does not expose the comment. */
     audience_ids: z.array(idSchema),
     created_at: timestampSchema,
 });
@@ -25,6 +26,15 @@ export type Comment = z.infer<typeof commentSchema>;
 
 /**
  * A comment in the write queue. It takes its author when it is sent, and `created_at` is the phone's time until then.
- * The rules refuse it if the post's audience has changed from `audience_ids`, so it reaches nobody unintended.
+ * It reaches nobody beyond `audience_ids`, whatever the post's audience is by then.
  */
 export type UnsentComment = Pick<Comment, 'id' | 'body' | 'audience_ids' | 'created_at'>;
+
+/**
+ * Returns the elements of `audienceIds`, a post's, that a comment by a member of `writerGroupIds` reaches.
+ * firestore.rules accepts a non-empty subset of the result, and nothing else.
+ */
+export function getCommentAudienceIds(audienceIds: string[], writerGroupIds: string[]): string[] {
+    const writerAudienceIds = getReaderAudienceIds(writerGroupIds);
+    return audienceIds.filter(audienceId => writerAudienceIds.includes(audienceId));
+}

@@ -1,11 +1,13 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
-import {documentId, where} from 'firebase/firestore';
+import {documentId, limit, where} from 'firebase/firestore';
 import {MAYA, OMAR, OUTSIDER, setUpRulesContext} from './rulesContext';
 
 const {getClient, updateDocument, writeDocuments} = setUpRulesContext();
 
 const GROUP_PATH = 'groups/family';
 const INVITE_PATH = 'groups/family/private/invite';
+const SUMMARY_PATH = 'groups/family/private/summary';
+const REQUEST_PATH = 'groups/family/join_requests/outsider';
 const group = {name: 'Family', owner_id: 'maya', tags: [], is_discoverable: false, member_count: 2};
 const tagFilters = [where('is_discoverable', '==', true), where('tags', 'array-contains', 'bread')];
 
@@ -15,6 +17,7 @@ beforeEach(() =>
         'groups/bakers': {...group, tags: ['bread'], is_discoverable: true},
         'groups/family/members/maya': {...MAYA, role: 'owner'},
         'groups/family/members/omar': {...OMAR, role: 'member'},
+        [REQUEST_PATH]: {...OUTSIDER, status: 'pending'},
         [INVITE_PATH]: {invite_code: 'K7QM4XWD'},
         'invite_codes/K7QM4XWD': {group_id: 'family'},
     }),
@@ -24,6 +27,7 @@ describe.each([
     ['read an untagged group', client => client.get(GROUP_PATH)],
     ['list an untagged group by id', client => client.list('groups', where(documentId(), 'in', ['family']))],
     ['list the members', client => client.list('groups/family/members')],
+    ['read the summary', client => client.get(SUMMARY_PATH)],
     ['read a member', client => client.get('groups/family/members/maya')],
 ])('a request to %s', (_, read) => {
     test('is allowed for a member', () => assertSucceeds(read(getClient('omar'))));
@@ -56,6 +60,26 @@ test.each([
     ['invites across groups', client => client.listGroup('private')],
 ])('an outsider cannot list %s', (_, list) => assertFails(list(getClient('outsider'))));
 
+test('an outsider cannot read the summary of a tagged group', () =>
+    assertFails(getClient('outsider').get('groups/bakers/private/summary')));
+
+describe.each([
+    ['read a join request', 'outsider', client => client.get(REQUEST_PATH)],
+    ["list a group's join requests", 'maya', client => client.list('groups/family/join_requests', limit(20))],
+    [
+        "list a user's join requests",
+        'outsider',
+        client => client.listGroup('join_requests', where('user_id', '==', 'outsider'), limit(20)),
+    ],
+])('a request to %s', (_, readerId, read) => {
+    test(`is allowed for user ${readerId}`, () => assertSucceeds(read(getClient(readerId))));
+
+    test.each([null, 'maya', 'omar', 'outsider'].filter(userId => userId !== readerId))(
+        'is denied for user %s',
+        userId => assertFails(read(getClient(userId))),
+    );
+});
+
 test('the owner reads the invite code', () => assertSucceeds(getClient('maya').get(INVITE_PATH)));
 
 test.each([null, 'omar', 'outsider'])('user %s cannot read the invite code', userId =>
@@ -77,6 +101,9 @@ test.each([
     ['maya', 'groups/new', group],
     ['maya', INVITE_PATH, {invite_code: 'AAAAAAAA'}],
     ['maya', 'groups/family/members/outsider', {...OUTSIDER, role: 'member'}],
+    ['maya', SUMMARY_PATH, {cook_at_ms: 0}],
+    ['maya', REQUEST_PATH, {...OUTSIDER, status: 'declined'}],
+    ['outsider', REQUEST_PATH, {...OUTSIDER, status: 'pending'}],
     ['omar', GROUP_PATH, {...group, owner_id: 'omar'}],
     ['omar', 'groups/family/members/omar', {...OMAR, role: 'owner'}],
     ['outsider', 'groups/family/members/outsider', {...OUTSIDER, role: 'member'}],
@@ -90,4 +117,5 @@ test.each([
     ['maya', 'groups/family/members/omar'],
     ['omar', 'groups/family/members/omar'],
     ['outsider', 'join_attempts/outsider'],
+    ['outsider', REQUEST_PATH],
 ])('user %s cannot delete %s', (userId, path) => assertFails(getClient(userId).delete(path)));

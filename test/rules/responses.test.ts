@@ -1,8 +1,10 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
 import {serverTimestamp, where} from 'firebase/firestore';
 import {MAX_COMMENT_LENGTH} from '../../src/entities/comment';
+import {MAX_GROUP_COUNT} from '../../src/entities/group';
 import {REACTION_KINDS} from '../../src/entities/reaction';
 import {MAX_REPORT_REASON_LENGTH} from '../../src/entities/report';
+import {buildIds} from '../support/groupBuilders';
 import {buildEmojiText, OMAR, OUTSIDER, setUpRulesContext} from './rulesContext';
 
 const {deleteDocument, getClient, markAccountDeleted, updateDocument, writeDocuments} = setUpRulesContext();
@@ -100,10 +102,42 @@ describe('comments', () => {
         ['a blank body', {body: '\n'}],
         ["another's name", {display_name: 'Maya'}],
         ["an audience other than the post's", {audience_ids: ['public']}],
+        ['an empty audience', {audience_ids: []}],
     ])('%s is denied', (_, overrides) => assertFails(getClient('omar').set(COMMENT_PATH, {...comment, ...overrides})));
 
     test('an outsider cannot comment', () =>
         assertFails(getClient('outsider').set(COMMENT_PATH, {...comment, ...OUTSIDER})));
+
+    describe('on a post in two groups, by a member of one', () => {
+        beforeEach(() => updateDocument(POST_PATH, {audience_ids: ['family', 'runners']}));
+
+        test.each([[['family', 'runners']], [['runners']]])('are denied the audience %j', audience_ids =>
+            assertFails(getClient('omar').set(COMMENT_PATH, {...comment, audience_ids})),
+        );
+
+        test('are absent from the query of the other group', async () => {
+            await getClient('omar').set(COMMENT_PATH, comment);
+
+            expect((await listComments('outsider', 'public', 'runners')).size).toBe(0);
+        });
+
+        test('are not read by id in the other group', async () => {
+            await getClient('omar').set(COMMENT_PATH, comment);
+
+            await assertFails(getClient('outsider').get(COMMENT_PATH));
+        });
+    });
+
+    // The emulator allows 20 look-ups, so a rule that made one for each group would fail here as in production.
+    test('are written and listed by a user in 25 groups', async () => {
+        const groupIds = buildIds('group', MAX_GROUP_COUNT);
+        await updateDocument('accounts/omar', {group_ids: groupIds});
+        await updateDocument(POST_PATH, {audience_ids: groupIds});
+
+        await getClient('omar').set(COMMENT_PATH, {...comment, audience_ids: groupIds});
+
+        expect((await listComments('omar', 'public', ...groupIds)).size).toBe(1);
+    });
 
     describe('written in a group', () => {
         beforeEach(() => getClient('omar').set(COMMENT_PATH, comment));

@@ -9,11 +9,12 @@ import {ReactionBar} from '../../components/submissions/ReactionBar';
 import {SubmissionAuthor} from '../../components/submissions/SubmissionAuthor';
 import {TagLinks} from '../../components/submissions/TagLinks';
 import {Text} from '../../components/Text';
-import {commentBodySchema, MAX_COMMENT_LENGTH} from '../../entities/comment';
+import {commentBodySchema, getCommentAudienceIds, MAX_COMMENT_LENGTH} from '../../entities/comment';
 import {type Submission} from '../../entities/submission';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTextDraft} from '../../hooks/useTextDraft';
+import {selectReader} from '../../store/user/userSlice';
 import {writeEnqueued} from '../../store/writeQueue/writeQueueSlice';
 import {CommentSection} from './CommentSection';
 import {PhotoPager} from './PhotoPager';
@@ -29,10 +30,12 @@ export function SubmissionDetail({submission}: Props): ReactElement {
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
     const [text, setText] = useTextDraft(`comment/${submission.id}`);
     const {id, audience_ids, challenge_id, photos, reflection} = submission;
+    const reader = useAppSelector(selectReader);
+    const commentAudienceIds = getCommentAudienceIds(audience_ids, reader?.group_ids ?? []);
     const wasShared = submission.shared_at !== null;
 
     function addComment(body: string): void {
-        const comment = {id: generateUuid(), body, audience_ids, created_at: Date.now()};
+        const comment = {id: generateUuid(), body, audience_ids: commentAudienceIds, created_at: Date.now()};
         dispatch(writeEnqueued({kind: 'comment', submission_id: id, comment}));
         requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
     }
