@@ -1,6 +1,9 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import {setGlobalOptions} from 'firebase-functions/options';
+import {defineSecret} from 'firebase-functions/params';
+import {functionsRegion} from '../../app.json';
 import {defineDeleteAccount} from './accounts/deleteAccount';
 import {definePurgeDeletedAccounts} from './accounts/purgeDeletedAccounts';
 import {defineGetChallenge} from './challenges/getChallenge';
@@ -22,7 +25,7 @@ import {defineCreateDownloadUrls} from './media/createDownloadUrls';
 import {defineCreateUploadUrl} from './media/createUploadUrl';
 import {defineDeleteMediaObject} from './media/deleteMediaObject';
 import {defineDeleteOrphanedPhotos} from './media/deleteOrphanedPhotos';
-import {readMediaSettings} from './media/mediaSettings';
+import {MEDIA_SECRET_NAME, readMediaSettings} from './media/mediaSettings';
 import {S3MediaClient} from './media/S3MediaClient';
 import {createInboxPushSender} from './notifications/inboxPushSender';
 import {defineSendReactionNotification} from './notifications/sendReactionNotification';
@@ -37,13 +40,16 @@ import {defineUpdateCommentCount} from './submissions/updateCommentCount';
 import {defineUpdateReactionCounts} from './submissions/updateReactionCounts';
 import {defineUpdateSubmission} from './submissions/updateSubmission';
 
+// An instance serves 80 requests at once. `maxInstances` bounds what a burst of requests or a trigger loop can cost.
+setGlobalOptions({region: functionsRegion, maxInstances: 10, secrets: [defineSecret(MEDIA_SECRET_NAME)]});
+
 const app = initializeApp();
 const auth = getAuth(app);
 const firestore = getFirestore(app);
 const mediaClient = new S3MediaClient(readMediaSettings);
 const pushSender = createInboxPushSender(firestore);
 
-export const createProfile = defineCreateProfile(firestore);
+export const createProfile = defineCreateProfile(firestore, auth);
 export const syncAuthorName = defineSyncAuthorName(firestore);
 export const deleteAccount = defineDeleteAccount(firestore, auth);
 export const purgeDeletedAccounts = definePurgeDeletedAccounts(firestore, auth, mediaClient);

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {type Account} from './account';
 import {idSchema} from './document';
-import {type Group} from './group';
+import {type Group, MAX_GROUP_COUNT} from './group';
 import {formatCount} from './text';
 
 /** The member of `audience_ids` that stands for every signed-in user. The others are group ids. */
@@ -10,7 +10,10 @@ export const PUBLIC_AUDIENCE_ID = 'public';
 export const GROUP_REQUIRED_MESSAGE = 'Choose at least one group';
 
 export const visibilitySchema = z.enum(['public', 'groups', 'private']);
-export const groupIdListSchema = z.array(idSchema).overwrite(groupIds => [...new Set(groupIds)]);
+export const groupIdListSchema = z
+    .array(idSchema)
+    .overwrite(groupIds => [...new Set(groupIds)])
+    .max(MAX_GROUP_COUNT, `Choose up to ${MAX_GROUP_COUNT} groups`);
 
 export type Visibility = z.infer<typeof visibilitySchema>;
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from './document';
 import {type Author, authorSchema} from './profile';
-import {buildTextSchema, formatCount} from './text';
+import {buildTextSchema, formatCount, storedTextSchema} from './text';
 
 export const MAX_STEP_NOTE_LENGTH = 280;
 export const STEP_NOTE_PAGE_SIZE = 20;
@@ -18,7 +18,7 @@ export const stepNoteSchema = z.object({
     ...authorSchema.shape,
     cook_id: idSchema,
     step_id: idSchema,
-    body: z.string(),
+    body: storedTextSchema,
     created_at: timestampSchema,
 });
 

@@ -5,7 +5,7 @@ import {getObjectKeys, photoListSchema} from './photo';
 import {authorSchema} from './profile';
 import {reactionCountsSchema} from './reaction';
 import {tagListSchema, tagSchema} from './tag';
-import {buildTextSchema} from './text';
+import {buildTextSchema, storedTextSchema} from './text';
 
 export const MAX_REFLECTION_LENGTH = 500;
 
@@ -30,7 +30,7 @@ export const submissionSchema = z.object({
     ...authorSchema.shape,
     challenge_id: idSchema,
     challenge_title: z.string(),
-    reflection: z.string(),
+    reflection: storedTextSchema,
     photos: photoListSchema,
     tags: tagListSchema,
     tag_0: tagSchema.nullable(),

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {normalizeText} from './text';
+import {MAX_RAW_TEXT_LENGTH, normalizeText} from './text';
 
 export const TAG_PATTERN = /^[a-z0-9-]{2,24}$/;
 export const TAG_RULE_MESSAGE = 'A tag has 2–24 characters: letters a–z, numbers and hyphens';
@@ -27,6 +27,9 @@ export const tagListSchema = buildTagListSchema(MAX_TAG_COUNT);
 
 /** Returns the tag that typed `text` stands for, or null when there is none. */
 export function parseTag(text: string): string | null {
+    if (text.length > MAX_RAW_TEXT_LENGTH) {
+        return null;
+    }
     const tag = normalizeText(text)
         .normalize('NFKD')
         .toLowerCase()

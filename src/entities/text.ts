@@ -19,9 +19,23 @@ const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 /** Emoji, Persian and Braille need joiners, direction marks and blanks, but text with nothing else shows as empty. */
 const BLANK_TEXT = /^[\s\u200C-\u200F\u2800]*$/;
 
+const LINE_BREAKS = /\r\n?|[\v\f\u2028\u2029]/g;
+
+/** Lines that show nothing: they hold only whitespace, joiners, direction marks, selectors, fillers and blanks. */
+
+const BLANK_LINES =
+    /\n[\s\u034F\u061C\u115F\u1160\u180B-\u180E\u200C-\u200F\u2061-\u2064\u2800\uFE00-\uFE0F\uFFA0]*\n/g;
+
+/** Longer text is refused before it is normalized, which takes quadratic time on a run of combining marks. */
+export const MAX_RAW_TEXT_LENGTH = 4000;
+
+/** Removes invisible characters and outer whitespace, and collapses each run of blank lines into one. */
 export function normalizeText(text: string): string {
     const cleanText = text.replace(SURROGATES, '$1').replace(INVISIBLE_CHARACTERS, '').replace(CONTROL_CHARACTERS, '');
-    return BLANK_TEXT.test(cleanText) ? '' : cleanText.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+    if (BLANK_TEXT.test(cleanText)) {
+        return '';
+    }
+    return cleanText.normalize('NFC').replace(LINE_BREAKS, '\n').replace(BLANK_LINES, '\n\n').trim();
 }
 
 export function normalizeLine(text: string): string {
@@ -29,19 +43,29 @@ export function normalizeLine(text: string): string {
 }
 
 /** Counts UTF-16 code units, as `size()` does in firestore.rules. zod's `max()` counts code points. */
-function restrictLength(schema: z.ZodString, {minLength, maxLength, message}: TextRule): z.ZodString {
-    return schema.refine(text => text.length >= minLength && text.length <= maxLength, message);
+function buildNormalizedSchema(
+    normalize: typeof normalizeText,
+    {minLength, maxLength, message}: TextRule,
+): z.ZodString {
+    return z
+        .string()
+        .refine(text => text.length <= MAX_RAW_TEXT_LENGTH, {message, abort: true})
+        .overwrite(normalize)
+        .refine(text => text.length >= minLength && text.length <= maxLength, message);
 }
 
 /** Builds the schema of typed text that may hold line breaks. */
 export function buildTextSchema(rule: TextRule): z.ZodString {
-    return restrictLength(z.string().overwrite(normalizeText), rule);
+    return buildNormalizedSchema(normalizeText, rule);
 }
 
 /** Builds the schema of typed text in which each run of whitespace becomes one space. */
 export function buildLineSchema(rule: TextRule): z.ZodString {
-    return restrictLength(z.string().overwrite(normalizeLine), rule);
+    return buildNormalizedSchema(normalizeLine, rule);
 }
+
+/** A user's text in a document. It is normalized when read too, because firestore.rules checks only its length. */
+export const storedTextSchema = z.string().overwrite(normalizeText);
 
 /** Returns the message of the first rule of `schema` that `value` violates, or null when `value` is valid. */
 export function getValidationMessage(schema: z.ZodType, value: unknown): string | null {

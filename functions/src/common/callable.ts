@@ -8,6 +8,10 @@ export type Callable<Result> = CallableFunction<unknown, Promise<Result>>;
 
 type AuthData = NonNullable<CallableRequest['auth']>;
 
+/** The largest valid input, the 100 keys of `createDownloadUrls`, has about 13,000 characters. */
+const MAX_INPUT_LENGTH = 32_000;
+const MAX_ISSUE_COUNT = 10;
+
 export function requireAuth(request: CallableRequest<unknown>): AuthData {
     if (request.auth === undefined) {
         throw new HttpsError('unauthenticated', 'The request has no ID token');
@@ -15,10 +19,22 @@ export function requireAuth(request: CallableRequest<unknown>): AuthData {
     return request.auth;
 }
 
+/** Checks the size of the input first, so that neither the work of `schema` nor the error grows with it. */
 export function parseInput<Input>(schema: z.ZodType<Input>, request: CallableRequest<unknown>): Input {
-    const result = schema.safeParse(request.data ?? {});
+    const input = request.data ?? {};
+    const inputLength = JSON.stringify(input).length;
+    if (inputLength > MAX_INPUT_LENGTH) {
+        throw new HttpsError(
+            'invalid-argument',
+            `The input has ${inputLength} characters of JSON; the limit is ${MAX_INPUT_LENGTH}`,
+        );
+    }
+    const result = schema.safeParse(input);
     if (!result.success) {
-        throw new HttpsError('invalid-argument', z.prettifyError(result.error));
+        throw new HttpsError(
+            'invalid-argument',
+            z.prettifyError({issues: result.error.issues.slice(0, MAX_ISSUE_COUNT)}),
+        );
     }
     return result.data;
 }

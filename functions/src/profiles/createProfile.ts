@@ -1,3 +1,4 @@
+import {type Auth} from 'firebase-admin/auth';
 import {type Firestore, Timestamp} from 'firebase-admin/firestore';
 import {onCall} from 'firebase-functions/https';
 import {parseDocument} from '../../../src/entities/document';
@@ -5,10 +6,16 @@ import {DEFAULT_NOTIFICATION_TOGGLES} from '../../../src/entities/notificationPr
 import {createProfileRequestSchema, type Profile, profileSchema} from '../../../src/entities/profile';
 import {type Callable, parseActiveAccount, parseInput, requireAuth} from '../common/callable';
 
+/** The ID token's `picture` claim is no substitute, because a user can set it to any URL. */
+async function readProviderPictureUrl(auth: Auth, userId: string): Promise<string | null> {
+    const {providerData} = await auth.getUser(userId);
+    return providerData.find(({providerId}) => providerId === 'google.com')?.photoURL ?? null;
+}
+
 /** Creates the caller's profile, account and preferences. A repeated call returns the stored profile unchanged. */
-export function defineCreateProfile(firestore: Firestore): Callable<Profile> {
+export function defineCreateProfile(firestore: Firestore, auth: Auth): Callable<Profile> {
     return onCall(async request => {
-        const {uid, token} = requireAuth(request);
+        const {uid} = requireAuth(request);
         const {display_name, units, utc_offset_minutes} = parseInput(createProfileRequestSchema, request);
         const profileReference = firestore.doc(`profiles/${uid}`);
         const accountReference = firestore.doc(`accounts/${uid}`);
@@ -21,7 +28,7 @@ export function defineCreateProfile(firestore: Firestore): Callable<Profile> {
             }
             const profileFields = {
                 display_name,
-                avatar_url: token.picture ?? null,
+                avatar_url: await readProviderPictureUrl(auth, uid),
                 units,
                 followed_tags: [],
                 is_presence_visible: true,

@@ -103,7 +103,7 @@ test('deleteAccount stops the token of a user with no profile from creating one'
 
     await invokeCallable(deleteAccount, userId);
 
-    await expect(invokeCallable(defineCreateProfile(firestore), userId, request)).rejects.toMatchObject({
+    await expect(invokeCallable(defineCreateProfile(firestore, auth), userId, request)).rejects.toMatchObject({
         code: 'permission-denied',
     });
 });

@@ -1,9 +1,20 @@
+import {getAuth} from 'firebase-admin/auth';
 import {defineCreateProfile} from '../../../functions/src/profiles/createProfile';
 import {invokeCallable, setUpServerContext} from '../../support/serverContext';
 
-const {firestore, createUser, readDocument} = setUpServerContext();
-const createProfile = defineCreateProfile(firestore);
+const {app, firestore, createUser, readDocument} = setUpServerContext();
+const auth = getAuth(app);
+const createProfile = defineCreateProfile(firestore, auth);
 const request = {display_name: ' Maya  Lin ', units: 'imperial', utc_offset_minutes: 60};
+
+/** Replaces the Auth user, whose own `photoURL` differs from the provider's. */
+async function importAuthUser(providerPictureUrl) {
+    const providerData = [{providerId: 'google.com', uid: 'google-maya', photoURL: providerPictureUrl}];
+    await auth.deleteUsers(['maya']);
+    await auth.importUsers([{uid: 'maya', photoURL: 'http://127.0.0.1/edited.jpg', providerData}]);
+}
+
+beforeEach(() => importAuthUser('http://127.0.0.1/google.jpg'));
 
 test('createProfile stores the normalized name and the units', async () => {
     await invokeCallable(createProfile, 'maya', request);
@@ -37,10 +48,14 @@ test('createProfile stores the UTC offset and turns every notification on', asyn
     });
 });
 
-test('createProfile takes the avatar from the ID token', async () => {
-    const auth = {uid: 'maya', token: {picture: 'http://127.0.0.1/maya.jpg'}};
+test.each([
+    ['http://127.0.0.1/google.jpg', 'http://127.0.0.1/google.jpg'],
+    [undefined, null],
+])("createProfile ignores an edited photoURL when the provider's picture is %s", async (pictureUrl, avatar_url) => {
+    const token = {picture: 'http://127.0.0.1/edited.jpg'};
+    await importAuthUser(pictureUrl);
 
-    expect(await createProfile.run({data: request, auth})).toMatchObject({avatar_url: 'http://127.0.0.1/maya.jpg'});
+    expect(await createProfile.run({data: request, auth: {uid: 'maya', token}})).toMatchObject({avatar_url});
 });
 
 test('createProfile ignores a streak in the request', async () => {

@@ -5,6 +5,10 @@ import {formatCount, getValidationMessage, normalizeLine, normalizeText} from '.
 
 test.each([
     ['converts CRLF', ' one\r\ntwo\n', 'one\ntwo'],
+    ['keeps one blank line', 'one\n\n  two', 'one\n\n  two'],
+    ['collapses 200 line breaks', `one${'\n'.repeat(200)}two`, 'one\n\ntwo'],
+    ['collapses lines of spaces and invisible characters', 'one\n \n\u200D\n\u2800\t\n\uFE0F\ntwo', 'one\n\ntwo'],
+    ['collapses every kind of line break', 'one\r\r\n\v\f\u2028\u2029two', 'one\n\ntwo'],
     ['composes accents', 'Cre\u0300me', 'Crème'],
     ['removes a direction override', 'a\u202Eb', 'ab'],
     ['removes control characters', 'a\u0000b\u0008', 'ab'],
@@ -46,6 +50,16 @@ test.each([
     ['only blank Braille patterns', '\u2800\u2800'],
 ])('displayNameSchema refuses %s', (_, text) => {
     expect(getValidationMessage(displayNameSchema, text)).toBe('Your name needs 2–30 characters');
+});
+
+test('displayNameSchema refuses 100,000 combining marks without normalizing them', () => {
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+
+    const message = getValidationMessage(displayNameSchema, `a${'\u0301\u0323'.repeat(50_000)}`);
+
+    expect(message).toBe('Your name needs 2–30 characters');
+    expect(normalize).not.toHaveBeenCalled();
+    normalize.mockRestore();
 });
 
 test.each([

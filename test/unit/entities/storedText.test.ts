@@ -1,0 +1,9 @@
+import {stepNoteSchema} from '../../../src/entities/stepNote';
+import {submissionSchema} from '../../../src/entities/submission';
+
+test.each([
+    ['step note', stepNoteSchema.shape.body],
+    ['reflection', submissionSchema.shape.reflection],
+])('a stored %s with 200 line breaks is read with one blank line', (_, schema) => {
+    expect(schema.parse(`one${'\n'.repeat(200)}two\n\n`)).toBe('one\n\ntwo');
+});
