@@ -36,6 +36,7 @@ import {defineCreateProfile} from './profiles/createProfile';
 import {defineSyncAuthorName} from './profiles/syncAuthorName';
 import {defineCreateSubmission} from './submissions/createSubmission';
 import {defineDeleteSubmission} from './submissions/deleteSubmission';
+import {defineDiscardDraft} from './submissions/discardDraft';
 import {defineUpdateCommentCount} from './submissions/updateCommentCount';
 import {defineUpdateReactionCounts} from './submissions/updateReactionCounts';
 import {defineUpdateSubmission} from './submissions/updateSubmission';
@@ -79,6 +80,7 @@ export const deleteOrphanedPhotos = defineDeleteOrphanedPhotos(firestore, mediaC
 export const createSubmission = defineCreateSubmission(firestore, mediaClient);
 export const updateSubmission = defineUpdateSubmission(firestore, mediaClient);
 export const deleteSubmission = defineDeleteSubmission(firestore, mediaClient);
+export const discardDraft = defineDiscardDraft(firestore, mediaClient);
 export const updateReactionCounts = defineUpdateReactionCounts(firestore);
 export const updateCommentCount = defineUpdateCommentCount(firestore);
 

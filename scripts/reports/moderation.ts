@@ -1,4 +1,5 @@
 import {type Firestore, type Query} from 'firebase-admin/firestore';
+import {REVISION_INCREMENT} from '../../functions/src/submissions/revisions';
 import {getAudienceFields} from '../../src/entities/audience';
 import {parseDocument} from '../../src/entities/document';
 import {type ReportStatus} from '../../src/entities/report';
@@ -26,7 +27,7 @@ export function setSubmissionHidden(firestore: Firestore, submissionId: string, 
         const reports = await transaction.get(queryReports(firestore, submissionId, hidden ? 'open' : 'upheld'));
         const status: ReportStatus = hidden ? 'upheld' : 'dismissed';
 
-        transaction.update(snapshot.ref, {...getAudienceFields({...submission, hidden})});
+        transaction.update(snapshot.ref, {...getAudienceFields({...submission, hidden}), ...REVISION_INCREMENT});
         reports.forEach(report => transaction.update(report.ref, {status}));
         return reports.size;
     });

@@ -48,8 +48,10 @@ export const submissionSchema = z.object({
     /** The Feed's sort key. It is set again when a private entry is first shared. */
     created_at: timestampSchema,
     edited_at: timestampSchema.nullable(),
-    /** Null until the post is first shared, and constant afterwards. */
+    /** Null until the submission is first shared. */
     shared_at: timestampSchema.nullable(),
+    /** Incremented by every change of the content or the audience, and not by a count. Version 1 stored none. */
+    revision: z.int().nonnegative().default(0),
 });
 
 /** What the author chooses. A private entry needs neither a photo nor a reflection; a shared post needs both. */
@@ -74,11 +76,27 @@ export const submissionContentSchema = z
         message: GROUP_REQUIRED_MESSAGE,
     });
 
-export const createSubmissionRequestSchema = submissionContentSchema.safeExtend({cook_id: idSchema});
+/** Identifies one save of one draft, so that the server recognizes a repeated or delayed request. */
+const draftRequestShape = {
+    /** Absent from a request that no draft made. */
+    draft_id: idSchema.nullish(),
+    /** Counts the saves of the draft. A higher number supersedes a lower one. */
+    sequence_number: z.int().positive().default(1),
+};
+
+/** The revision that the author has seen. Release 1.0.0 of the app sends none, and its requests are not checked. */
+const baseRevisionSchema = z.int().nullish();
+
+export const createSubmissionRequestSchema = submissionContentSchema.safeExtend({
+    cook_id: idSchema,
+    ...draftRequestShape,
+});
 
 /** An absent field keeps its stored value. So does null, which is how the Functions SDK encodes undefined. */
 export const updateSubmissionRequestSchema = z.object({
     submission_id: idSchema,
+    base_revision: baseRevisionSchema,
+    ...draftRequestShape,
     /** Can differ from the stored photos only until the post is first shared. */
     photos: photoListSchema.nullish(),
     reflection: reflectionSchema.nullish(),
@@ -87,7 +105,14 @@ export const updateSubmissionRequestSchema = z.object({
     group_ids: groupIdListSchema.nullish(),
 });
 
-export const deleteSubmissionRequestSchema = z.object({submission_id: idSchema});
+export const deleteSubmissionRequestSchema = z.object({
+    submission_id: idSchema,
+    base_revision: baseRevisionSchema,
+    /** A draft that is discarded together with the submission. */
+    draft_id: idSchema.nullish(),
+});
+
+export const discardDraftRequestSchema = z.object({submission_id: idSchema, draft_id: idSchema});
 
 /** The `details` of a `failed-precondition` error from a submission or media callable. */
 export const submissionErrorDetailsSchema = z.discriminatedUnion('reason', [
@@ -99,13 +124,24 @@ export const submissionErrorDetailsSchema = z.discriminatedUnion('reason', [
     z.object({reason: z.literal('not_group_member'), group_ids: z.array(idSchema)}),
     /** A post already lists the photo, so it cannot be uploaded again, deleted or replaced. */
     z.object({reason: z.literal('photo_already_posted')}),
+    /** The request was not made from the current `submission`, which is null once it has been deleted. */
+    z.object({reason: z.literal('stale_revision'), submission: submissionSchema.nullable()}),
 ]);
 
 export type Submission = z.infer<typeof submissionSchema>;
 export type SubmissionContent = z.infer<typeof submissionContentSchema>;
-export type CreateSubmissionRequest = z.infer<typeof createSubmissionRequestSchema>;
-export type UpdateSubmissionRequest = z.infer<typeof updateSubmissionRequestSchema>;
+export type CreateSubmissionRequest = z.input<typeof createSubmissionRequestSchema>;
+export type UpdateSubmissionRequest = z.input<typeof updateSubmissionRequestSchema>;
+export type DeleteSubmissionRequest = z.input<typeof deleteSubmissionRequestSchema>;
+export type DiscardDraftRequest = z.input<typeof discardDraftRequestSchema>;
 export type SubmissionErrorDetails = z.infer<typeof submissionErrorDetailsSchema>;
+
+export interface DiscardDraftResult {
+    /** What the server holds after the discard. */
+    submission: Submission | null;
+    /** True when the draft had been applied and could not be undone, because another draft has built on it. */
+    is_superseded: boolean;
+}
 
 export function getTagFields(tags: string[]): TagFields {
     const [tag_0 = null, tag_1 = null, tag_2 = null, tag_3 = null, tag_4 = null] = tags;

@@ -32,6 +32,7 @@ export function buildSubmission(overrides = {}) {
         comment_count: 0,
         created_at: CREATED_AT,
         edited_at: null,
+        revision: 1,
         ...overrides,
     };
     return {

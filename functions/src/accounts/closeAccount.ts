@@ -3,6 +3,7 @@ import {type Firestore} from 'firebase-admin/firestore';
 import {PRIVATE_AUDIENCE} from '../../../src/entities/audience';
 import {deleteQueryResults, updateQueryResults} from '../common/queryWrites';
 import {endMemberships} from '../groups/endMemberships';
+import {REVISION_INCREMENT} from '../submissions/revisions';
 import {listDeletionQueries} from './userCollections';
 
 /** Removes all that other people can read about `userId`, whose `deleted_at` must be set. It is safe to repeat. */
@@ -10,7 +11,10 @@ export async function closeAccount(firestore: Firestore, userId: string): Promis
     // These go first: no trigger sends a notification from a user with no profile, or to one with no preferences.
     await firestore.doc(`profiles/${userId}`).delete();
     await firestore.doc(`notification_prefs/${userId}`).delete();
-    await updateQueryResults(firestore.collection('submissions').where('user_id', '==', userId), PRIVATE_AUDIENCE);
+    await updateQueryResults(firestore.collection('submissions').where('user_id', '==', userId), {
+        ...PRIVATE_AUDIENCE,
+        ...REVISION_INCREMENT,
+    });
     for (const query of listDeletionQueries(firestore, userId, 'closeAccount')) {
         await deleteQueryResults(query);
     }

@@ -2,8 +2,9 @@ import {type Auth} from 'firebase-admin/auth';
 import {type Firestore} from 'firebase-admin/firestore';
 import {logger} from 'firebase-functions';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
-import {timestampSchema} from '../../../src/entities/document';
+import {parseDocument, timestampSchema} from '../../../src/entities/document';
 import {getUserKeyPrefix} from '../../../src/entities/photo';
+import {submissionSchema} from '../../../src/entities/submission';
 import {DAY_MS} from '../../../src/entities/time';
 import {readPages} from '../common/paging';
 import {deleteQueryResults} from '../common/queryWrites';
@@ -17,10 +18,10 @@ const PURGE_DELAY_MS = DAY_MS;
 
 async function purgeSubmissions(firestore: Firestore, mediaClient: MediaClient, userId: string): Promise<void> {
     for await (const snapshots of readPages(firestore.collection('submissions').where('user_id', '==', userId))) {
-        for (const {id} of snapshots) {
+        for (const snapshot of snapshots) {
             // A report's reason can name the post's author.
-            await deleteQueryResults(firestore.collection('reports').where('submission_id', '==', id));
-            await deleteSubmissionData(firestore, mediaClient, userId, id);
+            await deleteQueryResults(firestore.collection('reports').where('submission_id', '==', snapshot.id));
+            await deleteSubmissionData(firestore, mediaClient, parseDocument(submissionSchema, snapshot));
         }
     }
 }

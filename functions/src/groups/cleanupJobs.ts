@@ -10,6 +10,7 @@ import {z} from 'zod';
 import {removeGroupFromAudience} from '../../../src/entities/audience';
 import {idSchema} from '../../../src/entities/document';
 import {DEFAULT_PAGE_SIZE} from '../common/paging';
+import {REVISION_INCREMENT} from '../submissions/revisions';
 import {type TransactionContext} from './transaction';
 
 /**
@@ -48,7 +49,10 @@ function buildSubmissionQuery(firestore: Firestore, {group_id, user_id}: Cleanup
 
 function unlinkSubmission(transaction: Transaction, submission: QueryDocumentSnapshot, groupId: string): void {
     const {visibility, group_ids, hidden} = submission.data();
-    transaction.update(submission.ref, {...removeGroupFromAudience({visibility, group_ids, hidden}, groupId)});
+    transaction.update(submission.ref, {
+        ...removeGroupFromAudience({visibility, group_ids, hidden}, groupId),
+        ...REVISION_INCREMENT,
+    });
 }
 
 /** Submissions come first: comments and notifications copy the group's id from a submission that still has it. */

@@ -1,54 +1,78 @@
 import {type Firestore, Timestamp} from 'firebase-admin/firestore';
 import {PRIVATE_AUDIENCE} from '../../../src/entities/audience';
 import {getObjectKeys} from '../../../src/entities/photo';
-import {deleteSubmissionRequestSchema} from '../../../src/entities/submission';
+import {deleteSubmissionRequestSchema, type Submission} from '../../../src/entities/submission';
 import {type Callable, defineCallable} from '../common/callable';
 import {deleteUnlistedObjects} from '../media/deleteUnlistedObjects';
 import {type MediaClient} from '../media/MediaClient';
 import {getHiddenMarkerReference} from './hiddenMarker';
-import {parseOwnSubmission} from './preconditions';
+import {
+    addTombstone,
+    assertCurrentRevision,
+    createStaleRevisionError,
+    readSubmissionState,
+    type SubmissionState,
+    updateLog,
+} from './revisions';
+
+/** The first step of a deletion, after which nobody else can add to the submission. Returns the result. */
+export function makeSubmissionPrivate({transaction, reference, submission}: SubmissionState): Submission | null {
+    if (submission === null || submission.visibility === 'private') {
+        return submission;
+    }
+    const fields = {...PRIVATE_AUDIENCE, revision: submission.revision + 1};
+    transaction.update(reference, fields);
+    return {...submission, ...fields};
+}
+
+export async function deleteCommentsAndReactions(firestore: Firestore, submissionId: string): Promise<void> {
+    await firestore.recursiveDelete(firestore.collection(`submissions/${submissionId}/comments`));
+    await firestore.recursiveDelete(firestore.collection(`submissions/${submissionId}/reactions`));
+}
 
 /**
- * Deletes the post `submissionId` of `userId`, if it exists, with its comments, reactions and photos.
- *
- * The post first becomes private, so that nobody else can add to it, and its document is deleted after its
- * subcollections. An interrupted call therefore leaves an entry that only the author sees and can delete again.
+ * Deletes a submission that has been made private, with its comments, reactions and photos, and refuses one that has
+ * changed since. The document is deleted after its subcollections, so an interrupted call can be repeated.
  */
 export async function deleteSubmissionData(
     firestore: Firestore,
     mediaClient: MediaClient,
-    userId: string,
-    submissionId: string,
+    {id, user_id, revision, hidden, photos}: Submission,
 ): Promise<void> {
-    const reference = firestore.doc(`submissions/${submissionId}`);
-
-    const wasFound = await firestore.runTransaction(async transaction => {
-        if (parseOwnSubmission(await transaction.get(reference), userId) === null) {
-            return false;
+    await deleteCommentsAndReactions(firestore, id);
+    await firestore.runTransaction(async transaction => {
+        const state = await readSubmissionState(firestore, transaction, user_id, id);
+        if (state.submission === null) {
+            return;
         }
-        transaction.update(reference, PRIVATE_AUDIENCE);
-        return true;
-    });
-    if (!wasFound) {
-        return;
-    }
-
-    await firestore.recursiveDelete(reference.collection('comments'));
-    await firestore.recursiveDelete(reference.collection('reactions'));
-
-    const photos = await firestore.runTransaction(async transaction => {
-        const submission = parseOwnSubmission(await transaction.get(reference), userId);
-        if (submission?.hidden) {
-            transaction.set(getHiddenMarkerReference(firestore, userId, submissionId), {created_at: Timestamp.now()});
+        if (state.submission.revision !== revision) {
+            throw createStaleRevisionError(state);
         }
-        transaction.delete(reference);
-        return submission?.photos ?? [];
+        if (hidden) {
+            transaction.set(getHiddenMarkerReference(firestore, user_id, id), {created_at: Timestamp.now()});
+        }
+        transaction.delete(state.reference);
+        updateLog(state, {last_change: null, deleted_revision: revision});
     });
     await deleteUnlistedObjects(mediaClient, getObjectKeys(photos));
 }
 
+/** Deletes the caller's submission. A missing one is not an error, so the request can be repeated. */
 export function defineDeleteSubmission(firestore: Firestore, mediaClient: MediaClient): Callable<void> {
-    return defineCallable(firestore, deleteSubmissionRequestSchema, (caller, {submission_id}) =>
-        deleteSubmissionData(firestore, mediaClient, caller.id, submission_id),
-    );
+    return defineCallable(firestore, deleteSubmissionRequestSchema, async ({id: userId}, request) => {
+        const {submission_id, base_revision, draft_id} = request;
+        const submission = await firestore.runTransaction(async transaction => {
+            const state = await readSubmissionState(firestore, transaction, userId, submission_id);
+            if (state.submission !== null) {
+                assertCurrentRevision(state, base_revision ?? state.submission.revision, draft_id);
+            }
+            if (draft_id) {
+                updateLog(state, addTombstone(state, draft_id));
+            }
+            return makeSubmissionPrivate(state);
+        });
+        if (submission !== null) {
+            await deleteSubmissionData(firestore, mediaClient, submission);
+        }
+    });
 }

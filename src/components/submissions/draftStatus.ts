@@ -17,6 +17,7 @@ const REFUSAL_MESSAGES: Record<SubmissionErrorDetails['reason'], string> = {
     missing_photos: "Not posted: a photo didn't arrive. Remove it and add it again.",
     not_group_member: "Not posted: you're no longer in a group that you chose.",
     photo_already_posted: 'This was already posted with other photos.',
+    stale_revision: 'Not saved: this was changed on another phone.',
 };
 
 function formatFailure(error: RequestError): string {

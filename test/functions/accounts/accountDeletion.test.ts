@@ -39,7 +39,7 @@ describe('for an account that has used every feature', () => {
     });
 
     test('deleteAccount leaves only documents that no other user can read', async () => {
-        const privateAudience = {visibility: 'private', group_ids: [], audience_ids: []};
+        const privateAudience = {visibility: 'private', group_ids: [], audience_ids: [], revision: 2};
 
         expect(await findCollectionIds(firestore, userId)).toEqual([
             'accounts',
@@ -48,6 +48,7 @@ describe('for an account that has used every feature', () => {
             'hidden_submissions',
             'notifications',
             'reports',
+            'submission_logs',
             'submissions',
         ]);
         expect(await findCollectionIds(firestore, 'Zephyrine')).toEqual(['submissions']);
@@ -79,6 +80,7 @@ describe('for an account that has used every feature', () => {
             'presence',
             'profiles',
             'step_notes',
+            'submission_logs',
             'submissions',
         ]);
     });

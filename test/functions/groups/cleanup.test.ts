@@ -53,6 +53,14 @@ describe.each([
         expect(await readDocument('submissions/soup')).toMatchObject(PRIVATE_AUDIENCE);
     });
 
+    test('increments the revision of a submission that leaves the group', async () => {
+        await firestore.doc('submissions/soup').update({revision: 4});
+
+        await invokeCallable(callable, callerId, request);
+
+        expect((await readDocument('submissions/soup')).revision).toBe(5);
+    });
+
     test('completes an interrupted cleanup when repeated', async () => {
         await invokeWithInterruption(callable, callerId);
         await invokeCallable(callable, callerId, request);

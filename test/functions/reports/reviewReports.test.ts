@@ -44,9 +44,9 @@ test('photos prints a signed URL for each photo', async () => {
 });
 
 test.each([
-    [['hide'], {hidden: true, audience_ids: []}, 'upheld'],
-    [['hide', 'restore'], {hidden: false, audience_ids: ['family']}, 'dismissed'],
-    [['dismiss'], {hidden: false, audience_ids: ['family']}, 'dismissed'],
+    [['hide'], {hidden: true, audience_ids: [], revision: 2}, 'upheld'],
+    [['hide', 'restore'], {hidden: false, audience_ids: ['family'], revision: 3}, 'dismissed'],
+    [['dismiss'], {hidden: false, audience_ids: ['family'], revision: 1}, 'dismissed'],
 ])('%j leaves the post with %j and its report %s', async (commandNames, expectedFields, expectedStatus) => {
     for (const commandName of commandNames) {
         await runCommand(commandName, 'cook-1');

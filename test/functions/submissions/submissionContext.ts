@@ -1,8 +1,17 @@
+import {defineCreateSubmission} from '../../../functions/src/submissions/createSubmission';
+import {defineDeleteSubmission} from '../../../functions/src/submissions/deleteSubmission';
+import {defineDiscardDraft} from '../../../functions/src/submissions/discardDraft';
+import {defineUpdateSubmission} from '../../../functions/src/submissions/updateSubmission';
 import {getObjectKeys} from '../../../src/entities/photo';
 import {FakeMediaClient} from '../../fakes/FakeMediaClient';
 import {buildChallenge, buildCompletedCook, buildUserDocuments, getDocumentFields} from '../../support/builders';
-import {setUpServerContext} from '../../support/serverContext';
-import {buildComment, buildReaction, buildSubmission} from '../../support/submissionBuilders';
+import {invokeCallable, setUpServerContext} from '../../support/serverContext';
+import {
+    buildComment,
+    buildCreateSubmissionRequest,
+    buildReaction,
+    buildSubmission,
+} from '../../support/submissionBuilders';
 
 /** Starts each test with `user-1`, who is in `family` and `bakers` and has completed `cook-1`, and with `user-2`. */
 export function setUpSubmissionContext() {
@@ -40,8 +49,24 @@ export function setUpSubmissionContext() {
         return comments.size + reactions.size;
     }
 
+    /** Returns the calls that the draft `draft_id` of `cook-1` makes. Each uploads the photos that it lists. */
+    function createDraftClient(draft_id) {
+        function callFunction(defineFunction, request) {
+            mediaClient.addObjects(getObjectKeys(request.photos ?? []));
+            return invokeCallable(defineFunction(context.firestore, mediaClient), 'user-1', {draft_id, ...request});
+        }
+        const submission_id = 'cook-1';
+        return {
+            createSubmission: fields => callFunction(defineCreateSubmission, buildCreateSubmissionRequest(fields)),
+            updateSubmission: fields => callFunction(defineUpdateSubmission, {submission_id, ...fields}),
+            deleteSubmission: fields => callFunction(defineDeleteSubmission, {submission_id, ...fields}),
+            discardDraft: () => callFunction(defineDiscardDraft, {submission_id}),
+        };
+    }
+
     return {
         ...context,
+        createDraftClient,
         mediaClient,
         storeSubmission,
         storeCommentAndReaction,

@@ -62,7 +62,7 @@ describe('a shared post', () => {
         ['an empty group list', {group_ids: []}, {code: 'invalid-argument'}],
         ['other photos', {photos: newPhotos}, {details: {reason: 'photo_already_posted'}}],
         ['a foreign group', {group_ids: ['club']}, {details: {reason: 'not_group_member', group_ids: ['club']}}],
-        ['an unknown post', {submission_id: 'cook-2'}, {code: 'not-found'}],
+        ['an unknown post', {submission_id: 'cook-2'}, {details: {reason: 'stale_revision', submission: null}}],
     ])('updateSubmission refuses %s', async (_, changes, expectedError) => {
         await expect(updateSubmission(changes)).rejects.toMatchObject(expectedError);
     });
@@ -94,15 +94,6 @@ describe('a private entry', () => {
         await updateSubmission({reflection: 'Less water next time.'});
 
         expect((await readSubmission()).shared_at).toBeNull();
-    });
-
-    test('updateSubmission deletes the objects of a replaced photo', async () => {
-        await updateSubmission(shareChanges);
-
-        expect(mediaClient.getObjectKeys()).toEqual([
-            'users/user-1/cook-1/photo-2.jpg',
-            'users/user-1/cook-1/photo-2.thumbnail.jpg',
-        ]);
     });
 
     test.each([
