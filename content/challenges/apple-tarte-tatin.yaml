@@ -65,7 +65,7 @@ steps:
           - {ingredient_id: butter}
           - {ingredient_id: salt}
     - id: dissolve-sugar
-      text: Hot sugar burns badly, so from here on never touch or taste it. Stir the sugar and water in the skillet over low heat until clear.
+      text: Hot sugar burns badly, so from here on never touch or taste it. Stir the sugar and water in the skillet over low heat until clear. The next two steps come fast, so read ahead now.
       timer_seconds: 180
       timer_label: Dissolve the sugar
       step_ingredients:
@@ -73,6 +73,8 @@ steps:
           - {ingredient_id: water}
     - id: cook-caramel
       text: Boil over medium heat, swirling, not stirring. Take it off the heat the moment it smells of toffee and a drop spooned onto the saucer is amber, whatever the timer says.
+      image: apple-tarte-tatin-caramel.jpg
+      image_description: Three pans of caramel. Pale straw is too early. Clear amber, like the drop on the saucer, is ready. Near black and smoking is burnt.
       timer_seconds: 360
       timer_label: Watch the caramel
     - id: add-butter

@@ -70,6 +70,8 @@ steps:
           - {ingredient_id: eggs}
     - id: fold-batter
       text: 'Empty the jug into the bowl. Fold with the large spoon: cut down the middle, lift and turn over. Stop as soon as the dry flour is gone. Leave the lumps.'
+      image: buttermilk-pancakes-folding.jpg
+      image_description: A bowl of thick, lumpy batter with no dry flour. An arrow shows the spoon cutting through the middle and sweeping back round the side.
     - id: rest-batter
       text: Do not stir the batter again, or you will knock out the air. Rest it until it is thick and dotted with bubbles.
       timer_seconds: 600

@@ -62,7 +62,7 @@ steps:
       step_ingredients:
           - {ingredient_id: spaghetti}
     - id: transfer-spaghetti
-      text: Half fill the mug with pasta water and set it aside. Lift the spaghetti into the frying pan with the tongs. Ladle in enough water from the saucepan to cover the base.
+      text: Turn off the heat. Ladle pasta water into the mug until half full, and set it aside. Lift the spaghetti into the frying pan with the tongs. Ladle in enough water from the saucepan to cover the base.
     - id: finish-spaghetti
       text: Toss over medium heat until the pasta is just tender and sits in a little silky liquid, adding pasta water if it dries. Take the pan off the heat.
       timer_seconds: 180
@@ -73,6 +73,8 @@ steps:
       timer_label: Let the pan cool
     - id: emulsify-sauce
       text: Still off the heat, add the paste and toss briskly. Loosen with splashes from the mug until a glossy cream coats every strand.
+      image: cacio-e-pepe-sauce.jpg
+      image_description: Tongs swirl spaghetti in a frying pan. A smooth, pale cream flecked with pepper coats the strands and pools round them, with no lumps.
       timer_seconds: 60
       timer_label: Toss until creamy
     - id: serve

@@ -82,6 +82,8 @@ steps:
       text: Sieve the custard into the jug and spoon off any foam. Divide it between the ramekins.
     - id: fill-water-bath
       text: Wearing oven gloves, set the tin on the oven shelf. Pour in hot water to halfway up the ramekins, keeping it out of the custard.
+      image: creme-brulee-water-bath.jpg
+      image_description: A roasting tin cut away from the side. Water pours in beside the ramekins of custard and reaches halfway up them.
       step_ingredients:
           - {ingredient_id: hot-water}
     - id: bake-custard
@@ -89,11 +91,11 @@ steps:
       timer_seconds: 2100
       timer_label: Bake the custard
     - id: cool-custard
-      text: The water can scald, so wear oven gloves, keep them dry and hold the tin level as you take it out. Lift the ramekins out on the spatula and cool them until barely warm.
+      text: Turn off the oven. The water can scald, so wear oven gloves, keep them dry and hold the tin level as you take it out. Lift the ramekins out on the spatula and cool them until barely warm.
       timer_seconds: 3000
       timer_label: Cool the custard
     - id: chill-custard
-      text: Cover and chill until cold and firm right through. They keep in the fridge for up to 2 days.
+      text: Cover and chill until cold and firm right through. They keep in the fridge for up to 2 days. If you have no blowtorch, heat the grill (broiler) to its highest before you take them out.
       timer_seconds: 14400
       timer_label: Chill the custard
     - id: caramelise-sugar

@@ -86,6 +86,8 @@ steps:
       timer_label: Press the salmon flat
     - id: crisp-skin
       text: Turn the heat to medium-low and leave it alone. It is ready when the skin lifts freely and the sides are opaque almost to the top.
+      image: crisp-skinned-salmon-searing.jpg
+      image_description: A salmon fillet in a skillet, seen from the side. The skin beneath is golden, the flesh is pale and opaque, and only the top is still deep orange.
       timer_seconds: 420
       timer_label: Crisp the skin
     - id: finish-salmon
@@ -95,7 +97,7 @@ steps:
       step_ingredients:
           - {ingredient_id: butter, quantity: 15}
     - id: rest-and-serve
-      text: Rest the salmon on clean plates, skin up and uncovered. Add the vegetables, lemon and pepper, and spoon the pan butter around it.
+      text: Turn off the heat. Rest the salmon on clean plates, skin up and uncovered. Add the vegetables, lemon and pepper, and spoon the pan butter around it.
       timer_seconds: 120
       timer_label: Rest the salmon
       step_ingredients:

@@ -55,6 +55,7 @@ equipment:
     - {id: tongs, name: Tongs}
     - {id: wooden-spoon, name: Wooden spoon}
     - {id: cup, name: Small cup}
+    - {id: bowl, name: Small heatproof bowl}
     - {id: plate, name: Large plate}
     - {id: kitchen-paper, name: Kitchen paper}
     - {id: thermometer, name: Meat thermometer}
@@ -80,7 +81,7 @@ steps:
       timer_seconds: 900
       timer_label: Roast the chicken
     - id: rest-chicken
-      text: Wearing oven gloves, move the skillet to the hob. The handle stays hot to the end. Lift the chicken onto the clean plate. Spoon off most of the fat, keeping the browned bits.
+      text: Wearing oven gloves, move the skillet to the hob. The handle stays hot to the end. Lift the chicken onto the clean plate. Spoon most of the fat into the bowl, keeping the browned bits.
     - id: soften-shallots
       text: Over medium heat, stir the shallots, garlic and thyme in the skillet until soft and fragrant.
       timer_seconds: 180
@@ -91,6 +92,8 @@ steps:
           - {ingredient_id: thyme}
     - id: deglaze-pan
       text: Stand back from the steam and pour in the stock. Scrape up every browned bit. Boil until it has reduced by half and the spoon leaves a brief trail.
+      image: lemon-chicken-thighs-sauce.jpg
+      image_description: A wooden spoon drawn through bubbling, golden-brown sauce leaves a trail of bare skillet behind it.
       timer_seconds: 300
       timer_label: Reduce the sauce
       step_ingredients:
@@ -100,7 +103,7 @@ steps:
       timer_seconds: 60
       timer_label: Simmer the lemon
     - id: finish-sauce
-      text: Keep the heat off, or the sauce will split. Stir in the cold butter bit by bit until the sauce is glossy and coats the spoon. Add pepper and juice from the cup to taste.
+      text: Keep the heat off, or the sauce will turn greasy. Stir in the cold butter bit by bit until the sauce is glossy and coats the spoon. Add pepper and juice from the cup to taste.
       step_ingredients:
           - {ingredient_id: butter}
           - {ingredient_id: black-pepper}

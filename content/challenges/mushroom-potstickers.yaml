@@ -78,7 +78,7 @@ equipment:
     - {id: tea-towel, name: Tea towel}
 steps:
     - id: knead-dough
-      text: The water scalds, so stir it into the flour with the fork. Once cool enough to touch, knead until smooth and supple. Cover with a damp towel, start the timer and make the filling while it rests.
+      text: The water scalds, so stir it into the flour with the fork. Once cool enough to touch, knead for about 6 minutes, until smooth and supple. Cover with a damp towel, start the timer and make the filling while it rests.
       timer_seconds: 1800
       timer_label: Rest the dough
       step_ingredients:
@@ -113,6 +113,8 @@ steps:
           - {ingredient_id: cold-water}
     - id: pleat-dumplings
       text: Pleat the front edge towards the middle from each side, pressing it onto the back to seal. Stand it on a floured board, then fill and pleat the rest.
+      image: mushroom-potstickers-pleating.jpg
+      image_description: 'Three stages: filling on a round wrapper, the wrapper pinched at the top with one side pleated towards the middle, and the sealed dumpling.'
     - id: fry-bases
       text: If the dumplings will not fit with gaps, cook them in batches and divide the rest of the oil between those. Warm it over medium heat, stand the dumplings in it and fry until the bases are pale gold.
       timer_seconds: 180
@@ -130,7 +132,7 @@ steps:
       timer_seconds: 240
       timer_label: Crisp the bases
     - id: serve
-      text: Chilli oil can hold peanuts, so ask first. Mix it with the vinegar and the rest of the soy sauce as a dip. Top the dumplings with the remaining onion and the seeds.
+      text: Check the chilli oil for peanuts. Mix it with the vinegar and the rest of the soy sauce as a dip. Top the dumplings with the seeds and the rest of the spring onions.
       step_ingredients:
           - {ingredient_id: chilli-oil}
           - {ingredient_id: vinegar}

@@ -66,6 +66,7 @@ equipment:
     - {id: ladle, name: Ladle}
     - {id: wooden-spoon, name: Wooden spoon}
     - {id: masher, name: Bowl and masher}
+    - {id: kettle, name: Kettle}
     - {id: grater, name: Fine grater}
     - {id: knife, name: Knife and board}
 steps:
@@ -95,6 +96,8 @@ steps:
           - {ingredient_id: wine}
     - id: add-stock
       text: Stir in hot stock a ladle at a time, adding more when the spoon leaves a clear trail. Stop when the rice is almost tender.
+      image: pea-and-mint-risotto-trail.jpg
+      image_description: A wooden spoon drawn through creamy rice leaves a clear trail on the base of the pan. The next ladle of stock waits beside it.
       timer_seconds: 900
       timer_label: Ladle in the stock
     - id: add-peas

@@ -58,6 +58,7 @@ equipment:
     - {id: spatula, name: Spatula}
     - {id: plate, name: Small plate}
     - {id: ladle, name: Ladle}
+    - {id: kettle, name: Kettle}
     - {id: oven-gloves, name: Oven gloves}
 steps:
     - id: cut-vegetables
@@ -72,6 +73,8 @@ steps:
           - {ingredient_id: olive-oil, quantity: 2}
     - id: roast-first-side
       text: 'Roast without stirring. Wearing oven gloves, turn a piece of squash with the spatula: it should be golden brown underneath.'
+      image: roasted-squash-soup-browning.jpg
+      image_description: Chunks of squash and onion wedges on a tray, with a gap around each. The turned pieces are golden brown with darker edges.
       timer_seconds: 1500
       timer_label: Roast the squash
     - id: roast-second-side

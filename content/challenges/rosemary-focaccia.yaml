@@ -57,6 +57,8 @@ steps:
       text: With a wet hand, stretch an edge of the dough up and fold it over. Work round the bowl until it feels smooth and pulls back.
     - id: rise-overnight
       text: Turn the dough in this share of the oil and cover tightly. Leave it in the fridge overnight, until bubbly and nearly doubled. Up to a day longer is fine.
+      image: rosemary-focaccia-rise.jpg
+      image_description: A glass bowl from the side. At night the dough is low and smooth. By morning it has nearly doubled and is full of bubbles.
       timer_seconds: 43200
       timer_label: Overnight rise
       step_ingredients:
@@ -66,7 +68,7 @@ steps:
       step_ingredients:
           - {ingredient_id: olive-oil, quantity: 2}
     - id: prove-dough
-      text: Stretch a damp towel over the tin. Leave it somewhere warm until the dough is puffy and nearly fills it. A cold kitchen can add an hour. It finishes rising in the next step, while the oven heats.
+      text: Stretch a damp towel over the tin, clear of the dough. Leave it somewhere warm until it is puffy and nearly fills the tin. A cold kitchen can add an hour. It finishes rising in the next step, while the oven heats.
       timer_seconds: 7800
       timer_label: Prove in the tin
     - id: heat-oven

@@ -92,6 +92,8 @@ steps:
           - {ingredient_id: eggs}
     - id: poach-eggs
       text: Cover and poach until the whites are set and the yolks still wobble, or longer for firm yolks. Take it off the heat.
+      image: shakshuka-with-feta-poaching.jpg
+      image_description: Three eggs in tomato sauce. The first has a clear, raw white. The middle one is ready, with an opaque white and a glossy yolk. The last has a pale, firm yolk.
       timer_seconds: 360
       timer_label: Poach the eggs
     - id: garnish-and-serve

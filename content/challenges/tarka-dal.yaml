@@ -72,13 +72,14 @@ equipment:
     - {id: rice-pan, name: Medium saucepan with tight lid}
     - {id: small-skillet, name: Small skillet}
     - {id: sieve, name: Sieve}
+    - {id: kettle, name: Kettle}
     - {id: whisk, name: Whisk}
     - {id: wooden-spoon, name: Wooden spoon}
     - {id: grater, name: Fine grater}
     - {id: knife, name: Knife and board}
 steps:
     - id: boil-lentils
-      text: Bring the lentils and their water to the boil in the large pan. Skim, then add the turmeric, ginger and tomatoes. Go on to the rice while they simmer, lid ajar.
+      text: Boil the lentils in their water in the large pan. Skim the foam. Add the turmeric, ginger and tomatoes. Simmer on low, lid ajar. Start the timer and go on to the rice.
       timer_seconds: 1500
       timer_label: Simmer the lentils
       step_ingredients:
@@ -88,7 +89,7 @@ steps:
           - {ingredient_id: ginger}
           - {ingredient_id: tomatoes}
     - id: simmer-lentils
-      text: Keep the lentils on low and stir now and then. Bring the rice and its water to the boil in the other pan. Cover, turn to the lowest heat and start the timer. Once the water is gone, leave it covered, off the heat.
+      text: Stir the lentils now and then. Bring the rice and its water to the boil in the other pan. Cover, turn to the lowest heat and start the timer. Once the water is gone, leave it covered, off the heat.
       timer_seconds: 720
       timer_label: Cook the rice
       step_ingredients:
@@ -116,6 +117,8 @@ steps:
           - {ingredient_id: ghee}
     - id: temper-seeds
       text: The seeds spit and jump, so stand back. Add the mustard seeds. When they pop, add the cumin and let it sizzle until it smells nutty.
+      image: tarka-dal-tempering.jpg
+      image_description: Mustard and cumin seeds in a small skillet of golden ghee. Fine bubbles ring the seeds, the cumin is nut brown, and a few mustard seeds jump.
       timer_seconds: 30
       timer_label: Temper the seeds
       step_ingredients:
