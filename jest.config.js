@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
     '@reduxjs',
     '@rneui',
     '@sayem314',
-
     'immer',
     'react-error-boundary',
     'react-redux',
@@ -17,7 +16,7 @@ const appProject = {
     displayName: 'app',
     testMatch: ['<rootDir>/test/{unit,screens,acceptance}/**/*.test.{ts,tsx}', '!**/unit/entities/**'],
     preset: '@react-native/jest-preset',
-    testEnvironment: 'node',
+    testEnvironment: '<rootDir>/test/support/CorruptFrameEnvironment.ts',
     testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
     transform: {
         '\\.(m?js|tsx?)$': 'babel-jest',
@@ -25,7 +24,7 @@ const appProject = {
     },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/test/support/mockLibraries.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts', '<rootDir>/test/support/setUpFirestoreLog.ts'],
 };
 
 /** Tests that load only Node code. */

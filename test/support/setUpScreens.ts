@@ -1,5 +1,4 @@
 import {configure} from '@testing-library/react-native';
-import {setLogLevel} from 'firebase/firestore';
 import {ActionSheetIOS} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {mockNativeComponents} from 'react-native-navigation/Mock';
@@ -10,8 +9,6 @@ const MAX_STACK_DEPTH = 10;
 mockNativeComponents();
 const mergeOptions = Navigation.mergeOptions.bind(Navigation);
 configure({asyncUtilTimeout: 20_000});
-// Firestore logs every injected network fault as an error.
-setLogLevel('silent');
 
 beforeAll(() => {
     // Replies from the emulators render outside `act`, by design.
