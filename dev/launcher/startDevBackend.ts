@@ -2,6 +2,7 @@ import {existsSync} from 'node:fs';
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {getFirestore} from 'firebase-admin/firestore';
+import {migrateData} from '../../scripts/migrations/migrateData';
 import {createAdminApp} from '../adminApp';
 import {DEV_PORTS} from '../backend';
 import {LOCAL_DIRECTORY} from '../directories';
@@ -37,6 +38,7 @@ export async function startDevBackend(launcher: Launcher, {reset, empty}: DataOp
     const adminApp = createAdminApp(DEV_PORTS);
     const firestore = getFirestore(adminApp);
     if (!shouldReset) {
+        await migrateData(firestore, {isDryRun: false});
         await ensureCurrentChallenge(firestore, DEV_PORTS.media, Date.now());
     } else if (!empty) {
         console.log('Seeding…');

@@ -16,9 +16,14 @@ import {defineCreateGroup} from './groups/createGroup';
 import {defineDeleteGroup} from './groups/deleteGroup';
 import {defineGetGroupPreview} from './groups/getGroupPreview';
 import {defineJoinGroup} from './groups/joinGroup';
+import {defineAnswerJoinRequest, defineRequestToJoinGroup, defineWithdrawJoinRequest} from './groups/joinRequests';
 import {defineLeaveGroup} from './groups/leaveGroup';
 import {defineRegenerateInviteCode} from './groups/regenerateInviteCode';
+import {defineRemoveGroupSubmission} from './groups/removeGroupSubmission';
 import {defineRemoveMember} from './groups/removeMember';
+import {defineSetGroupCookTime} from './groups/setGroupCookTime';
+import {defineSyncLatestSubmissions} from './groups/syncLatestSubmissions';
+import {defineSyncMemberStreaks} from './groups/syncMemberStreaks';
 import {defineTransferOwnership} from './groups/transferOwnership';
 import {defineUpdateGroup} from './groups/updateGroup';
 import {defineCreateDownloadUrls} from './media/createDownloadUrls';
@@ -27,6 +32,11 @@ import {defineDeleteMediaObject} from './media/deleteMediaObject';
 import {defineDeleteOrphanedPhotos} from './media/deleteOrphanedPhotos';
 import {MEDIA_SECRET_NAME, readMediaSettings} from './media/mediaSettings';
 import {S3MediaClient} from './media/S3MediaClient';
+import {
+    defineSendJoinNotification,
+    defineSendJoinRequestNotification,
+    defineSyncCookTimeNotifications,
+} from './notifications/groupNotifications';
 import {createInboxPushSender} from './notifications/inboxPushSender';
 import {defineSendReactionNotification} from './notifications/sendReactionNotification';
 import {defineSendWeeklyNotifications} from './notifications/sendWeeklyNotifications';
@@ -70,6 +80,13 @@ export const leaveGroup = defineLeaveGroup(firestore);
 export const deleteGroup = defineDeleteGroup(firestore);
 export const removeMember = defineRemoveMember(firestore);
 export const transferOwnership = defineTransferOwnership(firestore);
+export const requestToJoinGroup = defineRequestToJoinGroup(firestore);
+export const withdrawJoinRequest = defineWithdrawJoinRequest(firestore);
+export const answerJoinRequest = defineAnswerJoinRequest(firestore);
+export const setGroupCookTime = defineSetGroupCookTime(firestore);
+export const removeGroupSubmission = defineRemoveGroupSubmission(firestore);
+export const syncMemberStreaks = defineSyncMemberStreaks(firestore);
+export const syncLatestSubmissions = defineSyncLatestSubmissions(firestore);
 export const completeGroupCleanup = defineCompleteGroupCleanup(firestore);
 
 export const createUploadUrl = defineCreateUploadUrl(firestore, mediaClient);
@@ -87,4 +104,7 @@ export const updateCommentCount = defineUpdateCommentCount(firestore);
 export const sendReactionNotification = defineSendReactionNotification(firestore, pushSender);
 export const syncCommentNotification = defineSyncCommentNotification(firestore, pushSender);
 export const syncSubmissionNotifications = defineSyncSubmissionNotifications(firestore, pushSender);
+export const sendJoinNotification = defineSendJoinNotification(firestore, pushSender);
+export const sendJoinRequestNotification = defineSendJoinRequestNotification(firestore, pushSender);
+export const syncCookTimeNotifications = defineSyncCookTimeNotifications(firestore, pushSender);
 export const sendWeeklyNotifications = defineSendWeeklyNotifications(firestore, pushSender);

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {getReaderAudienceIds} from './audience';
 import {idSchema, timestampSchema} from './document';
 import {authorSchema} from './profile';
-import {buildTextSchema} from './text';
+import {buildTextSchema, storedTextSchema} from './text';
 
 export const MAX_COMMENT_LENGTH = 500;
 
@@ -16,7 +16,7 @@ export const commentBodySchema = buildTextSchema({
 export const commentSchema = z.object({
     id: idSchema,
     ...authorSchema.shape,
-    body: z.string(),
+    body: storedTextSchema,
     /** From `getCommentAudienceIds`. It never grows, so widening the post does not expose the comment. */
     audience_ids: z.array(idSchema),
     created_at: timestampSchema,

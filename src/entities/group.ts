@@ -2,12 +2,14 @@ import {z} from 'zod';
 import {idSchema, timestampSchema} from './document';
 import {inviteCodeSchema} from './inviteCode';
 import {authorSchema} from './profile';
+import {streakSchema} from './streak';
 import {tagListSchema} from './tag';
 import {buildLineSchema} from './text';
 
 export const MIN_GROUP_NAME_LENGTH = 3;
 export const MAX_GROUP_NAME_LENGTH = 40;
 export const MAX_MEMBER_COUNT = 100;
+export const GROUP_FULL_MESSAGE = 'This group is full';
 
 /** The limit for one user, owned groups included. */
 export const MAX_GROUP_COUNT = 25;
@@ -35,11 +37,18 @@ export const groupSchema = z.object({
 
 export const roleSchema = z.enum(['owner', 'member']);
 
-/** `groups/{group_id}/members/{user_id}`: read by the group's members. */
+const joinMethodSchema = z.enum(['invite_code', 'join_request']);
+
+/** `groups/{group_id}/members/{user_id}`: read by the group's members. The name and the streak are the profile's. */
 export const memberSchema = z.object({
     id: idSchema,
     ...authorSchema.shape,
+    current_streak: streakSchema.shape.current_streak.default(0),
+    best_streak: streakSchema.shape.best_streak.default(0),
+    last_streak_week: streakSchema.shape.last_streak_week.default(null),
     role: roleSchema,
+    /** Absent for the group's creator. */
+    join_method: joinMethodSchema.optional(),
     joined_at: timestampSchema,
 });
 
@@ -54,14 +63,21 @@ export const createGroupRequestSchema = groupDetailsSchema.extend({request_id: i
 
 export const updateGroupRequestSchema = groupDetailsSchema.extend({group_id: idSchema});
 
-/** The input of `regenerateInviteCode`, `leaveGroup` and `deleteGroup`. */
+/** The input of `regenerateInviteCode`, `deleteGroup`, `requestToJoinGroup` and `withdrawJoinRequest`. */
 export const groupRequestSchema = z.object({group_id: idSchema});
 
 /** The input of `removeMember` and `transferOwnership`. */
 export const memberRequestSchema = groupRequestSchema.extend({user_id: idSchema});
 
+/** `new_owner_id` is required of the owner, and ignored for any other member. */
+export const leaveGroupRequestSchema = groupRequestSchema.extend({new_owner_id: idSchema.nullish()});
+
+/** The input of `removeGroupSubmission`. */
+export const groupSubmissionRequestSchema = groupRequestSchema.extend({submission_id: idSchema});
+
 export type Group = z.infer<typeof groupSchema>;
 export type Role = z.infer<typeof roleSchema>;
+export type JoinMethod = z.infer<typeof joinMethodSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type GroupInvite = z.infer<typeof groupInviteSchema>;
 export type GroupDetails = z.infer<typeof groupDetailsSchema>;
@@ -69,13 +85,15 @@ export type CreateGroupRequest = z.infer<typeof createGroupRequestSchema>;
 export type UpdateGroupRequest = z.infer<typeof updateGroupRequestSchema>;
 export type GroupRequest = z.infer<typeof groupRequestSchema>;
 export type MemberRequest = z.infer<typeof memberRequestSchema>;
+export type LeaveGroupRequest = z.infer<typeof leaveGroupRequestSchema>;
+export type GroupSubmissionRequest = z.infer<typeof groupSubmissionRequestSchema>;
 
 export interface CreateGroupResult extends GroupInvite {
     group_id: string;
 }
 
 export interface RemoveMemberResult {
-    /** False means that the call changed nothing, not even the invite code. */
+    /** False means that the call kept the invite code. */
     was_member: boolean;
 }
 

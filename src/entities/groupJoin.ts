@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {type Group, GROUP_LIMIT_MESSAGE, hasReachedGroupLimit, isGroupFull} from './group';
+import {type Group, GROUP_FULL_MESSAGE, GROUP_LIMIT_MESSAGE, hasReachedGroupLimit, isGroupFull} from './group';
 import {formatCount} from './text';
 import {HOUR_MS, MINUTE_MS} from './time';
 
-/** A user may send this many wrong codes in any period of `FAILED_ATTEMPT_WINDOW_MS`. */
+/** A user may send this many different wrong codes in any period of `FAILED_ATTEMPT_WINDOW_MS`. */
 export const MAX_FAILED_ATTEMPT_COUNT = 10;
 export const FAILED_ATTEMPT_WINDOW_MS = HOUR_MS;
 
@@ -11,9 +11,9 @@ export const FAILED_ATTEMPT_WINDOW_MS = HOUR_MS;
 export const MAX_INVITE_TEXT_LENGTH = 2000;
 
 /** The input of `getGroupPreview` and `joinGroup`. The server applies `parseInviteCode` to `invite_code`. */
-export const joinRequestSchema = z.object({invite_code: z.string().max(MAX_INVITE_TEXT_LENGTH)});
+export const inviteCodeRequestSchema = z.object({invite_code: z.string().max(MAX_INVITE_TEXT_LENGTH)});
 
-export type JoinRequest = z.infer<typeof joinRequestSchema>;
+export type InviteCodeRequest = z.infer<typeof inviteCodeRequestSchema>;
 
 /** A result that reveals nothing about any group. */
 export type InviteCodeRefusal = {status: 'invalid_code'} | {status: 'rate_limited'; retry_after_ms: number};
@@ -62,7 +62,7 @@ export function formatJoinRefusal(refusal: JoinRefusal): string {
         case 'invalid_code':
             return "That code doesn't match a group";
         case 'group_full':
-            return 'This group is full';
+            return GROUP_FULL_MESSAGE;
         case 'too_many_groups':
             return GROUP_LIMIT_MESSAGE;
         case 'rate_limited': {

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {formatDateAndTime} from './clockTime';
 import {idSchema, timestampSchema} from './document';
 import {type NotificationToggles} from './notificationPrefs';
 import {REACTION_EMOJI, reactionKindSchema} from './reaction';
@@ -7,19 +8,33 @@ import {weekDateSchema} from './week';
 
 export const INBOX_PAGE_SIZE = 20;
 
-/** The person whose action caused the notification, and the post that it concerns. */
-const socialFieldsSchema = z.object({
+/** The person whose action caused the notification. */
+const actorFieldsSchema = z.object({
     actor_id: idSchema,
     actor_name: z.string(),
     actor_avatar_url: z.string().nullable(),
-    submission_id: idSchema,
-    challenge_title: z.string(),
 });
 
+const submissionFieldsSchema = actorFieldsSchema.extend({submission_id: idSchema, challenge_title: z.string()});
+const commentFieldsSchema = submissionFieldsSchema.extend({comment_id: idSchema, comment_body: z.string()});
+const groupFieldsSchema = actorFieldsSchema.extend({group_id: idSchema, group_name: z.string()});
+
+/** An entry with a `group_id` is deleted when its recipient, or its post or comment, leaves that group. */
 export const notificationContentSchema = z.discriminatedUnion('kind', [
-    socialFieldsSchema.extend({kind: z.literal('reaction'), reaction_kind: reactionKindSchema}),
-    socialFieldsSchema.extend({kind: z.literal('comment'), comment_id: idSchema, comment_body: z.string()}),
-    socialFieldsSchema.extend({kind: z.literal('group_post'), group_id: idSchema, group_name: z.string()}),
+    submissionFieldsSchema.extend({kind: z.literal('reaction'), reaction_kind: reactionKindSchema}),
+    commentFieldsSchema.extend({kind: z.literal('comment')}),
+    /** A comment that follows the recipient's, on someone else's post. `group_id` is null when it is public. */
+    commentFieldsSchema.extend({kind: z.literal('reply'), group_id: idSchema.nullable()}),
+    submissionFieldsSchema.extend({kind: z.literal('group_post'), ...groupFieldsSchema.shape}),
+    groupFieldsSchema.extend({kind: z.literal(['member_joined', 'join_request', 'join_approved'])}),
+    groupFieldsSchema.extend({
+        kind: z.literal('cook_time'),
+        /** Null for a cancellation. */
+        cook_at_ms: z.int().nullable(),
+        cook_time_revision: z.int(),
+        /** Whether it replaces a time that had not passed. */
+        is_change: z.boolean(),
+    }),
     z.object({
         kind: z.literal('saturday_drop'),
         week_date: weekDateSchema,
@@ -38,14 +53,17 @@ export const notificationSchema = z
 export const notificationTargetSchema = z.discriminatedUnion('type', [
     z.object({type: z.literal('submission'), submission_id: idSchema}),
     z.object({type: z.literal('challenge'), challenge_id: idSchema}),
+    z.object({type: z.literal('group'), group_id: idSchema}),
     z.object({type: z.literal('this_week')}),
 ]);
 
-export type SocialFields = z.infer<typeof socialFieldsSchema>;
+export type ActorFields = z.infer<typeof actorFieldsSchema>;
+export type SubmissionFields = z.infer<typeof submissionFieldsSchema>;
+export type GroupFields = z.infer<typeof groupFieldsSchema>;
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
 export type NotificationKind = NotificationContent['kind'];
-export type SocialContent = Extract<NotificationContent, SocialFields>;
-export type ReminderContent = Exclude<NotificationContent, SocialFields>;
+export type SocialContent = Extract<NotificationContent, ActorFields>;
+export type ReminderContent = Exclude<NotificationContent, ActorFields>;
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
@@ -58,7 +76,12 @@ export interface NotificationText {
 export const TOGGLE_BY_KIND: Record<NotificationKind, keyof NotificationToggles> = {
     reaction: 'reactions',
     comment: 'comments',
+    reply: 'comments',
     group_post: 'group_posts',
+    member_joined: 'group_posts',
+    join_request: 'group_posts',
+    join_approved: 'group_posts',
+    cook_time: 'group_posts',
     saturday_drop: 'saturday_drop',
     friday_reminder: 'friday_reminder',
 };
@@ -67,8 +90,24 @@ export function isSocialNotification(content: NotificationContent): content is S
     return 'actor_id' in content;
 }
 
-/** Returns the text of `content` for both its Activity row and its system alert. */
-export function formatNotification(content: NotificationContent): NotificationText {
+function formatCookTimeNotification(
+    {actor_name, group_name, cook_at_ms, is_change}: Extract<NotificationContent, {kind: 'cook_time'}>,
+    is24HourClock: boolean,
+): NotificationText {
+    if (cook_at_ms === null) {
+        return {
+            title: `${actor_name} cancelled cooking together in ${group_name}`,
+            body: 'You can still cook whenever it suits you.',
+        };
+    }
+    return {
+        title: `${actor_name} ${is_change ? 'changed the' : 'set a'} time to cook together in ${group_name}`,
+        body: formatDateAndTime(cook_at_ms, is24HourClock),
+    };
+}
+
+/** Returns the text of `content` for both its Activity row and its system alert. A time is in the local zone. */
+export function formatNotification(content: NotificationContent, is24HourClock: boolean = true): NotificationText {
     switch (content.kind) {
         case 'reaction':
             return {
@@ -77,8 +116,24 @@ export function formatNotification(content: NotificationContent): NotificationTe
             };
         case 'comment':
             return {title: `${content.actor_name} commented on your post`, body: normalizeLine(content.comment_body)};
+        case 'reply':
+            return {
+                title: `${content.actor_name} also commented on ${content.challenge_title}`,
+                body: normalizeLine(content.comment_body),
+            };
         case 'group_post':
             return {title: `${content.actor_name} posted in ${content.group_name}`, body: content.challenge_title};
+        case 'member_joined':
+            return {title: `${content.actor_name} joined ${content.group_name}`, body: 'They used your invitation.'};
+        case 'join_request':
+            return {
+                title: `${content.actor_name} asked to join ${content.group_name}`,
+                body: 'They found it by its tags.',
+            };
+        case 'join_approved':
+            return {title: `You're in ${content.group_name}`, body: `${content.actor_name} approved your request.`};
+        case 'cook_time':
+            return formatCookTimeNotification(content, is24HourClock);
         case 'saturday_drop':
             return {
                 title: "This week's challenge is here",
@@ -98,8 +153,11 @@ export function formatNotification(content: NotificationContent): NotificationTe
 }
 
 export function getNotificationTarget(content: NotificationContent): NotificationTarget {
-    if (isSocialNotification(content)) {
+    if ('submission_id' in content) {
         return {type: 'submission', submission_id: content.submission_id};
+    }
+    if ('group_id' in content) {
+        return {type: 'group', group_id: content.group_id};
     }
     if (content.kind === 'saturday_drop' && content.challenge !== null) {
         return {type: 'challenge', challenge_id: content.challenge.id};

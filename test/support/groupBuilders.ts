@@ -27,8 +27,34 @@ export function buildMember({user_id = 'user-1', ...overrides} = {}) {
         user_id,
         display_name: 'Maya',
         avatar_url: null,
+        current_streak: 0,
+        best_streak: 0,
+        last_streak_week: null,
         role: 'member',
         joined_at: Date.UTC(2026, 5, 1),
+        ...overrides,
+    };
+}
+
+export function buildGroupSummary(overrides = {}) {
+    return {
+        last_streak_weeks_by_user_id: {'user-1': null},
+        latest_submissions: [],
+        cook_at_ms: null,
+        cook_time_revision: 0,
+        ...overrides,
+    };
+}
+
+export function buildJoinRequest(overrides = {}) {
+    return {
+        user_id: 'user-2',
+        display_name: 'Sam',
+        avatar_url: null,
+        group_id: 'group-1',
+        group_name: 'Saturday Bakers',
+        status: 'pending',
+        created_at: Date.UTC(2026, 5, 2),
         ...overrides,
     };
 }
@@ -48,6 +74,9 @@ export function buildGroupDocuments(groupId, memberIds, {inviteCode = INVITE_COD
     return {
         [`groups/${groupId}`]: getDocumentFields(group),
         [`groups/${groupId}/private/invite`]: {invite_code: inviteCode},
+        [`groups/${groupId}/private/summary`]: buildGroupSummary({
+            last_streak_weeks_by_user_id: Object.fromEntries(memberIds.map(userId => [userId, null])),
+        }),
         [`invite_codes/${inviteCode}`]: {group_id: groupId},
         ...Object.fromEntries(memberEntries),
     };

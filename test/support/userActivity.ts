@@ -1,5 +1,6 @@
 import {defineCreateGroup} from '../../functions/src/groups/createGroup';
 import {defineJoinGroup} from '../../functions/src/groups/joinGroup';
+import {defineRequestToJoinGroup} from '../../functions/src/groups/joinRequests';
 import {createInboxPushSender} from '../../functions/src/notifications/inboxPushSender';
 import {defineSendReactionNotification} from '../../functions/src/notifications/sendReactionNotification';
 import {defineSyncCommentNotification} from '../../functions/src/notifications/syncCommentNotification';
@@ -78,6 +79,8 @@ export async function createUserActivity(firestore, mediaClient) {
     const groupId = await createGroup(dependencies, SUBJECT_USER, OTHER_USER);
     await createGroup(dependencies, SUBJECT_USER, null);
     await createGroup(dependencies, OTHER_USER, SUBJECT_USER);
+    const requestedGroupId = await createGroup(dependencies, OTHER_USER, null);
+    await invokeCallable(defineRequestToJoinGroup(firestore), subjectId, {group_id: requestedGroupId});
     await invokeCallable(defineJoinGroup(firestore), subjectId, {invite_code: 'AAAAAAAA'});
 
     await createSubmission(dependencies, SUBJECT_USER, 'cook-1', []);

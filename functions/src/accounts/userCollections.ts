@@ -32,6 +32,7 @@ function listUserCollections(firestore: Firestore): UserCollection[] {
         {query: firestore.collectionGroup('comments'), ...AUTHOR_FIELDS, deletionStep: 'closeAccount'},
         {query: firestore.collectionGroup('step_notes'), ...AUTHOR_FIELDS, deletionStep: 'closeAccount'},
         {query: firestore.collectionGroup('blocked_users'), ...AUTHOR_FIELDS, deletionStep: 'closeAccount'},
+        {query: firestore.collectionGroup('join_requests'), ...AUTHOR_FIELDS, deletionStep: 'closeAccount'},
         {query: firestore.collectionGroup('reactions'), userIdField: 'user_id', deletionStep: 'closeAccount'},
         {
             query: firestore.collectionGroup('notifications'),

@@ -1,5 +1,6 @@
 import {
     type DocumentReference,
+    type DocumentSnapshot,
     FieldValue,
     type Firestore,
     type Query,
@@ -11,6 +12,7 @@ import {removeGroupFromAudience} from '../../../src/entities/audience';
 import {idSchema} from '../../../src/entities/document';
 import {DEFAULT_PAGE_SIZE} from '../common/paging';
 import {REVISION_INCREMENT} from '../submissions/revisions';
+import {getJoinRequestsReference} from './references';
 import {type TransactionContext} from './transaction';
 
 /**
@@ -42,44 +44,49 @@ export async function isCleanupJobPending(context: TransactionContext, job: Clea
     return (await context.transaction.get(getJobReference(context.firestore, job))).exists;
 }
 
-function buildSubmissionQuery(firestore: Firestore, {group_id, user_id}: CleanupJob): Query {
-    const groupQuery = firestore.collection('submissions').where('group_ids', 'array-contains', group_id);
-    return user_id === null ? groupQuery : groupQuery.where('user_id', '==', user_id);
-}
-
-function unlinkSubmission(transaction: Transaction, submission: QueryDocumentSnapshot, groupId: string): void {
-    const {visibility, group_ids, hidden} = submission.data();
-    transaction.update(submission.ref, {
-        ...removeGroupFromAudience({visibility, group_ids, hidden}, groupId),
-        ...REVISION_INCREMENT,
-    });
+/** Takes `submission`, which must exist, out of `groupId`. */
+export function unlinkSubmission(transaction: Transaction, submission: DocumentSnapshot, groupId: string): void {
+    const {visibility, group_ids, hidden} = submission.data() ?? {};
+    const audience = removeGroupFromAudience({visibility, group_ids, hidden}, groupId);
+    transaction.update(submission.ref, {...audience, ...REVISION_INCREMENT});
 }
 
 /** Submissions come first: comments and notifications copy the group's id from a submission that still has it. */
-function getCleanupSteps(firestore: Firestore, job: CleanupJob): CleanupStep[] {
-    const submissionStep: CleanupStep = {
-        query: buildSubmissionQuery(firestore, job),
-        writeChange: (transaction, submission) => unlinkSubmission(transaction, submission, job.group_id),
-    };
-    if (job.user_id !== null) {
-        return [submissionStep];
+function getCleanupSteps(firestore: Firestore, {group_id, user_id}: CleanupJob): CleanupStep[] {
+    function filterByUser(query: Query): Query {
+        return user_id === null ? query : query.where('user_id', '==', user_id);
     }
-    const commentStep: CleanupStep = {
-        query: firestore.collectionGroup('comments').where('audience_ids', 'array-contains', job.group_id),
-        writeChange: (transaction, comment) =>
-            transaction.update(comment.ref, {audience_ids: FieldValue.arrayRemove(job.group_id)}),
-    };
-    const notificationStep: CleanupStep = {
-        query: firestore.collectionGroup('notifications').where('group_id', '==', job.group_id),
-        writeChange: (transaction, notification) => transaction.delete(notification.ref),
-    };
-    return [submissionStep, commentStep, notificationStep];
+
+    const deletionQueries =
+        user_id === null
+            ? [
+                  firestore.collectionGroup('notifications').where('group_id', '==', group_id),
+                  getJoinRequestsReference(firestore, group_id),
+              ]
+            : [firestore.collection(`accounts/${user_id}/notifications`).where('group_id', '==', group_id)];
+    return [
+        {
+            query: filterByUser(firestore.collection('submissions').where('group_ids', 'array-contains', group_id)),
+            writeChange: (transaction, submission) => unlinkSubmission(transaction, submission, group_id),
+        },
+        {
+            query: filterByUser(
+                firestore.collectionGroup('comments').where('audience_ids', 'array-contains', group_id),
+            ),
+            writeChange: (transaction, comment) =>
+                transaction.update(comment.ref, {audience_ids: FieldValue.arrayRemove(group_id)}),
+        },
+        ...deletionQueries.map((query): CleanupStep => ({
+            query,
+            writeChange: (transaction, {ref}) => transaction.delete(ref),
+        })),
+    ];
 }
 
 /**
  * Processes one page of `job`, or deletes `job` when no work remains. Returns whether `job` is still pending.
  *
- * `joinGroup` admits nobody whose job is pending, so checking the job in each page's transaction guarantees that a
+ * `admitUser` admits nobody whose job is pending, so checking the job in each page's transaction guarantees that a
  * delayed or repeated run never changes a submission made after a rejoin.
  */
 async function processNextPage(context: TransactionContext, job: CleanupJob): Promise<boolean> {

@@ -10,7 +10,7 @@ import {
 import {type Callable, defineCallable} from '../common/callable';
 import {assignInviteCode, readInviteCode} from './inviteCodes';
 import {createMembership} from './memberships';
-import {readAuthor, runCallerTransaction, type TransactionContext} from './transaction';
+import {readProfile, runCallerTransaction, type TransactionContext} from './transaction';
 
 /** Matches `owner_id` as well, so that knowing a `request_id` gives nobody but the owner the invite code. */
 async function findCreatedGroup(
@@ -35,7 +35,7 @@ export function defineCreateGroup(firestore: Firestore): Callable<CreateGroupRes
                 throw new HttpsError('failed-precondition', `user_id ${callerId} is in ${MAX_GROUP_COUNT} groups`);
             }
 
-            const owner = await readAuthor(context, callerId);
+            const owner = await readProfile(context, callerId);
             const groupReference = firestore.collection('groups').doc();
             const inviteCode = await assignInviteCode(context, groupReference.id);
             context.transaction.create(groupReference, {
@@ -48,7 +48,7 @@ export function defineCreateGroup(firestore: Firestore): Callable<CreateGroupRes
                 member_count: 1,
                 created_at: FieldValue.serverTimestamp(),
             });
-            createMembership(context, groupReference.id, owner, 'owner');
+            createMembership(context, groupReference.id, owner, {role: 'owner'});
             return {group_id: groupReference.id, invite_code: inviteCode};
         }),
     );

@@ -1,17 +1,16 @@
 import {type Firestore} from 'firebase-admin/firestore';
 import {type Group} from '../../../src/entities/group';
-import {type Author} from '../../../src/entities/profile';
 import {type CleanupJob, runCleanupJob} from './cleanupJobs';
 import {changeOwner, deleteGroupDocuments, isActiveMember, removeUserFromGroup} from './memberships';
 import {getJoinAttemptsReference, getMembersReference} from './references';
-import {readAuthor, readGroup, type TransactionContext} from './transaction';
+import {readGroup, type TransactionContext} from './transaction';
 
 /** Returns the member with the earliest `joined_at`, other than the owner, whose account is not deleted. */
-async function findNextOwner(context: TransactionContext, group: Group): Promise<Author | null> {
+async function findNextOwnerId(context: TransactionContext, group: Group): Promise<string | null> {
     const query = getMembersReference(context.firestore, group.id).orderBy('joined_at').select();
     for (const member of (await context.transaction.get(query)).docs) {
         if (member.id !== group.owner_id && (await isActiveMember(context, group.id, member.id))) {
-            return readAuthor(context, member.id);
+            return member.id;
         }
     }
     return null;
@@ -25,12 +24,12 @@ async function endMembership(context: TransactionContext, groupId: string, userI
         return null;
     }
     if (group.owner_id === userId) {
-        const nextOwner = await findNextOwner(context, group);
-        if (nextOwner === null) {
+        const nextOwnerId = await findNextOwnerId(context, group);
+        if (nextOwnerId === null) {
             await deleteGroupDocuments(context, groupId);
             return {group_id: groupId, user_id: null};
         }
-        changeOwner(context, group, nextOwner);
+        await changeOwner(context, group, nextOwnerId);
     }
     removeUserFromGroup(context, group, userId);
     return {group_id: groupId, user_id: userId};

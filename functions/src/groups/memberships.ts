@@ -1,10 +1,20 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {type Group, type Role} from '../../../src/entities/group';
-import {type Author} from '../../../src/entities/profile';
+import {HttpsError} from 'firebase-functions/https';
+import {type Group, type JoinMethod, type Member} from '../../../src/entities/group';
+import {getAuthor, type Profile} from '../../../src/entities/profile';
+import {streakSchema} from '../../../src/entities/streak';
 import {enqueueCleanupJob} from './cleanupJobs';
-import {readInviteCode} from './inviteCodes';
-import {getGroupReference, getInviteCodeReference, getInviteReference, getMembersReference} from './references';
-import {type TransactionContext} from './transaction';
+import {readInviteCode, replaceInviteCode} from './inviteCodes';
+import {
+    getGroupReference,
+    getInviteCodeReference,
+    getInviteReference,
+    getJoinRequestsReference,
+    getMembersReference,
+    getSummaryReference,
+} from './references';
+import {deleteSummaryMember, setSummaryMember} from './summary';
+import {readProfile, type TransactionContext} from './transaction';
 
 /** Returns false for a deleted account whose memberships have not been ended yet. */
 export async function isActiveMember(context: TransactionContext, groupId: string, userId: string): Promise<boolean> {
@@ -12,12 +22,22 @@ export async function isActiveMember(context: TransactionContext, groupId: strin
     return account.get('deleted_at') === null && account.get('group_ids').includes(groupId);
 }
 
-/** Writes the member document and the account's `group_ids`, but not the group's `member_count`. */
-export function createMembership(context: TransactionContext, groupId: string, author: Author, role: Role): void {
+/** Writes the member document, the summary and the account's `group_ids`, but not the group's `member_count`. */
+export function createMembership(
+    context: TransactionContext,
+    groupId: string,
+    profile: Profile,
+    fields: Pick<Member, 'role' | 'join_method'>,
+): void {
     const {firestore, transaction} = context;
-    const memberReference = getMembersReference(firestore, groupId).doc(author.user_id);
-    transaction.create(memberReference, {...author, role, joined_at: FieldValue.serverTimestamp()});
-    transaction.update(firestore.doc(`accounts/${author.user_id}`), {group_ids: FieldValue.arrayUnion(groupId)});
+    transaction.create(getMembersReference(firestore, groupId).doc(profile.id), {
+        ...getAuthor(profile),
+        ...streakSchema.parse(profile),
+        ...fields,
+        joined_at: FieldValue.serverTimestamp(),
+    });
+    setSummaryMember(context, groupId, profile.id, profile.last_streak_week);
+    transaction.update(firestore.doc(`accounts/${profile.id}`), {group_ids: FieldValue.arrayUnion(groupId)});
 }
 
 function deleteMembership({firestore, transaction}: TransactionContext, groupId: string, userId: string): void {
@@ -25,27 +45,41 @@ function deleteMembership({firestore, transaction}: TransactionContext, groupId:
     transaction.update(firestore.doc(`accounts/${userId}`), {group_ids: FieldValue.arrayRemove(groupId)});
 }
 
-export function addUserToGroup(context: TransactionContext, group: Group, author: Author): void {
-    createMembership(context, group.id, author, 'member');
+export function addUserToGroup(
+    context: TransactionContext,
+    group: Group,
+    profile: Profile,
+    joinMethod: JoinMethod,
+): void {
+    createMembership(context, group.id, profile, {role: 'member', join_method: joinMethod});
+    context.transaction.delete(getJoinRequestsReference(context.firestore, group.id).doc(profile.id));
     context.transaction.update(getGroupReference(context.firestore, group.id), {member_count: group.member_count + 1});
 }
 
 /** Ends the membership of `userId`, who must be a member other than the owner, and enqueues its cleanup job. */
 export function removeUserFromGroup(context: TransactionContext, group: Group, userId: string): void {
     deleteMembership(context, group.id, userId);
+    deleteSummaryMember(context, group.id, userId);
     context.transaction.update(getGroupReference(context.firestore, group.id), {member_count: group.member_count - 1});
     enqueueCleanupJob(context, {group_id: group.id, user_id: userId});
 }
 
-/** `newOwner` must be a member. The previous owner stays in the group. */
-export function changeOwner({firestore, transaction}: TransactionContext, group: Group, newOwner: Author): void {
+/**
+ * Makes the member `userId` the owner, and replaces the code that the previous owner knows. The previous owner stays in
+ * the group. Call it before any other write.
+ */
+export async function changeOwner(context: TransactionContext, group: Group, userId: string): Promise<void> {
+    const {firestore, transaction} = context;
+    if (!(await isActiveMember(context, group.id, userId))) {
+        throw new HttpsError('failed-precondition', `user_id ${userId} is not in group_id ${group.id}`);
+    }
+    const {display_name} = await readProfile(context, userId);
+    await replaceInviteCode(context, group.id);
+
     const membersReference = getMembersReference(firestore, group.id);
     transaction.update(membersReference.doc(group.owner_id), {role: 'member'});
-    transaction.update(membersReference.doc(newOwner.user_id), {role: 'owner'});
-    transaction.update(getGroupReference(firestore, group.id), {
-        owner_id: newOwner.user_id,
-        owner_name: newOwner.display_name,
-    });
+    transaction.update(membersReference.doc(userId), {role: 'owner'});
+    transaction.update(getGroupReference(firestore, group.id), {owner_id: userId, owner_name: display_name});
 }
 
 /** Deletes the group, its memberships and its code, and enqueues its cleanup job. Call it before any other write. */
@@ -57,6 +91,7 @@ export async function deleteGroupDocuments(context: TransactionContext, groupId:
     members.forEach(member => deleteMembership(context, groupId, member.id));
     transaction.delete(getInviteCodeReference(firestore, inviteCode));
     transaction.delete(getInviteReference(firestore, groupId));
+    transaction.delete(getSummaryReference(firestore, groupId));
     transaction.delete(getGroupReference(firestore, groupId));
     enqueueCleanupJob(context, {group_id: groupId, user_id: null});
 }

@@ -4,13 +4,14 @@ import {memberRequestSchema, type RemoveMemberResult} from '../../../src/entitie
 import {type Callable, defineCallable} from '../common/callable';
 import {runCleanupJob} from './cleanupJobs';
 import {replaceInviteCode} from './inviteCodes';
+import {closeJoinRequest} from './joinRequests';
 import {removeUserFromGroup} from './memberships';
 import {getMembersReference} from './references';
 import {readOwnedGroup, runCallerTransaction} from './transaction';
 
 /**
- * Takes `user_id` and their submissions out of the group, and replaces the invite code that they know. When `user_id`
- * is not a member, it succeeds and keeps the code.
+ * Takes `user_id` and their submissions and comments out of the group, replaces the invite code that they know, and
+ * stops them from asking to join. When `user_id` has already left, it does only the last.
  */
 export function defineRemoveMember(firestore: Firestore): Callable<RemoveMemberResult> {
     return defineCallable(firestore, memberRequestSchema, async (caller, {group_id, user_id}) => {
@@ -20,9 +21,13 @@ export function defineRemoveMember(firestore: Firestore): Callable<RemoveMemberR
                 throw new HttpsError('failed-precondition', `user_id ${user_id} is the owner of group_id ${group_id}`);
             }
             const member = await context.transaction.get(getMembersReference(firestore, group_id).doc(user_id));
+            const profile = await context.transaction.get(firestore.doc(`profiles/${user_id}`));
             if (member.exists) {
                 await replaceInviteCode(context, group_id);
                 removeUserFromGroup(context, group, user_id);
+            }
+            if (profile.exists) {
+                closeJoinRequest(context, {group_id, user_id}, 'removed');
             }
             return member.exists;
         });

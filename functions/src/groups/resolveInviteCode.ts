@@ -4,8 +4,7 @@ import {parseInviteCode} from '../../../src/entities/inviteCode';
 import {getInviteCodeReference, getJoinAttemptsReference} from './references';
 import {readGroup, type TransactionContext} from './transaction';
 
-async function findGroup(context: TransactionContext, codeText: string): Promise<Group | null> {
-    const inviteCode = parseInviteCode(codeText);
+async function findGroup(context: TransactionContext, inviteCode: string | null): Promise<Group | null> {
     if (inviteCode === null) {
         return null;
     }
@@ -16,7 +15,7 @@ async function findGroup(context: TransactionContext, codeText: string): Promise
 /**
  * Finds the group of `codeText`, subject to the rate limit of `userId`. It returns a refusal instead of throwing,
  * because the transaction must commit to record the failed attempt. A valid code does not reset the count: anyone can
- * obtain one by creating a group.
+ * obtain one by creating a group. A repeated wrong code counts once, because it is no new guess.
  */
 export async function resolveInviteCode(
     context: TransactionContext,
@@ -31,11 +30,18 @@ export async function resolveInviteCode(
         return {status: 'rate_limited', retry_after_ms: retryAfterMs};
     }
 
-    const group = await findGroup(context, codeText);
-    if (group === null) {
-        const recentTimesMs = getRecentFailureTimes(failureTimesMs, nowMs);
-        context.transaction.set(attempts.ref, {failure_times_ms: [...recentTimesMs, nowMs]});
-        return {status: 'invalid_code'};
+    const inviteCode = parseInviteCode(codeText);
+    const group = await findGroup(context, inviteCode);
+    if (group !== null) {
+        return {status: 'found', group};
     }
-    return {status: 'found', group};
+    const recentTimesMs = getRecentFailureTimes(failureTimesMs, nowMs);
+    const recentCodes: (string | null)[] = (attempts.get('failed_codes') ?? []).slice(0, recentTimesMs.length);
+    if (!recentCodes.includes(inviteCode)) {
+        context.transaction.set(attempts.ref, {
+            failed_codes: [inviteCode, ...recentCodes],
+            failure_times_ms: [nowMs, ...recentTimesMs],
+        });
+    }
+    return {status: 'invalid_code'};
 }

@@ -3,7 +3,7 @@ import {HttpsError} from 'firebase-functions/https';
 import {type Account} from '../../../src/entities/account';
 import {parseDocument} from '../../../src/entities/document';
 import {type Group, groupSchema} from '../../../src/entities/group';
-import {type Author, getAuthor, profileSchema} from '../../../src/entities/profile';
+import {type Profile, profileSchema} from '../../../src/entities/profile';
 import {parseActiveAccount} from '../common/callable';
 import {getGroupReference} from './references';
 
@@ -29,8 +29,8 @@ export async function readGroup({firestore, transaction}: TransactionContext, gr
     return snapshot.exists ? parseDocument(groupSchema, snapshot) : null;
 }
 
-export async function readAuthor({firestore, transaction}: TransactionContext, userId: string): Promise<Author> {
-    return getAuthor(parseDocument(profileSchema, await transaction.get(firestore.doc(`profiles/${userId}`))));
+export async function readProfile({firestore, transaction}: TransactionContext, userId: string): Promise<Profile> {
+    return parseDocument(profileSchema, await transaction.get(firestore.doc(`profiles/${userId}`)));
 }
 
 export function requireOwner(group: Group, userId: string): void {

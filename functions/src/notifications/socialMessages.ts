@@ -1,63 +1,79 @@
 import {createHash} from 'node:crypto';
 import {type Firestore} from 'firebase-admin/firestore';
 import {parseDocument} from '../../../src/entities/document';
-import {type SocialContent, type SocialFields, TOGGLE_BY_KIND} from '../../../src/entities/notification';
+import {
+    type ActorFields,
+    type SocialContent,
+    type SubmissionFields,
+    TOGGLE_BY_KIND,
+} from '../../../src/entities/notification';
 import {notificationPrefsSchema} from '../../../src/entities/notificationPrefs';
 import {profileSchema} from '../../../src/entities/profile';
 import {type Submission, submissionSchema} from '../../../src/entities/submission';
-import {deleteQueryResults} from '../common/queryWrites';
+import {DAY_MS} from '../../../src/entities/time';
 import {type PushMessage} from './PushSender';
 
-interface SocialContext {
+interface SubmissionContext {
     submission: Submission;
-    fields: SocialFields;
+    fields: SubmissionFields;
 }
 
-/** Returns the values that tell apart two notifications of one kind about one post. */
-function getDistinguishingValues(content: SocialContent): string[] {
+/** Returns the values that tell apart two notifications of one kind. A recipient gets one for each set of values. */
+function getDistinguishingValues(content: SocialContent, timeMs: number): (string | number)[] {
     switch (content.kind) {
         case 'reaction':
-            return [content.actor_id, content.reaction_kind];
+            return [content.submission_id, content.actor_id];
         case 'comment':
-            return [content.comment_id];
+        case 'reply':
+            return [content.submission_id, content.comment_id];
         case 'group_post':
-            return [];
+            return [content.submission_id];
+        case 'cook_time':
+            return [content.group_id, content.cook_time_revision];
+        // A user can undo and repeat these, so each notifies once a day.
+        case 'member_joined':
+        case 'join_request':
+        case 'join_approved':
+            return [content.group_id, content.actor_id, Math.floor(timeMs / DAY_MS)];
     }
 }
 
 /** Hashes the values, because joined they can exceed the length that `idSchema` accepts. */
-function getNotificationId(content: SocialContent): string {
-    const values = [content.kind, content.submission_id, ...getDistinguishingValues(content)];
+function getNotificationId(content: SocialContent, timeMs: number): string {
+    const values = [content.kind, ...getDistinguishingValues(content, timeMs)];
     return createHash('sha256').update(values.join('/')).digest('hex');
+}
+
+/** Resolves to null when the account of `actorId` is deleted. */
+export async function readActorFields(firestore: Firestore, actorId: string): Promise<ActorFields | null> {
+    const snapshot = await firestore.doc(`profiles/${actorId}`).get();
+    if (!snapshot.exists) {
+        return null;
+    }
+    const {display_name, avatar_url} = parseDocument(profileSchema, snapshot);
+    return {actor_id: actorId, actor_name: display_name, actor_avatar_url: avatar_url};
 }
 
 /**
  * Reads the current post and actor, because an event can be delivered late. Resolves to null when the post is deleted
  * or hidden, or the account of `actorId` is deleted.
  */
-export async function readSocialContext(
+export async function readSubmissionContext(
     firestore: Firestore,
     submissionId: string,
     actorId: string,
-): Promise<SocialContext | null> {
-    const [submissionSnapshot, profileSnapshot] = await Promise.all([
+): Promise<SubmissionContext | null> {
+    const [snapshot, actorFields] = await Promise.all([
         firestore.doc(`submissions/${submissionId}`).get(),
-        firestore.doc(`profiles/${actorId}`).get(),
+        readActorFields(firestore, actorId),
     ]);
-    if (!submissionSnapshot.exists || submissionSnapshot.get('hidden') || !profileSnapshot.exists) {
+    if (!snapshot.exists || snapshot.get('hidden') || actorFields === null) {
         return null;
     }
-    const submission = parseDocument(submissionSchema, submissionSnapshot);
-    const actor = parseDocument(profileSchema, profileSnapshot);
+    const submission = parseDocument(submissionSchema, snapshot);
     return {
         submission,
-        fields: {
-            actor_id: actor.id,
-            actor_name: actor.display_name,
-            actor_avatar_url: actor.avatar_url,
-            submission_id: submission.id,
-            challenge_title: submission.challenge_title,
-        },
+        fields: {...actorFields, submission_id: submission.id, challenge_title: submission.challenge_title},
     };
 }
 
@@ -81,7 +97,7 @@ async function buildSocialMessage(
     return {
         recipientId,
         pushToken: prefs.push_token,
-        notification: {...content, id: getNotificationId(content), created_at: timeMs, read_at: null},
+        notification: {...content, id: getNotificationId(content, timeMs), created_at: timeMs, read_at: null},
     };
 }
 
@@ -98,15 +114,4 @@ export async function buildSocialMessages(
             .map(recipientId => buildSocialMessage(firestore, recipientId, content, timeMs)),
     );
     return messages.filter(message => message !== null);
-}
-
-/**
- * Deletes every inbox entry about `submissionId`, unless that post exists. A trigger also calls it after sending,
- * because the post can be deleted between `readSocialContext` and the send.
- */
-export async function deleteOrphanedNotifications(firestore: Firestore, submissionId: string): Promise<void> {
-    const submissionSnapshot = await firestore.doc(`submissions/${submissionId}`).get();
-    if (!submissionSnapshot.exists) {
-        await deleteQueryResults(firestore.collectionGroup('notifications').where('submission_id', '==', submissionId));
-    }
 }

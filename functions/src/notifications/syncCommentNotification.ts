@@ -1,54 +1,97 @@
 import {type Firestore} from 'firebase-admin/firestore';
 import {onDocumentWritten} from 'firebase-functions/firestore';
-import {type Comment, commentSchema} from '../../../src/entities/comment';
+import {PUBLIC_AUDIENCE_ID} from '../../../src/entities/audience';
+import {type Comment, commentSchema, getCommentAudienceIds} from '../../../src/entities/comment';
 import {parseDocument} from '../../../src/entities/document';
 import {type SocialContent} from '../../../src/entities/notification';
-import {deleteQueryResults} from '../common/queryWrites';
+import {type Submission} from '../../../src/entities/submission';
+import {deleteUnreadableNotifications} from './deleteUnreadableNotifications';
 import {type PushMessage, type PushSender} from './PushSender';
 import {sendMessages} from './sendMessages';
-import {buildSocialMessages, readSocialContext} from './socialMessages';
+import {buildSocialMessages, readSubmissionContext} from './socialMessages';
 
 const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}/comments/{comment_id}', retry: true} as const;
+
+/** A comment notifies the writers of this many comments before it, so its cost does not grow with the thread. */
+const EARLIER_COMMENT_COUNT = 50;
+
+interface ReplyRecipient {
+    userId: string;
+    /** An audience through which the user reads both the post and the comment. */
+    audienceId: string;
+}
+
+/** Lists the earlier commenters who can read `comment`, other than its writer and the post's author. */
+async function listReplyRecipients(
+    firestore: Firestore,
+    submission: Submission,
+    comment: Comment,
+): Promise<ReplyRecipient[]> {
+    const {docs} = await firestore
+        .collection(`submissions/${submission.id}/comments`)
+        .where('created_at', '<=', new Date(comment.created_at))
+        .orderBy('created_at', 'desc')
+        .limit(EARLIER_COMMENT_COUNT)
+        .select('user_id')
+        .get();
+    const userIds = new Set<string>(docs.map(snapshot => snapshot.get('user_id')));
+    userIds.delete(comment.user_id);
+    userIds.delete(submission.user_id);
+
+    const audienceIds = comment.audience_ids.filter(audienceId => submission.audience_ids.includes(audienceId));
+    const accounts = await Promise.all([...userIds].map(userId => firestore.doc(`accounts/${userId}`).get()));
+    return accounts.flatMap(account => {
+        const [audienceId] = getCommentAudienceIds(audienceIds, account.get('group_ids') ?? []);
+        return audienceId === undefined ? [] : [{userId: account.id, audienceId}];
+    });
+}
 
 async function buildCommentMessages(
     firestore: Firestore,
     submissionId: string,
     comment: Comment,
 ): Promise<PushMessage[]> {
-    const context = await readSocialContext(firestore, submissionId, comment.user_id);
+    const context = await readSubmissionContext(firestore, submissionId, comment.user_id);
     if (context === null) {
         return [];
     }
-    const {submission, fields} = context;
-    const content: SocialContent = {...fields, kind: 'comment', comment_id: comment.id, comment_body: comment.body};
-    return buildSocialMessages(firestore, [submission.user_id], content, comment.created_at);
+    const {submission} = context;
+    const fields = {...context.fields, comment_id: comment.id, comment_body: comment.body};
+    const contentsByUserId = new Map<string, SocialContent>([[submission.user_id, {...fields, kind: 'comment'}]]);
+    for (const {userId, audienceId} of await listReplyRecipients(firestore, submission, comment)) {
+        const group_id = audienceId === PUBLIC_AUDIENCE_ID ? null : audienceId;
+        contentsByUserId.set(userId, {...fields, kind: 'reply', group_id});
+    }
+    const messages = await Promise.all(
+        [...contentsByUserId].map(([userId, content]) =>
+            buildSocialMessages(firestore, [userId], content, comment.created_at),
+        ),
+    );
+    return messages.flat();
 }
 
-/** Notifies a post's author of a new comment, and deletes that entry when the comment is deleted. */
+/**
+ * Notifies a post's author and its earlier commenters of a new comment. Deletes the entries of those who can no longer
+ * read a comment when it is deleted or its audience narrows.
+ */
 export function defineSyncCommentNotification(
     firestore: Firestore,
     pushSender: PushSender,
 ): ReturnType<typeof onDocumentWritten<typeof TRIGGER_OPTIONS.document>> {
     return onDocumentWritten(TRIGGER_OPTIONS, async ({data, params}) => {
-        if (data === undefined || (data.before.exists && data.after.exists)) {
+        if (data === undefined) {
             return;
         }
-        const {submission_id, comment_id} = params;
+        if (data.before.exists) {
+            await deleteUnreadableNotifications(firestore, params, data.before.get('audience_ids'));
+            return;
+        }
         // The stored comment decides, because its creation and its deletion can be delivered in either order.
-        const commentReference = firestore.doc(`submissions/${submission_id}/comments/${comment_id}`);
-        const snapshot = await commentReference.get();
+        const snapshot = await firestore.doc(data.after.ref.path).get();
         if (snapshot.exists) {
             const comment = parseDocument(commentSchema, snapshot);
-            await sendMessages(pushSender, [await buildCommentMessages(firestore, submission_id, comment)]);
+            await sendMessages(pushSender, [await buildCommentMessages(firestore, params.submission_id, comment)]);
         }
-        // The second read detects a deletion during the send.
-        if (!(await commentReference.get()).exists) {
-            await deleteQueryResults(
-                firestore
-                    .collectionGroup('notifications')
-                    .where('submission_id', '==', submission_id)
-                    .where('comment_id', '==', comment_id),
-            );
-        }
+        await deleteUnreadableNotifications(firestore, params, data.after.get('audience_ids'));
     });
 }

@@ -1,10 +1,12 @@
+import {isDeepStrictEqual} from 'node:util';
 import {type Firestore} from 'firebase-admin/firestore';
 import {onDocumentWritten} from 'firebase-functions/firestore';
-import {type SocialContent, type SocialFields} from '../../../src/entities/notification';
+import {type SocialContent, type SubmissionFields} from '../../../src/entities/notification';
 import {getGroupReference, getMembersReference} from '../groups/references';
+import {deleteUnreadableNotifications} from './deleteUnreadableNotifications';
 import {type PushMessage, type PushSender} from './PushSender';
 import {sendMessages} from './sendMessages';
-import {buildSocialMessages, deleteOrphanedNotifications, readSocialContext} from './socialMessages';
+import {buildSocialMessages, readSubmissionContext} from './socialMessages';
 
 const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}', retry: true} as const;
 
@@ -12,7 +14,7 @@ const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}', retry: true} a
 async function* buildGroupPostPages(
     firestore: Firestore,
     groupIds: string[],
-    fields: SocialFields,
+    fields: SubmissionFields,
     timeMs: number,
 ): AsyncGenerator<PushMessage[]> {
     const visitedUserIds = new Set<string>();
@@ -38,28 +40,30 @@ async function* buildGroupPostPages(
 
 /**
  * Notifies the members of each group that a write adds to a post, whether it creates, first shares or edits the post.
- * Deletes every inbox entry about a post when the post is deleted.
+ * Deletes the entries of those who can no longer read a post when it is deleted or its audience narrows.
  */
 export function defineSyncSubmissionNotifications(
     firestore: Firestore,
     pushSender: PushSender,
 ): ReturnType<typeof onDocumentWritten<typeof TRIGGER_OPTIONS.document>> {
     return onDocumentWritten(TRIGGER_OPTIONS, async ({data, params, time}) => {
-        if (!data?.after.exists) {
-            await deleteOrphanedNotifications(firestore, params.submission_id);
+        const previousAudienceIds: string[] | undefined = data?.before.get('audience_ids');
+        const audienceIds: string[] | undefined = data?.after.get('audience_ids');
+        if (data === undefined || isDeepStrictEqual(previousAudienceIds, audienceIds)) {
             return;
         }
+        // A hidden post keeps its `group_ids`, so restoring it adds no group.
         const previousGroupIds: string[] = data.before.get('group_ids') ?? [];
-        const nextGroupIds: string[] = data.after.get('group_ids');
+        const nextGroupIds: string[] = data.after.get('group_ids') ?? [];
         const addedGroupIds = nextGroupIds.filter(groupId => !previousGroupIds.includes(groupId));
-        if (addedGroupIds.length === 0) {
-            return;
-        }
-        const context = await readSocialContext(firestore, params.submission_id, data.after.get('user_id'));
+        const context =
+            addedGroupIds.length > 0
+                ? await readSubmissionContext(firestore, params.submission_id, data.after.get('user_id'))
+                : null;
         if (context !== null) {
             const groupIds = addedGroupIds.filter(groupId => context.submission.audience_ids.includes(groupId));
             await sendMessages(pushSender, buildGroupPostPages(firestore, groupIds, context.fields, Date.parse(time)));
         }
-        await deleteOrphanedNotifications(firestore, params.submission_id);
+        await deleteUnreadableNotifications(firestore, params, [...(previousAudienceIds ?? []), ...addedGroupIds]);
     });
 }

@@ -8,7 +8,7 @@ import {
     type RemoveMemberResult,
     type UpdateGroupRequest,
 } from '../../entities/group';
-import {type GroupPreviewResult, type JoinGroupResult, type JoinRequest} from '../../entities/groupJoin';
+import {type GroupPreviewResult, type InviteCodeRequest, type JoinGroupResult} from '../../entities/groupJoin';
 import {callFunction} from '../../services/callable';
 import {fetchDiscoverableGroups} from '../../services/groups';
 import {api} from '../api';
@@ -23,12 +23,12 @@ const groupsApi = api.injectEndpoints({
         getDiscoverableGroups: build.query<Group[], string | null>({
             query: tag => context => fetchDiscoverableGroups(context.firebase, tag),
         }),
-        getGroupPreview: build.query<GroupPreviewResult, JoinRequest>({
+        getGroupPreview: build.query<GroupPreviewResult, InviteCodeRequest>({
             query: buildCallableQuery('getGroupPreview'),
             keepUnusedDataFor: 0,
         }),
         createGroup: build.mutation<CreateGroupResult, CreateGroupRequest>({query: buildCallableQuery('createGroup')}),
-        joinGroup: build.mutation<JoinGroupResult, JoinRequest>({query: buildCallableQuery('joinGroup')}),
+        joinGroup: build.mutation<JoinGroupResult, InviteCodeRequest>({query: buildCallableQuery('joinGroup')}),
         updateGroup: build.mutation<null, UpdateGroupRequest>({query: buildCallableQuery('updateGroup')}),
         regenerateInviteCode: build.mutation<GroupInvite, GroupRequest>({
             query: buildCallableQuery('regenerateInviteCode'),

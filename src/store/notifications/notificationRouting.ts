@@ -14,6 +14,9 @@ export function openNotificationTarget(router: Router, target: NotificationTarge
         case 'challenge':
             router.push({name: 'Recipe/Detail', challengeId: target.challenge_id});
             break;
+        case 'group':
+            router.push({name: 'Groups/Detail', groupId: target.group_id});
+            break;
         case 'this_week':
             router.openTab('ThisWeek');
             break;

@@ -78,6 +78,7 @@ describe('for an account that has used every feature', () => {
             'members',
             'notification_prefs',
             'presence',
+            'private',
             'profiles',
             'step_notes',
             'submission_logs',

@@ -2,9 +2,16 @@ import {defineCreateGroup} from '../../../functions/src/groups/createGroup';
 import {defineDeleteGroup} from '../../../functions/src/groups/deleteGroup';
 import {defineGetGroupPreview} from '../../../functions/src/groups/getGroupPreview';
 import {defineJoinGroup} from '../../../functions/src/groups/joinGroup';
+import {
+    defineAnswerJoinRequest,
+    defineRequestToJoinGroup,
+    defineWithdrawJoinRequest,
+} from '../../../functions/src/groups/joinRequests';
 import {defineLeaveGroup} from '../../../functions/src/groups/leaveGroup';
 import {defineRegenerateInviteCode} from '../../../functions/src/groups/regenerateInviteCode';
+import {defineRemoveGroupSubmission} from '../../../functions/src/groups/removeGroupSubmission';
 import {defineRemoveMember} from '../../../functions/src/groups/removeMember';
+import {defineSetGroupCookTime} from '../../../functions/src/groups/setGroupCookTime';
 import {defineTransferOwnership} from '../../../functions/src/groups/transferOwnership';
 import {defineUpdateGroup} from '../../../functions/src/groups/updateGroup';
 import {INVITE_CODE} from '../../support/groupBuilders';
@@ -14,9 +21,12 @@ import {setUpGroupContext} from './groupContext';
 const {firestore, createUser, seedGroup} = setUpGroupContext();
 
 const ownerCallables = {
+    answerJoinRequest: defineAnswerJoinRequest(firestore),
     deleteGroup: defineDeleteGroup(firestore),
     regenerateInviteCode: defineRegenerateInviteCode(firestore),
+    removeGroupSubmission: defineRemoveGroupSubmission(firestore),
     removeMember: defineRemoveMember(firestore),
+    setGroupCookTime: defineSetGroupCookTime(firestore),
     transferOwnership: defineTransferOwnership(firestore),
     updateGroup: defineUpdateGroup(firestore),
 };
@@ -27,6 +37,8 @@ const allCallables = {
     getGroupPreview: defineGetGroupPreview(firestore),
     joinGroup: defineJoinGroup(firestore),
     leaveGroup: defineLeaveGroup(firestore),
+    requestToJoinGroup: defineRequestToJoinGroup(firestore),
+    withdrawJoinRequest: defineWithdrawJoinRequest(firestore),
 };
 
 /** Valid input for every callable, since each ignores the fields that it does not declare. */
@@ -37,6 +49,9 @@ const request = {
     name: 'Supper Club',
     tags: [],
     invite_code: INVITE_CODE,
+    submission_id: 'soup',
+    cook_at_ms: null,
+    is_approved: true,
 };
 
 beforeEach(() => seedGroup(['maya', 'tom', 'priya']));

@@ -61,6 +61,26 @@ describe.each([
         expect((await readDocument('submissions/soup')).revision).toBe(5);
     });
 
+    test("takes the group out of the audience of the member's comments", async () => {
+        const path = 'submissions/tart/comments/comment-1';
+        await writeDocuments({[path]: {user_id: 'tom', body: 'Lovely', audience_ids: ['bakers', 'family']}});
+
+        await invokeCallable(callable, callerId, request);
+
+        expect(await readDocument(path)).toEqual({user_id: 'tom', body: 'Lovely', audience_ids: ['family']});
+    });
+
+    test("deletes the member's inbox entries about the group", async () => {
+        await writeDocuments({
+            'accounts/tom/notifications/entry-1': {group_id: 'bakers'},
+            'accounts/tom/notifications/entry-2': {group_id: 'family'},
+        });
+
+        await invokeCallable(callable, callerId, request);
+
+        expect(await readIds(firestore.collection('accounts/tom/notifications'))).toEqual(['entry-2']);
+    });
+
     test('completes an interrupted cleanup when repeated', async () => {
         await invokeWithInterruption(callable, callerId);
         await invokeCallable(callable, callerId, request);
@@ -128,14 +148,21 @@ test('deleteGroup unlinks more submissions than one page holds', async () => {
     expect(await readIds(firestore.collection('submissions').where('visibility', '==', 'private'))).toHaveLength(201);
 });
 
-describe('with a comment and notifications', () => {
+describe('with a comment, a join request and notifications', () => {
     beforeEach(() =>
         writeDocuments({
             'submissions/soup/comments/comment-1': {audience_ids: ['bakers', 'family']},
+            'groups/bakers/join_requests/sam': {user_id: 'sam', status: 'declined'},
             'accounts/maya/notifications/notification-1': {group_id: 'bakers'},
             'accounts/maya/notifications/notification-2': {group_id: 'family'},
         }),
     );
+
+    test("leaveGroup keeps the other members' comments in the group", async () => {
+        await invokeCallable(leaveGroup, 'tom', request);
+
+        expect(await readDocument('submissions/soup/comments/comment-1')).toEqual({audience_ids: ['bakers', 'family']});
+    });
 
     test("deleteGroup leaves the group's id in no document", async () => {
         await invokeCallable(deleteGroup, 'maya', request);

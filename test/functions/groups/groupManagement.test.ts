@@ -124,3 +124,50 @@ test('transferOwnership refuses a user_id whose account is deleted', async () =>
         code: 'failed-precondition',
     });
 });
+
+test('a former owner who leaves later cannot rejoin with the code that they knew', async () => {
+    await invokeCallable(transferOwnership, 'maya', memberRequest);
+    await invokeCallable(leaveGroup, 'maya', groupRequest);
+
+    expect(await invokeCallable(joinGroup, 'maya', {invite_code: INVITE_CODE})).toEqual({status: 'invalid_code'});
+});
+
+describe('leaveGroup with new_owner_id', () => {
+    const request = {...groupRequest, new_owner_id: 'tom'};
+
+    test('transfers the group and ends the membership', async () => {
+        await invokeCallable(leaveGroup, 'maya', request);
+
+        expect(await readGroupState()).toMatchObject({
+            ownerId: 'tom',
+            ownerRoleIds: ['tom'],
+            memberIds: ['tom'],
+            accountIds: ['tom'],
+            memberCount: 1,
+        });
+    });
+
+    test('invalidates the code that the owner knew', async () => {
+        await invokeCallable(leaveGroup, 'maya', request);
+
+        expect(await invokeCallable(joinGroup, 'maya', {invite_code: INVITE_CODE})).toEqual({status: 'invalid_code'});
+    });
+
+    test('changes nothing when repeated', async () => {
+        await invokeCallable(leaveGroup, 'maya', request);
+        const expectedState = await readGroupState();
+
+        await invokeCallable(leaveGroup, 'maya', request);
+
+        expect(await readGroupState()).toEqual(expectedState);
+    });
+
+    test.each(['sam', 'maya'])('refuses new_owner_id %s and changes nothing', async new_owner_id => {
+        const expectedState = await readGroupState();
+
+        const result = invokeCallable(leaveGroup, 'maya', {...groupRequest, new_owner_id});
+
+        await expect(result).rejects.toMatchObject({code: 'failed-precondition'});
+        expect(await readGroupState()).toEqual(expectedState);
+    });
+});

@@ -93,6 +93,23 @@ describe('in a group of one', () => {
             expect(await invokeCallable(callable, 'tom', request)).toMatchObject({status: 'rate_limited'});
         });
 
+        test('counts a repeated wrong code once', async () => {
+            await seedFailures(8, Date.now());
+            await invokeCallable(callable, 'tom', {invite_code: 'AAAA2222'});
+
+            await invokeCallable(callable, 'tom', {invite_code: 'sauteday://join/aaaa2222'});
+
+            expect((await readDocument('join_attempts/tom')).failure_times_ms).toHaveLength(9);
+        });
+
+        test('counts a wrong code again once its failure has expired', async () => {
+            await writeDocuments({'join_attempts/tom': {failed_codes: ['AAAA2222'], failure_times_ms: [0]}});
+
+            await invokeCallable(callable, 'tom', {invite_code: 'AAAA2222'});
+
+            expect((await readDocument('join_attempts/tom')).failure_times_ms[0]).toBeGreaterThan(0);
+        });
+
         test('returns the time until the oldest of 10 failures expires', async () => {
             const nowMs = Date.now();
             await seedFailures(10, nowMs - 600_000);

@@ -38,6 +38,7 @@ test('syncAuthorName replaces the name in every collection that copies it', asyn
         'blocked_users',
         'comments',
         'groups',
+        'join_requests',
         'members',
         'notifications',
         'presence',

@@ -17,6 +17,15 @@ const socialFields = {
 const reaction = {...socialFields, kind: 'reaction', reaction_kind: 'fire'};
 const comment = {...socialFields, kind: 'comment', comment_id: 'comment-1', comment_body: 'Lovely!\n\nWhich flour?'};
 const groupPost = {...socialFields, kind: 'group_post', group_id: 'family', group_name: 'The Lins'};
+const reply = {...comment, kind: 'reply', group_id: 'family'};
+const groupFields = {
+    actor_id: 'jo',
+    actor_name: 'Jo',
+    actor_avatar_url: null,
+    group_id: 'family',
+    group_name: 'The Lins',
+};
+const cookTime = {...groupFields, kind: 'cook_time', cook_at_ms: new Date(2027, 0, 10, 17).getTime(), is_change: false};
 const saturdayDrop = {kind: 'saturday_drop', week_date: '2027-01-09', challenge: {id: 'dal', title: 'Tarka dal'}};
 const fridayReminder = {kind: 'friday_reminder', week_date: '2027-01-02', current_streak: 3};
 
@@ -25,6 +34,17 @@ test.each([
     ['Jo commented on your post', 'Lovely! Which flour?', comment],
     ['Jo posted in The Lins', 'Skillet flatbread', groupPost],
     ['<b>Jo</b> posted in The Lins', 'Skillet flatbread', {...groupPost, actor_name: '<b>Jo</b>'}],
+    ['Jo also commented on Skillet flatbread', 'Lovely! Which flour?', reply],
+    ['Jo joined The Lins', 'They used your invitation.', {...groupFields, kind: 'member_joined'}],
+    ['Jo asked to join The Lins', 'They found it by its tags.', {...groupFields, kind: 'join_request'}],
+    ["You're in The Lins", 'Jo approved your request.', {...groupFields, kind: 'join_approved'}],
+    ['Jo set a time to cook together in The Lins', 'Sun 10 Jan, 17:00', cookTime],
+    ['Jo changed the time to cook together in The Lins', 'Sun 10 Jan, 17:00', {...cookTime, is_change: true}],
+    [
+        'Jo cancelled cooking together in The Lins',
+        'You can still cook whenever it suits you.',
+        {...cookTime, cook_at_ms: null},
+    ],
     ["This week's challenge is here", 'Tarka dal', saturdayDrop],
     ["This week's challenge is here", "Come and see what we're all cooking.", {...saturdayDrop, challenge: null}],
     [
@@ -38,13 +58,15 @@ test.each([
         {...fridayReminder, current_streak: 0},
     ],
 ])('formatNotification returns "%s" with "%s"', (title, body, content) => {
-    expect(formatNotification(content)).toEqual({title, body});
+    expect(formatNotification(content, true)).toEqual({title, body});
 });
 
 test.each([
     ['a reaction', reaction, {type: 'submission', submission_id: 'cook-1'}],
     ['a comment', comment, {type: 'submission', submission_id: 'cook-1'}],
     ['a group post', groupPost, {type: 'submission', submission_id: 'cook-1'}],
+    ['a reply', reply, {type: 'submission', submission_id: 'cook-1'}],
+    ['a cook time', cookTime, {type: 'group', group_id: 'family'}],
     ['a Saturday drop', saturdayDrop, {type: 'challenge', challenge_id: 'dal'}],
     ['a Saturday drop with no challenge', {...saturdayDrop, challenge: null}, {type: 'this_week'}],
     ['a Friday reminder', fridayReminder, {type: 'this_week'}],

@@ -1,0 +1,59 @@
+import {z} from 'zod';
+import {idSchema, timestampSchema} from './document';
+import {photoSchema} from './photo';
+import {type Submission} from './submission';
+import {type WeekDate, weekDateSchema} from './week';
+
+/** Twice what a group's card shows, so that the reader can omit blocked authors and reported posts. */
+export const SUMMARY_SUBMISSION_COUNT = 6;
+
+const submissionPreviewSchema = z.object({
+    id: idSchema,
+    user_id: idSchema,
+    challenge_title: z.string(),
+    /** The post's cover. */
+    photo: photoSchema,
+    created_at: timestampSchema,
+});
+
+/** `groups/{group_id}/private/summary`: what only members may know. It copies no name, so no rename changes it. */
+export const groupSummarySchema = z.object({
+    /** Has a key for every member. */
+    last_streak_weeks_by_user_id: z.record(idSchema, weekDateSchema.nullable()).default({}),
+    /** Newest first. */
+    latest_submissions: z.array(submissionPreviewSchema).default([]),
+    /** The time to cook together. It stays set after it has passed. */
+    cook_at_ms: z.int().nullable().default(null),
+    /** Incremented by each change of `cook_at_ms`. */
+    cook_time_revision: z.int().default(0),
+});
+
+export type SubmissionPreview = z.infer<typeof submissionPreviewSchema>;
+export type GroupSummary = z.infer<typeof groupSummarySchema>;
+
+export function buildSubmissionPreviews(submissions: Submission[]): SubmissionPreview[] {
+    return submissions.flatMap(({id, user_id, challenge_title, photos: [photo], created_at}) =>
+        photo === undefined ? [] : [{id, user_id, challenge_title, photo, created_at}],
+    );
+}
+
+/** A later week counts too: a member further east can cook on their Saturday while it is the reader's Friday. */
+export function hasCookedInWeek(lastStreakWeek: WeekDate | null, readerWeekDate: WeekDate): boolean {
+    return lastStreakWeek !== null && lastStreakWeek >= readerWeekDate;
+}
+
+export function listCookedMemberIds(summary: GroupSummary, readerWeekDate: WeekDate): string[] {
+    return Object.entries(summary.last_streak_weeks_by_user_id)
+        .filter(([, lastStreakWeek]) => hasCookedInWeek(lastStreakWeek, readerWeekDate))
+        .map(([userId]) => userId);
+}
+
+/** Lists every member, those who cooked most recently first. */
+export function listMemberIds(summary: GroupSummary): string[] {
+    return Object.entries(summary.last_streak_weeks_by_user_id)
+        .sort(
+            ([firstId, firstWeek], [secondId, secondWeek]) =>
+                (secondWeek ?? '').localeCompare(firstWeek ?? '') || firstId.localeCompare(secondId),
+        )
+        .map(([userId]) => userId);
+}
