@@ -1,29 +1,46 @@
-import {type DocumentReference, GrpcStatus, type Query} from 'firebase-admin/firestore';
+import {
+    type DocumentReference,
+    type DocumentSnapshot,
+    GrpcStatus,
+    type Query,
+    type Timestamp,
+} from 'firebase-admin/firestore';
 import {hasStatusCode} from '../common/firestoreErrors';
 
-async function countDocuments(query: Query): Promise<number> {
-    return (await query.count().get()).data().count;
+/** Resolves to false if the document has been written or deleted since `snapshot` was read. */
+async function updateIfUnchanged(
+    reference: DocumentReference,
+    snapshot: DocumentSnapshot,
+    fields: Record<string, number | Timestamp>,
+): Promise<boolean> {
+    try {
+        await reference.update(fields, {lastUpdateTime: snapshot.updateTime});
+        return true;
+    } catch (error) {
+        if (hasStatusCode(error, GrpcStatus.FAILED_PRECONDITION) || hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
+            return false;
+        }
+        throw error;
+    }
 }
 
 /**
- * Sets `fieldPath` of a post to the size of `query`, unless the post has been deleted.
+ * Sets `fieldPath` of a post to the size of `query` with at most one write, unless the post has been deleted.
  *
- * An increment drifts when an event is delivered twice, and a transaction aborts under contention. Counting again
- * after each write is exact, because the invocation that writes last also verifies last.
+ * An increment drifts when an event is delivered twice, and a transaction aborts under contention. A conditional write
+ * keeps an older count from replacing a newer one. `counted_at` holds the time of each count, so an invocation that
+ * loses the race stops once a stored count includes its event.
  */
 export async function writeCount(reference: DocumentReference, fieldPath: string, query: Query): Promise<void> {
-    let writtenCount: number | null = null;
-    let currentCount = await countDocuments(query);
-    while (currentCount !== writtenCount) {
-        try {
-            await reference.update({[fieldPath]: currentCount});
-        } catch (error) {
-            if (hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
-                return;
-            }
-            throw error;
+    const timePath = `counted_at.${fieldPath}`;
+    let snapshot = await reference.get();
+    const startTime = snapshot.readTime;
+    while (snapshot.exists && !(snapshot.get(timePath) >= startTime)) {
+        const result = await query.count().get();
+        const fields = {[fieldPath]: result.data().count, [timePath]: result.readTime};
+        if (await updateIfUnchanged(reference, snapshot, fields)) {
+            return;
         }
-        writtenCount = currentCount;
-        currentCount = await countDocuments(query);
+        snapshot = await reference.get();
     }
 }

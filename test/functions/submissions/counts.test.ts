@@ -64,11 +64,32 @@ test('updateCommentCount counts 1 after two comments and one deletion', async ()
     expect((await readSubmission()).comment_count).toBe(1);
 });
 
-test('writeCount corrects a count that became stale before it was written', async () => {
+describe('when another invocation writes a newer count first', () => {
     const reference = firestore.doc('submissions/cook-1');
-    jest.spyOn(reference, 'update').mockImplementationOnce(async fields => {
-        await writeChild('comments/comment-1', buildComment());
-        return reference.update(fields);
+
+    beforeEach(async () => {
+        jest.spyOn(reference, 'update').mockImplementationOnce(async (...args) => {
+            await updateCommentCount.run(await writeChild('comments/comment-1', buildComment()));
+            return firestore.doc(reference.path).update(...args);
+        });
+        await writeCount(reference, 'comment_count', reference.collection('comments'));
+    });
+
+    test('writeCount keeps the newer count', async () => {
+        expect((await readSubmission()).comment_count).toBe(1);
+    });
+
+    test('writeCount does not write again', () => {
+        expect(reference.update).toHaveBeenCalledTimes(1);
+    });
+});
+
+test('writeCount counts again when an edit of the post overtakes its write', async () => {
+    const reference = firestore.doc('submissions/cook-1');
+    await writeChild('comments/comment-1', buildComment());
+    jest.spyOn(reference, 'update').mockImplementationOnce(async (...args) => {
+        await reference.update({reflection: 'Edited'});
+        return reference.update(...args);
     });
 
     await writeCount(reference, 'comment_count', reference.collection('comments'));
