@@ -1,6 +1,5 @@
-import {existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {type MediaObject} from '../../functions/src/media/MediaClient';
 
 /**
  * Keeps each object as one file whose name is the percent-encoded key, so no key can leave `directory`. The calls are
@@ -24,13 +23,12 @@ export class DirectoryBucket {
         rmSync(this.getPath(objectKey), {force: true});
     }
 
-    /** Returns the objects in key order. */
-    listObjects(prefix: string): MediaObject[] {
+    /** Returns the keys in order. */
+    listObjectKeys(prefix: string): string[] {
         return readdirSync(this.directory)
             .map(fileName => decodeURIComponent(fileName))
             .filter(objectKey => objectKey.startsWith(prefix))
-            .sort()
-            .map(objectKey => ({objectKey, modifiedAtMs: statSync(this.getPath(objectKey)).mtimeMs}));
+            .sort();
     }
 
     private getPath(objectKey: string): string {

@@ -25,17 +25,14 @@ export function buildErrorResponse(status: number, code: string, message: string
 
 function buildListResponse(bucket: DirectoryBucket, query: URLSearchParams): HttpResponse {
     const previousKey = query.get('continuation-token') ?? '';
-    const objects = bucket.listObjects(query.get('prefix') ?? '').filter(({objectKey}) => objectKey > previousKey);
-    const page = objects.slice(0, Number(query.get('max-keys') ?? DEFAULT_MAX_KEY_COUNT));
-    const isTruncated = page.length < objects.length;
+    const objectKeys = bucket.listObjectKeys(query.get('prefix') ?? '').filter(objectKey => objectKey > previousKey);
+    const page = objectKeys.slice(0, Number(query.get('max-keys') ?? DEFAULT_MAX_KEY_COUNT));
+    const isTruncated = page.length < objectKeys.length;
     return buildXmlResponse(200, {
         ListBucketResult: {
             IsTruncated: isTruncated,
-            NextContinuationToken: isTruncated ? page.at(-1)?.objectKey : undefined,
-            Contents: page.map(({objectKey, modifiedAtMs}) => ({
-                Key: objectKey,
-                LastModified: new Date(modifiedAtMs).toISOString(),
-            })),
+            NextContinuationToken: isTruncated ? page.at(-1) : undefined,
+            Contents: page.map(objectKey => ({Key: objectKey})),
         },
     });
 }
@@ -69,6 +66,8 @@ export async function handleS3Request(
 
     const bucket = new DirectoryBucket(join(directory, bucketName));
     switch (operation) {
+        case 'HEAD bucket':
+            return {status: 200};
         case 'GET bucket':
             return buildListResponse(bucket, url.searchParams);
         case 'GET object':

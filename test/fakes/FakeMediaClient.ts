@@ -6,20 +6,20 @@ const LIST_PAGE_SIZE = 3;
 /** An in-memory object store. Make a method fail with `jest.spyOn`. */
 export class FakeMediaClient implements MediaClient {
     readonly publicImages = new Map();
-    private readonly modifiedAtMsByKey = new Map();
+    private readonly objectKeys = new Set();
 
-    /** Stores objects as if a phone had uploaded them at `modifiedAtMs`. */
-    addObjects(objectKeys, modifiedAtMs = Date.now()) {
-        objectKeys.forEach(objectKey => this.modifiedAtMsByKey.set(objectKey, modifiedAtMs));
+    /** Stores objects as if a phone had uploaded them. */
+    addObjects(objectKeys) {
+        objectKeys.forEach(objectKey => this.objectKeys.add(objectKey));
     }
 
     /** Returns the keys in the photo bucket, sorted. */
     getObjectKeys() {
-        return [...this.modifiedAtMsByKey.keys()].sort();
+        return [...this.objectKeys].sort();
     }
 
     clear() {
-        this.modifiedAtMsByKey.clear();
+        this.objectKeys.clear();
         this.publicImages.clear();
     }
 
@@ -32,20 +32,18 @@ export class FakeMediaClient implements MediaClient {
     }
 
     async hasObject(objectKey) {
-        return this.modifiedAtMsByKey.has(objectKey);
+        return this.objectKeys.has(objectKey);
     }
 
-    async *listObjects(prefix) {
-        const objects = this.getObjectKeys()
-            .filter(objectKey => objectKey.startsWith(prefix))
-            .map(objectKey => ({objectKey, modifiedAtMs: this.modifiedAtMsByKey.get(objectKey)}));
-        while (objects.length > 0) {
-            yield objects.splice(0, LIST_PAGE_SIZE);
+    async *listObjectKeys(prefix) {
+        const objectKeys = this.getObjectKeys().filter(objectKey => objectKey.startsWith(prefix));
+        while (objectKeys.length > 0) {
+            yield objectKeys.splice(0, LIST_PAGE_SIZE);
         }
     }
 
     async deleteObject(objectKey) {
-        this.modifiedAtMsByKey.delete(objectKey);
+        this.objectKeys.delete(objectKey);
     }
 
     async putPublicImage(objectKey, jpegBytes) {

@@ -32,8 +32,8 @@ async function purgeAccount(firestore: Firestore, mediaClient: MediaClient, user
     for (const query of listDeletionQueries(firestore, userId, 'purgeAccount')) {
         await deleteQueryResults(query);
     }
-    for await (const objects of mediaClient.listObjects(getUserKeyPrefix(userId))) {
-        await Promise.all(objects.map(({objectKey}) => mediaClient.deleteObject(objectKey)));
+    for await (const objectKeys of mediaClient.listObjectKeys(getUserKeyPrefix(userId))) {
+        await Promise.all(objectKeys.map(objectKey => mediaClient.deleteObject(objectKey)));
     }
     // `recursiveDelete` on the document itself would delete it even if deleting a descendant failed.
     const accountReference = firestore.doc(`accounts/${userId}`);

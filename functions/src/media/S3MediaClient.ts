@@ -4,19 +4,20 @@ import {DateTime} from 'luxon';
 import {z} from 'zod';
 import {DOWNLOAD_URL_LIFETIME_MS, PHOTO_CONTENT_TYPE} from '../../../src/entities/photo';
 import {MINUTE_MS, SECOND_MS} from '../../../src/entities/time';
-import {type MediaClient, type MediaObject} from './MediaClient';
+import {type MediaClient} from './MediaClient';
 import {type MediaSettings} from './mediaSettings';
 
 const UPLOAD_URL_LIFETIME_MS = 10 * MINUTE_MS;
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 const LIST_PAGE_SIZE = 100;
 const RETRY_COUNT = 2;
+const ACCESS_DENIED_REMEDY = "Check MEDIA_ACCESS_KEY_ID, MEDIA_SECRET_ACCESS_KEY and the key's permissions. ";
 
 const listParser = new XMLParser({parseTagValue: false, isArray: tagName => tagName === 'Contents'});
 
 const listResponseSchema = z.object({
     ListBucketResult: z.object({
-        Contents: z.array(z.object({Key: z.string(), LastModified: z.coerce.date()})).default([]),
+        Contents: z.array(z.object({Key: z.string()})).default([]),
         NextContinuationToken: z.string().optional(),
     }),
 });
@@ -60,19 +61,18 @@ export class S3MediaClient implements MediaClient {
         return (await signer.sign()).url.toString();
     }
 
-    async hasObject(objectKey: string): Promise<boolean> {
-        const {status} = await this.sendRequest(this.getPhotoUrl(objectKey), {method: 'HEAD'}, [404]);
-        return status !== 404;
+    hasObject(objectKey: string): Promise<boolean> {
+        return this.sendObjectRequest('HEAD', objectKey);
     }
 
-    async *listObjects(prefix: string): AsyncGenerator<MediaObject[]> {
+    async *listObjectKeys(prefix: string): AsyncGenerator<string[]> {
         const {endpointUrl, photoBucket} = this.getSettings();
         const query = new URLSearchParams({'list-type': '2', 'max-keys': String(LIST_PAGE_SIZE), prefix});
         while (true) {
             const {body} = await this.sendRequest(`${endpointUrl}/${photoBucket}?${query}`, {method: 'GET'});
             const page = listResponseSchema.parse(listParser.parse(body)).ListBucketResult;
             if (page.Contents.length > 0) {
-                yield page.Contents.map(entry => ({objectKey: entry.Key, modifiedAtMs: entry.LastModified.getTime()}));
+                yield page.Contents.map(entry => entry.Key);
             }
             if (!page.NextContinuationToken) {
                 return;
@@ -82,7 +82,7 @@ export class S3MediaClient implements MediaClient {
     }
 
     async deleteObject(objectKey: string): Promise<void> {
-        await this.sendRequest(this.getPhotoUrl(objectKey), {method: 'DELETE'}, [404]);
+        await this.sendObjectRequest('DELETE', objectKey);
     }
 
     async putPublicImage(objectKey: string, jpegBytes: Uint8Array): Promise<string> {
@@ -113,6 +113,23 @@ export class S3MediaClient implements MediaClient {
         return new AwsClient({accessKeyId, secretAccessKey, region, service: 's3', retries: RETRY_COUNT});
     }
 
+    /** Resolves to false for a missing object. Rejects for a missing bucket, which has status 404 too. */
+    private async sendObjectRequest(method: 'HEAD' | 'DELETE', objectKey: string): Promise<boolean> {
+        const {status} = await this.sendRequest(this.getPhotoUrl(objectKey), {method}, [404]);
+        if (status === 404) {
+            await this.assertPhotoBucketExists();
+        }
+        return status !== 404;
+    }
+
+    private async assertPhotoBucketExists(): Promise<void> {
+        const {endpointUrl, photoBucket} = this.getSettings();
+        const {status} = await this.sendRequest(`${endpointUrl}/${photoBucket}`, {method: 'HEAD'}, [404]);
+        if (status === 404) {
+            throw new Error(`MEDIA_PHOTO_BUCKET ${photoBucket} does not exist at MEDIA_ENDPOINT_URL ${endpointUrl}`);
+        }
+    }
+
     /** Rejects after `timeoutMs`, and for an error status that is not in `allowedErrorStatuses`. */
     private async sendRequest(
         url: string,
@@ -125,7 +142,8 @@ export class S3MediaClient implements MediaClient {
         });
         const body = await response.text();
         if (!response.ok && !allowedErrorStatuses.includes(response.status)) {
-            throw new Error(`${init.method} ${url} failed with status ${response.status}: ${body}`);
+            const remedy = response.status === 403 ? ACCESS_DENIED_REMEDY : '';
+            throw new Error(`${init.method} ${url} failed with status ${response.status}: ${remedy}${body}`);
         }
         return {status: response.status, body};
     }

@@ -1,27 +1,34 @@
 import {type Firestore} from 'firebase-admin/firestore';
+import {logger} from 'firebase-functions';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
-import {parseObjectKey, PHOTO_KEY_PREFIX} from '../../../src/entities/photo';
-import {DAY_MS} from '../../../src/entities/time';
-import {deleteUnlistedObjects} from './deleteUnlistedObjects';
+import {readPages} from '../common/paging';
+import {deleteRecordedObject} from './deleteUnlistedObjects';
 import {type MediaClient} from './MediaClient';
-import {readSubmissionsByKey} from './objectAccess';
-
-/** A post that is queued for longer loses nothing: the phone keeps its files and uploads the missing ones again. */
-const ORPHAN_RETENTION_MS = 7 * DAY_MS;
+import {queryExpiredRecords} from './unlistedRecords';
 
 const SCHEDULE_OPTIONS = {schedule: '30 3 * * *', timeZone: 'Etc/UTC', timeoutSeconds: 1800};
+const CONCURRENT_DELETION_COUNT = 20;
 
-/** Deletes the uploads that are older than `ORPHAN_RETENTION_MS` and that no post lists. */
+/**
+ * Deletes the objects whose records have expired. It never lists the bucket, so an object that this database does not
+ * know is safe. A failed deletion does not stop the others, and the next run tries it again.
+ */
 export function defineDeleteOrphanedPhotos(firestore: Firestore, mediaClient: MediaClient): ScheduleFunction {
-    return onSchedule(SCHEDULE_OPTIONS, async event => {
-        const cutoffMs = Date.parse(event.scheduleTime) - ORPHAN_RETENTION_MS;
-        for await (const objects of mediaClient.listObjects(PHOTO_KEY_PREFIX)) {
-            const candidateKeys = objects
-                .filter(({objectKey, modifiedAtMs}) => modifiedAtMs < cutoffMs && parseObjectKey(objectKey) !== null)
-                .map(({objectKey}) => objectKey);
-            const submissionsByKey = await readSubmissionsByKey(firestore, candidateKeys);
-            const orphanedKeys = candidateKeys.filter(objectKey => !submissionsByKey.has(objectKey));
-            await deleteUnlistedObjects(mediaClient, orphanedKeys);
+    return onSchedule(SCHEDULE_OPTIONS, async ({scheduleTime}) => {
+        const query = queryExpiredRecords(firestore, Date.parse(scheduleTime));
+        let failureCount = 0;
+        for await (const snapshots of readPages(query, CONCURRENT_DELETION_COUNT)) {
+            await Promise.all(
+                snapshots.map(snapshot =>
+                    deleteRecordedObject(firestore, mediaClient, snapshot).catch(error => {
+                        logger.error(`Deleting object_key ${snapshot.get('object_key')} failed`, error);
+                        failureCount += 1;
+                    }),
+                ),
+            );
+        }
+        if (failureCount > 0) {
+            throw new Error(`Deleting failed for ${failureCount} of the unlisted objects`);
         }
     });
 }

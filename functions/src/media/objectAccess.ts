@@ -1,4 +1,4 @@
-import {type Firestore} from 'firebase-admin/firestore';
+import {type Firestore, type Transaction} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
 import {getObjectKeys, parseObjectKey, type PhotoLocation} from '../../../src/entities/photo';
 import {type Submission} from '../../../src/entities/submission';
@@ -8,16 +8,25 @@ import {createPreconditionError, parseSubmission} from '../submissions/precondit
 export async function readSubmissionsByKey(
     firestore: Firestore,
     objectKeys: string[],
+    reader: Pick<Firestore, 'getAll'> = firestore,
 ): Promise<Map<string, Submission>> {
     const cookIds = new Set(objectKeys.flatMap(objectKey => parseObjectKey(objectKey)?.cook_id ?? []));
     if (cookIds.size === 0) {
         return new Map();
     }
-    const snapshots = await firestore.getAll(...[...cookIds].map(cookId => firestore.doc(`submissions/${cookId}`)));
+    const snapshots = await reader.getAll(...[...cookIds].map(cookId => firestore.doc(`submissions/${cookId}`)));
     const submissions = snapshots.flatMap(snapshot => parseSubmission(snapshot) ?? []);
     return new Map(
         submissions.flatMap(submission => getObjectKeys(submission.photos).map(objectKey => [objectKey, submission])),
     );
+}
+
+export async function isObjectListed(
+    firestore: Firestore,
+    transaction: Transaction,
+    objectKey: string,
+): Promise<boolean> {
+    return (await readSubmissionsByKey(firestore, [objectKey], transaction)).has(objectKey);
 }
 
 /** Returns the location of `objectKey` if `userId` may upload or delete it: it is theirs and no post lists it. */

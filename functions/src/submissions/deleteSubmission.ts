@@ -5,6 +5,7 @@ import {deleteSubmissionRequestSchema, type Submission} from '../../../src/entit
 import {type Callable, defineCallable} from '../common/callable';
 import {deleteUnlistedObjects} from '../media/deleteUnlistedObjects';
 import {type MediaClient} from '../media/MediaClient';
+import {recordUnlistedKeys} from '../media/unlistedRecords';
 import {getHiddenMarkerReference} from './hiddenMarker';
 import {
     addTombstone,
@@ -52,9 +53,10 @@ export async function deleteSubmissionData(
             transaction.set(getHiddenMarkerReference(firestore, user_id, id), {created_at: Timestamp.now()});
         }
         transaction.delete(state.reference);
+        recordUnlistedKeys(firestore, transaction, getObjectKeys(photos), {retentionMs: 0});
         updateLog(state, {last_change: null, deleted_revision: revision});
     });
-    await deleteUnlistedObjects(mediaClient, getObjectKeys(photos));
+    await deleteUnlistedObjects(firestore, mediaClient, getObjectKeys(photos));
 }
 
 /** Deletes the caller's submission. A missing one is not an error, so the request can be repeated. */

@@ -9,6 +9,7 @@ import {
 } from '../../../src/entities/submission';
 import {type Callable, defineCallable, parseActiveAccount} from '../common/callable';
 import {type MediaClient} from '../media/MediaClient';
+import {restoreListedPhotos} from '../media/photoListing';
 import {deleteCommentsAndReactions, deleteSubmissionData, makeSubmissionPrivate} from './deleteSubmission';
 import {addTombstone, getLastChangeOfDraft, readSubmissionState, type SubmissionState, updateLog} from './revisions';
 
@@ -40,7 +41,7 @@ function getRestoredFields(submission: Submission, previousSubmission: Submissio
     };
 }
 
-async function undoDraft(state: SubmissionState, draftId: string): Promise<UndoResult> {
+async function undoDraft(state: SubmissionState, mediaClient: MediaClient, draftId: string): Promise<UndoResult> {
     const {transaction, reference, submission, log} = state;
     const lastChange = getLastChangeOfDraft(state, draftId);
     const {[draftId]: appliedSequenceNumber, ...otherSequenceNumbers} = log.sequence_numbers_by_draft_id;
@@ -60,7 +61,11 @@ async function undoDraft(state: SubmissionState, draftId: string): Promise<UndoR
     const accountSnapshot = await transaction.get(reference.firestore.doc(`accounts/${submission.user_id}`));
     // A later revision is the server's own. It may have removed a group, which must not come back.
     const {group_ids} = submission.revision === lastChange.revision ? parseActiveAccount(accountSnapshot) : submission;
-    const fields = getRestoredFields(submission, lastChange.previous_submission, group_ids);
+    const photos = await restoreListedPhotos(reference.firestore, transaction, mediaClient, {
+        before: submission.photos,
+        after: lastChange.previous_submission.photos,
+    });
+    const fields = getRestoredFields(submission, {...lastChange.previous_submission, photos}, group_ids);
     transaction.update(reference, {...fields});
     updateLog(state, {...logChanges, last_change: null});
     const undoesFirstShare = submission.shared_at !== null && lastChange.previous_submission.shared_at === null;
@@ -78,7 +83,7 @@ async function undoDraft(state: SubmissionState, draftId: string): Promise<UndoR
 export function defineDiscardDraft(firestore: Firestore, mediaClient: MediaClient): Callable<DiscardDraftResult> {
     return defineCallable(firestore, discardDraftRequestSchema, async ({id: userId}, {submission_id, draft_id}) => {
         const {pendingDeletion, ...result} = await firestore.runTransaction(async transaction =>
-            undoDraft(await readSubmissionState(firestore, transaction, userId, submission_id), draft_id),
+            undoDraft(await readSubmissionState(firestore, transaction, userId, submission_id), mediaClient, draft_id),
         );
         if (pendingDeletion === 'submission' && result.submission !== null) {
             await deleteSubmissionData(firestore, mediaClient, result.submission);

@@ -5,7 +5,6 @@ import {type CompletedCook, cookSchema, isCompletedCook} from '../../../src/enti
 import {parseDocument} from '../../../src/entities/document';
 import {parseObjectKey} from '../../../src/entities/photo';
 import {type Submission, type SubmissionErrorDetails, submissionSchema} from '../../../src/entities/submission';
-import {type MediaClient} from '../media/MediaClient';
 
 export function createPreconditionError(message: string, details: SubmissionErrorDetails): HttpsError {
     return new HttpsError('failed-precondition', message, details);
@@ -56,16 +55,5 @@ export function assertKeysBelongToCook(objectKeys: string[], userId: string, coo
                 `object_key ${objectKey} does not belong to user_id ${userId} and cook_id ${cookId}`,
             );
         }
-    }
-}
-
-export async function assertObjectsUploaded(mediaClient: MediaClient, objectKeys: string[]): Promise<void> {
-    const isUploadedByIndex = await Promise.all(objectKeys.map(objectKey => mediaClient.hasObject(objectKey)));
-    const missingKeys = objectKeys.filter((_, index) => !isUploadedByIndex[index]);
-    if (missingKeys.length > 0) {
-        throw createPreconditionError(`object_keys ${missingKeys} are not uploaded`, {
-            reason: 'missing_photos',
-            object_keys: missingKeys,
-        });
     }
 }

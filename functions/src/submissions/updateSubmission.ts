@@ -15,12 +15,8 @@ import {
 } from '../../../src/entities/submission';
 import {type Callable, defineCallable, parseActiveAccount} from '../common/callable';
 import {type MediaClient} from '../media/MediaClient';
-import {
-    assertGroupMember,
-    assertKeysBelongToCook,
-    assertObjectsUploaded,
-    createPreconditionError,
-} from './preconditions';
+import {changeListedPhotos} from '../media/photoListing';
+import {assertGroupMember, assertKeysBelongToCook, createPreconditionError} from './preconditions';
 import {
     assertCurrentRevision,
     assertNotDiscarded,
@@ -78,11 +74,6 @@ function getTimeFields(submission: Submission, content: SubmissionContent): Reco
     return content.visibility === 'private' ? {} : {created_at: now, shared_at: now};
 }
 
-function subtractObjectKeys(content: SubmissionContent, excludedContent: SubmissionContent): string[] {
-    const excludedKeys = getObjectKeys(excludedContent.photos);
-    return getObjectKeys(content.photos).filter(objectKey => !excludedKeys.includes(objectKey));
-}
-
 /**
  * Gives an existing submission `content`. Content that it already has is accepted from any revision, and not written.
  * The objects of a removed photo are left to `deleteOrphanedPhotos`, because `discardDraft` can list them again.
@@ -105,11 +96,11 @@ export async function replaceContent(
     assertCurrentRevision(state, baseRevision, draftId);
     assertSharedPhotosUnchanged(getSubmissionBeforeDraft(state, draftId), content);
 
-    const accountSnapshot = await transaction.get(reference.firestore.doc(`accounts/${submission.user_id}`));
-    const addedKeys = subtractObjectKeys(content, submission);
+    const {firestore} = reference;
+    const accountSnapshot = await transaction.get(firestore.doc(`accounts/${submission.user_id}`));
     assertGroupMember(parseActiveAccount(accountSnapshot), contentFields.group_ids);
-    assertKeysBelongToCook(addedKeys, submission.user_id, submission.id);
-    await assertObjectsUploaded(mediaClient, addedKeys);
+    assertKeysBelongToCook(getObjectKeys(content.photos), submission.user_id, submission.id);
+    await changeListedPhotos(firestore, transaction, mediaClient, {before: submission.photos, after: content.photos});
 
     const fields = {...contentFields, ...getTimeFields(submission, content), revision: submission.revision + 1};
     transaction.update(reference, fields);

@@ -25,7 +25,7 @@ async function downloadContent(url) {
 
 async function listPages(keyPrefix) {
     const pages = [];
-    for await (const page of client.listObjects(keyPrefix)) {
+    for await (const page of client.listObjectKeys(keyPrefix)) {
         pages.push(page);
     }
     return pages;
@@ -58,22 +58,30 @@ test('deleteObject resolves for a missing object', async () => {
     await expect(client.deleteObject(objectKey)).resolves.toBeUndefined();
 });
 
+test.each(['hasObject', 'deleteObject'])('%s rejects and names a missing bucket', async methodName => {
+    const otherClient = new S3MediaClient(() => ({...settings, photoBucket: 'missing-bucket'}));
+
+    await expect(otherClient[methodName](objectKey)).rejects.toThrow(
+        'MEDIA_PHOTO_BUCKET missing-bucket does not exist',
+    );
+});
+
 test('hasObject rejects when the secret key is wrong', async () => {
     const otherClient = new S3MediaClient(() => ({...settings, secretAccessKey: 'wrong-key'}));
 
     await expect(otherClient.hasObject(objectKey)).rejects.toThrow('failed with status 403');
 });
 
-test('listObjects yields all 101 objects while each page is being deleted', async () => {
+test('listObjectKeys yields all 101 objects while each page is being deleted', async () => {
     // Sequential, because a new SeaweedFS server fails concurrent uploads until it has created its first volume.
     for (let index = 0; index < 101; index++) {
         await uploadObject(`${prefix}cook-1/photo-${index}.jpg`);
     }
 
     const pageSizes = [];
-    for await (const page of client.listObjects(prefix)) {
+    for await (const page of client.listObjectKeys(prefix)) {
         pageSizes.push(page.length);
-        await Promise.all(page.map(object => client.deleteObject(object.objectKey)));
+        await Promise.all(page.map(key => client.deleteObject(key)));
     }
 
     expect(pageSizes).toEqual([100, 1]);
@@ -116,11 +124,11 @@ describe('an uploaded photo', () => {
         expect(await client.hasObject(objectKey)).toBe(false);
     });
 
-    test('listObjects yields its key and its modification time', async () => {
-        expect(await listPages(prefix)).toEqual([[{objectKey, modifiedAtMs: expect.closeTo(Date.now(), -6)}]]);
+    test('listObjectKeys yields its key', async () => {
+        expect(await listPages(prefix)).toEqual([[objectKey]]);
     });
 
-    test('listObjects yields no page for another prefix', async () => {
+    test('listObjectKeys yields no page for another prefix', async () => {
         expect(await listPages(`${prefix}cook-2/`)).toEqual([]);
     });
 });

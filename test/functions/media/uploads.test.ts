@@ -1,13 +1,11 @@
 import {defineCreateUploadUrl} from '../../../functions/src/media/createUploadUrl';
 import {defineDeleteMediaObject} from '../../../functions/src/media/deleteMediaObject';
-import {defineDeleteOrphanedPhotos} from '../../../functions/src/media/deleteOrphanedPhotos';
 import {invokeCallable} from '../../support/serverContext';
 import {setUpSubmissionContext} from '../submissions/submissionContext';
 
 const {firestore, mediaClient, storeSubmission} = setUpSubmissionContext();
 const createUploadUrl = defineCreateUploadUrl(firestore, mediaClient);
 const deleteMediaObject = defineDeleteMediaObject(firestore, mediaClient);
-const deleteOrphanedPhotos = defineDeleteOrphanedPhotos(firestore, mediaClient);
 const LISTED_KEYS = ['users/user-1/cook-1/photo-1.jpg', 'users/user-1/cook-1/photo-1.thumbnail.jpg'];
 const UNLISTED_KEY = 'users/user-1/cook-1/photo-2.jpg';
 
@@ -48,21 +46,4 @@ test('deleteMediaObject deletes an upload that no post lists', async () => {
     await invokeCallable(deleteMediaObject, 'user-1', {object_key: UNLISTED_KEY});
 
     expect(mediaClient.getObjectKeys()).toEqual(LISTED_KEYS);
-});
-
-test('deleteOrphanedPhotos deletes the old uploads that no post lists, on every page', async () => {
-    const keysWithoutPost = ['a', 'b', 'c', 'd'].map(photoId => `users/user-2/cook-2/${photoId}.jpg`);
-    mediaClient.addObjects([UNLISTED_KEY, ...keysWithoutPost], Date.parse('2027-02-01T00:00Z'));
-
-    await deleteOrphanedPhotos.run({scheduleTime: '2027-02-08T00:01Z'});
-
-    expect(mediaClient.getObjectKeys()).toEqual(LISTED_KEYS);
-});
-
-test('deleteOrphanedPhotos keeps an upload that is under 7 days old', async () => {
-    mediaClient.addObjects([UNLISTED_KEY], Date.parse('2027-02-01T00:00Z'));
-
-    await deleteOrphanedPhotos.run({scheduleTime: '2027-02-07T23:59Z'});
-
-    expect(await mediaClient.hasObject(UNLISTED_KEY)).toBe(true);
 });

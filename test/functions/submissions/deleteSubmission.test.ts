@@ -5,7 +5,7 @@ import {invokeCallable} from '../../support/serverContext';
 import {buildCreateSubmissionRequest} from '../../support/submissionBuilders';
 import {setUpSubmissionContext} from './submissionContext';
 
-jest.mock('firebase-functions/logger');
+jest.mock('firebase-functions', () => ({logger: {error: jest.fn()}}));
 
 const context = setUpSubmissionContext();
 const {firestore, mediaClient, readSubmission} = context;

@@ -32,7 +32,7 @@ export function setUpSubmissionContext() {
     /** Stores `buildSubmission(overrides)` and its photos. */
     function storeSubmission(overrides) {
         const submission = buildSubmission(overrides);
-        mediaClient.addObjects(getObjectKeys(submission.photos), submission.created_at);
+        mediaClient.addObjects(getObjectKeys(submission.photos));
         return context.writeDocuments({[`submissions/${submission.id}`]: getDocumentFields(submission)});
     }
 
