@@ -9,7 +9,8 @@ export function connectToFirestore(): Firestore {
     }
     // Without this, the SDK probes the cloud metadata address for credentials.
     process.env.METADATA_SERVER_DETECTION ??= 'none';
-    return getFirestore(initializeApp({projectId}));
+    // The app has a name because importing the functions creates the default one.
+    return getFirestore(initializeApp({projectId}, 'staff'));
 }
 
 /** Runs `main`. If it rejects, prints the message without a stack trace and sets the exit code to 1. */
