@@ -10,19 +10,19 @@ import {updateDeviceSettings} from './deviceSettings';
 import {getElement} from './dom';
 import {appLifecycle} from './fakes/appLifecycle';
 import {clipboard} from './fakes/clipboard';
+import {DateTimePicker} from './fakes/DateTimePicker';
 import {dialogs} from './fakes/dialogs';
 import {loadFileStore} from './fakes/fileStore';
 import {googleSignIn} from './fakes/googleSignIn';
 import {imageResizer} from './fakes/imageResizer';
-import {keepAwake} from './fakes/keepAwake';
 import {incomingUrls, links} from './fakes/links';
 import {networkMonitor} from './fakes/networkMonitor';
 import {Pager} from './fakes/Pager';
 import {permissions} from './fakes/permissions';
 import {photoPicker} from './fakes/photoPicker';
 import {createPushService} from './fakes/pushService';
+import {keepAwake, timerSound, vibration} from './fakes/sharedResources';
 import {sharing} from './fakes/sharing';
-import {vibration} from './fakes/vibration';
 import {installLargeText} from './largeText';
 import {createPreviewNavigator} from './navigator/previewNavigator';
 import {installOfflineMode} from './offlineMode';
@@ -50,7 +50,11 @@ loadFileStore().then(fileStore =>
     startApp({
         appLifecycle,
         clipboard,
+        clockSettings: {
+            uses24HourClock: () => !new Intl.DateTimeFormat([], {hour: 'numeric'}).resolvedOptions().hour12,
+        },
         config: {...DEV_APP_SETTINGS, appVersion: version},
+        DateTimePicker,
         dialogs,
         fileStore,
         firebase,
@@ -66,6 +70,7 @@ loadFileStore().then(fileStore =>
         pushService: createPushService(permissions),
         sharing,
         storage: localStorage,
+        timerSound,
         vibration,
     }),
 );

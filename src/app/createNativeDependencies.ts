@@ -3,9 +3,11 @@ import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-kee
 import {type FirebaseOptions, initializeApp} from 'firebase/app';
 import {Share} from 'react-native';
 import {getBuildNumber, getVersion} from 'react-native-device-info';
+import {uses24HourClock} from 'react-native-localize';
 import {createNativeNavigator} from '../navigation/nativeNavigator';
 import {type GoogleSignIn} from '../platform/googleSignIn';
 import {appLifecycle} from '../platform/native/appLifecycle';
+import {DateTimePicker} from '../platform/native/DateTimePicker';
 import {dialogs} from '../platform/native/dialogs';
 import {fileStore} from '../platform/native/fileStore';
 import {imageResizer} from '../platform/native/imageResizer';
@@ -16,7 +18,9 @@ import {permissions} from '../platform/native/permissions';
 import {photoPicker} from '../platform/native/photoPicker';
 import {createPushService} from '../platform/native/pushService';
 import {createAppStorage, createCredentialStorage} from '../platform/native/storage';
+import {timerSound} from '../platform/native/timerSound';
 import {vibration} from '../platform/native/vibration';
+import {createSharedResource} from '../platform/sharedResource';
 import {createAuthPersistence} from '../services/authPersistence';
 import {type Dependencies} from '../services/dependencies';
 import {createFirebaseClient} from '../services/firebase';
@@ -38,7 +42,9 @@ export function createNativeDependencies({
     return {
         appLifecycle,
         clipboard: {copyText: text => NativeClipboard.setString(text)},
+        clockSettings: {uses24HourClock},
         config: {appDownloadUrl, appVersion: `${getVersion()} (${getBuildNumber()})`, contactEmail},
+        DateTimePicker,
         dialogs,
         fileStore,
         firebase: createFirebaseClient(
@@ -47,7 +53,7 @@ export function createNativeDependencies({
         ),
         googleSignIn,
         imageResizer,
-        keepAwake: {setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake())},
+        keepAwake: createSharedResource(isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake())),
         links,
         navigator: createNativeNavigator(),
         networkMonitor,
@@ -61,6 +67,7 @@ export function createNativeDependencies({
             },
         },
         storage: createAppStorage(),
+        timerSound,
         vibration,
     };
 }

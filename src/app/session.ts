@@ -1,5 +1,6 @@
 import {type Unsubscribe} from '../platform/subscription';
 import {startAlertAccessMonitor} from '../store/alerts/alertAccess';
+import {startNotificationSync} from '../store/alerts/notificationSync';
 import {startPermissionOffer} from '../store/alerts/permissionOffer';
 import {api} from '../store/api';
 import {startCalendarSync} from '../store/calendar/calendarSync';
@@ -20,8 +21,8 @@ import {subscribeToCondition} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
 import {startPresencePublisher} from '../store/presence/presencePublisher';
 import {startReactionExpiry} from '../store/reactions/reactionExpiry';
-import {startTimerEndDetection, startTimerVibration} from '../store/timers/timerMonitor';
-import {startTimerNotifications} from '../store/timers/timerNotifications';
+import {startTimerAlarm} from '../store/timers/timerAlarm';
+import {startTimerEndDetection} from '../store/timers/timerMonitor';
 import {type AppStore, type SessionContext, type SessionEffect} from '../store/types';
 import {selectHasProfile} from '../store/user/userSlice';
 import {startUserSync} from '../store/user/userSync';
@@ -34,8 +35,8 @@ const CORE_EFFECTS: SessionEffect[] = [
     startUserSync,
     startAlertAccessMonitor,
     startTimerEndDetection,
-    startTimerVibration,
-    startTimerNotifications,
+    startTimerAlarm,
+    startNotificationSync,
     startPermissionOffer,
     startNotificationRouting,
     startPhotoFileCleanup,

@@ -4,6 +4,9 @@ import {MINUTE_MS, SECOND_MS} from './time';
 export const MAX_RUNNING_TIMERS = 10;
 export const TIMER_EXTENSION_MS = MINUTE_MS;
 
+/** An unanswered alert repeats at these times after the timer's end. */
+export const ALERT_REPEAT_DELAYS_MS = [30 * SECOND_MS, MINUTE_MS, 3 * MINUTE_MS];
+
 /** A timer that has not started. It is not stored. */
 export interface TimerDefinition {
     id: string;

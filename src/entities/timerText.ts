@@ -1,5 +1,6 @@
 import {DateTime, Duration} from 'luxon';
 import {MAX_TIMER_SECONDS} from './challenge';
+import {formatClockTime} from './clockTime';
 import {formatDuration} from './duration';
 import {formatCount} from './text';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from './time';
@@ -16,14 +17,9 @@ export function formatCountdown(remainingMs: number): string {
     return Duration.fromMillis(roundedMs).toFormat(roundedMs < HOUR_MS ? 'm:ss' : 'h:mm:ss');
 }
 
-/** Returns the local time as "9:48" or "21:05". */
-export function formatClockTime(timeMs: number): string {
-    return DateTime.fromMillis(timeMs).toFormat('H:mm');
-}
-
-function formatEndTime(endsAtMs: number, nowMs: number): string {
+function formatEndTime(endsAtMs: number, nowMs: number, is24HourClock: boolean): string {
     const isToday = DateTime.fromMillis(endsAtMs).hasSame(DateTime.fromMillis(nowMs), 'day');
-    return `Ends ${isToday ? 'at' : 'tomorrow'} ${formatClockTime(endsAtMs)}`;
+    return `Ends ${isToday ? 'at' : 'tomorrow'} ${formatClockTime(endsAtMs, is24HourClock)}`;
 }
 
 function formatTimeSinceEnd(elapsedMs: number): string {
@@ -36,13 +32,13 @@ function formatTimeSinceEnd(elapsedMs: number): string {
     return `Ended ${formatCount(Math.floor(elapsedMs / DAY_MS), 'day')} ago`;
 }
 
-/** Returns "Ends at 9:48", "Ends tomorrow 9:00", "Paused" or "Ended 4 min ago". */
-export function formatTimerStatus(timer: Timer, nowMs: number): string {
+/** Returns "Ends at 9:48 pm", "Ends tomorrow 9:00 am", "Paused" or "Ended 4 min ago". */
+export function formatTimerStatus(timer: Timer, nowMs: number, is24HourClock: boolean): string {
     if (timer.status === 'paused') {
         return 'Paused';
     }
     return getRemainingMs(timer, nowMs) > 0
-        ? formatEndTime(timer.ends_at_ms, nowMs)
+        ? formatEndTime(timer.ends_at_ms, nowMs, is24HourClock)
         : formatTimeSinceEnd(nowMs - timer.ends_at_ms);
 }
 

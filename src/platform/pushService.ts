@@ -1,5 +1,8 @@
 import {type Unsubscribe} from './subscription';
 
+/** Notifee throws for a past timestamp, and iOS never fires a trigger whose second has begun. */
+export const MIN_TRIGGER_DELAY_MS = 2000;
+
 /** Fixes a notification's sound, urgency and buttons. */
 export type NotificationChannel = 'timer_alerts' | 'timer_countdowns' | 'reminders' | 'social';
 
@@ -22,8 +25,8 @@ export interface LocalNotification extends NotificationPayload {
 }
 
 export interface ListedNotification extends NotificationPayload {
-    /** True while it waits for an inexact alarm, which can fire many minutes late. */
-    hasPendingInexactAlarm: boolean;
+    /** False once it is displayed. */
+    isPending: boolean;
 }
 
 export interface NotificationResponse {
@@ -35,13 +38,15 @@ export interface NotificationResponse {
 export type ResponseListener = (response: NotificationResponse) => Promise<void> | void;
 
 export interface PushService {
+    /** True on iOS, where the silent switch mutes a timer's alert. Android plays it at the alarm volume. */
+    isMutedBySilentMode: boolean;
     /** Resolves to the device's token for remote messages, or null when no push vendor is configured. */
     register(): Promise<string | null>;
     /** Stops delivery to this device, and removes every scheduled and displayed notification. */
     unregister(): Promise<void>;
     /** Calls `listener` with each notification that is delivered while the app runs. */
     onMessage(listener: (notification: NotificationPayload) => void): Unsubscribe;
-    /** Replaces any notification with the same id. One whose `firesAtMs` has passed is shown at once. */
+    /** Replaces any notification with the same id. One that is due within `MIN_TRIGGER_DELAY_MS` is shown at once. */
     scheduleNotification(notification: LocalNotification): Promise<void>;
     /** Removes the notification, whether it is scheduled or displayed. */
     cancelNotification(id: string): Promise<void>;

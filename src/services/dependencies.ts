@@ -4,20 +4,21 @@ import {type Router} from '../navigation/router';
 import {type AppConfig} from '../platform/appConfig';
 import {type AppLifecycle} from '../platform/appLifecycle';
 import {type Clipboard} from '../platform/clipboard';
+import {type ClockSettings} from '../platform/clockSettings';
+import {type DateTimePickerProps} from '../platform/dateTimePicker';
 import {type Dialogs} from '../platform/dialogs';
 import {type FileStore} from '../platform/fileStore';
 import {type GoogleSignIn} from '../platform/googleSignIn';
 import {type ImageResizer} from '../platform/imageResizer';
-import {type KeepAwake} from '../platform/keepAwake';
 import {type Links} from '../platform/links';
 import {type NetworkMonitor} from '../platform/networkMonitor';
 import {type PagerProps} from '../platform/pager';
 import {type Permissions} from '../platform/permissions';
 import {type PhotoPicker} from '../platform/photoPicker';
 import {type PushService} from '../platform/pushService';
+import {type SharedResource} from '../platform/sharedResource';
 import {type Sharing} from '../platform/sharing';
 import {type KeyValueStorage} from '../platform/storage';
-import {type Vibration} from '../platform/vibration';
 import {type FirebaseClient} from './firebase';
 import {type MediaStore} from './mediaStore';
 
@@ -25,13 +26,16 @@ import {type MediaStore} from './mediaStore';
 export interface Dependencies {
     appLifecycle: AppLifecycle;
     clipboard: Clipboard;
+    clockSettings: ClockSettings;
     config: AppConfig;
+    DateTimePicker: ComponentType<DateTimePickerProps>;
     dialogs: Dialogs;
     fileStore: FileStore;
     firebase: FirebaseClient;
     googleSignIn: GoogleSignIn;
     imageResizer: ImageResizer;
-    keepAwake: KeepAwake;
+    /** Keeps the display on. */
+    keepAwake: SharedResource;
     links: Links;
     navigator: Navigator;
     networkMonitor: NetworkMonitor;
@@ -41,7 +45,10 @@ export interface Dependencies {
     pushService: PushService;
     sharing: Sharing;
     storage: KeyValueStorage;
-    vibration: Vibration;
+    /** Loops the timer's sound, in silent mode too. */
+    timerSound: SharedResource;
+    /** Repeats an alarm pattern. */
+    vibration: SharedResource;
 }
 
 /** `Dependencies` and what `startApp` builds on them. */

@@ -7,6 +7,7 @@ import {createEmitter} from '../../src/platform/subscription';
 export class FakePushService {
     token = 'push-token-1';
     isRegistered = false;
+    isMutedBySilentMode = false;
     hasExactAlarms = true;
     /** The time by which an inexact alarm fires late. */
     inexactDelayMs = 60_000;
@@ -57,8 +58,8 @@ export class FakePushService {
     };
 
     listNotifications = async () => [
-        ...this.getScheduled().map(notification => ({...notification, hasPendingInexactAlarm: !notification.isExact})),
-        ...this.getDisplayed().map(notification => ({...notification, hasPendingInexactAlarm: false})),
+        ...this.getScheduled().map(notification => ({...notification, isPending: true})),
+        ...this.getDisplayed().map(notification => ({...notification, isPending: false})),
     ];
 
     subscribeToResponses = listener => {

@@ -35,10 +35,20 @@ test("a tap on the system's alert opens the timer's step", async () => {
     await launchWithFryTimer();
     await lockPhone(phone, 5);
 
-    await act(() => phone.pushService.emitResponse('open', phone.pushService.getDisplayed('timer_alerts')[0]));
+    await act(() => phone.pushService.emitResponse('open', phone.pushService.getDeliveries('timer_alerts')[0]));
     await flushUpdates();
 
     expect(getScreen().getByText('Fry until blistered.')).toBeOnTheScreen();
+});
+
+test("a timer's end time follows a change to the 12-hour clock", async () => {
+    await launchWithTimers([buildRunningTimer()], phone);
+    await pressButton('Resume cooking');
+
+    phone.clockSettings.uses24HourClock.mockReturnValue(false);
+    await lockPhone(phone, 1);
+
+    expect(getScreen().getByText('Ends at 9:01 pm')).toBeOnTheScreen();
 });
 
 test("signing out removes a timer's notifications", async () => {
@@ -73,6 +83,14 @@ describe('with the notification permission denied', () => {
         await pressButton(/Notifications are off/);
 
         expect(phone.permissions.openSettings).toHaveBeenCalledTimes(1);
+    });
+
+    test('the display stays on after leaving Cook Mode', async () => {
+        await pressButton('Resume cooking');
+
+        await pressBarButton('Back');
+
+        expect(phone.keepAwake.setEnabled.mock.calls).toEqual([[true]]);
     });
 
     describe('a timer that ends on another tab', () => {

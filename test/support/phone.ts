@@ -5,8 +5,10 @@ import {DEV_APP_SETTINGS} from '../../dev/appSettings';
 import {TEST_PORTS} from '../../dev/backend';
 import {connectEmulators, EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
 import {buildGoogleIdToken} from '../../dev/testLogins/testLogins';
+import {createSharedResource} from '../../src/platform/sharedResource';
 import {createFirebaseClient} from '../../src/services/firebase';
 import {FakeAppLifecycle} from '../fakes/FakeAppLifecycle';
+import {FakeDateTimePicker} from '../fakes/FakeDateTimePicker';
 import {FakeFileStore} from '../fakes/FakeFileStore';
 import {FakeImageResizer} from '../fakes/FakeImageResizer';
 import {FakeLinks} from '../fakes/FakeLinks';
@@ -18,6 +20,11 @@ import {FakePushService} from '../fakes/FakePushService';
 import {FakeStorage} from '../fakes/FakeStorage';
 import {registerCleanup} from './cleanup';
 
+function createFakeResource() {
+    const setEnabled = jest.fn();
+    return {...createSharedResource(setEnabled), setEnabled};
+}
+
 /** Returns the fakes of one device. They outlast the app's process, so a test can kill and relaunch the app. */
 export function createPhone() {
     const networkMonitor = new FakeNetwork();
@@ -27,12 +34,14 @@ export function createPhone() {
     return {
         appLifecycle: new FakeAppLifecycle(),
         clipboard: {copyText: jest.fn()},
+        clockSettings: {uses24HourClock: jest.fn(() => true)},
         config: {...DEV_APP_SETTINGS, appVersion: '1.0.0 (1)'},
+        DateTimePicker: FakeDateTimePicker,
         dialogs: {requestConfirmation: jest.fn(async () => true), showMessage: jest.fn(async () => {})},
         fileStore: new FakeFileStore(temporaryFiles, networkMonitor),
         googleSignIn: {requestIdToken: jest.fn(async () => buildGoogleIdToken(randomUUID()))},
         imageResizer: new FakeImageResizer(temporaryFiles),
-        keepAwake: {setEnabled: jest.fn()},
+        keepAwake: createFakeResource(),
         links: new FakeLinks(),
         networkMonitor,
         Pager: FakePager,
@@ -41,7 +50,8 @@ export function createPhone() {
         pushService: new FakePushService(permissions),
         sharing: {shareText: jest.fn(async () => {})},
         storage: new FakeStorage(),
-        vibration: {setEnabled: jest.fn()},
+        timerSound: createFakeResource(),
+        vibration: createFakeResource(),
     };
 }
 

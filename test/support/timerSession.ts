@@ -1,11 +1,12 @@
 import {setImmediate} from 'node:timers/promises';
 import {combineUnsubscribes} from '../../src/platform/subscription';
 import {startAlertAccessMonitor} from '../../src/store/alerts/alertAccess';
+import {startNotificationSync} from '../../src/store/alerts/notificationSync';
 import {connectionChanged} from '../../src/store/connection/connectionSlice';
 import {createStore} from '../../src/store/createStore';
 import {startPersistence} from '../../src/store/persistence';
-import {startTimerEndDetection, startTimerVibration} from '../../src/store/timers/timerMonitor';
-import {startTimerNotifications} from '../../src/store/timers/timerNotifications';
+import {startTimerAlarm} from '../../src/store/timers/timerAlarm';
+import {startTimerEndDetection} from '../../src/store/timers/timerMonitor';
 import {selectTimers} from '../../src/store/timers/timersSlice';
 import {registerCleanup} from './cleanup';
 import {createPhone} from './phone';
@@ -14,14 +15,15 @@ const EFFECTS = [
     startPersistence,
     startAlertAccessMonitor,
     startTimerEndDetection,
-    startTimerVibration,
-    startTimerNotifications,
+    startTimerAlarm,
+    startNotificationSync,
 ];
 
 /** Runs a store with the timers' effects and no screens. Each method resolves once the reconciliation has finished. */
 export async function startTimerSession(phone = createPhone(), userId = 'user-1') {
     const context = {...phone, userId};
     const store = createStore(context);
+    store.dispatch(connectionChanged({isForeground: phone.appLifecycle.isForeground()}));
     const kill = combineUnsubscribes(...EFFECTS.map(startEffect => startEffect(store, context)));
     registerCleanup(kill);
     await setImmediate();

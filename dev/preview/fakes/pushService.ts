@@ -1,44 +1,69 @@
 import {type Permissions} from '../../../src/platform/permissions';
-import {type LocalNotification, type NotificationResponse, type PushService} from '../../../src/platform/pushService';
+import {
+    type ListedNotification,
+    type LocalNotification,
+    type NotificationResponse,
+    type PushService,
+} from '../../../src/platform/pushService';
 import {createEmitter} from '../../../src/platform/subscription';
 
-interface Entry {
-    notification: LocalNotification;
-    timeoutId: ReturnType<typeof setTimeout>;
-    browserNotification?: Notification;
+type StoredNotification = LocalNotification & ListedNotification;
+
+const STORAGE_KEY = 'preview_notifications';
+const POLL_INTERVAL_MS = 250;
+
+function loadNotifications(): StoredNotification[] {
+    return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '[]');
 }
 
-/** Shows notifications through the browser while the page is open. They have no buttons and no countdown. */
+/** Removes the notification with `id` when `replacement` is null. */
+function replaceNotification(id: string, replacement: StoredNotification | null): void {
+    const otherNotifications = loadNotifications().filter(notification => notification.id !== id);
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(otherNotifications.concat(replacement ?? [])));
+}
+
+/**
+ * Shows notifications through the browser while the page is open, with no buttons and no countdown. They are kept in
+ * localStorage, so they outlast a reload as a phone's outlast the app's process.
+ */
 export function createPushService(permissions: Permissions): PushService {
-    const entries = new Map<string, Entry>();
+    const browserNotificationsById = new Map<string, Notification>();
     const messages = createEmitter<LocalNotification>();
     const responses = createEmitter<NotificationResponse>();
 
-    async function deliverNotification(entry: Entry): Promise<void> {
-        const {notification} = entry;
+    async function deliverNotification(notification: LocalNotification): Promise<void> {
+        const {id, title, body, channel} = notification;
         if ((await permissions.checkPermission('notifications')) !== 'granted') {
+            removeNotification(id);
             return;
         }
-        messages.emit(notification);
-        entry.browserNotification = new Notification(notification.title, {
-            body: notification.body,
-            requireInteraction: notification.channel === 'timer_alerts',
-        });
-        entry.browserNotification.onclick = () => {
+        replaceNotification(id, {...notification, isPending: false});
+        const browserNotification = new Notification(title, {body, requireInteraction: channel === 'timer_alerts'});
+        browserNotification.onclick = () => {
             window.focus();
             responses.emit({action: 'open', notification});
         };
+        browserNotificationsById.set(id, browserNotification);
+        messages.emit(notification);
     }
 
-    function removeEntry(id: string): void {
-        clearTimeout(entries.get(id)?.timeoutId);
-        entries.get(id)?.browserNotification?.close();
-        entries.delete(id);
+    function deliverDueNotifications(): void {
+        loadNotifications()
+            .filter(({isPending, firesAtMs}) => isPending && (firesAtMs === null || firesAtMs <= Date.now()))
+            .forEach(deliverNotification);
     }
 
+    function removeNotification(id: string): void {
+        replaceNotification(id, null);
+        browserNotificationsById.get(id)?.close();
+        browserNotificationsById.delete(id);
+    }
+
+    setInterval(deliverDueNotifications, POLL_INTERVAL_MS);
     return {
+        isMutedBySilentMode: false,
         register: async () => null,
-        unregister: async () => [...entries.keys()].forEach(removeEntry),
+        unregister: async () => loadNotifications().forEach(({id}) => removeNotification(id)),
         onMessage: messages.subscribe,
         async scheduleNotification(notification) {
             if (notification.channel === 'timer_countdowns') {
@@ -47,16 +72,11 @@ export function createPushService(permissions: Permissions): PushService {
             if (notification.channel === 'timer_alerts') {
                 Notification.requestPermission();
             }
-            removeEntry(notification.id);
-            const delayMs = (notification.firesAtMs ?? Date.now()) - Date.now();
-            // A longer delay overflows setTimeout, which then fires at once.
-            const timeoutId = setTimeout(() => deliverNotification(entry), Math.min(delayMs, 2 ** 31 - 1));
-            const entry: Entry = {notification, timeoutId};
-            entries.set(notification.id, entry);
+            removeNotification(notification.id);
+            replaceNotification(notification.id, {...notification, isPending: true});
         },
-        cancelNotification: async id => removeEntry(id),
-        listNotifications: async () =>
-            [...entries.values()].map(({notification}) => ({...notification, hasPendingInexactAlarm: false})),
+        cancelNotification: async id => removeNotification(id),
+        listNotifications: async () => loadNotifications(),
         subscribeToResponses: responses.subscribe,
         isTimerChannelBlocked: async () => false,
         openTimerChannelSettings: async () => {},

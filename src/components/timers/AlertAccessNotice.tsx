@@ -21,12 +21,12 @@ export function AlertAccessNotice(): ReactElement | null {
     const notice = [
         {
             isShown: !hasNotificationPermission,
-            message: "Notifications are off, so timers won't ring. Keep the app open.",
+            message: 'Notifications are off, so timers ring only while the app is open.',
             onPress: () => dispatch(enableNotifications()),
         },
         {
             isShown: isTimerChannelBlocked,
-            message: "“Timer alerts” is off, so timers won't ring. Keep the app open.",
+            message: '“Timer alerts” is off, so timers ring only while the app is open.',
             onPress: () => pushService.openTimerChannelSettings(),
         },
         {

@@ -19,6 +19,7 @@ interface ChannelOptions extends Pick<Notification, 'android' | 'ios'> {
 export const OPEN_ACTION_ID = 'default';
 
 const ALARM_SOUND = 'timer_alarm';
+export const TIMER_SOUND_FILE_NAME = `${ALARM_SOUND}.wav`;
 const ALARM_VIBRATION_PATTERN_MS = [300, 700, 300, 700];
 const TIMER_ACTIONS = [
     {id: 'dismiss', title: 'Dismiss'},
@@ -50,7 +51,7 @@ export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
             categoryId: TIMER_CATEGORY.id,
             foregroundPresentationOptions: {banner: true, list: true, sound: true},
             interruptionLevel: 'timeSensitive',
-            sound: `${ALARM_SOUND}.wav`,
+            sound: TIMER_SOUND_FILE_NAME,
         },
     },
     timer_countdowns: {

@@ -1,21 +1,11 @@
-import notifee, {
-    AlarmType,
-    AndroidNotificationSetting,
-    type Notification,
-    type Trigger,
-    TriggerType,
-} from '@notifee/react-native';
+import notifee, {AlarmType, AndroidNotificationSetting, type Notification, TriggerType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {SECOND_MS} from '../../entities/time';
-import {type ListedNotification, type LocalNotification, type PushService} from '../pushService';
+import {type ListedNotification, type LocalNotification, MIN_TRIGGER_DELAY_MS, type PushService} from '../pushService';
 import {createTaskQueue} from '../taskQueue';
 import {buildNotifeeNotification, CHANNEL_OPTIONS, readPayload, TIMER_CATEGORY} from './notifeeContent';
 import {registerNotifeeHandlers} from './notifeeEvents';
 
-/** Notifee throws for a past timestamp, and iOS never fires a trigger whose second has begun. */
-const MIN_TRIGGER_DELAY_MS = 2000;
-
-const INEXACT_ALARM_TYPE = AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 const TIMER_CHANNEL_ID = CHANNEL_OPTIONS.timer_alerts.androidChannel.id;
 
 async function canScheduleExactAlarms(): Promise<boolean> {
@@ -26,7 +16,7 @@ async function canScheduleExactAlarms(): Promise<boolean> {
 /** Notifee accepts an exact alarm that Android denies, schedules nothing and reports no error. */
 async function getAlarmType({channel}: LocalNotification): Promise<AlarmType> {
     if (!(await canScheduleExactAlarms())) {
-        return INEXACT_ALARM_TYPE;
+        return AlarmType.SET_AND_ALLOW_WHILE_IDLE;
     }
     // Doze never defers an alarm clock, but the system shows it as the next alarm, which would mislead for a reminder.
     return channel === 'timer_alerts' ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
@@ -56,11 +46,9 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
     });
 }
 
-function toListedNotification(notification: Notification, pendingTrigger?: Trigger): ListedNotification | null {
+function toListedNotification(notification: Notification, isPending: boolean): ListedNotification | null {
     const payload = readPayload(notification);
-    const alarmManager = pendingTrigger?.type === TriggerType.TIMESTAMP && pendingTrigger.alarmManager;
-    const hasPendingInexactAlarm = typeof alarmManager === 'object' && alarmManager.type === INEXACT_ALARM_TYPE;
-    return payload && {...payload, hasPendingInexactAlarm};
+    return payload && {...payload, isPending};
 }
 
 async function listNotifications(): Promise<ListedNotification[]> {
@@ -69,8 +57,8 @@ async function listNotifications(): Promise<ListedNotification[]> {
     const displayed = await notifee.getDisplayedNotifications();
     const pending = scheduled.filter(({notification}) => !displayed.some(({id}) => id === notification.id));
     return [
-        ...pending.map(({notification, trigger}) => toListedNotification(notification, trigger)),
-        ...displayed.map(({notification}) => toListedNotification(notification)),
+        ...pending.map(({notification}) => toListedNotification(notification, true)),
+        ...displayed.map(({notification}) => toListedNotification(notification, false)),
     ].filter(notification => notification !== null);
 }
 
@@ -80,6 +68,7 @@ export function createPushService(): PushService {
     const enqueueTask = createTaskQueue();
     return {
         ...registerNotifeeHandlers(),
+        isMutedBySilentMode: Platform.OS === 'ios',
         register: async () => null,
         unregister: () => enqueueTask(() => notifee.cancelAllNotifications()),
         scheduleNotification: notification => enqueueTask(() => scheduleNotification(notification)),

@@ -6,10 +6,5 @@ import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 export function useKeepAwake(): void {
     const {keepAwake} = useDependencies();
     const isVisible = useIsScreenVisible();
-    useEffect(() => {
-        if (isVisible) {
-            keepAwake.setEnabled(true);
-            return () => keepAwake.setEnabled(false);
-        }
-    }, [keepAwake, isVisible]);
+    useEffect(() => (isVisible ? keepAwake.acquireLease() : undefined), [keepAwake, isVisible]);
 }

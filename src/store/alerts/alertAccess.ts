@@ -58,7 +58,7 @@ export function enableNotifications(): AppThunk<Promise<void>> {
 }
 
 /** Offers each setting that a timer's alert needs and lacks. Only the first call has any effect. */
-export function offerTimerAlertAccess(): AppThunk<Promise<void>> {
+function offerTimerAlertAccess(): AppThunk<Promise<void>> {
     return async (dispatch, getState, {dialogs, pushService}) => {
         if (selectAlertAccess(getState()).wasOfferedForTimers) {
             return;
@@ -82,5 +82,28 @@ export function offerTimerAlertAccess(): AppThunk<Promise<void>> {
         if (isAccepted) {
             await pushService.openExactAlarmSettings();
         }
+    };
+}
+
+/** Shows its message once, on a phone whose silent mode mutes the alerts that it is permitted to show. */
+function explainSilentMode(): AppThunk {
+    return (dispatch, getState, {dialogs, pushService}) => {
+        const {hasNotificationPermission, wasSilentModeExplained} = selectAlertAccess(getState());
+        if (pushService.isMutedBySilentMode && hasNotificationPermission && !wasSilentModeExplained) {
+            dispatch(alertAccessChanged({wasSilentModeExplained: true}));
+            dialogs.showMessage({
+                title: 'Is your iPhone on silent?',
+                message:
+                    'On silent, a timer rings only while Sautéday is open. Turn silent mode off before you lock your phone or switch apps.',
+            });
+        }
+    };
+}
+
+/** At the first timer, takes the user through whatever could keep its alert from being heard. */
+export function prepareTimerAlerts(): AppThunk<Promise<void>> {
+    return async dispatch => {
+        await dispatch(offerTimerAlertAccess());
+        dispatch(explainSilentMode());
     };
 }

@@ -7,6 +7,8 @@ interface AlertAccessState {
     isTimerChannelBlocked: boolean;
     /** True once the first timer has offered the settings that were missing. */
     wasOfferedForTimers: boolean;
+    /** Set once the user has been told that silent mode mutes a timer's alert. */
+    wasSilentModeExplained?: true;
 }
 
 const initialState: AlertAccessState = {
@@ -26,10 +28,11 @@ export const alertAccessSlice = createSlice({
     },
     selectors: {
         selectAlertAccess: state => state,
+        selectCanShowTimerAlerts: state => state.hasNotificationPermission && !state.isTimerChannelBlocked,
         selectHasFullAlertAccess: state =>
             state.hasNotificationPermission && state.hasExactAlarms && !state.isTimerChannelBlocked,
     },
 });
 
 export const {alertAccessChanged} = alertAccessSlice.actions;
-export const {selectAlertAccess, selectHasFullAlertAccess} = alertAccessSlice.selectors;
+export const {selectAlertAccess, selectCanShowTimerAlerts, selectHasFullAlertAccess} = alertAccessSlice.selectors;

@@ -1,107 +1,150 @@
-import {type ListedNotification, type LocalNotification, type NotificationChannel} from '../../platform/pushService';
+import {getRetryDelayMs} from '../../entities/retry';
+import {type ListedNotification, type LocalNotification} from '../../platform/pushService';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {createTaskQueue} from '../../platform/taskQueue';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {subscribeToCondition, subscribeToState} from '../observers';
-import {type RootState} from '../rootReducer';
+import {socialNotificationSource} from '../notifications/inboxSync';
+import {reminderNotificationSource} from '../notifications/reminderSync';
+import {isSameJson, subscribeToCondition, subscribeToState} from '../observers';
+import {applyTimerResponse, timerNotificationSource} from '../timers/timerNotifications';
 import {type AppStore, type SessionContext} from '../types';
 import {selectAlertAccess} from './alertAccessSlice';
+import {applyNotificationBudget, MAX_PENDING_NOTIFICATIONS} from './notificationBudget';
+import {type ExpectedNotification, type NotificationSource} from './notificationSource';
 
-export type ExpectedNotification = Omit<LocalNotification, 'userId'>;
-
-export interface NotificationSource<Input> {
-    /** A notification on these channels is cancelled unless `listExpected` returns its id. */
-    channels: NotificationChannel[];
-    /** A shallow change of the result starts a reconciliation. */
-    selectInput(state: RootState): Input;
-    /** An entry whose `firesAtMs` has passed stays displayed, and is never raised again. */
-    listExpected(input: Input, nowMs: number): ExpectedNotification[];
-}
-
-export interface NotificationSync {
-    /** Resolves once the system has been given the current state. Never rejects. */
-    reconcileNotifications(): Promise<void>;
-    stop: Unsubscribe;
-}
-
-const RETRY_DELAY_MS = 5000;
+/** A notification that none of these expects is cancelled. */
+const NOTIFICATION_SOURCES: NotificationSource<unknown>[] = [
+    timerNotificationSource,
+    reminderNotificationSource,
+    socialNotificationSource,
+];
 
 /** A trigger that is due within this time is left alone: replacing it as it fires would alert twice. */
 const RESCHEDULE_CUTOFF_MS = 3000;
 
-function needsScheduling({firesAtMs}: ExpectedNotification, listed: ListedNotification | undefined): boolean {
-    if (firesAtMs === null) {
-        return listed === undefined;
-    }
-    const delayMs = firesAtMs - Date.now();
-    if (delayMs <= 0) {
-        return listed?.hasPendingInexactAlarm === true;
-    }
-    // Android still lists a trigger after a force stop or a revoked permission has removed its alarm.
-    return listed === undefined || delayMs > RESCHEDULE_CUTOFF_MS;
+/** `isCurrent` is true when the system was last given exactly this content. */
+function needsScheduling({firesAtMs}: LocalNotification, isListed: boolean, isCurrent: boolean): boolean {
+    const delayMs = firesAtMs === null ? Infinity : firesAtMs - Date.now();
+    return isListed ? !isCurrent && delayMs > RESCHEDULE_CUTOFF_MS : delayMs > 0;
+}
+
+function includesId(notifications: {id: string}[], id: string): boolean {
+    return notifications.some(notification => notification.id === id);
 }
 
 /**
- * Keeps the system's notifications equal to those that `source` expects: at launch, after each change, on foreground,
- * when a permission changes, and after a failed call. It also removes every notification of another user.
+ * Keeps the system's notifications equal to those that `NOTIFICATION_SOURCES` expect: at launch, after each change, on
+ * foreground, when a permission changes, and after a failed call.
  */
-export function startNotificationSync<Input>(
-    store: AppStore,
-    {pushService, userId}: SessionContext,
-    source: NotificationSource<Input>,
-): NotificationSync {
+export function startNotificationSync(store: AppStore, context: SessionContext): Unsubscribe {
+    const {clockSettings, pushService, userId} = context;
     const enqueueTask = createTaskQueue();
+    const scheduledById = new Map<string, LocalNotification>();
     let queuedPass: Promise<void> | null = null;
-    let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    let nextPassTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    let failureCount = 0;
     let isStopped = false;
+
+    function listExpectedNotifications(): ExpectedNotification[] {
+        const nowMs = Date.now();
+        const is24HourClock = clockSettings.uses24HourClock();
+        const notifications = NOTIFICATION_SOURCES.flatMap(source =>
+            source.listExpected(source.selectInput(store.getState()), nowMs, is24HourClock),
+        ).filter(({cancelsAtMs = Infinity}) => cancelsAtMs > nowMs);
+        return applyNotificationBudget(notifications, nowMs);
+    }
 
     /** Resolves to undefined when `call` fails, so that one failure does not cost the other notifications. */
     async function attemptCall<Result>(call: () => Promise<Result>): Promise<Result | undefined> {
         try {
             return isStopped ? undefined : await call();
         } catch (error) {
-            console.warn(`A PushService call for channels ${source.channels.join(', ')} failed`, error);
-            clearTimeout(retryTimeoutId);
-            retryTimeoutId = setTimeout(reconcileNotifications, RETRY_DELAY_MS);
+            console.warn('A PushService call failed', error);
+            failureCount += 1;
+        }
+    }
+
+    async function scheduleIfNeeded(expected: ExpectedNotification, isListed: boolean): Promise<void> {
+        const {id, channel, data, title, body, firesAtMs, countdownEndsAtMs, isRaisedBySource} = expected;
+        const notification = {id, channel, userId, data, title, body, firesAtMs, countdownEndsAtMs};
+        const isCurrent = isSameJson(scheduledById.get(id), notification);
+        if (!isRaisedBySource && needsScheduling(notification, isListed, isCurrent)) {
+            await pushService.scheduleNotification(notification);
+            scheduledById.set(id, notification);
+        }
+    }
+
+    async function cancelNotifications(notifications: ListedNotification[]): Promise<void> {
+        for (const {id} of notifications) {
+            await attemptCall(() => pushService.cancelNotification(id));
+        }
+    }
+
+    async function applyDifferences(listed: ListedNotification[], expected: ExpectedNotification[]): Promise<void> {
+        const obsolete = listed.filter(({id}) => !includesId(expected, id));
+        const hasSpareCapacity = obsolete.length + expected.length <= MAX_PENDING_NOTIFICATIONS;
+        // A trigger outlasts the scheduling of its replacement, so a kill between the two leaves two alerts, not none.
+        const deferred = obsolete.filter(({isPending}) => isPending && hasSpareCapacity);
+
+        await cancelNotifications(obsolete.filter(notification => !deferred.includes(notification)));
+        for (const notification of expected) {
+            await attemptCall(() => scheduleIfNeeded(notification, includesId(listed, notification.id)));
+        }
+        await cancelNotifications(deferred);
+    }
+
+    function scheduleNextPass(expected: ExpectedNotification[]): void {
+        const delayMs = Math.min(
+            failureCount > 0 ? getRetryDelayMs(failureCount) : Infinity,
+            ...expected.map(({cancelsAtMs = Infinity}) => cancelsAtMs - Date.now()),
+        );
+        if (!isStopped && delayMs !== Infinity) {
+            nextPassTimeoutId = setTimeout(reconcileNotifications, delayMs);
         }
     }
 
     async function runPass(): Promise<void> {
         queuedPass = null;
-        const listedNotifications = (await attemptCall(() => pushService.listNotifications())) ?? [];
-        const expectedNotifications = source.listExpected(source.selectInput(store.getState()), Date.now());
-
-        // Scheduling comes first, so a kill in the middle of a pass leaves an extra alert rather than none.
-        for (const expected of expectedNotifications) {
-            const listed = listedNotifications.find(({id}) => id === expected.id);
-            if (needsScheduling(expected, listed)) {
-                await attemptCall(() => pushService.scheduleNotification({...expected, userId}));
-            }
+        clearTimeout(nextPassTimeoutId);
+        const earlierFailureCount = failureCount;
+        const listed = (await attemptCall(() => pushService.listNotifications())) ?? [];
+        const expected = listExpectedNotifications();
+        await applyDifferences(listed, expected);
+        if (failureCount === earlierFailureCount) {
+            failureCount = 0;
         }
-        for (const listed of listedNotifications) {
-            const isExpected = expectedNotifications.some(({id}) => id === listed.id);
-            if (!isExpected && (source.channels.includes(listed.channel) || listed.userId !== userId)) {
-                await attemptCall(() => pushService.cancelNotification(listed.id));
-            }
-        }
+        scheduleNextPass(expected);
     }
 
+    /** Resolves once the system has been given the current state. */
     function reconcileNotifications(): Promise<void> {
         queuedPass ??= enqueueTask(runPass);
         return queuedPass;
     }
 
+    /** A listing does not tell whether Android still holds a trigger's alarm, or whether that alarm is exact. */
+    function rescheduleNotifications(): void {
+        enqueueTask(async () => scheduledById.clear()).then(reconcileNotifications);
+    }
+
     reconcileNotifications();
-    return {
-        reconcileNotifications,
-        stop: combineUnsubscribes(
-            subscribeToState(store, source.selectInput, reconcileNotifications),
-            subscribeToState(store, selectAlertAccess, reconcileNotifications),
-            subscribeToCondition(store, selectIsForeground, reconcileNotifications),
-            () => {
-                isStopped = true;
-                clearTimeout(retryTimeoutId);
-            },
-        ),
-    };
+    return combineUnsubscribes(
+        ...NOTIFICATION_SOURCES.map(source => subscribeToState(store, source.selectInput, reconcileNotifications)),
+        subscribeToState(store, selectAlertAccess, rescheduleNotifications),
+        subscribeToCondition(store, selectIsForeground, rescheduleNotifications),
+        pushService.subscribeToResponses(response => {
+            store.dispatch(applyTimerResponse(response));
+            return reconcileNotifications();
+        }),
+        pushService.onMessage(({channel}) => {
+            // This alert fired before it could be cancelled, and would ring over the app's own sound.
+            if (channel === 'timer_alerts' && selectIsForeground(store.getState())) {
+                reconcileNotifications();
+            }
+        }),
+        () => {
+            isStopped = true;
+            clearTimeout(nextPassTimeoutId);
+        },
+    );
 }

@@ -8,9 +8,9 @@ import {
     TOGGLE_BY_KIND,
 } from '../../entities/notification';
 import {MINUTE_MS} from '../../entities/time';
-import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
+import {type Unsubscribe} from '../../platform/subscription';
 import {watchInbox} from '../../services/notifications';
-import {type ExpectedNotification, startNotificationSync} from '../alerts/notificationSync';
+import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
 import {selectServerClockOffsetMs} from '../challenges/challengesSlice';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
@@ -27,21 +27,23 @@ function selectAlertableEntries(state: RootState): Notification[] {
     );
 }
 
-/** With a past `firesAtMs`, `scheduleNotification` shows the alert at once and a reconciliation never raises it. */
 function buildSocialAlert(entry: Notification): ExpectedNotification {
     return {
         id: entry.id,
         channel: 'social',
         ...formatNotification(entry),
         data: getNotificationTarget(entry),
-        firesAtMs: 0,
+        firesAtMs: null,
     };
 }
 
-/**
- * Stores the inbox's first page, and raises an alert for each social entry that arrives after the first snapshot. The
- * alert is removed when its entry is read or deleted, or its actor is blocked.
- */
+/** Removes an alert when its entry is read or deleted, or its actor is blocked. */
+export const socialNotificationSource: NotificationSource<Notification[]> = {
+    selectInput: selectAlertableEntries,
+    listExpected: entries => entries.map(entry => ({...buildSocialAlert(entry), isRaisedBySource: true})),
+};
+
+/** Stores the inbox's first page, and raises an alert for each social entry that arrives after the first snapshot. */
 export function startInboxSync(store: AppStore, context: SessionContext): Unsubscribe {
     const {firebase, pushService, userId} = context;
     let previousPage: Notification[] | null = null;
@@ -62,10 +64,5 @@ export function startInboxSync(store: AppStore, context: SessionContext): Unsubs
         previousPage = page;
     }
 
-    const sync = startNotificationSync(store, context, {
-        channels: ['social'],
-        selectInput: selectAlertableEntries,
-        listExpected: entries => entries.map(buildSocialAlert),
-    });
-    return combineUnsubscribes(sync.stop, watchInbox(firebase, userId, INBOX_PAGE_SIZE, {onData: handlePage}));
+    return watchInbox(firebase, userId, INBOX_PAGE_SIZE, {onData: handlePage});
 }

@@ -1,13 +1,13 @@
 import {formatNotification, getNotificationTarget} from '../../entities/notification';
 import {type LocalReminder, type ReminderState, updateReminderSchedule} from '../../entities/reminder';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
-import {type ExpectedNotification, startNotificationSync} from '../alerts/notificationSync';
+import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
 import {selectChallengeSummaries, selectUpcomingWeekDates} from '../challenges/challengesSlice';
 import {selectIsForeground} from '../connection/connectionSlice';
 import {isSameJson, subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {selectStreakRecord} from '../streak/streakSelectors';
-import {type AppStore, type SessionContext} from '../types';
+import {type AppStore} from '../types';
 import {reminderScheduleUpdated, selectNotificationPrefs, selectReminderSchedule} from './notificationsSlice';
 
 function selectReminderState(state: RootState): ReminderState | null {
@@ -34,7 +34,13 @@ function buildReminderAlert({id, content, fires_at_ms}: LocalReminder): Expected
 }
 
 /** Schedules the Saturday and Friday alerts on the phone, so that they arrive while the app is closed. */
-export function startReminderSync(store: AppStore, context: SessionContext): Unsubscribe {
+export const reminderNotificationSource: NotificationSource<LocalReminder[]> = {
+    selectInput: selectReminderSchedule,
+    listExpected: schedule => schedule.map(buildReminderAlert),
+};
+
+/** Keeps the stored schedule of reminders current. */
+export function startReminderSync(store: AppStore): Unsubscribe {
     function refreshSchedule(): void {
         const state = store.getState();
         const reminderState = selectReminderState(state);
@@ -50,13 +56,7 @@ export function startReminderSync(store: AppStore, context: SessionContext): Uns
     }
 
     refreshSchedule();
-    const sync = startNotificationSync(store, context, {
-        channels: ['reminders'],
-        selectInput: selectReminderSchedule,
-        listExpected: schedule => schedule.map(buildReminderAlert),
-    });
     return combineUnsubscribes(
-        sync.stop,
         subscribeToState(store, selectReminderState, refreshSchedule),
         // The time zone may have changed in the background.
         subscribeToCondition(store, selectIsForeground, refreshSchedule),

@@ -3,14 +3,8 @@ import {formatAlertTitle} from '../../entities/timerText';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {selectIsForeground} from '../connection/connectionSlice';
 import {subscribeToCondition, subscribeToState} from '../observers';
-import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
-import {dueTimersEnded, selectEndedTimers, selectTimers} from './timersSlice';
-
-/** In the background the system's alert vibrates instead. */
-function selectShouldVibrate(state: RootState): boolean {
-    return selectIsForeground(state) && selectEndedTimers(state).length > 0;
-}
+import {dueTimersEnded, selectTimers} from './timersSlice';
 
 /** Marks each timer as ended at its end time, and announces that to screen readers. */
 export function startTimerEndDetection(store: AppStore, {pushService}: SessionContext): Unsubscribe {
@@ -40,13 +34,4 @@ export function startTimerEndDetection(store: AppStore, {pushService}: SessionCo
     );
     checkTimers();
     return unsubscribe;
-}
-
-/** Vibrates until every ended timer is dismissed or extended, whether or not notifications are permitted. */
-export function startTimerVibration(store: AppStore, {vibration}: SessionContext): Unsubscribe {
-    vibration.setEnabled(selectShouldVibrate(store.getState()));
-    return combineUnsubscribes(
-        subscribeToState(store, selectShouldVibrate, shouldVibrate => vibration.setEnabled(shouldVibrate)),
-        () => vibration.setEnabled(false),
-    );
 }

@@ -2,7 +2,7 @@ import {shallowEqual} from 'react-redux';
 import {findExceededLimit, type Timer} from '../../entities/timer';
 import {TIMER_LIMIT_MESSAGES} from '../../entities/timerText';
 import {type Route} from '../../navigation/routes';
-import {offerTimerAlertAccess} from '../alerts/alertAccess';
+import {prepareTimerAlerts} from '../alerts/alertAccess';
 import {selectCookById} from '../cooks/cooksSlice';
 import {moveCookToStep, recordTimerActivity} from '../cooks/cookThunks';
 import {type AppThunk} from '../types';
@@ -18,7 +18,7 @@ export function saveTimer(timer: Timer): AppThunk<boolean> {
         }
         dispatch(timerSaved(timer));
         dispatch(recordTimerActivity(timer.cook_id));
-        dispatch(offerTimerAlertAccess());
+        dispatch(prepareTimerAlerts());
         return true;
     };
 }
@@ -50,7 +50,7 @@ export function openTimerStep(timer: Timer): AppThunk {
         dispatch(moveCookToStep(timer.cook_id, timer.step_index));
         const route: Route = {name: 'CookMode/Steps', cookId: timer.cook_id};
         const stackRoutes = router.getStackRoutes();
-        // Cook Mode must not be in the stack twice: closing one would end the other's keep-awake and presence.
+        // Cook Mode must not be in the stack twice: closing one would end the other's presence.
         if (stackRoutes.some(({name}) => name === route.name) && !shallowEqual(stackRoutes.at(-1), route)) {
             router.resetStack(route);
         } else {

@@ -25,9 +25,9 @@ test.each([
 });
 
 test.each([
-    [420, 0, 'Ends at 21:07'],
-    [43_200, 0, 'Ends tomorrow 9:00'],
-    [43_200, 10_800, 'Ends at 9:00'],
+    [420, 0, 'Ends at 9:07 pm'],
+    [43_200, 0, 'Ends tomorrow 9:00 am'],
+    [43_200, 10_800, 'Ends at 9:00 am'],
     [90, 149, 'Ended just now'],
     [90, 359, 'Ended 4 min ago'],
     [90, 4290, 'Ended 1 h 10 min ago'],
@@ -35,7 +35,7 @@ test.each([
 ])('formatTimerStatus of a %i s timer, %i s after 21:00, returns "%s"', (durationSeconds, elapsedSeconds, expected) => {
     const timer = startOnFridayEvening(durationSeconds);
 
-    expect(formatTimerStatus(timer, FRIDAY_EVENING_MS + elapsedSeconds * 1000)).toBe(expected);
+    expect(formatTimerStatus(timer, FRIDAY_EVENING_MS + elapsedSeconds * 1000, false)).toBe(expected);
 });
 
 describe('after the time zone changes from London to Tokyo', () => {
@@ -51,6 +51,6 @@ describe('after the time zone changes from London to Tokyo', () => {
     });
 
     test('formatTimerStatus shows the end time in the new zone', () => {
-        expect(formatTimerStatus(timer, FRIDAY_EVENING_MS)).toBe('Ends at 6:07');
+        expect(formatTimerStatus(timer, FRIDAY_EVENING_MS, true)).toBe('Ends at 06:07');
     });
 });

@@ -135,15 +135,14 @@ test('unregister cancels after a scheduling call that is in progress', async () 
 
 describe('listNotifications', () => {
     const notification = buildNotifeeNotification(ALERT);
-    const inexactTrigger = {notification, trigger: {type: 0, alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}}};
 
     test.each([
-        ['a pending inexact trigger', [inexactTrigger], [], [{...PAYLOAD, hasPendingInexactAlarm: true}]],
+        ['a pending trigger', [{notification}], [], [{...PAYLOAD, isPending: true}]],
         [
             'a trigger that has just fired as displayed',
-            [inexactTrigger],
+            [{notification}],
             [{id: 'alert-1', notification}],
-            [{...PAYLOAD, hasPendingInexactAlarm: false}],
+            [{...PAYLOAD, isPending: false}],
         ],
         ["nothing for the system's group summary", [], [{id: '0', notification: {id: '0'}}], []],
     ])('reports %s', async (_description, scheduled, displayed, expected) => {

@@ -69,3 +69,20 @@ test('the first timer offers the exact alarm setting when it is denied', async (
 
     expect(phone.pushService.openExactAlarmSettings).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+    [true, 'granted', 1],
+    [true, 'blocked', 0],
+    [false, 'granted', 0],
+])(
+    'with isMutedBySilentMode %s and the permission %s, two timers explain silent mode %i times',
+    async (isMutedBySilentMode, status, expectedCount) => {
+        phone.pushService.isMutedBySilentMode = isMutedBySilentMode;
+        phone.permissions.statuses.notifications = status;
+        const session = await (await startFirstTimer()).relaunch();
+
+        await session.dispatch(saveTimer(buildCustomTimer('Toast')));
+
+        expect(phone.dialogs.showMessage).toHaveBeenCalledTimes(expectedCount);
+    },
+);

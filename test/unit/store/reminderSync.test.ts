@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {Settings} from 'luxon';
 import {combineUnsubscribes} from '../../../src/platform/subscription';
+import {startNotificationSync} from '../../../src/store/alerts/notificationSync';
 import {startCalendarSync} from '../../../src/store/calendar/calendarSync';
 import {connectionChanged} from '../../../src/store/connection/connectionSlice';
 import {cookReceived} from '../../../src/store/cooks/cooksSlice';
@@ -33,7 +34,12 @@ async function startSession(zone, actions = []) {
     store = createStore(context);
     const stopPersistence = startPersistence(store, context);
     await dispatchActions(...actions);
-    stopSession = combineUnsubscribes(stopPersistence, startCalendarSync(store), startReminderSync(store, context));
+    stopSession = combineUnsubscribes(
+        stopPersistence,
+        startNotificationSync(store, context),
+        startCalendarSync(store),
+        startReminderSync(store),
+    );
     registerCleanup(stopSession);
     await setImmediate();
 }

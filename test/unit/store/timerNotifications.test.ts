@@ -14,6 +14,10 @@ function getAlertTimes() {
     return pushService.getDeliveries('timer_alerts').map(alert => alert.deliveryTimeMs);
 }
 
+function getScheduledTimes() {
+    return pushService.getScheduled().map(alert => alert.firesAtMs);
+}
+
 function getTitles(notifications) {
     return notifications.map(notification => notification.title);
 }
@@ -26,44 +30,105 @@ beforeEach(async () => {
 });
 
 describe('a 90 s timer', () => {
+    const ALERT_TIMES = [90_000, 120_000, 150_000, 270_000];
+
     beforeEach(() => session.dispatch(saveTimer(buildCustomTimer('Eggs', 90))));
 
-    test('has exactly one scheduled alert after a relaunch at 50 s', async () => {
-        await session.relaunch(50_000);
+    test('alerts at its end, and again 30 s, 1 min and 3 min later, with the app killed', async () => {
+        session.kill();
 
-        expect(pushService.getScheduled()).toMatchObject([{firesAtMs: 90_000}]);
+        await session.advanceClock(3_600_000);
+
+        expect(getAlertTimes()).toEqual(ALERT_TIMES);
     });
 
-    test('is scheduled again at launch when the system has lost its alert', async () => {
+    test('has no alert scheduled twice after a relaunch at 50 s', async () => {
+        await session.relaunch(50_000);
+
+        expect(getScheduledTimes()).toEqual(ALERT_TIMES);
+    });
+
+    test('is scheduled again at launch when the system has lost its alerts', async () => {
         await pushService.unregister();
 
         await session.relaunch(50_000);
 
-        expect(pushService.getScheduled()).toMatchObject([{firesAtMs: 90_000}]);
+        expect(getScheduledTimes()).toEqual(ALERT_TIMES);
     });
 
-    test('raises no second alert at a launch 4 minutes after its end', async () => {
+    test('raises no further alert at a launch 4 minutes after its end', async () => {
         await session.relaunch(330_000);
 
-        expect(getAlertTimes()).toEqual([90_000]);
+        expect(getAlertTimes()).toEqual(ALERT_TIMES);
     });
 
     test('alerts only 60 s after the resume when it is paused at 30 s for 10 minutes', async () => {
+        await session.setForeground(false);
         await session.advanceClock(30_000);
         await session.dispatch(updateTimer('Eggs', pauseTimer));
         await session.advanceClock(600_000);
         await session.dispatch(updateTimer('Eggs', resumeTimer));
-        await session.advanceClock(600_000);
+        await session.advanceClock(60_000);
 
         expect(getAlertTimes()).toEqual([690_000]);
     });
 
-    test('keeps its alert when the timers of another cook are removed', async () => {
-        await session.dispatch(saveTimer(buildRunningTimer({cook_id: 'cook-2'})));
+    test('keeps its alerts when the timers of another cook are removed', async () => {
+        await session.dispatch(saveTimer(buildRunningTimer({cook_id: 'cook-2', duration_seconds: 10})));
 
         await session.dispatch(cookTimersRemoved('cook-2'));
 
-        expect(getTitles(pushService.getScheduled())).toEqual(["Time's up: Eggs"]);
+        expect(getScheduledTimes()).toEqual(ALERT_TIMES);
+    });
+
+    test('follows a change to the 12-hour clock in its countdown', async () => {
+        await session.setForeground(false);
+        phone.clockSettings.uses24HourClock.mockReturnValue(false);
+
+        await session.setForeground(true);
+
+        expect(pushService.getDisplayed('timer_countdowns')[0].body).toMatch(/^Ends at \d+:\d\d [ap]m$/);
+    });
+
+    describe('1 s before its end in the open app', () => {
+        beforeEach(() => session.advanceClock(89_000));
+
+        test('raises no system alert while the app stays open', async () => {
+            for (let elapsedSeconds = 0; elapsedSeconds < 200; elapsedSeconds++) {
+                await session.advanceClock(1000);
+            }
+
+            expect(getAlertTimes()).toEqual([]);
+        });
+
+        test('alerts at its end when the phone is locked', async () => {
+            await session.setForeground(false);
+
+            await session.advanceClock(1000);
+
+            expect(getAlertTimes()).toEqual([90_000]);
+        });
+
+        test('still repeats when the app is killed', () => {
+            session.kill();
+
+            expect(getScheduledTimes()).toEqual([120_000, 150_000, 270_000]);
+        });
+    });
+
+    test('has no alert or repeat left after Reset', async () => {
+        await session.dispatch(removeTimer(session.getTimers()[0]));
+
+        expect(await pushService.listNotifications()).toEqual([]);
+    });
+
+    test("silences the system's alert when the app opens and plays its own sound", async () => {
+        await session.setForeground(false);
+        await session.advanceClock(100_000);
+
+        await session.setForeground(true);
+
+        expect(pushService.getDisplayed()).toEqual([]);
     });
 
     test('survives the dismissal of its countdown', async () => {
@@ -72,22 +137,22 @@ describe('a 90 s timer', () => {
         expect(session.getTimers()).toMatchObject([{status: 'running'}]);
     });
 
-    describe('that has ended', () => {
+    describe.each([
+        ['first alert', 0],
+        ['first repeat', 1],
+    ])('that has rung twice in the background, and is answered on its %s', (_name, alertIndex) => {
         let alert;
 
         beforeEach(async () => {
-            await session.advanceClock(100_000);
-            [alert] = pushService.getDisplayed('timer_alerts');
+            await session.setForeground(false);
+            await session.advanceClock(130_000);
+            alert = pushService.getDisplayed('timer_alerts')[alertIndex];
         });
 
-        test('keeps ringing in the foreground', () => {
-            expect(getTitles(pushService.getDisplayed())).toEqual(["Time's up: Eggs"]);
-        });
+        test('has no alert or repeat left after Dismiss', async () => {
+            await pushService.emitResponse('dismiss', alert);
 
-        test('stops ringing when it is dismissed in the app', async () => {
-            await session.dispatch(removeTimer(session.getTimers()[0]));
-
-            expect(pushService.getDisplayed()).toEqual([]);
+            expect(await pushService.listNotifications()).toEqual([]);
         });
 
         test('is removed by Dismiss on its alert', async () => {
@@ -100,29 +165,30 @@ describe('a 90 s timer', () => {
             await pushService.emitResponse('extend', alert);
             session.kill();
 
-            expect(pushService.getScheduled()).toMatchObject([{firesAtMs: 160_000}]);
+            expect(getScheduledTimes()).toEqual([190_000, 220_000, 250_000, 370_000]);
         });
 
         test('gains one minute when +1 min is reported twice', async () => {
             await pushService.emitResponse('extend', alert);
             await pushService.emitResponse('extend', alert);
 
-            expect(session.getTimers()).toMatchObject([{ends_at_ms: 160_000}]);
+            expect(session.getTimers()).toMatchObject([{ends_at_ms: 190_000}]);
         });
     });
 });
 
-test('a 12-hour timer alerts once across a reboot', async () => {
+test('a 12-hour timer alerts on time across a reboot', async () => {
     await session.dispatch(saveTimer(buildCustomTimer('Rise', 43_200)));
 
     const rebootedSession = await session.relaunch(3_600_000);
-    await rebootedSession.relaunch(43_200_000);
+    await rebootedSession.relaunch(39_600_000);
 
     expect(getAlertTimes()).toEqual([43_200_000]);
 });
 
 test('two timers that end in the same second raise two labelled alerts', async () => {
     await session.dispatch(saveTimer(buildCustomTimer('Eggs')), saveTimer(buildCustomTimer('Toast')));
+    await session.setForeground(false);
 
     await session.advanceClock(90_000);
 
@@ -154,7 +220,7 @@ describe('without exact alarms, an alert', () => {
     });
 
     test('is scheduled inexactly', () => {
-        expect(pushService.getScheduled()).toMatchObject([{isExact: false}]);
+        expect(pushService.getScheduled()[0].isExact).toBe(false);
     });
 
     test('is rescheduled exactly once the setting is granted', async () => {
@@ -162,13 +228,6 @@ describe('without exact alarms, an alert', () => {
         pushService.hasExactAlarms = true;
         await session.setForeground(true);
 
-        expect(pushService.getScheduled()).toMatchObject([{isExact: true}]);
-    });
-
-    test('rings once and on time while the app is open', async () => {
-        await session.advanceClock(90_000);
-        await session.advanceClock(600_000);
-
-        expect(getAlertTimes()).toEqual([90_000]);
+        expect(pushService.getScheduled()[0].isExact).toBe(true);
     });
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {extendTimer, pauseTimer, resumeTimer} from '../../../src/entities/timer';
 import {removeTimer, saveTimer, updateTimer} from '../../../src/store/timers/timerThunks';
 import {installFakeClock} from '../../support/clock';
+import {createPhone} from '../../support/phone';
 import {buildCustomTimer} from '../../support/timerBuilders';
 import {startTimerSession} from '../../support/timerSession';
 
@@ -13,7 +14,10 @@ const commandArbitrary = fc.record({
     seconds: fc.oneof(fc.constantFrom(30, 60), fc.integer({min: 1, max: 300})),
 });
 
-/** A reference implementation that decrements counters and shares no code with the app. */
+/** The seconds after its end at which a timer alerts. */
+const ALERT_OFFSETS_SECONDS = [0, 30, 60, 180];
+
+/** A reference implementation that decrements counters, past zero too, and shares no code with the app. */
 class TimerModel {
     timers = new Map();
     alertCount = 0;
@@ -28,20 +32,26 @@ class TimerModel {
             this.advanceClock(seconds);
         } else if (timer && (kind === 'pause' || kind === 'resume')) {
             timer.isPaused = kind === 'pause' && timer.remainingSeconds > 0;
-        } else if (timer && (kind === 'extend' || timer.remainingSeconds === 0)) {
-            timer.remainingSeconds += 60;
+        } else if (timer && (kind === 'extend' || timer.remainingSeconds <= 0)) {
+            timer.remainingSeconds = Math.max(0, timer.remainingSeconds) + 60;
         }
     }
 
     advanceClock(seconds) {
-        for (const timer of this.listRunningTimers()) {
-            timer.remainingSeconds = Math.max(0, timer.remainingSeconds - seconds);
-            this.alertCount += timer.remainingSeconds === 0 ? 1 : 0;
-        }
+        this.alertCount += this.listPendingAlerts().filter(([, delayMs]) => delayMs <= seconds * 1000).length;
+        this.listUnpausedTimers().forEach(timer => (timer.remainingSeconds -= seconds));
     }
 
-    listRunningTimers() {
-        return [...this.timers.values()].filter(timer => !timer.isPaused && timer.remainingSeconds > 0);
+    listUnpausedTimers() {
+        return [...this.timers.values()].filter(timer => !timer.isPaused);
+    }
+
+    listPendingAlerts() {
+        return this.listUnpausedTimers()
+            .flatMap(({timerId, remainingSeconds}) =>
+                ALERT_OFFSETS_SECONDS.map(offsetSeconds => [timerId, (remainingSeconds + offsetSeconds) * 1000]),
+            )
+            .filter(([, delayMs]) => delayMs > 0);
     }
 }
 
@@ -63,8 +73,7 @@ function runCommand(session, {kind, timerId, seconds}) {
 
 function assertAlertsMatchModel(pushService, model) {
     const scheduled = pushService.getScheduled().map(alert => [alert.data.timer_id, alert.firesAtMs - Date.now()]);
-    const running = model.listRunningTimers().map(timer => [timer.timerId, timer.remainingSeconds * 1000]);
-    expect(scheduled.sort()).toEqual(running.sort());
+    expect(scheduled.sort()).toEqual(model.listPendingAlerts().sort());
     expect(pushService.getDeliveries('timer_alerts')).toHaveLength(model.alertCount);
 }
 
@@ -72,7 +81,9 @@ test('the alerts match the timers after each step of 1,000 sequences of actions,
     installFakeClock(0);
     const property = fc.asyncProperty(fc.array(commandArbitrary, {minLength: 10, maxLength: 20}), async commands => {
         const model = new TimerModel();
-        let session = await startTimerSession();
+        const phone = createPhone();
+        phone.appLifecycle.setForeground(false);
+        let session = await startTimerSession(phone);
         for (const command of commands) {
             session = (await runCommand(session, command)) ?? session;
             model.applyCommand(command);

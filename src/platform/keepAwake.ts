@@ -1,3 +1,0 @@
-export interface KeepAwake {
-    setEnabled(isEnabled: boolean): void;
-}

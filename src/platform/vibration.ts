@@ -1,4 +1,0 @@
-export interface Vibration {
-    /** While enabled, the phone repeats an alarm pattern. */
-    setEnabled(isEnabled: boolean): void;
-}
