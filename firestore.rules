@@ -180,10 +180,18 @@ service cloud.firestore {
         }
 
         match /cooks/{cookId} {
+            function isValidChangeTimes(times) {
+                return hasExactKeys(times, ['status', 'current_step', 'servings'])
+                    && times.status is number && times.current_step is number && times.servings is number;
+            }
+
             // The times come from the phone's clock, which may be wrong, so only their type is checked.
             function isValidCook(data) {
-                return hasExactKeys(data, ['user_id', 'challenge_id', 'status', 'current_step', 'servings',
-                        'started_at', 'updated_at', 'completed_at', 'utc_offset_minutes'])
+                return data.keys().hasOnly(['user_id', 'challenge_id', 'status', 'current_step', 'servings',
+                        'started_at', 'updated_at', 'completed_at', 'utc_offset_minutes', 'is_stopped',
+                        'change_times_ms'])
+                    && data.get('is_stopped', false) is bool
+                    && (!('change_times_ms' in data) || isValidChangeTimes(data.change_times_ms))
                     && isId(cookId) && isId(data.challenge_id)
                     && isIndex(data.current_step)
                     && isInteger(data.servings, 1, 24)

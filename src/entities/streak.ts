@@ -23,12 +23,16 @@ interface Completion {
     utc_offset_minutes: number;
 }
 
-/** Returns the week that `completion` counts when it is received at `receivedAtMs`, or null when it counts none. */
-export function getCountedWeek(completion: Completion, receivedAtMs: number): WeekDate | null {
-    if (receivedAtMs - completion.completed_at > MAX_COMPLETION_DELAY_MS) {
+/**
+ * Returns the week that `completion` counts when it is received at `receivedAtMs`, or null when it counts none.
+ * `earliestMs` is the later of the account's creation and the challenge's release.
+ */
+export function getCountedWeek(completion: Completion, receivedAtMs: number, earliestMs: number): WeekDate | null {
+    const completedAtMs = Math.min(completion.completed_at, receivedAtMs);
+    if (completedAtMs < earliestMs || receivedAtMs - completedAtMs > MAX_COMPLETION_DELAY_MS) {
         return null;
     }
-    return getWeekDate(Math.min(completion.completed_at, receivedAtMs), completion.utc_offset_minutes);
+    return getWeekDate(completedAtMs, completion.utc_offset_minutes);
 }
 
 function getImpliedWeeks({current_streak, last_streak_week}: Streak): WeekDate[] {

@@ -1,4 +1,4 @@
-import {doc, updateDoc} from 'firebase/firestore';
+import {arrayRemove, arrayUnion, doc, updateDoc} from 'firebase/firestore';
 import {type Account, accountSchema} from '../entities/account';
 import {type CreateProfileRequest, type Profile, type ProfileChanges, profileSchema} from '../entities/profile';
 import {type Unsubscribe} from '../platform/subscription';
@@ -18,6 +18,16 @@ export function deleteAccount(firebase: FirebaseClient): Promise<void> {
 
 export function saveProfile({firestore}: FirebaseClient, userId: string, changes: ProfileChanges): Promise<void> {
     return awaitRequest(firestore, updateDoc(doc(firestore, `profiles/${userId}`), changes));
+}
+
+export function saveFollowedTag(
+    {firestore}: FirebaseClient,
+    userId: string,
+    tag: string,
+    isFollowed: boolean,
+): Promise<void> {
+    const followed_tags = isFollowed ? arrayUnion(tag) : arrayRemove(tag);
+    return awaitRequest(firestore, updateDoc(doc(firestore, `profiles/${userId}`), {followed_tags}));
 }
 
 export function watchProfile(

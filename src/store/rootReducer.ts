@@ -7,7 +7,7 @@ import {challengesSlice} from './challenges/challengesSlice';
 import {recipeSettingsSlice} from './challenges/recipeSettingsSlice';
 import {recipesSlice} from './challenges/recipesSlice';
 import {connectionSlice} from './connection/connectionSlice';
-import {cooksSlice} from './cooks/cooksSlice';
+import {cooksSlice, remoteEndingsSlice} from './cooks/cooksSlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {uploadProgressSlice} from './drafts/uploadProgressSlice';
 import {feedCacheSlice} from './feed/feedCacheSlice';
@@ -37,6 +37,7 @@ export const rootReducer = combineSlices(
     recipesSlice,
     recipeSettingsSlice,
     cooksSlice,
+    remoteEndingsSlice,
     timersSlice,
     alertAccessSlice,
     historySlice,

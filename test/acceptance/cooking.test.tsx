@@ -135,9 +135,11 @@ describe('with a current and a past challenge', () => {
 
     test('a Finish of a cook that another phone completed counts as done', async () => {
         const {app, user, cookPath} = await resumeCookAtLastStep();
+        app.networkMonitor.setMode('offline');
         await writeDocuments({[cookPath]: {status: 'completed', completed_at: new Date(), utc_offset_minutes: 0}});
-
         await pressButton('Finish');
+
+        app.networkMonitor.setMode('online');
 
         await assertQueueEmpty(app, user);
     });

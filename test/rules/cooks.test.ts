@@ -18,6 +18,8 @@ describe('creating a cook', () => {
         ['the maximum servings', {servings: MAX_SERVINGS}],
         ['a clock that is years ahead', {started_at: new Date('2099-01-01'), updated_at: new Date('2099-01-01')}],
         ['a completion', completedCook],
+        ['a stop', {status: 'abandoned', is_stopped: true}],
+        ['change times', {change_times_ms: {status: 1, current_step: 2, servings: 3}}],
     ])('is allowed with %s', (_, overrides) => assertSucceeds(getClient('maya').set(PATH, {...cook, ...overrides})));
 
     test.each([
@@ -32,6 +34,10 @@ describe('creating a cook', () => {
         ['a completion without completed_at', {...completedCook, completed_at: null}],
         ['a completion with an invalid offset', {...completedCook, utc_offset_minutes: MAX_UTC_OFFSET_MINUTES + 1}],
         ['a missing field', {servings: undefined}],
+        ['a missing nullable field', {completed_at: undefined}],
+        ['text as is_stopped', {is_stopped: 'yes'}],
+        ['a missing change time', {change_times_ms: {status: 1, current_step: 2}}],
+        ['text as a change time', {change_times_ms: {status: 1, current_step: 2, servings: '3'}}],
         ['its id as a field', {id: 'cook-1'}],
     ])('is denied with %s', (_, overrides) => assertFails(getClient('maya').set(PATH, {...cook, ...overrides})));
 

@@ -7,7 +7,7 @@ import {readPages} from '../common/paging';
 /** Leaves the cook as it is if its owner has written it since `snapshot` was read, so a Finish is never overwritten. */
 export async function abandonCook(snapshot: QueryDocumentSnapshot): Promise<void> {
     try {
-        // updated_at stays the time of the owner's last activity, so a phone with later activity holds the newer copy.
+        // The times stay those of the owner's last activity, so a queued Resume is the newer change.
         await snapshot.ref.update({status: 'abandoned'}, {lastUpdateTime: snapshot.updateTime});
     } catch (error) {
         if (!hasStatusCode(error, GrpcStatus.FAILED_PRECONDITION) && !hasStatusCode(error, GrpcStatus.NOT_FOUND)) {

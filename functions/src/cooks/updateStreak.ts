@@ -1,22 +1,34 @@
 import {type Firestore} from 'firebase-admin/firestore';
 import {onDocumentWritten} from 'firebase-functions/firestore';
 import {accountSchema} from '../../../src/entities/account';
-import {cookSchema, isCompletedCook} from '../../../src/entities/cook';
-import {parseDocument} from '../../../src/entities/document';
-import {computeStreak, getCountedWeek, streakSchema} from '../../../src/entities/streak';
-import {type WeekDate} from '../../../src/entities/week';
+import {type CompletedCook, cookSchema, isCompletedCook} from '../../../src/entities/cook';
+import {parseDocument, timestampSchema} from '../../../src/entities/document';
+import {profileSchema} from '../../../src/entities/profile';
+import {computeStreak, getCountedWeek} from '../../../src/entities/streak';
 
 const COOK_PATH = 'cooks/{cook_id}';
 
-async function countWeek(firestore: Firestore, userId: string, weekDate: WeekDate): Promise<void> {
+/** Resolves to 0 for a challenge that has been withdrawn, so that its cooks still count. */
+async function readReleaseMs(firestore: Firestore, challengeId: string): Promise<number> {
+    const snapshot = await firestore.doc(`challenges/${challengeId}`).get();
+    return timestampSchema.catch(0).parse(snapshot.get('release_at'));
+}
+
+async function countCook(firestore: Firestore, cook: CompletedCook, receivedAtMs: number): Promise<void> {
+    const releaseMs = await readReleaseMs(firestore, cook.challenge_id);
     await firestore.runTransaction(async transaction => {
-        const accountSnapshot = await transaction.get(firestore.doc(`accounts/${userId}`));
+        const accountSnapshot = await transaction.get(firestore.doc(`accounts/${cook.user_id}`));
         if (!accountSnapshot.exists || accountSnapshot.get('deleted_at') !== null) {
             return;
         }
-        const profileSnapshot = await transaction.get(firestore.doc(`profiles/${userId}`));
+        const profileSnapshot = await transaction.get(firestore.doc(`profiles/${cook.user_id}`));
+        const profile = parseDocument(profileSchema, profileSnapshot);
+        const weekDate = getCountedWeek(cook, receivedAtMs, Math.max(profile.created_at, releaseMs));
+        if (weekDate === null) {
+            return;
+        }
         const weekDates = [...parseDocument(accountSchema, accountSnapshot).counted_weeks, weekDate];
-        const {counted_weeks, ...streak} = computeStreak(parseDocument(streakSchema, profileSnapshot), weekDates);
+        const {counted_weeks, ...streak} = computeStreak(profile, weekDates);
         transaction.update(accountSnapshot.ref, {counted_weeks});
         transaction.update(profileSnapshot.ref, streak);
     });
@@ -29,10 +41,9 @@ export function defineUpdateStreak(firestore: Firestore): ReturnType<typeof onDo
             return;
         }
         const cook = parseDocument(cookSchema, event.data.after);
-        // A retried event keeps its time, so it counts the same week.
-        const weekDate = isCompletedCook(cook) ? getCountedWeek(cook, Date.parse(event.time)) : null;
-        if (weekDate !== null) {
-            await countWeek(firestore, cook.user_id, weekDate);
+        if (isCompletedCook(cook)) {
+            // A retried event keeps its time, so it counts the same week.
+            await countCook(firestore, cook, Date.parse(event.time));
         }
     });
 }

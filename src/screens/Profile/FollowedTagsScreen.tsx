@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {shallowEqual} from 'react-redux';
 import {Button} from '../../components/Button';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {TagField} from '../../components/TagField';
@@ -8,14 +7,16 @@ import {MAX_FOLLOWED_TAG_COUNT} from '../../entities/profile';
 import {commitTagInput, type TagInput} from '../../entities/tagInput';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useProfile} from '../../hooks/useProfile';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTextDraft} from '../../hooks/useTextDraft';
 import {selectSuggestedTags} from '../../store/challenges/challengeSelectors';
+import {changeFollowedTags} from '../../store/user/userSlice';
 
 /** Each change is saved at once, so leaving with Back loses nothing. */
 export function FollowedTagsScreen(): ReactElement {
     const closeScreen = useCloseScreen();
-    const [profile, updateProfile] = useProfile();
+    const dispatch = useAppDispatch();
+    const [profile] = useProfile();
     const suggestedTags = useAppSelector(selectSuggestedTags);
     const [typedText, setTypedText] = useTextDraft('followed_tag');
     const tagInput = {tags: profile.followed_tags, text: typedText};
@@ -23,9 +24,7 @@ export function FollowedTagsScreen(): ReactElement {
 
     function saveInput({tags, text}: TagInput): void {
         setTypedText(text);
-        if (!shallowEqual(tags, profile.followed_tags)) {
-            updateProfile({followed_tags: tags});
-        }
+        dispatch(changeFollowedTags(tags));
     }
 
     function submitForm(): void {

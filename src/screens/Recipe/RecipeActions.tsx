@@ -6,7 +6,7 @@ import {getStepIndex} from '../../entities/cook';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectActiveCook} from '../../store/cooks/cooksSlice';
-import {abandonCook, startCook} from '../../store/cooks/cookThunks';
+import {startCook, stopCook} from '../../store/cooks/cookThunks';
 
 interface Props {
     recipe: Challenge;
@@ -32,7 +32,7 @@ export function RecipeActions({recipe, servings}: Props): ReactElement {
             isDestructive: true,
         });
         if (isConfirmed) {
-            dispatch(abandonCook(cookId));
+            dispatch(stopCook(cookId));
             openCookMode();
         }
     }

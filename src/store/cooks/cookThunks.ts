@@ -1,42 +1,51 @@
 import {v4 as generateUuid} from 'uuid';
-import {type Cook, markCookAbandoned, markCookCompleted} from '../../entities/cook';
+import {
+    type Cook,
+    markCookAbandoned,
+    markCookCompleted,
+    markCookResumed,
+    markCookStopped,
+    recordActivity,
+} from '../../entities/cook';
+import {selectServerClockOffsetMs} from '../challenges/challengesSlice';
 import {checklistCleared, servingsSelected} from '../challenges/recipeSettingsSlice';
+import {type RootState} from '../rootReducer';
 import {cookTimersRemoved} from '../timers/timersSlice';
 import {type AppThunk} from '../types';
 import {writeEnqueued} from '../writeQueue/writeQueueSlice';
 import {selectActiveCook, selectActiveCooks, selectCookById, selectCooks} from './cooksSlice';
 
+/** Returns the phone's time, corrected by its last known offset from the server's clock. */
+export function getServerNowMs(state: RootState): number {
+    return Date.now() + selectServerClockOffsetMs(state);
+}
+
 /** Queues the result of `update`. Does nothing for a cook that is completed or no longer on the phone. */
-function updateCook(cookId: string, update: (cook: Cook) => Cook): AppThunk {
+function updateCook(cookId: string, update: (cook: Cook, nowMs: number) => Cook): AppThunk {
     return (dispatch, getState) => {
         const cook = selectCookById(getState(), cookId);
         if (cook !== undefined && cook.status !== 'completed') {
-            dispatch(writeEnqueued({kind: 'cook', cook: update(cook)}));
+            dispatch(writeEnqueued({kind: 'cook', cook: update(cook, getServerNowMs(getState()))}));
         }
     };
 }
 
-/** Postpones the cook's abandonment, or reverses it. */
-export function recordCookActivity(
-    cookId: string,
-    changes: Partial<Pick<Cook, 'current_step' | 'servings'>> = {},
-): AppThunk {
-    return updateCook(cookId, cook => ({...cook, ...changes, status: 'in_progress', updated_at: Date.now()}));
-}
-
-/** A timer can outlive its cook, and must not revive one that another cook of the same challenge has replaced. */
+/** Postpones the abandonment of a cook in progress. */
 export function recordTimerActivity(cookId: string): AppThunk {
     return (dispatch, getState) => {
-        const cook = selectCookById(getState(), cookId);
-        const activeCook = cook && selectActiveCook(getState(), cook.challenge_id);
-        if (activeCook === undefined || activeCook.id === cookId) {
-            dispatch(recordCookActivity(cookId));
+        if (selectCookById(getState(), cookId)?.status === 'in_progress') {
+            dispatch(updateCook(cookId, recordActivity));
         }
     };
 }
 
+/** Ignores the step that the cook is on, which would otherwise count as newer than another phone's step change. */
 export function moveCookToStep(cookId: string, stepIndex: number): AppThunk {
-    return recordCookActivity(cookId, {current_step: stepIndex});
+    return (dispatch, getState) => {
+        if (selectCookById(getState(), cookId)?.current_step !== stepIndex) {
+            dispatch(updateCook(cookId, (cook, nowMs) => recordActivity(cook, nowMs, {current_step: stepIndex})));
+        }
+    };
 }
 
 /** Returns the id of the challenge's cook in progress, which is created if there is none. */
@@ -46,7 +55,7 @@ export function startCook(challengeId: string, servings: number): AppThunk<strin
         if (activeCook !== undefined) {
             return activeCook.id;
         }
-        const nowMs = Date.now();
+        const nowMs = getServerNowMs(getState());
         const cook: Cook = {
             id: generateUuid(),
             user_id: userId,
@@ -70,24 +79,29 @@ export function changeServings(challengeId: string, servings: number): AppThunk 
         dispatch(servingsSelected({challengeId, servings}));
         const activeCook = selectActiveCook(getState(), challengeId);
         if (activeCook !== undefined) {
-            dispatch(recordCookActivity(activeCook.id, {servings}));
+            dispatch(updateCook(activeCook.id, (cook, nowMs) => recordActivity(cook, nowMs, {servings})));
         }
     };
 }
 
 export function finishCook({id, challenge_id}: Cook): AppThunk {
     return dispatch => {
-        dispatch(updateCook(id, cook => markCookCompleted(cook, Date.now())));
+        dispatch(updateCook(id, markCookCompleted));
         dispatch(cookTimersRemoved(id));
         dispatch(checklistCleared(challenge_id));
     };
 }
 
-export function abandonCook(cookId: string): AppThunk {
+/** Abandons the cook at the user's request, which stops its timers on every phone. */
+export function stopCook(cookId: string): AppThunk {
     return dispatch => {
-        dispatch(updateCook(cookId, markCookAbandoned));
+        dispatch(updateCook(cookId, markCookStopped));
         dispatch(cookTimersRemoved(cookId));
     };
+}
+
+export function resumeCook(cookId: string): AppThunk {
+    return updateCook(cookId, markCookResumed);
 }
 
 /**

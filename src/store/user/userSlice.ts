@@ -4,7 +4,9 @@ import {type Reader} from '../../entities/audience';
 import {getAuthor, type Profile} from '../../entities/profile';
 import {isSameJson} from '../observers';
 import {type RootState} from '../rootReducer';
-import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
+import {type AppThunk} from '../types';
+import {matchJobOfKind, selectJobsOfKind, writeCompleted, writeEnqueued} from '../writeQueue/writeQueueSlice';
+import {type FollowedTagWrite} from './profileWrites';
 
 /** The signed-in user's documents as the server last sent them. */
 interface UserState {
@@ -15,6 +17,10 @@ interface UserState {
 }
 
 const initialState: UserState = {profile: null, account: null, is_new_user: false};
+
+function applyFollowedTag(tags: string[], {tag, is_followed}: FollowedTagWrite): string[] {
+    return is_followed ? [...new Set([...tags, tag])] : tags.filter(otherTag => otherTag !== tag);
+}
 
 export const userSlice = createSlice({
     name: 'user',
@@ -30,11 +36,17 @@ export const userSlice = createSlice({
     },
     extraReducers: builder =>
         // The acknowledgement can precede the snapshot. Without this, the old value would show between the two.
-        builder.addMatcher(matchJobOfKind(writeCompleted, 'profile'), (state, {payload: {write}}) => {
-            if (state.profile !== null) {
-                Object.assign(state.profile, write.changes);
-            }
-        }),
+        builder
+            .addMatcher(matchJobOfKind(writeCompleted, 'profile'), (state, {payload: {write}}) => {
+                if (state.profile !== null) {
+                    Object.assign(state.profile, write.changes);
+                }
+            })
+            .addMatcher(matchJobOfKind(writeCompleted, 'followed_tag'), (state, {payload: {write}}) => {
+                if (state.profile !== null) {
+                    state.profile.followed_tags = applyFollowedTag(state.profile.followed_tags, write);
+                }
+            }),
     selectors: {
         selectAccount: state => state.account,
         selectHasProfile: state => state.profile !== null,
@@ -53,10 +65,28 @@ export const {selectAccount, selectHasProfile, selectIsNewUser} = userSlice.sele
 
 /** The profile with its queued changes applied. Throws unless `selectHasProfile` is true, as it is on every tab. */
 export const selectProfile = createSelector(
-    [userSlice.selectors.selectServerProfile, (state: RootState) => selectJobsOfKind(state, 'profile')],
-    (serverProfile, jobs): Profile =>
-        jobs.reduce((profile, {write}) => ({...profile, ...write.changes}), serverProfile),
+    [
+        userSlice.selectors.selectServerProfile,
+        (state: RootState) => selectJobsOfKind(state, 'profile'),
+        (state: RootState) => selectJobsOfKind(state, 'followed_tag'),
+    ],
+    (serverProfile, profileJobs, tagJobs): Profile => {
+        const profile = profileJobs.reduce((result, {write}) => ({...result, ...write.changes}), serverProfile);
+        const tagWrites = tagJobs.filter(job => job.error === null).map(job => job.write);
+        return {...profile, followed_tags: tagWrites.reduce(applyFollowedTag, profile.followed_tags)};
+    },
 );
+
+/** Queues the removals and additions that turn the followed tags into `tags`. */
+export function changeFollowedTags(tags: string[]): AppThunk {
+    return (dispatch, getState) => {
+        const currentTags = selectProfile(getState()).followed_tags;
+        const removedTags = currentTags.filter(tag => !tags.includes(tag));
+        const addedTags = tags.filter(tag => !currentTags.includes(tag));
+        removedTags.forEach(tag => dispatch(writeEnqueued({kind: 'followed_tag', tag, is_followed: false})));
+        addedTags.forEach(tag => dispatch(writeEnqueued({kind: 'followed_tag', tag, is_followed: true})));
+    };
+}
 
 /** Omits a queued rename, because the rules check a copied name against the profile that the server holds. */
 export const selectServerAuthor = createSelector([userSlice.selectors.selectServerProfile], getAuthor);

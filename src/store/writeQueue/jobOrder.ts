@@ -33,6 +33,6 @@ export function selectSendableJobs(state: RootState): WriteJob[] {
         }
     }
     return [...firstJobsByKey.values()].filter(
-        ({write, error}) => error === null && !getWriteDefinition(write).selectIsDeferred?.(state),
+        ({write, error}) => error === null && !getWriteDefinition(write).selectIsDeferred?.(state, write),
     );
 }

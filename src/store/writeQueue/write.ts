@@ -8,11 +8,12 @@ import {type ReactionWrite} from '../reactions/reactionWrite';
 import {type RootState} from '../rootReducer';
 import {type StepNoteDeletionWrite, type StepNoteWrite} from '../stepNotes/stepNoteWrites';
 import {type AppThunk} from '../types';
-import {type ProfileWrite} from '../user/profileWrites';
+import {type FollowedTagWrite, type ProfileWrite} from '../user/profileWrites';
 
 /** A change that must reach the server, however long the phone is offline. */
 export type Write =
     | ProfileWrite
+    | FollowedTagWrite
     | NotificationPrefsWrite
     | CookWrite
     | SubmissionWrite
@@ -42,8 +43,8 @@ export interface WriteDefinition<Kind extends WriteKind> {
     mergeWrites?(earlierWrite: WriteOfKind<Kind>, laterWrite: WriteOfKind<Kind>): WriteOfKind<Kind>;
     /** Must be safe to repeat, because a request that timed out may have been committed. */
     sendWrite(write: WriteOfKind<Kind>): AppThunk<Promise<void>>;
-    /** While this returns true, no write of the kind is sent. */
-    selectIsDeferred?(state: RootState): boolean;
+    /** While this returns true, `write` is not sent. It may depend only on the queue's jobs. */
+    selectIsDeferred?(state: RootState, write: WriteOfKind<Kind>): boolean;
     refusalPolicy: RefusalPolicy;
     /** What the banner says after a refusal. Null when the refusal is shown only beside the write's content. */
     failureMessage: string | null;

@@ -5,7 +5,7 @@ import {blockWrite, reportWrite} from '../moderation/moderationWrites';
 import {notificationPrefsWrite} from '../notifications/notificationPrefsWrite';
 import {reactionWrite} from '../reactions/reactionWrite';
 import {stepNoteDeletionWrite, stepNoteWrite} from '../stepNotes/stepNoteWrites';
-import {profileWrite} from '../user/profileWrites';
+import {followedTagWrite, profileWrite} from '../user/profileWrites';
 import {type Write, type WriteDefinition, type WriteKind} from './write';
 
 /** Signing out lists the unsent changes in this order. */
@@ -20,6 +20,7 @@ export const WRITE_DEFINITIONS: {[Kind in WriteKind]: WriteDefinition<Kind>} = {
     report: reportWrite,
     block: blockWrite,
     profile: profileWrite,
+    followed_tag: followedTagWrite,
     notification_prefs: notificationPrefsWrite,
 };
 

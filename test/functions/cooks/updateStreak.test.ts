@@ -80,6 +80,26 @@ test('updateStreak joins two streaks when the week between them arrives late', a
     expect(await readDocument('profiles/user-1')).toMatchObject({current_streak: 5});
 });
 
+test('updateStreak counts no back-dated cook from before the account was created', async () => {
+    await createUser('user-1', {profile: {created_at: Date.parse('2027-01-10T11:00Z')}});
+
+    for (const time of ['2026-12-20T12:00Z', '2026-12-27T12:00Z', '2027-01-03T12:00Z', SUNDAY]) {
+        await updateStreak.run(await writeCompletedCook(time, SUNDAY));
+    }
+
+    expect(await readDocument('accounts/user-1')).toMatchObject({counted_weeks: ['2027-01-09']});
+});
+
+test("updateStreak counts no cook from before its challenge's release", async () => {
+    await createUser('user-1');
+    await firestore.doc('challenges/flatbread').set({release_at: new Date('2027-01-08T00:00Z')});
+
+    await updateStreak.run(await writeCompletedCook('2027-01-03T12:00Z', SUNDAY));
+    await updateStreak.run(await writeCompletedCook(SUNDAY));
+
+    expect(await readDocument('accounts/user-1')).toMatchObject({counted_weeks: ['2027-01-09']});
+});
+
 test.each(['in_progress', 'abandoned'])('updateStreak counts no week for a cook that is %s', async status => {
     await createUser('user-1');
 

@@ -63,7 +63,16 @@ test.each([
 ])('getCountedWeek for %s, received on 10 January at 12:00, returns %s', (time, expectedWeek) => {
     const completion = {completed_at: Date.parse(time), utc_offset_minutes: 0};
 
-    expect(getCountedWeek(completion, Date.parse('2027-01-10T12:00Z'))).toBe(expectedWeek);
+    expect(getCountedWeek(completion, Date.parse('2027-01-10T12:00Z'), 0)).toBe(expectedWeek);
+});
+
+test.each([
+    ['2027-01-05T12:00Z', '2027-01-02'],
+    ['2027-01-05T12:01Z', null],
+])('getCountedWeek for 5 January at 12:00, with earliestMs %s, returns %s', (earliestTime, expectedWeek) => {
+    const completion = {completed_at: Date.parse('2027-01-05T12:00Z'), utc_offset_minutes: 0};
+
+    expect(getCountedWeek(completion, Date.parse('2027-01-10T12:00Z'), Date.parse(earliestTime))).toBe(expectedWeek);
 });
 
 test.each([

@@ -1,22 +1,38 @@
+import {markCookAbandoned, markCookStopped, recordActivity} from '../../../src/entities/cook';
 import {DAY_MS} from '../../../src/entities/time';
 import {
     cookReceived,
-    cooksInProgressReceived,
     expiredCooksRemoved,
-    selectActiveCooks,
     selectCookById,
+    selectCookEnding,
     selectCooks,
 } from '../../../src/store/cooks/cooksSlice';
-import {abandonDuplicateCooks, finishCook, moveCookToStep, startCook} from '../../../src/store/cooks/cookThunks';
+import {receiveCook} from '../../../src/store/cooks/cookSync';
+import {
+    abandonDuplicateCooks,
+    finishCook,
+    moveCookToStep,
+    recordTimerActivity,
+    resumeCook,
+    startCook,
+    stopCook,
+} from '../../../src/store/cooks/cookThunks';
 import {createStore} from '../../../src/store/createStore';
+import {selectTimers, timerSaved} from '../../../src/store/timers/timersSlice';
+import {selectSendableJobs} from '../../../src/store/writeQueue/jobOrder';
 import {selectJobs, writeDiscarded} from '../../../src/store/writeQueue/writeQueueSlice';
 import {FakeStorage} from '../../fakes/FakeStorage';
 import {buildCompletedCook, buildCook} from '../../support/builders';
+import {buildRunningTimer} from '../../support/timerBuilders';
 
 const cook = buildCook();
+const stoppedCook = markCookStopped(cook, Date.now());
+const dialogs = {showMessage: jest.fn()};
+
+beforeEach(() => dialogs.showMessage.mockClear());
 
 function getStateAfter(...actions) {
-    const store = createStore({storage: new FakeStorage(), userId: 'user-1'});
+    const store = createStore({dialogs, storage: new FakeStorage(), userId: 'user-1'});
     actions.forEach(action => store.dispatch(action));
     return store.getState();
 }
@@ -43,34 +59,102 @@ test('moveCookToStep queues nothing for a completed cook', () => {
     expect(selectJobs(state)).toEqual([]);
 });
 
-test.each([
-    ['an older copy', [cook]],
-    ['no copy', []],
-])('a snapshot with %s does not overwrite a queued change', (_description, serverCooks) => {
-    const state = getStateAfter(cookReceived(cook), moveCookToStep(cook.id, 2), cooksInProgressReceived(serverCooks));
+test('an older snapshot does not overwrite a queued step change', () => {
+    const state = getStateAfter(cookReceived(cook), moveCookToStep(cook.id, 2), receiveCook(recordActivity(cook, 0)));
 
     expect(selectCookById(state, cook.id)).toMatchObject({status: 'in_progress', current_step: 2});
 });
 
+test("queued timer activity does not hide the other phone's earlier step change", () => {
+    const state = getStateAfter(
+        cookReceived(cook),
+        recordTimerActivity(cook.id),
+        receiveCook(recordActivity(cook, 0, {current_step: 6})),
+    );
+
+    expect(selectCookById(state, cook.id).current_step).toBe(6);
+});
+
 test('a snapshot does not reopen a completed cook', () => {
-    const state = getStateAfter(cookReceived(buildCompletedCook()), cooksInProgressReceived([cook]));
+    const state = getStateAfter(cookReceived(buildCompletedCook()), receiveCook(cook));
 
     expect(selectCookById(state, cook.id).status).toBe('completed');
 });
 
-test('a cook that the server no longer lists is not active', () => {
-    const state = getStateAfter(cookReceived(cook), cooksInProgressReceived([]));
+test.each([
+    ['recordTimerActivity', 'abandoned', recordTimerActivity(cook.id)],
+    ['moveCookToStep', 'abandoned', moveCookToStep(cook.id, 1)],
+    ['resumeCook', 'in_progress', resumeCook(cook.id)],
+    ['finishCook', 'completed', finishCook(cook)],
+])('%s leaves an abandoned cook %s', (_name, expectedStatus, action) => {
+    const state = getStateAfter(cookReceived(markCookAbandoned(cook)), action);
 
-    expect(selectActiveCooks(state)).toEqual([]);
+    expect(selectCookById(state, cook.id).status).toBe(expectedStatus);
+});
+
+test('stopCook twice queues one abandonment', () => {
+    const state = getStateAfter(cookReceived(cook), stopCook(cook.id), stopCook(cook.id));
+
+    expect(selectJobs(state)).toMatchObject([{write: {cook: {status: 'abandoned', is_stopped: true}}}]);
+});
+
+test('stopCook does not undo a completion', () => {
+    const state = getStateAfter(cookReceived(buildCompletedCook()), stopCook(cook.id));
+
+    expect(selectCookById(state, cook.id).status).toBe('completed');
+});
+
+test('the new cook of a Start over is not sendable before the stopped one is sent', () => {
+    const state = getStateAfter(cookReceived(cook), stopCook(cook.id), startCook('flatbread', 4));
+
+    expect(selectSendableJobs(state)).toMatchObject([{write: {cook: {id: 'cook-1'}}}]);
+});
+
+describe('with a timer in each of two cooks', () => {
+    const setUpActions = [
+        cookReceived(cook),
+        timerSaved(buildRunningTimer({id: 'own', cook_id: cook.id})),
+        timerSaved(buildRunningTimer({id: 'unrelated', cook_id: 'cook-2'})),
+    ];
+
+    test.each([
+        ['stopCook', stopCook(cook.id), ['unrelated']],
+        ['a stop on the other phone', receiveCook(stoppedCook), ['unrelated']],
+        ['a Finish on the other phone', receiveCook(buildCompletedCook()), ['unrelated']],
+        ['an abandonment for inactivity', receiveCook(markCookAbandoned(cook)), ['own', 'unrelated']],
+    ])('%s leaves the expected timers', (_name, action, expectedIds) => {
+        const state = getStateAfter(...setUpActions, action);
+
+        expect(
+            selectTimers(state)
+                .map(timer => timer.id)
+                .sort(),
+        ).toEqual(expectedIds);
+    });
+
+    test('a stop that the other phone reports twice shows one message', () => {
+        getStateAfter(...setUpActions, receiveCook(stoppedCook), receiveCook(stoppedCook));
+
+        expect(dialogs.showMessage.mock.calls).toEqual([
+            [{title: '1 timer stopped', message: 'You stopped or restarted this recipe on your other phone.'}],
+        ]);
+    });
 });
 
 test.each([
-    ['moveCookToStep', 'in_progress', moveCookToStep(cook.id, 1)],
-    ['finishCook', 'completed', finishCook(cook)],
-])('%s makes a cook that the server abandoned %s', (_name, expectedStatus, action) => {
-    const state = getStateAfter(cookReceived(cook), cooksInProgressReceived([]), action);
-
-    expect(selectCookById(state, cook.id).status).toBe(expectedStatus);
+    ['a Finish on this phone', null, [finishCook(cook), receiveCook(buildCompletedCook())]],
+    ['an abandonment for inactivity', null, [receiveCook(markCookAbandoned(cook))]],
+    ['a stop on this phone', 'ended', [stopCook(cook.id)]],
+    ['a Finish on the other phone', 'finished_remotely', [receiveCook(buildCompletedCook())]],
+    ['a stop on the other phone', 'stopped_remotely', [receiveCook(stoppedCook)]],
+    ['a stop on the other phone and Resume', null, [receiveCook(stoppedCook), resumeCook(cook.id)]],
+    [
+        'a Start over on the other phone',
+        'restarted_remotely',
+        [receiveCook(stoppedCook), receiveCook(buildCook({id: 'cook-2'}))],
+    ],
+])('selectCookEnding after %s returns %s', (_name, expectedEnding, actions) => {
+    expect(selectCookEnding(getStateAfter(cookReceived(cook), ...actions), cook.id)).toBe(expectedEnding);
 });
 
 test('abandonDuplicateCooks abandons only the earlier of two cooks of one challenge', () => {
@@ -80,7 +164,7 @@ test('abandonDuplicateCooks abandons only the earlier of two cooks of one challe
         buildCook({id: 'unrelated', challenge_id: 'soup', updated_at: 1000}),
     ];
 
-    const state = getStateAfter(cooksInProgressReceived(cooks), abandonDuplicateCooks());
+    const state = getStateAfter(...cooks.map(receiveCook), abandonDuplicateCooks());
 
     expect(selectJobs(state)).toMatchObject([{write: {cook: {id: 'earlier', status: 'abandoned'}}}]);
 });

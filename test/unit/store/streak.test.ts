@@ -1,5 +1,6 @@
 import {DateTime, Settings} from 'luxon';
 import {calendarUpdated} from '../../../src/store/calendar/calendarSlice';
+import {challengeListReceived} from '../../../src/store/challenges/challengesSlice';
 import {selectCookById} from '../../../src/store/cooks/cooksSlice';
 import {finishCook, startCook} from '../../../src/store/cooks/cookThunks';
 import {createStore} from '../../../src/store/createStore';
@@ -75,6 +76,16 @@ test('selectDisplayedStreak counts a cook once when the server has counted it to
     finishCookAt('2027-01-03T12:00');
 
     receiveStreak(4, '2027-01-02');
+
+    expect(selectDisplayedStreak(store.getState())).toBe(4);
+});
+
+test("selectDisplayedStreak counts the server's week on a phone whose clock is a year behind", () => {
+    receiveStreak(3, '2027-01-02');
+    const list = {challenges: [], upcoming_week_dates: [], server_time_ms: Date.parse('2027-01-09T12:00Z')};
+    store.dispatch(challengeListReceived({list, isComplete: true, receivedAtMs: Date.parse('2026-01-09T12:00Z')}));
+
+    finishCookAt('2026-01-10T12:00');
 
     expect(selectDisplayedStreak(store.getState())).toBe(4);
 });
