@@ -2,7 +2,8 @@ import {join} from 'node:path';
 import {type Firestore} from 'firebase-admin/firestore';
 import {S3MediaClient} from '../../functions/src/media/S3MediaClient';
 import {publishChallengeFiles} from '../../scripts/challenges/publishChallengeFiles';
-import {type ChallengeFile, readChallengeFiles, replaceWeekDate} from '../../scripts/challenges/readChallengeFiles';
+import {type ChallengeFile, readChallengeFiles} from '../../scripts/challenges/readChallengeFiles';
+import {replaceWeekDate} from '../../scripts/challenges/scheduleChallengeFiles';
 import {addWeeks, getReleasedWeekDate} from '../../src/entities/week';
 import {PROJECT_DIRECTORY} from '../directories';
 import {getMediaSettings} from '../media/settings';
@@ -43,7 +44,7 @@ export async function publishSeedChallenges(
     files: ChallengeFile[],
 ): Promise<void> {
     const challenges = firestore.collection('challenges');
-    // The publisher refuses to move a released challenge into the future.
+    // The publisher refuses to move a released challenge to another week.
     await Promise.all(files.map(({content}) => challenges.doc(content.id).delete()));
     const occupiedWeekDates = (await challenges.get()).docs.map(snapshot => snapshot.get('week_date'));
     await publishChallengeFiles(

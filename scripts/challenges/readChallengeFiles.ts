@@ -2,12 +2,8 @@ import {isUtf8} from 'node:buffer';
 import {readFile, stat} from 'node:fs/promises';
 import {dirname, resolve} from 'node:path';
 import sharp from 'sharp';
-import {parse} from 'yaml';
-import {z} from 'zod';
-import {formatIssues} from '../../src/entities/document';
-import {normalizeLine} from '../../src/entities/text';
-import {type WeekDate} from '../../src/entities/week';
-import {type ChallengeFileContent, challengeFileSchema} from './challengeFileSchema';
+import {type ChallengeFileContent} from './challengeFileSchema';
+import {parseChallengeYaml} from './challengeYaml';
 
 const MAX_FILE_BYTES = 100_000;
 const MAX_IMAGE_PIXELS = 1200;
@@ -23,19 +19,18 @@ export interface ChallengeFile {
 }
 
 async function readContent(path: string): Promise<ChallengeFileContent> {
-    const {size} = await stat(path);
-    if (size > MAX_FILE_BYTES) {
-        throw new Error(`The file has ${size} bytes; the limit is ${MAX_FILE_BYTES}`);
+    const stats = await stat(path);
+    if (!stats.isFile()) {
+        throw new Error('The path is not a file; name the YAML files, as in content/challenges/*.yaml');
+    }
+    if (stats.size > MAX_FILE_BYTES) {
+        throw new Error(`The file has ${stats.size} bytes; the limit is ${MAX_FILE_BYTES}`);
     }
     const bytes = await readFile(path);
     if (!isUtf8(bytes)) {
         throw new Error('The file is not UTF-8 text; save it with the encoding UTF-8');
     }
-    // The YAML parser takes neither a lone CR for a line break nor a pasted no-break space for a space.
-    const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
-    return challengeFileSchema.parse(
-        parse(text, (_, value) => (typeof value === 'string' ? normalizeLine(value) : value)),
-    );
+    return parseChallengeYaml(bytes.toString());
 }
 
 async function readImage(imagePath: string, fieldName: string): Promise<Buffer> {
@@ -67,11 +62,11 @@ async function readChallengeFile(path: string): Promise<ChallengeFile> {
 export async function readChallengeFiles(paths: string[]): Promise<ChallengeFile[]> {
     const files: ChallengeFile[] = [];
     const errorLines: string[] = [];
-    for (const path of paths) {
+    for (const path of new Set(paths)) {
         try {
             files.push(await readChallengeFile(path));
         } catch (error) {
-            const messages = error instanceof z.ZodError ? formatIssues(error) : [(error as Error).message];
+            const messages = (error as Error).message.split('\n');
             errorLines.push(...messages.map(message => `${path}: ${message}`));
         }
     }
@@ -81,7 +76,7 @@ export async function readChallengeFiles(paths: string[]): Promise<ChallengeFile
     return files;
 }
 
-/** Returns `file` moved to `weekDate`, with the default release time of that week. */
-export function replaceWeekDate(file: ChallengeFile, weekDate: WeekDate): ChallengeFile {
-    return {...file, content: {...file.content, week_date: weekDate, release_at: undefined}};
+/** Returns "skillet-flatbread for 2027-03-06: Skillet flatbread". */
+export function formatChallengeFile({content}: ChallengeFile): string {
+    return `${content.id} for ${content.week_date}: ${content.title}`;
 }

@@ -1,6 +1,6 @@
-import {findEmptyWeeks} from '../../../scripts/challenges/findEmptyWeeks';
+import {findEmptyWeeks} from '../../../functions/src/challenges/findEmptyWeeks';
 import {checkChallengeFiles, publishChallengeFiles} from '../../../scripts/challenges/publishChallengeFiles';
-import {replaceWeekDate} from '../../../scripts/challenges/readChallengeFiles';
+import {replaceWeekDate} from '../../../scripts/challenges/scheduleChallengeFiles';
 import {withdrawChallengeFiles} from '../../../scripts/challenges/withdrawChallengeFiles';
 import {challengeSchema} from '../../../src/entities/challenge';
 import {parseDocument} from '../../../src/entities/document';
@@ -55,6 +55,20 @@ describe('publishChallengeFiles', () => {
         );
     });
 
+    test("stores a step's picture as its URL and description", async () => {
+        const steps = [buildStep({image: 'serve.jpg', image_description: 'A swirl of cream'})];
+        const jpegBytesByStepId = new Map([['serve', Buffer.from('swirl')]]);
+
+        await publishChallengeFiles(firestore, mediaClient, [
+            {...buildChallengeFile({...soup, steps}), jpegBytesByStepId},
+        ]);
+
+        expect((await readChallenge('soup')).steps[0].image).toEqual({
+            url: expect.stringMatching(/\/public\/challenges\/soup-\w{16}\.jpg$/),
+            description: 'A swirl of cream',
+        });
+    });
+
     test("stores the file's own release_at", async () => {
         await publishFiles({...soup, release_at: '2099-01-16T12:00:00+01:00'});
 
@@ -104,7 +118,9 @@ describe('publishChallengeFiles', () => {
         ['stew.yaml: week_date: 2099-01-03 is the week of the published', {...unreleased, id: 'stew'}],
         ['stew.yaml: week_date: 2099-01-17 is also the week in soup.yaml', {...soup, id: 'stew'}],
         ['soup.yaml: id: soup is also the id in soup.yaml', {...soup, week_date: '2099-01-24'}],
-        ['released.yaml: id: released was released for 2020-01-04', {...released, week_date: '2099-01-24'}],
+        ['released.yaml: week_date: released was released for 2020-01-04', {...released, week_date: '2099-01-24'}],
+        ['publishing it for 2020-01-11 requires a new id', {...released, week_date: '2020-01-11'}],
+        ['released.yaml: release_at: released was released at', {...released, release_at: '2099-01-01T00:00:00Z'}],
         ['released.yaml: steps: The released step knead is missing', {...released, steps: [buildStep()]}],
         [
             'released.yaml: steps: The released step knead has moved',
@@ -156,7 +172,7 @@ describe('withdrawChallengeFiles', () => {
 test('findEmptyWeeks returns the next eight Saturdays without those that have a challenge', async () => {
     await publishFiles(soup);
 
-    expect(await findEmptyWeeks(firestore, Date.parse('2098-12-31T12:00Z'))).toEqual([
+    expect(await findEmptyWeeks(firestore, 8, Date.parse('2098-12-31T12:00Z'))).toEqual([
         '2099-01-10',
         '2099-01-24',
         '2099-01-31',
