@@ -8,6 +8,7 @@ import {defineDeleteAccount} from './accounts/deleteAccount';
 import {definePurgeDeletedAccounts} from './accounts/purgeDeletedAccounts';
 import {defineGetChallenge} from './challenges/getChallenge';
 import {defineListChallenges} from './challenges/listChallenges';
+import {defineReportEmptyWeeks} from './challenges/reportEmptyWeeks';
 import {defineAbandonStaleCooks} from './cooks/abandonStaleCooks';
 import {defineDeleteStalePresence} from './cooks/deleteStalePresence';
 import {defineUpdateStreak} from './cooks/updateStreak';
@@ -67,6 +68,7 @@ export const purgeDeletedAccounts = definePurgeDeletedAccounts(firestore, auth, 
 
 export const listChallenges = defineListChallenges(firestore);
 export const getChallenge = defineGetChallenge(firestore);
+export const reportEmptyWeeks = defineReportEmptyWeeks(firestore);
 export const updateStreak = defineUpdateStreak(firestore);
 export const abandonStaleCooks = defineAbandonStaleCooks(firestore);
 export const deleteStalePresence = defineDeleteStalePresence(firestore);
