@@ -6,6 +6,7 @@ import {Provider} from 'react-redux';
 import {CrashFallback} from '../components/CrashFallback';
 import {FailedWriteBanner} from '../components/FailedWriteBanner';
 import {OfflineBanner} from '../components/OfflineBanner';
+import {TapGuard} from '../components/TapGuard';
 import {EndedTimerBanner} from '../components/timers/EndedTimerBanner';
 import {RunningTimerBar} from '../components/timers/RunningTimerBar';
 import {type ScreenInstance} from '../navigation/navigator';
@@ -13,6 +14,7 @@ import {type RouteName} from '../navigation/routes';
 import {isTabRoot} from '../navigation/tabs';
 import {type AppStore} from '../store/types';
 import {type WriteKind} from '../store/writeQueue/write';
+import {MAX_CONTENT_WIDTH} from '../styles/metrics';
 import {renderRoute, ROUTE_TABLE} from './routeTable';
 
 interface Props {
@@ -34,15 +36,19 @@ export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElem
     const listsTimers = route.name === 'CookMode/Steps' || route.name === 'Timers/List';
     const frame = (
         <View style={styles.frame}>
-            {isInTab && !ROUTE_TABLE[route.name].isImmersive && <OfflineBanner />}
-            {isInTab && <EndedTimerBanner />}
-            {isInTab && <FailedWriteBanner ignoredKinds={INLINE_FAILURE_KINDS[route.name] ?? []} />}
-            {isInTab && !listsTimers && <RunningTimerBar />}
-            <View style={styles.content}>
-                <ErrorBoundary fallback={<CrashFallback canGoBack={isInTab && !isTabRoot(route)} />}>
-                    {renderRoute(route)}
-                </ErrorBoundary>
-            </View>
+            <TapGuard>
+                <View style={styles.column}>
+                    {isInTab && !ROUTE_TABLE[route.name].isImmersive && <OfflineBanner />}
+                    {isInTab && <EndedTimerBanner />}
+                    {isInTab && <FailedWriteBanner ignoredKinds={INLINE_FAILURE_KINDS[route.name] ?? []} />}
+                    {isInTab && !listsTimers && <RunningTimerBar />}
+                    <View style={styles.content}>
+                        <ErrorBoundary fallback={<CrashFallback canGoBack={isInTab && !isTabRoot(route)} />}>
+                            {renderRoute(route)}
+                        </ErrorBoundary>
+                    </View>
+                </View>
+            </TapGuard>
         </View>
     );
     return store === null ? frame : <Provider store={store}>{frame}</Provider>;
@@ -50,5 +56,6 @@ export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElem
 
 const useStyles = makeStyles(({colors}) => ({
     frame: {flex: 1, backgroundColor: colors.background},
+    column: {flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH},
     content: {flex: 1},
 }));

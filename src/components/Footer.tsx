@@ -4,6 +4,7 @@ import {View, type ViewProps} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomGap} from '../hooks/useBottomGap';
+import {useFullWidthStyle} from '../hooks/useFullWidthStyle';
 import {SCREEN_MARGIN} from '../styles/metrics';
 
 interface Props {
@@ -18,23 +19,20 @@ const VERTICAL_PADDING = 12;
 /** The bar for a screen's primary action. It stays above the home indicator and the keyboard. */
 export function Footer({children, hasDivider = true, onLayout}: Props): ReactElement {
     const styles = useStyles();
+    const fullWidthStyle = useFullWidthStyle();
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, VERTICAL_PADDING);
     const bottomGap = useBottomGap();
     return (
         <KeyboardStickyView offset={{opened: bottomGap + paddingBottom - VERTICAL_PADDING}}>
-            <View onLayout={onLayout} style={[styles.footer, hasDivider && styles.divider, {paddingBottom}]}>
-                {children}
+            <View onLayout={onLayout} style={[styles.footer, hasDivider && styles.divider, fullWidthStyle]}>
+                <View style={[styles.content, {paddingBottom}]}>{children}</View>
             </View>
         </KeyboardStickyView>
     );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    footer: {
-        gap: 8,
-        paddingHorizontal: SCREEN_MARGIN,
-        paddingTop: VERTICAL_PADDING,
-        backgroundColor: colors.surface,
-    },
+    footer: {backgroundColor: colors.surface},
+    content: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: VERTICAL_PADDING},
     divider: {borderTopWidth: 1, borderColor: colors.border},
 }));

@@ -7,10 +7,12 @@ import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-nati
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomGap} from '../hooks/useBottomGap';
 import {useDependencies} from '../hooks/useDependencies';
+import {useFullWidthStyle} from '../hooks/useFullWidthStyle';
 import {useIsScreenVisible} from '../hooks/useIsScreenVisible';
 import {CARD_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
 import {DragHandle} from './DragHandle';
 import {IconButton} from './IconButton';
+import {useBlockTaps} from './TapGuard';
 import {Text} from './Text';
 
 interface Props {
@@ -29,6 +31,8 @@ const CLOSE_DRAG_DISTANCE = 80;
  */
 export function Sheet({title, onClose, children}: Props): ReactElement {
     const styles = useStyles();
+    const fullWidthStyle = useFullWidthStyle();
+    const blockTaps = useBlockTaps();
     const {navigator} = useDependencies();
     const isScreenVisible = useIsScreenVisible();
     const bottomInset = useSafeAreaInsets().bottom;
@@ -37,6 +41,11 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
     const {height: keyboardOffset} = useReanimatedKeyboardAnimation();
     const dragOffset = useSharedValue(ENTRY_OFFSET);
 
+    // Opening and closing both put other controls under the finger.
+    useEffect(() => {
+        blockTaps();
+        return blockTaps;
+    }, [blockTaps]);
     useEffect(() => dragOffset.set(withTiming(0, {duration: 200})), [dragOffset]);
     useEffect(
         () => (isScreenVisible ? navigator.subscribeToHardwareBackPress(onClose) : undefined),
@@ -60,7 +69,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
-            style={[StyleSheet.absoluteFill, styles.overlay]}>
+            style={[StyleSheet.absoluteFill, styles.overlay, fullWidthStyle]}>
             <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
             <Animated.View style={[styles.panel, animatedStyle]}>
                 <GestureDetector gesture={dragGesture}>

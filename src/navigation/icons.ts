@@ -1,4 +1,5 @@
 import share from '../../assets/icons/arrow-up-from-bracket.png';
+import ingredients from '../../assets/icons/basket-shopping.png';
 import bellUnread from '../../assets/icons/bell-unread.png';
 import bell from '../../assets/icons/bell.png';
 import archive from '../../assets/icons/box-archive.png';
@@ -20,6 +21,7 @@ export const BAR_ICONS = {
     close,
     feed,
     groups,
+    ingredients,
     list,
     more,
     profile,

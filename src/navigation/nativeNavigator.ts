@@ -1,7 +1,7 @@
 import {Appearance, BackHandler, Keyboard} from 'react-native';
 import {type Layout, type LayoutComponent, Navigation} from 'react-native-navigation';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
-import {BAR_ICONS} from './icons';
+import {BAR_ICONS, type BarIconName} from './icons';
 import {buildDefaultOptions, buildScreenOptions, buildStatusBarOptions, buildTopBarOptions} from './nativeOptions';
 import {type Navigator, type ScreenInstance, type ScreenOptions} from './navigator';
 import {type RootName, type Route, type RouteName} from './routes';
@@ -84,7 +84,7 @@ export function createNativeNavigator(): Navigator {
                 events.registerNavigationButtonPressedListener(event => {
                     // Android also reports its back button here.
                     if (event.componentId === componentId && event.buttonId in BAR_ICONS) {
-                        listener();
+                        listener(event.buttonId as BarIconName);
                     }
                 }),
             ),

@@ -55,8 +55,7 @@ export function buildScreenOptions({title, isImmersive}: ScreenOptions, hasTabBa
     };
 }
 
-export function buildTopBarOptions({title, button}: TopBar): OptionsTopBar {
-    const buttons = button === null ? [] : [button];
+export function buildTopBarOptions({title, buttons}: TopBar): OptionsTopBar {
     return {
         ...(title !== undefined && {title: {text: title}}),
         rightButtons: buttons.map(({icon, label}) => ({

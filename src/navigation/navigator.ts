@@ -28,7 +28,8 @@ export interface TopBarButton {
 export interface TopBar {
     /** Undefined keeps the current title. */
     title?: string;
-    button: TopBarButton | null;
+    /** From the trailing edge inwards. */
+    buttons: TopBarButton[];
 }
 
 /** The commands and events of the navigation library. Screens use `Router` and `useTopBar`, which build on it. */
@@ -42,7 +43,7 @@ export interface Navigator {
     pop(componentId: string): void;
     popToRoot(tabName: TabName): Promise<void>;
     setTopBar(componentId: string, topBar: TopBar): void;
-    subscribeToTopBarButtonPress(componentId: string, listener: () => void): Unsubscribe;
+    subscribeToTopBarButtonPress(componentId: string, listener: (icon: BarIconName) => void): Unsubscribe;
     /** While subscribed, Android's back button calls `listener` instead of popping the screen. */
     subscribeToHardwareBackPress(listener: () => void): Unsubscribe;
     subscribeToScreenAppear(listener: (screen: ScreenInstance) => void): Unsubscribe;

@@ -4,5 +4,8 @@ export const CONTROL_RADIUS = 14;
 export const CONTROL_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;
 
+/** The width of a screen's content in a wider window, such as a tablet's. */
+export const MAX_CONTENT_WIDTH = 640;
+
 export const CHIP_HEIGHT = 36;
 export const CHIP_HIT_SLOP = (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2;

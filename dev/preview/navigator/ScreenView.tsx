@@ -1,10 +1,11 @@
 import {type ReactElement} from 'react';
+import {type BarIconName} from '../../../src/navigation/icons';
 import {type ScreenInstance, type ScreenOptions, type TopBarButton} from '../../../src/navigation/navigator';
 import {isTabRoot} from '../../../src/navigation/tabs';
 import {BarIcon} from './BarIcon';
 
 export interface MountedScreen extends ScreenInstance, ScreenOptions {
-    button: TopBarButton | null;
+    buttons: TopBarButton[];
     /** Created once, so that navigating does not render the screen again. */
     content: ReactElement;
 }
@@ -13,7 +14,7 @@ interface Props {
     screen: MountedScreen;
     isVisible: boolean;
     onBackPress: () => void;
-    onButtonPress: () => void;
+    onButtonPress: (icon: BarIconName) => void;
 }
 
 export function canPopScreen({route, tabName}: ScreenInstance): boolean {
@@ -21,7 +22,7 @@ export function canPopScreen({route, tabName}: ScreenInstance): boolean {
 }
 
 export function ScreenView({screen, isVisible, onBackPress, onButtonPress}: Props): ReactElement {
-    const {title, isImmersive, button, content} = screen;
+    const {title, isImmersive, buttons, content} = screen;
     return (
         <main className="screen" inert={!isVisible} aria-hidden={!isVisible}>
             {title !== null && (
@@ -32,11 +33,13 @@ export function ScreenView({screen, isVisible, onBackPress, onButtonPress}: Prop
                         </button>
                     )}
                     {title !== '' && <h1>{title}</h1>}
-                    {button !== null && (
-                        <button className="top-bar-action" aria-label={button.label} onClick={onButtonPress}>
-                            <BarIcon name={button.icon} />
-                        </button>
-                    )}
+                    <div className="top-bar-actions">
+                        {buttons.map(({icon, label}) => (
+                            <button key={icon} aria-label={label} onClick={() => onButtonPress(icon)}>
+                                <BarIcon name={icon} />
+                            </button>
+                        ))}
+                    </div>
                 </header>
             )}
             <div className="screen-content">{content}</div>

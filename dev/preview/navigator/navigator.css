@@ -76,8 +76,15 @@
     opacity: 0.5;
 }
 
-.top-bar-action {
+.top-bar-actions {
+    display: flex;
     grid-area: action;
+    flex-direction: row-reverse;
+    padding-right: 6px;
+}
+
+.top-bar-actions button {
+    flex: 0 0 44px;
 }
 
 .back-icon::before {

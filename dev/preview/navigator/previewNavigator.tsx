@@ -1,7 +1,12 @@
 import {type ComponentType} from 'react';
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
-import {type Navigator, type ScreenInstance, type ScreenOptions} from '../../../src/navigation/navigator';
+import {
+    type Navigator,
+    type ScreenInstance,
+    type ScreenOptions,
+    type TopBarButton,
+} from '../../../src/navigation/navigator';
 import {type RootName, type Route, type RouteName} from '../../../src/navigation/routes';
 import {isTabRoot, type TabName, TABS} from '../../../src/navigation/tabs';
 import {createEmitter} from '../../../src/platform/subscription';
@@ -19,7 +24,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
     const registry = new Map<RouteName, {options: ScreenOptions; Component: ComponentType<ScreenInstance>}>();
     const appearEvents = createEmitter<ScreenInstance>();
     const disappearEvents = createEmitter<string>();
-    const buttonPresses = createEmitter<string>();
+    const buttonPresses = createEmitter<{componentId: string; icon: TopBarButton['icon']}>();
     let backListeners: (() => void)[] = [];
     /** The screens of all stacks, in the order in which they were pushed. */
     let screens: MountedScreen[] = [];
@@ -32,7 +37,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
             throw new Error(`route.name ${route.name} is not registered`);
         }
         const instance = {componentId: crypto.randomUUID(), route, tabName};
-        return {...instance, ...entry.options, button: null, content: <entry.Component {...instance} />};
+        return {...instance, ...entry.options, buttons: [], content: <entry.Component {...instance} />};
     }
 
     function renderScreens(): void {
@@ -47,7 +52,7 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
                             screen={screen}
                             isVisible={screen === visibleScreen}
                             onBackPress={() => popScreen(screen.componentId)}
-                            onButtonPress={() => buttonPresses.emit(screen.componentId)}
+                            onButtonPress={icon => buttonPresses.emit({componentId: screen.componentId, icon})}
                         />
                     ))}
                 </div>
@@ -100,16 +105,16 @@ export function createPreviewNavigator(container: Element): PreviewNavigator {
         push: (tabName, route) => setScreens([...screens, createScreen(route, tabName)]),
         pop: popScreen,
         popToRoot: tabName => setScreens(screens.filter(screen => screen.tabName !== tabName || !canPopScreen(screen))),
-        setTopBar: (componentId, {title, button}) =>
+        setTopBar: (componentId, {title, buttons}) =>
             setScreens(
                 screens.map(screen =>
-                    screen.componentId === componentId ? {...screen, title: title ?? screen.title, button} : screen,
+                    screen.componentId === componentId ? {...screen, title: title ?? screen.title, buttons} : screen,
                 ),
             ),
         subscribeToTopBarButtonPress: (componentId, listener) =>
-            buttonPresses.subscribe(pressedComponentId => {
-                if (pressedComponentId === componentId) {
-                    listener();
+            buttonPresses.subscribe(press => {
+                if (press.componentId === componentId) {
+                    listener(press.icon);
                 }
             }),
         subscribeToHardwareBackPress(listener) {

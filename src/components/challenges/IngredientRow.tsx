@@ -2,10 +2,8 @@ import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {formatIngredientLine, type IngredientLine} from '../../entities/ingredientLine';
-import {MIN_TOUCH_SIZE} from '../../styles/metrics';
-import {Icon} from '../Icon';
+import {CheckRow} from '../CheckRow';
 import {Text} from '../Text';
-import {Touchable} from '../Touchable';
 
 interface Props {
     line: IngredientLine;
@@ -18,15 +16,7 @@ export function IngredientRow({line, isChecked, onToggle}: Props): ReactElement 
     const styles = useStyles(fontScale);
     const details = [line.note, line.preparation].filter(detail => detail !== null);
     return (
-        <Touchable
-            role="checkbox"
-            aria-checked={isChecked}
-            aria-label={formatIngredientLine(line, details)}
-            onPress={onToggle}
-            style={styles.row}>
-            <View style={[styles.box, isChecked && styles.checkedBox]}>
-                {isChecked && <Icon name="check" size={12} color="surface" />}
-            </View>
+        <CheckRow accessibilityLabel={formatIngredientLine(line, details)} isChecked={isChecked} onToggle={onToggle}>
             <View style={styles.labels}>
                 <View style={styles.amount}>
                     <Text variant="bodyBold">{line.amount}</Text>
@@ -41,22 +31,11 @@ export function IngredientRow({line, isChecked, onToggle}: Props): ReactElement 
                     <Text color="mutedText">{details.map(detail => `, ${detail}`).join('')}</Text>
                 </Text>
             </View>
-        </Touchable>
+        </CheckRow>
     );
 }
 
-const useStyles = makeStyles(({colors}, fontScale: number) => ({
-    row: {flexDirection: 'row', gap: 12, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16, paddingVertical: 12},
-    box: {
-        width: 22,
-        height: 22,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: 7,
-        borderWidth: 1,
-        borderColor: colors.mutedText,
-    },
-    checkedBox: {borderColor: colors.success, backgroundColor: colors.success},
+const useStyles = makeStyles((_theme, fontScale: number) => ({
     // With large text, the name wraps below the amount.
     labels: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
     amount: {minWidth: 76},

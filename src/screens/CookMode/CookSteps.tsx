@@ -56,7 +56,11 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
     useTopBar({
         title: formatCookProgress(cook, recipe),
         // The top bar stays pressable above a sheet, and replacing that sheet would lose its typed text.
-        button: {icon: 'list', label: 'All ingredients', onPress: () => setOpenSheet(openSheet ?? 'ingredients')},
+        button: {
+            icon: 'ingredients',
+            label: 'All ingredients',
+            onPress: () => setOpenSheet(openSheet ?? 'ingredients'),
+        },
     });
 
     function moveToStep(stepIndex: number): void {
