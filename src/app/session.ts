@@ -20,6 +20,7 @@ import {startReminderSync} from '../store/notifications/reminderSync';
 import {subscribeToCondition} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
 import {startPresencePublisher} from '../store/presence/presencePublisher';
+import {startQueryRetry} from '../store/queries/queryRetry';
 import {startReactionExpiry} from '../store/reactions/reactionExpiry';
 import {startTimerAlarm} from '../store/timers/timerAlarm';
 import {startTimerEndDetection} from '../store/timers/timerMonitor';
@@ -45,6 +46,7 @@ const CORE_EFFECTS: SessionEffect[] = [
 /** These run once the user has a profile, because the server refuses their requests until then. */
 const FEATURE_EFFECTS: SessionEffect[] = [
     startQueueProcessor,
+    startQueryRetry,
     startGroupsSync,
     startMembershipMonitor,
     startCalendarSync,

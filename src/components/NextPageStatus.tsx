@@ -1,22 +1,24 @@
 import {useTheme} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {type NextPage} from '../hooks/usePagedQuery';
 import {useAppSelector} from '../hooks/useStore';
 import {selectIsOnline} from '../store/connection/connectionSlice';
 import {Button} from './Button';
 import {Text} from './Text';
 
 interface Props {
-    /** False means that the page failed to load. */
-    isLoading: boolean;
-    onRetry: () => void;
+    nextPage: NextPage;
 }
 
 /** Ends a list while its next page loads, or after that has failed. */
-export function NextPageStatus({isLoading, onRetry}: Props): ReactElement {
+export function NextPageStatus({nextPage: {status, fetchPage}}: Props): ReactElement | null {
     const {colors} = useTheme().theme;
     const isOnline = useAppSelector(selectIsOnline);
-    if (isLoading && isOnline) {
+    if (status === 'idle') {
+        return null;
+    }
+    if (status === 'loading' && isOnline) {
         return <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.status} />;
     }
     return (
@@ -24,7 +26,7 @@ export function NextPageStatus({isLoading, onRetry}: Props): ReactElement {
             <Text variant="caption" color="mutedText">
                 {isOnline ? "We couldn't load any more just now." : 'Go online to see more.'}
             </Text>
-            <Button label="Retry" variant="text" onPress={onRetry} />
+            <Button label="Retry" variant="text" onPress={fetchPage} />
         </View>
     );
 }

@@ -1,52 +1,44 @@
-import {type ReactElement, type Ref} from 'react';
+import {type ReactElement, type Ref, useEffect, useState} from 'react';
 import {FlatList, type FlatListProps, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {type NextPage} from '../hooks/usePagedQuery';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {SCREEN_MARGIN} from '../styles/metrics';
 import {NextPageStatus} from './NextPageStatus';
 
-export interface PagingProps {
-    /** Called near the end of the list, and by Retry. Omit it once the last page has loaded. */
-    onLoadMore?: () => void;
-    isLoadingMore?: boolean;
-    /** Shows Retry, and stops scrolling from calling `onLoadMore`. */
-    hasLoadMoreFailed?: boolean;
-}
-
-interface Props<Item> extends PagingProps, Omit<FlatListProps<Item>, 'onRefresh' | 'refreshControl' | 'onEndReached'> {
+interface Props<Item> extends Omit<FlatListProps<Item>, 'onRefresh' | 'refreshControl' | 'onEndReached'> {
     ref?: Ref<FlatList<Item>>;
+    /** Fetched near the end of the list. */
+    nextPage?: NextPage | null;
     /** Enables pull to refresh. The spinner shows until the promise settles. */
     onRefresh?: () => Promise<unknown>;
 }
 
 /** The layout of a screen that is a long list. Items are keyed by their `id` unless `keyExtractor` is given. */
-export function PagedList<Item>({
-    onRefresh,
-    onLoadMore,
-    isLoadingMore = false,
-    hasLoadMoreFailed = false,
-    contentContainerStyle,
-    ListFooterComponent,
-    ...listProps
-}: Props<Item>): ReactElement {
+export function PagedList<Item>({nextPage, onRefresh, contentContainerStyle, ...listProps}: Props<Item>): ReactElement {
     const paddingBottom = SCREEN_MARGIN + useSafeAreaInsets().bottom;
     const refreshControl = useRefreshControl(onRefresh);
-    const isIdle = !isLoadingMore && !hasLoadMoreFailed;
+    const itemCount = listProps.data?.length ?? 0;
+    const [itemCountAtEnd, setItemCountAtEnd] = useState(0);
+
+    // Every item of a page can be hidden, by a block for example, so pages are fetched until the list grows.
+    useEffect(() => {
+        if (itemCount !== itemCountAtEnd) {
+            setItemCountAtEnd(0);
+        } else if (nextPage?.status === 'idle') {
+            nextPage.fetchPage();
+        }
+    }, [itemCount, itemCountAtEnd, nextPage]);
+
     return (
         <FlatList
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            onEndReached={isIdle && onLoadMore ? () => onLoadMore() : undefined}
+            onEndReached={() => setItemCountAtEnd(itemCount)}
             onEndReachedThreshold={1}
             contentContainerStyle={[styles.content, {paddingBottom}, contentContainerStyle]}
-            ListFooterComponent={
-                isIdle ? (
-                    ListFooterComponent
-                ) : (
-                    <NextPageStatus isLoading={isLoadingMore} onRetry={() => onLoadMore?.()} />
-                )
-            }
+            ListFooterComponent={nextPage && itemCount > 0 ? <NextPageStatus nextPage={nextPage} /> : null}
             {...listProps}
         />
     );

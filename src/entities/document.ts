@@ -25,6 +25,17 @@ export function parseDocument<Entity>(schema: z.ZodType<Entity>, snapshot: Docum
     return schema.parse({...snapshot.data(), id: snapshot.id});
 }
 
+/** Parses each of `snapshots`. One that does not match `schema` is logged and skipped, so it costs only itself. */
+export function parseValidDocuments<Entity>(schema: z.ZodType<Entity>, snapshots: DocumentSnapshot[]): Entity[] {
+    return snapshots.flatMap(snapshot => {
+        const result = schema.safeParse({...snapshot.data(), id: snapshot.id});
+        if (!result.success) {
+            console.warn(`Skipped the document with id ${snapshot.id}: ${formatIssues(result.error).join('; ')}`);
+        }
+        return result.success ? [result.data] : [];
+    });
+}
+
 /** Returns one line for each issue of `error`, such as "steps[2].text: Too small". */
 export function formatIssues(error: z.ZodError): string[] {
     return error.issues.map(({path, message}) => (path.length > 0 ? `${z.core.toDotPath(path)}: ${message}` : message));

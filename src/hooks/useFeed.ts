@@ -1,5 +1,4 @@
 import {useEffect, useMemo, useState} from 'react';
-import {type PagingProps} from '../components/PagedList';
 import {type FeedFilter} from '../entities/feed';
 import {type FeedQuery} from '../services/submissionQueries';
 import {selectIsOnline} from '../store/connection/connectionSlice';
@@ -7,6 +6,7 @@ import {createFeedSelector, type VisibleFeed} from '../store/feed/feedSelectors'
 import {pendingPageMerged} from '../store/feed/feedsSlice';
 import {loadNextFeedPage, refreshFeed, subscribeToFeed} from '../store/feed/feedThunks';
 import {selectReader} from '../store/user/userSlice';
+import {type NextPage} from './usePagedQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
 import {type Subscribe, useSubscription} from './useSubscription';
 
@@ -18,7 +18,7 @@ export interface FeedView {
     /** Never rejects. */
     refresh: () => Promise<void>;
     showNewPosts: () => void;
-    paging: PagingProps;
+    nextPage: NextPage | null;
 }
 
 /**
@@ -79,10 +79,9 @@ export function useFeed({tag, groupId, authorId}: FeedFilter, isAtTop: () => boo
             }
         },
         showNewPosts: () => dispatch(pendingPageMerged(filter)),
-        paging: {
-            onLoadMore: feed?.hasMore && reader !== null ? () => loadNextPage({...filter, reader}) : undefined,
-            isLoadingMore: nextPageStatus === 'loading',
-            hasLoadMoreFailed: nextPageStatus === 'failed' && feed?.hasMore,
-        },
+        nextPage:
+            feed?.hasMore && reader !== null
+                ? {status: nextPageStatus, fetchPage: () => loadNextPage({...filter, reader})}
+                : null,
     };
 }

@@ -1,17 +1,17 @@
-import {collection, type CollectionReference, deleteDoc, doc, limit, orderBy, query, where} from 'firebase/firestore';
+import {collection, type CollectionReference, deleteDoc, doc, query, where} from 'firebase/firestore';
 import {type Comment, commentSchema, type UnsentComment} from '../entities/comment';
 import {type Author} from '../entities/profile';
-import {type Unsubscribe} from '../platform/subscription';
 import {createDocument} from './createDocument';
 import {type FirebaseClient} from './firebase';
-import {type Observer, watchDocuments} from './firestoreListeners';
+import {type ListSource} from './firestorePages';
 import {awaitRequest} from './firestoreRequests';
 
-interface CommentsRequest {
+const COMMENT_PAGE_SIZE = 30;
+
+export interface CommentFilter {
     submissionId: string;
     /** The reader's audience ids. Null for the post's author, who can read every comment. */
     audienceIds: string[] | null;
-    maxCommentCount: number;
 }
 
 function getCommentCollection({firestore}: FirebaseClient, submissionId: string): CollectionReference {
@@ -31,17 +31,14 @@ export function deleteComment(firebase: FirebaseClient, submissionId: string, co
     return awaitRequest(firebase.firestore, deleteDoc(doc(getCommentCollection(firebase, submissionId), commentId)));
 }
 
-/** Watches the latest `maxCommentCount` comments, newest first. */
-export function watchComments(
-    firebase: FirebaseClient,
-    {submissionId, audienceIds, maxCommentCount}: CommentsRequest,
-    observer: Observer<Comment[]>,
-): Unsubscribe {
-    const commentsQuery = query(
-        getCommentCollection(firebase, submissionId),
-        ...(audienceIds === null ? [] : [where('audience_ids', 'array-contains-any', audienceIds)]),
-        orderBy('created_at', 'desc'),
-        limit(maxCommentCount),
-    );
-    return watchDocuments(commentsQuery, commentSchema, observer);
+export function buildCommentList(firebase: FirebaseClient, filter: CommentFilter): ListSource<Comment> {
+    const {submissionId, audienceIds} = filter;
+    const audienceFilters = audienceIds === null ? [] : [where('audience_ids', 'array-contains-any', audienceIds)];
+    return {
+        documents: query(getCommentCollection(firebase, submissionId), ...audienceFilters),
+        schema: commentSchema,
+        sortField: 'created_at',
+        sortDirection: 'desc',
+        pageSize: COMMENT_PAGE_SIZE,
+    };
 }

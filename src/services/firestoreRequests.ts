@@ -7,14 +7,18 @@ import {
     getDocFromServer,
     getDocsFromServer,
     type Query,
+    type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import {type z} from 'zod';
-import {parseDocument} from '../entities/document';
-import {NetworkError} from './errors';
+import {parseDocument, parseValidDocuments} from '../entities/document';
+import {NetworkError, toRequestError} from './errors';
 import {applyTimeout} from './timeout';
+
+const restartCounts = new WeakMap<Firestore, number>();
 
 /** Firestore takes about 90 s to notice a silently dropped connection. This opens a new one at once. */
 export async function restartConnection(firestore: Firestore): Promise<void> {
+    restartCounts.set(firestore, (restartCounts.get(firestore) ?? 0) + 1);
     // The SDK runs its operations in call order, so no request can start between these two and fail as offline.
     await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }
@@ -31,19 +35,37 @@ export async function awaitRequest<Result>(firestore: Firestore, request: Promis
     }
 }
 
+/** `restartConnection` makes a pending read fail as offline, so a read that a restart interrupted is sent again. */
+async function sendRead<Result>(firestore: Firestore, startRead: () => Promise<Result>): Promise<Result> {
+    const restartCount = restartCounts.get(firestore);
+    try {
+        return await startRead();
+    } catch (error) {
+        if (restartCounts.get(firestore) !== restartCount && toRequestError(error).code === 'unavailable') {
+            return sendRead(firestore, startRead);
+        }
+        throw error;
+    }
+}
+
 /** Reads from the server, never from the cache. Resolves to null when the document does not exist. */
 export async function fetchDocument<Entity>(
     reference: DocumentReference,
     schema: z.ZodType<Entity>,
 ): Promise<Entity | null> {
-    const snapshot = await awaitRequest(reference.firestore, getDocFromServer(reference));
+    const request = sendRead(reference.firestore, () => getDocFromServer(reference));
+    const snapshot = await awaitRequest(reference.firestore, request);
     return snapshot.exists() ? parseDocument(schema, snapshot) : null;
 }
 
 /** Reads from the server. Offline, `getDocs` would resolve with an empty result from the cache. */
+export async function fetchSnapshots(query: Query): Promise<QueryDocumentSnapshot[]> {
+    const request = sendRead(query.firestore, () => getDocsFromServer(query));
+    return (await awaitRequest(query.firestore, request)).docs;
+}
+
 export async function fetchDocuments<Entity>(query: Query, schema: z.ZodType<Entity>): Promise<Entity[]> {
-    const {docs} = await awaitRequest(query.firestore, getDocsFromServer(query));
-    return docs.map(snapshot => parseDocument(schema, snapshot));
+    return parseValidDocuments(schema, await fetchSnapshots(query));
 }
 
 export async function fetchCount(query: Query): Promise<number> {

@@ -4,13 +4,10 @@ import {
     doc,
     type DocumentReference,
     type Firestore,
-    limit,
-    orderBy,
-    query,
     serverTimestamp,
     updateDoc,
 } from 'firebase/firestore';
-import {type Notification, notificationSchema} from '../entities/notification';
+import {INBOX_PAGE_SIZE, type Notification, notificationSchema} from '../entities/notification';
 import {
     type NotificationPrefs,
     type NotificationPrefsChanges,
@@ -18,7 +15,8 @@ import {
 } from '../entities/notificationPrefs';
 import {type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
-import {type Observer, watchDocument, watchDocuments} from './firestoreListeners';
+import {type Observer, watchDocument} from './firestoreListeners';
+import {type ListSource} from './firestorePages';
 import {awaitRequest} from './firestoreRequests';
 
 function getPrefsReference(firestore: Firestore, userId: string): DocumentReference {
@@ -45,15 +43,14 @@ export function watchNotificationPrefs(
     return watchDocument(getPrefsReference(firestore, userId), notificationPrefsSchema, observer);
 }
 
-/** Watches the newest `entryCount` entries, newest first. */
-export function watchInbox(
-    {firestore}: FirebaseClient,
-    userId: string,
-    entryCount: number,
-    observer: Observer<Notification[]>,
-): Unsubscribe {
-    const inboxQuery = query(getInboxReference(firestore, userId), orderBy('created_at', 'desc'), limit(entryCount));
-    return watchDocuments(inboxQuery, notificationSchema, observer);
+export function buildInboxList({firestore}: FirebaseClient, userId: string): ListSource<Notification> {
+    return {
+        documents: getInboxReference(firestore, userId),
+        schema: notificationSchema,
+        sortField: 'created_at',
+        sortDirection: 'desc',
+        pageSize: INBOX_PAGE_SIZE,
+    };
 }
 
 /** Not a batch, which would fail as a whole when one entry has been deleted along with its post or comment. */

@@ -1,50 +1,36 @@
-import {
-    collection,
-    type CollectionReference,
-    deleteDoc,
-    doc,
-    limit,
-    orderBy,
-    type Query,
-    query,
-    where,
-} from 'firebase/firestore';
+import {collection, type CollectionReference, deleteDoc, doc, query, where} from 'firebase/firestore';
 import {type Author} from '../entities/profile';
-import {type StepNote, stepNoteSchema, type StepReference, type UnsentStepNote} from '../entities/stepNote';
-import {type Unsubscribe} from '../platform/subscription';
+import {
+    STEP_NOTE_PAGE_SIZE,
+    type StepNote,
+    stepNoteSchema,
+    type StepReference,
+    type UnsentStepNote,
+} from '../entities/stepNote';
 import {createDocument} from './createDocument';
 import {type FirebaseClient} from './firebase';
-import {type Observer, watchDocuments} from './firestoreListeners';
-import {awaitRequest, fetchCount, fetchDocuments} from './firestoreRequests';
+import {type ListSource} from './firestorePages';
+import {awaitRequest, fetchCount} from './firestoreRequests';
 
 function getNoteCollection({firestore}: FirebaseClient, challengeId: string): CollectionReference {
     return collection(firestore, `challenges/${challengeId}/step_notes`);
 }
 
-function buildStepQuery(firebase: FirebaseClient, {challengeId, stepId}: StepReference): Query {
-    const notes = getNoteCollection(firebase, challengeId);
-    return query(notes, where('step_id', '==', stepId), orderBy('created_at', 'desc'));
-}
-
-export function watchNewestStepNotes(
+export function buildStepNoteList(
     firebase: FirebaseClient,
-    step: StepReference,
-    maxCount: number,
-    observer: Observer<StepNote[]>,
-): Unsubscribe {
-    return watchDocuments(query(buildStepQuery(firebase, step), limit(maxCount)), stepNoteSchema, observer);
-}
-
-export function fetchNewestStepNotes(
-    firebase: FirebaseClient,
-    step: StepReference,
-    maxCount: number,
-): Promise<StepNote[]> {
-    return fetchDocuments(query(buildStepQuery(firebase, step), limit(maxCount)), stepNoteSchema);
+    {challengeId, stepId}: StepReference,
+): ListSource<StepNote> {
+    return {
+        documents: query(getNoteCollection(firebase, challengeId), where('step_id', '==', stepId)),
+        schema: stepNoteSchema,
+        sortField: 'created_at',
+        sortDirection: 'desc',
+        pageSize: STEP_NOTE_PAGE_SIZE,
+    };
 }
 
 export function countStepNotes(firebase: FirebaseClient, step: StepReference): Promise<number> {
-    return fetchCount(buildStepQuery(firebase, step));
+    return fetchCount(buildStepNoteList(firebase, step).documents);
 }
 
 export function createStepNote(

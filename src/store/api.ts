@@ -1,13 +1,28 @@
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
 import {type RequestError, toRequestError} from '../services/errors';
-import {type SessionContext} from './types';
+import {type RootState} from './rootReducer';
+import {type AppDispatch, type SessionContext} from './types';
+
+/** What an endpoint works with. */
+export interface EndpointContext extends SessionContext {
+    dispatch: AppDispatch;
+    getState: () => RootState;
+}
 
 /** What an endpoint's `query` returns: a call of a service. */
-type ServiceCall = (context: SessionContext) => Promise<unknown>;
+export type ServiceCall = (context: EndpointContext) => Promise<unknown>;
 
-const runServiceCall: BaseQueryFn<ServiceCall, unknown, RequestError> = async (callService, {extra}) => {
+export type ServiceQuery = BaseQueryFn<ServiceCall, unknown, RequestError>;
+
+/** RTK Query does not know the store's types. */
+export function getEndpointContext(storeApi: {dispatch: unknown; getState: unknown; extra: unknown}): EndpointContext {
+    const {dispatch, getState, extra} = storeApi;
+    return {...(extra as SessionContext), dispatch, getState} as EndpointContext;
+}
+
+const runServiceCall: ServiceQuery = async (callService, storeApi) => {
     try {
-        return {data: (await callService(extra as SessionContext)) ?? null};
+        return {data: (await callService(getEndpointContext(storeApi))) ?? null};
     } catch (error) {
         return {error: toRequestError(error)};
     }
@@ -16,7 +31,6 @@ const runServiceCall: BaseQueryFn<ServiceCall, unknown, RequestError> = async (c
 /** The cache of server data that need not work offline. Each area injects its endpoints. */
 export const api = createApi({
     baseQuery: runServiceCall,
-    refetchOnReconnect: true,
     tagTypes: ['Submission'],
     endpoints: () => ({}),
 });

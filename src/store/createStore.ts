@@ -1,4 +1,4 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {api} from './api';
 import {loadStoredState} from './persistence';
 import {rootReducer} from './rootReducer';
@@ -14,6 +14,8 @@ export function createStore(context: SessionContext): AppStore {
                 thunk: {extraArgument: context},
                 immutableCheck: false,
                 serializableCheck: {warnAfter: 1000},
-            }).concat(api.middleware),
+            })
+                .prepend(createListenerMiddleware().middleware)
+                .concat(api.middleware),
     });
 }

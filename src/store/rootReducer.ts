@@ -14,10 +14,12 @@ import {feedCacheSlice} from './feed/feedCacheSlice';
 import {feedsSlice} from './feed/feedsSlice';
 import {groupsSlice} from './groups/groupsSlice';
 import {historySlice} from './history/historySlice';
+import {deletedMessagesSlice} from './messages/deletedMessagesSlice';
 import {moderationSlice} from './moderation/moderationSlice';
 import {notificationsSlice} from './notifications/notificationsSlice';
 import {photoUrlsSlice} from './photoUrls/photoUrlsSlice';
 import {presenceSlice} from './presence/presenceSlice';
+import {visibleRequestsSlice} from './queries/visibleRequestsSlice';
 import {reactionsSlice} from './reactions/reactionsSlice';
 import {stepNotesSlice} from './stepNotes/stepNotesSlice';
 import {textDraftsSlice} from './textDrafts/textDraftsSlice';
@@ -27,6 +29,7 @@ import {writeQueueReducer} from './writeQueue/jobOrder';
 
 export const rootReducer = combineSlices(
     api,
+    visibleRequestsSlice,
     connectionSlice,
     userSlice,
     {writeQueue: writeQueueReducer},
@@ -44,6 +47,7 @@ export const rootReducer = combineSlices(
     textDraftsSlice,
     presenceSlice,
     stepNotesSlice,
+    deletedMessagesSlice,
     draftsSlice,
     uploadProgressSlice,
     feedsSlice,

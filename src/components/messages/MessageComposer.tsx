@@ -2,6 +2,7 @@ import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {type z} from 'zod';
 import {getValidationMessage, normalizeText} from '../../entities/text';
+import {useTextDraft} from '../../hooks/useTextDraft';
 import {IconButton} from '../IconButton';
 import {TextField} from '../TextField';
 
@@ -10,8 +11,8 @@ interface Props {
     label: string;
     /** The send button's label for screen readers: "Send comment". */
     sendLabel: string;
-    value: string;
-    onChangeText: (text: string) => void;
+    /** The key of the text draft. Only this component reads the draft, so a keystroke renders nothing else. */
+    draftKey: string;
     /** Says who can read the message. */
     hint?: string;
     /** Called with the normalized text, after the field has been cleared. */
@@ -28,16 +29,17 @@ export function MessageComposer({
     label,
     sendLabel,
     hint,
-    value,
-    onChangeText,
+    draftKey,
     onSend,
     bodySchema,
     lengthLimit,
 }: Props): ReactElement {
-    const body = normalizeText(value);
-    const validationMessage = getValidationMessage(bodySchema, value);
+    const [text, setText] = useTextDraft(draftKey);
+    const body = normalizeText(text);
+    const validationMessage = getValidationMessage(bodySchema, text);
+
     function sendMessage(): void {
-        onChangeText('');
+        setText('');
         onSend(body);
     }
 
@@ -48,8 +50,8 @@ export function MessageComposer({
             isLabelHidden
             placeholder={label}
             multiline
-            value={value}
-            onChangeText={onChangeText}
+            value={text}
+            onChangeText={setText}
             errorMessage={body === '' ? null : validationMessage}
             lengthLimit={body.length >= COUNTER_THRESHOLD * lengthLimit ? lengthLimit : undefined}
             style={styles.input}

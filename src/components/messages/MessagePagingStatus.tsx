@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {type PagedSubscription} from '../../hooks/usePagedSubscription';
+import {type ListQuery} from '../../hooks/usePagedQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {Button} from '../Button';
@@ -9,25 +9,26 @@ import {type Message} from './messageItems';
 
 interface Props {
     pluralNoun: string;
-    /** False until a first page, cached or live, is shown. */
-    isLoaded: boolean;
-    subscription: Omit<PagedSubscription<Message>, 'items'>;
+    query: ListQuery<Message>;
 }
 
 /** Stands where the messages that have not been loaded belong. */
-export function MessagePagingStatus({pluralNoun, isLoaded, subscription}: Props): ReactElement | null {
+export function MessagePagingStatus({pluralNoun, query}: Props): ReactElement | null {
     const isOnline = useAppSelector(selectIsOnline);
-    const {hasFailed, isLoadingMore, loadMore, retry} = subscription;
+    const {currentData, error, nextPage} = query;
+    const loadMessages = nextPage?.fetchPage ?? query.refetch;
 
-    if (hasFailed) {
-        return <Button label={`The ${pluralNoun} didn't load. Retry`} variant="text" onPress={retry} />;
+    if (nextPage?.status === 'idle') {
+        return <Button label={`Show earlier ${pluralNoun}`} variant="text" onPress={loadMessages} />;
     }
-    if (isLoaded && !isLoadingMore) {
-        return loadMore ? <Button label={`Show earlier ${pluralNoun}`} variant="text" onPress={loadMore} /> : null;
+    if (currentData !== undefined && error === undefined && nextPage === null) {
+        return null;
     }
-    return isOnline ? (
-        <ListSkeleton rowCount={2} />
-    ) : (
-        <IconLabel icon="wifi" color="mutedText" text={`Go online to see more ${pluralNoun}.`} />
-    );
+    if (!isOnline) {
+        return <IconLabel icon="wifi" color="mutedText" text={`Go online to see more ${pluralNoun}.`} />;
+    }
+    if (error !== undefined || nextPage?.status === 'failed') {
+        return <Button label={`The ${pluralNoun} didn't load. Retry`} variant="text" onPress={loadMessages} />;
+    }
+    return <ListSkeleton rowCount={2} />;
 }

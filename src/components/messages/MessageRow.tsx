@@ -5,6 +5,7 @@ import {useDependencies} from '../../hooks/useDependencies';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppDispatch} from '../../hooks/useStore';
+import {textDraftAppended} from '../../store/textDrafts/textDraftsSlice';
 import {type Write} from '../../store/writeQueue/write';
 import {writeDiscarded, writeEnqueued, writeRetried} from '../../store/writeQueue/writeQueueSlice';
 import {Avatar} from '../Avatar';
@@ -20,15 +21,15 @@ interface Props {
     noun: 'comment' | 'note';
     /** The write that deletes the message. It is needed for a queued one too, whose reply may have been lost. */
     deletion: Write;
-    /** Receives the text of a refused message, which is then removed. */
-    onEdit: (body: string) => void;
+    /** The text draft to which Edit returns the text of a refused message. */
+    draftKey: string;
 }
 
 /** These extend the avatar and the name to the minimum touch size. */
 const AVATAR_HIT_SLOP = 4;
 const NAME_HIT_SLOP = 12;
 
-export function MessageRow({item: {message, job}, noun, deletion, onEdit}: Props): ReactElement {
+export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {dialogs} = useDependencies();
     const [profile] = useProfile();
@@ -46,7 +47,7 @@ export function MessageRow({item: {message, job}, noun, deletion, onEdit}: Props
     }
 
     function editMessage(): void {
-        onEdit(message.body);
+        dispatch(textDraftAppended({key: draftKey, text: message.body}));
         deleteMessage();
     }
 

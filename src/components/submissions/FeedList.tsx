@@ -8,8 +8,8 @@ import {useScrollPosition} from '../../hooks/useScrollPosition';
 import {type VisibleFeed} from '../../store/feed/feedSelectors';
 import {CONTROL_HEIGHT} from '../../styles/metrics';
 import {Button} from '../Button';
-import {LoadingState} from '../LoadingState';
 import {PagedList} from '../PagedList';
+import {QueryFallback} from '../QueryFallback';
 import {SubmissionCard} from './SubmissionCard';
 import {SubmissionSkeleton} from './SubmissionSkeleton';
 
@@ -28,10 +28,14 @@ const MemoizedCard = memo(SubmissionCard);
 export function FeedList({filter, renderHeader, emptyState}: Props): ReactElement {
     const listRef = useRef<FlatList<Submission>>(null);
     const {isAtTop, handleScroll} = useScrollPosition(MAX_TOP_OFFSET);
-    const {feed, hasFailed, retry, refresh, showNewPosts, paging} = useFeed(filter, isAtTop);
+    const {feed, hasFailed, retry, refresh, showNewPosts, nextPage} = useFeed(filter, isAtTop);
     const newPostCount = feed?.newEntries.length ?? 0;
     const loadingState = (
-        <LoadingState subject="these posts" hasFailed={hasFailed} onRetry={retry} skeleton={<SubmissionSkeleton />} />
+        <QueryFallback
+            subject="these posts"
+            query={{error: hasFailed || undefined, refetch: retry}}
+            skeleton={<SubmissionSkeleton />}
+        />
     );
 
     function scrollToNewPosts(): void {
@@ -53,7 +57,7 @@ export function FeedList({filter, renderHeader, emptyState}: Props): ReactElemen
                 ListEmptyComponent={feed === undefined ? loadingState : emptyState}
                 onScroll={handleScroll}
                 onRefresh={refresh}
-                {...paging}
+                nextPage={nextPage}
             />
             {newPostCount > 0 && (
                 <Button

@@ -5,7 +5,7 @@ import {selectSubmissionsById} from '../../store/feed/feedsSlice';
 import {selectReportedSubmissionIds} from '../../store/moderation/moderationSlice';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
-import {LoadingState} from '../LoadingState';
+import {QueryFallback} from '../QueryFallback';
 import {ScrollScreen} from '../ScrollScreen';
 import {SubmissionSkeleton} from './SubmissionSkeleton';
 
@@ -45,10 +45,9 @@ export function SubmissionFallback({submissionId, isLoaded, hasFailed, onRetry}:
             );
         }
         return (
-            <LoadingState
+            <QueryFallback
                 subject="this post"
-                hasFailed={hasFailed}
-                onRetry={onRetry}
+                query={{error: hasFailed || undefined, refetch: onRetry}}
                 skeleton={<SubmissionSkeleton />}
             />
         );

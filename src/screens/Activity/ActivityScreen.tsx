@@ -1,46 +1,42 @@
-import {type ReactElement, useCallback} from 'react';
+import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
-import {INBOX_PAGE_SIZE, type Notification, omitBlockedActors} from '../../entities/notification';
-import {useDependencies} from '../../hooks/useDependencies';
-import {type SubscribeWithLimit, usePagedSubscription} from '../../hooks/usePagedSubscription';
-import {useProfile} from '../../hooks/useProfile';
+import {QueryFallback} from '../../components/QueryFallback';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {useLiveList} from '../../hooks/useLiveList';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
-import {watchInbox} from '../../services/notifications';
-import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
-import {selectInbox} from '../../store/notifications/notificationsSlice';
-import {ActivityFallback} from './ActivityFallback';
+import {getNewestInboxEntries, getOlderInboxEntries} from '../../store/notifications/notificationsApi';
+import {selectInboxFilter, selectInboxPage} from '../../store/notifications/notificationsSlice';
 import {ActivityRow} from './ActivityRow';
 import {useMarkAsRead} from './useMarkAsRead';
 
 export function ActivityScreen(): ReactElement {
-    const {firebase} = useDependencies();
-    const [{id: userId}] = useProfile();
-    const storedEntries = useAppSelector(selectInbox);
-    const blockedUserIds = useAppSelector(selectBlockedUserIds);
-    const subscribe = useCallback<SubscribeWithLimit<Notification>>(
-        (limit, observer) => watchInbox(firebase, userId, limit, observer),
-        [firebase, userId],
+    const closeScreen = useCloseScreen();
+    const isEntryVisible = useAppSelector(selectInboxFilter);
+    const newestQuery = useLiveQuery(getNewestInboxEntries, null, useAppSelector(selectInboxPage));
+    const query = useLiveList(newestQuery, getOlderInboxEntries, null);
+    const entries = query.currentData?.filter(isEntryVisible) ?? [];
+    const newEntryIds = useMarkAsRead(entries);
+    const fallback = (
+        <QueryFallback query={query} subject="your activity" skeleton={<ListSkeleton rowCount={5} />}>
+            <EmptyState
+                icon="bell"
+                title="All quiet for now"
+                message="New challenges, your groups' posts, and reactions and comments on your dishes will show up here.">
+                <Button label="Back to This Week" variant="secondary" onPress={closeScreen} />
+            </EmptyState>
+        </QueryFallback>
     );
-    const {
-        items = storedEntries,
-        isLoadingMore,
-        hasFailed,
-        loadMore,
-        retry,
-    } = usePagedSubscription(subscribe, INBOX_PAGE_SIZE);
-    const entries = items && omitBlockedActors(items, blockedUserIds);
-    const newEntryIds = useMarkAsRead(entries ?? []);
-    const isLoaded = entries !== null;
-    const hasLoadMoreFailed = isLoaded && hasFailed;
     return (
         <PagedList
             data={entries}
             renderItem={({item}) => <ActivityRow entry={item} isNew={newEntryIds.includes(item.id)} />}
-            ListEmptyComponent={<ActivityFallback isLoaded={isLoaded} hasFailed={hasFailed} onRetry={retry} />}
-            onLoadMore={hasLoadMoreFailed ? retry : loadMore}
-            isLoadingMore={isLoadingMore}
-            hasLoadMoreFailed={hasLoadMoreFailed}
+            ListEmptyComponent={fallback}
+            nextPage={query.nextPage}
             contentContainerStyle={styles.content}
         />
     );

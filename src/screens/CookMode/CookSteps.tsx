@@ -8,11 +8,10 @@ import {CustomTimerSheet} from '../../components/timers/CustomTimerSheet';
 import {type Challenge} from '../../entities/challenge';
 import {type Cook, formatCookProgress, getCurrentStep, getStepIndex} from '../../entities/cook';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {moveCookToStep} from '../../store/cooks/cookThunks';
-import {prefetchStepNotes} from '../../store/stepNotes/stepNoteThunks';
+import {usePrefetchStepNotesQuery} from '../../store/stepNotes/stepNotesApi';
 import {SCREEN_MARGIN} from '../../styles/metrics';
 import {IngredientsSheet} from './IngredientsSheet';
 import {PresenceStrip} from './PresenceStrip';
@@ -34,7 +33,6 @@ interface Props {
 export function CookSteps({cook, recipe}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {Pager} = useDependencies();
-    const isOnline = useAppSelector(selectIsOnline);
     const [openSheet, setOpenSheet] = useState<'ingredients' | 'customTimer' | 'notes' | 'presence' | null>(null);
     const confirmFinish = useConfirmFinish(cook);
     const currentStepIndex = getStepIndex(cook, recipe);
@@ -46,11 +44,7 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
 
     useKeepAwake();
     usePublishPosition(recipe.id, currentStepIndex);
-    useEffect(() => {
-        if (isOnline) {
-            dispatch(prefetchStepNotes(recipe));
-        }
-    }, [dispatch, recipe, isOnline]);
+    usePrefetchStepNotesQuery(recipe.steps.map(({id}) => ({challengeId: recipe.id, stepId: id})));
     // A screen reader's focus stays on Next, so it would not read the new step.
     useEffect(() => AccessibilityInfo.announceForAccessibility(currentStep.text), [currentStep.text]);
     useTopBar({
@@ -109,7 +103,7 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
                 />
             )}
             {openSheet === 'presence' && (
-                <PresenceSheet summary={presence.data} stepIndex={currentStepIndex} onClose={closeSheet} />
+                <PresenceSheet summary={presence.currentData} stepIndex={currentStepIndex} onClose={closeSheet} />
             )}
             {openSheet === 'customTimer' && (
                 <CustomTimerSheet cookId={cook.id} stepIndex={currentStepIndex} onClose={closeSheet} />

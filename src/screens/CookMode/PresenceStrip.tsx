@@ -4,8 +4,8 @@ import {Button} from '../../components/Button';
 import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {type PresenceSummary} from '../../entities/presence';
+import {type LiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
-import {type Subscription} from '../../hooks/useSubscription';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {selectEndedTimers} from '../../store/timers/timersSlice';
 import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../../styles/metrics';
@@ -13,19 +13,22 @@ import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {PresenceAvatars} from './PresenceAvatars';
 
 interface Props {
-    presence: Subscription<PresenceSummary>;
+    presence: LiveQuery<PresenceSummary>;
     onPress: () => void;
 }
 
 /** Returns the reason why there is nobody to show. */
-function getEmptyStatus({data, error}: Props['presence'], isOnline: boolean): {icon: IconName; message: string} {
+function getEmptyStatus({currentData, error}: Props['presence'], isOnline: boolean): {icon: IconName; message: string} {
     if (!isOnline) {
         return {icon: 'plug-circle-xmark', message: 'Offline. Steps and timers still work.'};
     }
     if (error !== undefined) {
         return {icon: 'user-group', message: "Can't see who's cooking"};
     }
-    return {icon: 'user-group', message: data === undefined ? 'Looking for other cooks…' : "It's just you for now"};
+    return {
+        icon: 'user-group',
+        message: currentData === undefined ? 'Looking for other cooks…' : "It's just you for now",
+    };
 }
 
 /** Has the same height in every state, so the step does not move when people join or leave. */
@@ -37,10 +40,10 @@ export function PresenceStrip({presence, onPress}: Props): ReactElement {
     if (hasEndedTimer) {
         return <View style={styles.spacer} />;
     }
-    if (presence.data !== undefined && presence.data.totalCount > 0) {
+    if (presence.currentData !== undefined && presence.currentData.totalCount > 0) {
         return (
             <View style={styles.strip}>
-                <PresenceAvatars summary={presence.data} onPress={onPress} />
+                <PresenceAvatars summary={presence.currentData} onPress={onPress} />
             </View>
         );
     }
@@ -55,7 +58,7 @@ export function PresenceStrip({presence, onPress}: Props): ReactElement {
                 style={styles.message}>
                 {message}
             </Text>
-            {presence.error !== undefined && <Button label="Retry" variant="text" onPress={presence.retry} />}
+            {presence.error !== undefined && <Button label="Retry" variant="text" onPress={presence.refetch} />}
         </View>
     );
 }

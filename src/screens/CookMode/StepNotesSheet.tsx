@@ -8,7 +8,6 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {getStepKey, MAX_STEP_NOTE_LENGTH, stepNoteBodySchema, type StepReference} from '../../entities/stepNote';
 import {useAppDispatch} from '../../hooks/useStore';
-import {useTextDraft} from '../../hooks/useTextDraft';
 import {writeEnqueued} from '../../store/writeQueue/writeQueueSlice';
 import {type StepNoteList} from './useStepNotes';
 
@@ -23,7 +22,7 @@ interface Props {
 export function StepNotesSheet({cookId, step, stepIndex, list, onClose}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const scrollViewRef = useRef<ScrollView>(null);
-    const [text, setText] = useTextDraft(`step_note/${getStepKey(step)}`);
+    const draftKey = `step_note/${getStepKey(step)}`;
 
     function addNote(body: string): void {
         const note = {id: generateUuid(), cook_id: cookId, step_id: step.stepId, body, created_at: Date.now()};
@@ -40,20 +39,19 @@ export function StepNotesSheet({cookId, step, stepIndex, list, onClose}: Props):
                         item={item}
                         noun="note"
                         deletion={{kind: 'step_note_deletion', challenge_id: step.challengeId, note: item.message}}
-                        onEdit={body => setText(`${text} ${body}`.trim())}
+                        draftKey={draftKey}
                     />
                 ))}
                 {list.totalCount === 0 && (
                     <Text color="mutedText">No notes yet. Found a trick or a trap? Leave it for the next cook.</Text>
                 )}
-                <MessagePagingStatus pluralNoun="notes" isLoaded={list.totalCount !== null} subscription={list} />
+                <MessagePagingStatus pluralNoun="notes" query={list.query} />
             </ScrollView>
             <MessageComposer
                 label="Add a note"
                 sendLabel="Send note"
                 hint="Everyone can read your note."
-                value={text}
-                onChangeText={setText}
+                draftKey={draftKey}
                 onSend={addNote}
                 bodySchema={stepNoteBodySchema}
                 lengthLimit={MAX_STEP_NOTE_LENGTH}

@@ -1,18 +1,21 @@
-import {useCallback} from 'react';
+import {useMemo} from 'react';
 import {listMessageItems, type MessageItem} from '../../components/messages/messageItems';
+import {buildPage} from '../../entities/paging';
 import {getAuthor} from '../../entities/profile';
 import {STEP_NOTE_PAGE_SIZE, type StepNote, type StepReference} from '../../entities/stepNote';
-import {useDependencies} from '../../hooks/useDependencies';
-import {type PagedSubscription, type SubscribeWithLimit, usePagedSubscription} from '../../hooks/usePagedSubscription';
+import {useLiveList} from '../../hooks/useLiveList';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {type ListQuery} from '../../hooks/usePagedQuery';
 import {useProfile} from '../../hooks/useProfile';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {watchNewestStepNotes} from '../../services/stepNotes';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectDeletedMessageIds} from '../../store/messages/deletedMessagesSlice';
 import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
+import {getNewestStepNotes, getOlderStepNotes} from '../../store/stepNotes/stepNotesApi';
 import {selectStepNotePage} from '../../store/stepNotes/stepNotesSlice';
-import {cacheStepNotes} from '../../store/stepNotes/stepNoteThunks';
 import {selectJobsOfKind} from '../../store/writeQueue/writeQueueSlice';
 
-export interface StepNoteList extends Omit<PagedSubscription<StepNote>, 'items'> {
+export interface StepNoteList {
+    query: ListQuery<StepNote>;
     /** Newest first, starting with the user's unsent notes. */
     items: MessageItem<StepNote>[];
     /** Includes the notes on later pages. Null until the step's notes have reached the phone. */
@@ -20,40 +23,25 @@ export interface StepNoteList extends Omit<PagedSubscription<StepNote>, 'items'>
 }
 
 /** Returns the cached notes of a step at once, and keeps them current while the screen is visible. */
-export function useStepNotes({challengeId, stepId}: StepReference): StepNoteList {
-    const dispatch = useAppDispatch();
-    const {firebase} = useDependencies();
+export function useStepNotes(step: StepReference): StepNoteList {
     const [profile] = useProfile();
     const noteJobs = useAppSelector(state => selectJobsOfKind(state, 'step_note'));
-    const deletionJobs = useAppSelector(state => selectJobsOfKind(state, 'step_note_deletion'));
+    const deletedIds = useAppSelector(selectDeletedMessageIds);
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
-    const cachedPage = useAppSelector(state => selectStepNotePage(state, {challengeId, stepId}));
-
-    const subscribe = useCallback<SubscribeWithLimit<StepNote>>(
-        (limit, {onData, onError}) =>
-            watchNewestStepNotes(firebase, {challengeId, stepId}, limit, {
-                onData(notes) {
-                    dispatch(cacheStepNotes({challengeId, stepId}, notes.slice(0, STEP_NOTE_PAGE_SIZE)));
-                    onData(notes);
-                },
-                onError,
-            }),
-        [dispatch, firebase, challengeId, stepId],
-    );
-    const {items: serverMessages = cachedPage?.notes ?? [], ...status} = usePagedSubscription(
-        subscribe,
-        STEP_NOTE_PAGE_SIZE,
-    );
+    const cachedPage = useAppSelector(state => selectStepNotePage(state, step));
+    const storedPage = useMemo(() => cachedPage && buildPage(cachedPage.notes, STEP_NOTE_PAGE_SIZE), [cachedPage]);
+    const query = useLiveList(useLiveQuery(getNewestStepNotes, step, storedPage), getOlderStepNotes, step);
+    const serverMessages = query.currentData ?? [];
 
     const items = listMessageItems({
         serverMessages,
         queuedItems: noteJobs
-            .filter(({write}) => write.challenge_id === challengeId && write.note.step_id === stepId)
+            .filter(({write}) => write.challenge_id === step.challengeId && write.note.step_id === step.stepId)
             .map(job => ({message: {...job.write.note, ...getAuthor(profile)}, job})),
-        deletedIds: deletionJobs.map(job => job.write.note.id),
+        deletedIds,
         blockedUserIds,
     });
     const unloadedCount =
         cachedPage && Math.max(0, cachedPage.notes.length + cachedPage.older_count - serverMessages.length);
-    return {...status, items, totalCount: unloadedCount === undefined ? null : items.length + unloadedCount};
+    return {query, items, totalCount: unloadedCount === undefined ? null : items.length + unloadedCount};
 }

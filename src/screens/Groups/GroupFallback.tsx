@@ -2,12 +2,13 @@ import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
-import {LoadingState} from '../../components/LoadingState';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Skeleton} from '../../components/Skeleton';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useTopBar} from '../../hooks/useTopBar';
+import {getFirstMembers} from '../../store/groups/groupsApi';
 import {CARD_RADIUS} from '../../styles/metrics';
-import {useFirstMembers} from './useFirstMembers';
 
 interface Props {
     groupId: string;
@@ -19,11 +20,10 @@ interface Props {
  */
 export function GroupFallback({groupId}: Props): ReactElement {
     const {router} = useDependencies();
-
-    const {error, retry} = useFirstMembers(groupId, 1);
+    const query = useLiveQuery(getFirstMembers, {groupId, maxCount: 1});
     useTopBar({button: undefined});
 
-    if (error?.code === 'permission-denied') {
+    if (query.error?.code === 'permission-denied') {
         return (
             <EmptyState icon="lock" title="You're not in this group" message="Only its members can look inside.">
                 <Button label="See your groups" variant="secondary" onPress={() => router.openTab('Groups')} />
@@ -38,5 +38,5 @@ export function GroupFallback({groupId}: Props): ReactElement {
             <ListSkeleton rowCount={1} />
         </>
     );
-    return <LoadingState subject="this group" hasFailed={error !== undefined} onRetry={retry} skeleton={skeleton} />;
+    return <QueryFallback query={query} subject="this group" skeleton={skeleton} />;
 }

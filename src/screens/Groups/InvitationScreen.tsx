@@ -3,7 +3,7 @@ import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
-import {LoadingState} from '../../components/LoadingState';
+import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {formatJoinRefusal, type GroupPreviewResult} from '../../entities/groupJoin';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
@@ -46,15 +46,7 @@ export function InvitationScreen({inviteCode}: Props): ReactElement {
                 </EmptyState>
             );
         }
-        const hasFailed = query.isError && !query.isFetching;
-        return (
-            <LoadingState
-                subject="this invitation"
-                hasFailed={hasFailed}
-                onRetry={query.refetch}
-                skeleton={<ListSkeleton rowCount={1} />}
-            />
-        );
+        return <QueryFallback query={query} subject="this invitation" skeleton={<ListSkeleton rowCount={1} />} />;
     }
 
     if (inviteCode !== null && result !== undefined && 'name' in result && result.status !== 'already_member') {

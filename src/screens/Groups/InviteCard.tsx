@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useEffect} from 'react';
+import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -6,14 +6,13 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
-import {type GroupInvite} from '../../entities/group';
 import {formatInvitation} from '../../entities/inviteCode';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {type Subscribe, useSubscription} from '../../hooks/useSubscription';
-import {watchGroupInvite} from '../../services/groups';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
-import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
+import {getGroupInvite} from '../../store/groups/groupsApi';
+import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {CopyableInviteCode} from './CopyableInviteCode';
 import {useGroupActions} from './useGroupActions';
 
@@ -22,22 +21,10 @@ interface Props {
 }
 
 export function InviteCard({entry: {group, invite_code: inviteCode}}: Props): ReactElement {
-    const {config, firebase, sharing} = useDependencies();
-    const dispatch = useAppDispatch();
+    const {config, sharing} = useDependencies();
     const isOnline = useAppSelector(selectIsOnline);
     const {isPending, regenerateInviteCode} = useGroupActions(group);
-    const invite = useSubscription(
-        useCallback<Subscribe<GroupInvite | null>>(
-            observer => watchGroupInvite(firebase, group.id, observer),
-            [firebase, group.id],
-        ),
-    );
-
-    useEffect(() => {
-        if (invite.data) {
-            dispatch(groupEntryChanged({groupId: group.id, invite_code: invite.data.invite_code}));
-        }
-    }, [dispatch, group.id, invite.data]);
+    const invite = useLiveQuery(getGroupInvite, group.id);
 
     function shareInvitation(): void {
         if (inviteCode !== null) {
@@ -55,7 +42,7 @@ export function InviteCard({entry: {group, invite_code: inviteCode}}: Props): Re
             return <Text style={styles.centeredText}>Go online to see the code</Text>;
         }
         if (invite.error !== undefined) {
-            return <Button label="The code didn't load. Retry" variant="text" onPress={invite.retry} />;
+            return <Button label="The code didn't load. Retry" variant="text" onPress={invite.refetch} />;
         }
         return <Skeleton height={62} />;
     }

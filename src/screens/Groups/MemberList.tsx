@@ -1,11 +1,11 @@
-import {Fragment, type ReactElement, useEffect} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {ListCard} from '../../components/ListCard';
 import {ListSkeleton} from '../../components/ListSkeleton';
-import {LoadingState} from '../../components/LoadingState';
-import {MAX_MEMBER_COUNT, type Member, sortMembers} from '../../entities/group';
-import {useAppDispatch} from '../../hooks/useStore';
-import {type GroupEntry, groupEntryChanged} from '../../store/groups/groupsSlice';
-import {useFirstMembers} from './useFirstMembers';
+import {QueryFallback} from '../../components/QueryFallback';
+import {type Member, sortMembers} from '../../entities/group';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {getAllMembers} from '../../store/groups/groupsApi';
+import {type GroupEntry} from '../../store/groups/groupsSlice';
 
 interface Props {
     entry: GroupEntry;
@@ -14,25 +14,10 @@ interface Props {
 
 /** Lists every member, live, and caches the list for offline use. */
 export function MemberList({entry: {group, members}, renderMember}: Props): ReactElement {
-    const dispatch = useAppDispatch();
-
-    const {data: liveMembers, error, retry} = useFirstMembers(group.id, MAX_MEMBER_COUNT);
-
-    useEffect(() => {
-        if (liveMembers !== undefined) {
-            dispatch(groupEntryChanged({groupId: group.id, members: liveMembers}));
-        }
-    }, [dispatch, group.id, liveMembers]);
+    const query = useLiveQuery(getAllMembers, group.id);
 
     if (members === null) {
-        return (
-            <LoadingState
-                subject="the members"
-                hasFailed={error !== undefined}
-                onRetry={retry}
-                skeleton={<ListSkeleton />}
-            />
-        );
+        return <QueryFallback query={query} subject="the members" skeleton={<ListSkeleton />} />;
     }
     return (
         <ListCard>

@@ -7,11 +7,12 @@ import {formatWeeklyAuthorCount} from '../../entities/feed';
 import {formatCount} from '../../entities/text';
 import {getLocalWeekStartMs} from '../../entities/week';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentWeekDate} from '../../store/calendar/calendarSlice';
 import {type VisibleFeed} from '../../store/feed/feedSelectors';
+import {getFirstMembers} from '../../store/groups/groupsApi';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
-import {useFirstMembers} from './useFirstMembers';
 
 interface Props {
     entry: GroupEntry;
@@ -22,7 +23,8 @@ const MAX_AVATAR_COUNT = 4;
 
 export function MembersCard({entry: {group, members: cachedMembers}, feed}: Props): ReactElement {
     const {router} = useDependencies();
-    const members = useFirstMembers(group.id, MAX_AVATAR_COUNT).data ?? cachedMembers?.slice(0, MAX_AVATAR_COUNT);
+    const query = useLiveQuery(getFirstMembers, {groupId: group.id, maxCount: MAX_AVATAR_COUNT});
+    const members = query.currentData ?? cachedMembers?.slice(0, MAX_AVATAR_COUNT);
     const weekStartMs = getLocalWeekStartMs(useAppSelector(selectCurrentWeekDate));
     const activityText =
         feed && formatWeeklyAuthorCount({...feed, entries: [...feed.newEntries, ...feed.entries]}, weekStartMs);

@@ -1,7 +1,6 @@
 import {type ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
-import {NextPageStatus} from '../../components/NextPageStatus';
 import {PagedList} from '../../components/PagedList';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ThisWeekButton} from '../../components/ThisWeekButton';
@@ -10,7 +9,6 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectCompletedCooks} from '../../store/cooks/cooksSlice';
 import {useGetHistoryInfiniteQuery} from '../../store/history/historyApi';
 import {HistoryCard} from './HistoryCard';
-import {getPagingProps} from './pagingProps';
 
 export function HistoryScreen(): ReactElement {
     const localCooks = useAppSelector(selectCompletedCooks);
@@ -40,11 +38,15 @@ export function HistoryScreen(): ReactElement {
                     </EmptyState>
                 </QueryFallback>
             }
-            ListFooterComponent={
-                hasOnlyLocalCooks ? <NextPageStatus isLoading={query.isFetching} onRetry={query.refetch} /> : null
-            }
             onRefresh={query.refetch}
-            {...getPagingProps(query)}
+            nextPage={
+                query.hasNextPage || hasOnlyLocalCooks
+                    ? {
+                          status: query.isFetching ? 'loading' : query.isError ? 'failed' : 'idle',
+                          fetchPage: query.fetchNextPage,
+                      }
+                    : null
+            }
         />
     );
 }

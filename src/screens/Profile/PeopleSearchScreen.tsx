@@ -5,12 +5,12 @@ import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
 import {QueryFallback} from '../../components/QueryFallback';
 import {TagSearchField} from '../../components/search/TagSearchField';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectSuggestedTags} from '../../store/challenges/challengeSelectors';
 import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
-import {useGetTagFollowersInfiniteQuery} from '../../store/people/peopleApi';
-import {getPagingProps} from './pagingProps';
+import {getTagFollowers} from '../../store/people/peopleApi';
 import {PersonCard} from './PersonCard';
 
 interface Props {
@@ -22,8 +22,8 @@ export function PeopleSearchScreen({tag: initialTag}: Props): ReactElement {
     const suggestedTags = useAppSelector(selectSuggestedTags);
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
     const [tag, setTag] = useState(initialTag ?? null);
-    const query = useGetTagFollowersInfiniteQuery(tag ?? skipToken, {refetchOnMountOrArgChange: true});
-    const followers = query.currentData?.pages.flat() ?? [];
+    const query = usePagedQuery(getTagFollowers, tag ?? skipToken);
+    const followers = query.currentData ?? [];
 
     const emptyState =
         tag === null ? (
@@ -46,7 +46,7 @@ export function PeopleSearchScreen({tag: initialTag}: Props): ReactElement {
                 <TagSearchField tag={tag} onChange={setTag} knownTags={[...profile.followed_tags, ...suggestedTags]} />
             }
             ListEmptyComponent={emptyState}
-            {...(tag !== null && getPagingProps(query))}
+            nextPage={query.nextPage}
         />
     );
 }

@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {LoadingState} from '../../components/LoadingState';
 import {PagedList} from '../../components/PagedList';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Section} from '../../components/Section';
 import {useFeed} from '../../hooks/useFeed';
 import {GRID_COLUMN_COUNT, GRID_GAP} from './gridMetrics';
@@ -24,9 +24,13 @@ function isAtTop(): boolean {
 
 /** The layout of a profile: `children`, then the author's posts that the user may see. */
 export function SubmissionGrid({authorId, emptyState, onRefresh, children}: Props): ReactElement {
-    const {feed, hasFailed, retry, refresh, paging} = useFeed({authorId}, isAtTop);
+    const {feed, hasFailed, retry, refresh, nextPage} = useFeed({authorId}, isAtTop);
     const loadingState = (
-        <LoadingState subject="these posts" hasFailed={hasFailed} onRetry={retry} skeleton={<GridSkeleton />} />
+        <QueryFallback
+            subject="these posts"
+            query={{error: hasFailed || undefined, refetch: retry}}
+            skeleton={<GridSkeleton />}
+        />
     );
     return (
         <PagedList
@@ -47,7 +51,7 @@ export function SubmissionGrid({authorId, emptyState, onRefresh, children}: Prop
             }
             ListEmptyComponent={feed === undefined ? loadingState : emptyState}
             onRefresh={() => Promise.all([refresh(), onRefresh()])}
-            {...paging}
+            nextPage={nextPage}
         />
     );
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback} from 'react';
+import {type ReactElement} from 'react';
 import {IconLabel} from '../../components/IconLabel';
 import {listMessageItems} from '../../components/messages/messageItems';
 import {MessagePagingStatus} from '../../components/messages/MessagePagingStatus';
@@ -6,14 +6,14 @@ import {MessageRow} from '../../components/messages/MessageRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {getReaderAudienceIds} from '../../entities/audience';
-import {type Comment} from '../../entities/comment';
 import {getAuthor} from '../../entities/profile';
 import {type Submission} from '../../entities/submission';
-import {useDependencies} from '../../hooks/useDependencies';
-import {type SubscribeWithLimit, usePagedSubscription} from '../../hooks/usePagedSubscription';
+import {useLiveList} from '../../hooks/useLiveList';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
-import {watchComments} from '../../services/comments';
+import {getNewestComments, getOlderComments} from '../../store/comments/commentsApi';
+import {selectDeletedMessageIds} from '../../store/messages/deletedMessagesSlice';
 import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
 import {selectReader} from '../../store/user/userSlice';
 import {selectJobsOfKind} from '../../store/writeQueue/writeQueueSlice';
@@ -21,31 +21,24 @@ import {useHasPrivateComments} from './useHasPrivateComments';
 
 interface Props {
     submission: Submission;
-    onEdit: (body: string) => void;
+    /** The key of the comment field's text draft. */
+    draftKey: string;
 }
 
-const COMMENT_PAGE_SIZE = 30;
-
 /** The latest comments, oldest first. */
-export function CommentSection({submission, onEdit}: Props): ReactElement {
-    const {firebase} = useDependencies();
+export function CommentSection({submission, draftKey}: Props): ReactElement {
     const [profile] = useProfile();
     const reader = useAppSelector(selectReader);
     const commentJobs = useAppSelector(state => selectJobsOfKind(state, 'comment'));
-    const deletionJobs = useAppSelector(state => selectJobsOfKind(state, 'comment_deletion'));
+    const deletedIds = useAppSelector(selectDeletedMessageIds);
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
     const submissionId = submission.id;
     const isAuthor = submission.user_id === profile.id;
 
-    const subscribe = useCallback<SubscribeWithLimit<Comment>>(
-        (maxCommentCount, observer) => {
-            const audienceIds = isAuthor ? null : getReaderAudienceIds(reader?.group_ids ?? []);
-            return watchComments(firebase, {submissionId, audienceIds, maxCommentCount}, observer);
-        },
-        [firebase, submissionId, isAuthor, reader],
-    );
-    const {items: comments, ...subscription} = usePagedSubscription(subscribe, COMMENT_PAGE_SIZE);
-    const isComplete = comments !== undefined && subscription.loadMore === undefined && !subscription.isLoadingMore;
+    const filter = {submissionId, audienceIds: isAuthor ? null : getReaderAudienceIds(reader?.group_ids ?? [])};
+    const query = useLiveList(useLiveQuery(getNewestComments, filter), getOlderComments, filter);
+    const comments = query.currentData;
+    const isComplete = comments !== undefined && query.nextPage === null;
     const hasPrivateComments = useHasPrivateComments(submission, isComplete ? comments : undefined) && !isAuthor;
 
     const items = listMessageItems({
@@ -53,13 +46,13 @@ export function CommentSection({submission, onEdit}: Props): ReactElement {
         queuedItems: commentJobs
             .filter(job => job.write.submission_id === submissionId)
             .map(job => ({message: {...job.write.comment, ...getAuthor(profile)}, job})),
-        deletedIds: deletionJobs.map(job => job.write.comment.id),
+        deletedIds,
         blockedUserIds,
     }).reverse();
 
     return (
         <Section title="Comments">
-            <MessagePagingStatus pluralNoun="comments" isLoaded={comments !== undefined} subscription={subscription} />
+            <MessagePagingStatus pluralNoun="comments" query={query} />
             {hasPrivateComments && (
                 <IconLabel icon="lock" color="mutedText" text="Some comments are private to a group." />
             )}
@@ -70,7 +63,7 @@ export function CommentSection({submission, onEdit}: Props): ReactElement {
                     item={item}
                     noun="comment"
                     deletion={{kind: 'comment_deletion', submission_id: submissionId, comment: item.message}}
-                    onEdit={onEdit}
+                    draftKey={draftKey}
                 />
             ))}
         </Section>

@@ -13,7 +13,6 @@ import {commentBodySchema, getCommentAudienceIds, MAX_COMMENT_LENGTH} from '../.
 import {type Submission} from '../../entities/submission';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useTextDraft} from '../../hooks/useTextDraft';
 import {selectReader} from '../../store/user/userSlice';
 import {writeEnqueued} from '../../store/writeQueue/writeQueueSlice';
 import {CommentSection} from './CommentSection';
@@ -28,7 +27,7 @@ export function SubmissionDetail({submission}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {router} = useDependencies();
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-    const [text, setText] = useTextDraft(`comment/${submission.id}`);
+    const draftKey = `comment/${submission.id}`;
     const {id, audience_ids, challenge_id, photos, reflection} = submission;
     const reader = useAppSelector(selectReader);
     const commentAudienceIds = getCommentAudienceIds(audience_ids, reader?.group_ids ?? []);
@@ -50,8 +49,7 @@ export function SubmissionDetail({submission}: Props): ReactElement {
         <MessageComposer
             label="Add a comment"
             sendLabel="Send comment"
-            value={text}
-            onChangeText={setText}
+            draftKey={draftKey}
             onSend={addComment}
             bodySchema={commentBodySchema}
             lengthLimit={MAX_COMMENT_LENGTH}
@@ -88,7 +86,7 @@ export function SubmissionDetail({submission}: Props): ReactElement {
                 variant="secondary"
                 onPress={() => router.push({name: 'Recipe/Detail', challengeId: challenge_id})}
             />
-            {wasShared && <CommentSection submission={submission} onEdit={body => setText(`${text} ${body}`.trim())} />}
+            {wasShared && <CommentSection submission={submission} draftKey={draftKey} />}
         </ScrollScreen>
     );
 }

@@ -17,7 +17,7 @@ export function ThisWeekScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const challenge = useAppSelector(selectCurrentChallenge);
     const isOnline = useAppSelector(selectIsOnline);
-    const {data: presence, error} = usePresence(challenge?.id, null);
+    const {currentData: presence, error} = usePresence(challenge?.id, null);
     const [isPresenceOpen, setIsPresenceOpen] = useState(false);
 
     useActivityButton();

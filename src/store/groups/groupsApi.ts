@@ -4,15 +4,19 @@ import {
     type Group,
     type GroupInvite,
     type GroupRequest,
+    MAX_MEMBER_COUNT,
+    type Member,
     type MemberRequest,
     type RemoveMemberResult,
     type UpdateGroupRequest,
 } from '../../entities/group';
 import {type GroupPreviewResult, type InviteCodeRequest, type JoinGroupResult} from '../../entities/groupJoin';
 import {callFunction} from '../../services/callable';
-import {fetchDiscoverableGroups} from '../../services/groups';
+import {fetchDiscoverableGroups, watchGroupInvite, watchMembers} from '../../services/groups';
 import {api} from '../api';
+import {defineLiveQuery} from '../queries/liveQuery';
 import {type SessionContext} from '../types';
+import {groupEntryChanged} from './groupsSlice';
 
 function buildCallableQuery(name: string): (request: object) => (context: SessionContext) => Promise<unknown> {
     return request => context => callFunction(context.firebase, name, request);
@@ -20,6 +24,35 @@ function buildCallableQuery(name: string): (request: object) => (context: Sessio
 
 const groupsApi = api.injectEndpoints({
     endpoints: build => ({
+        getFirstMembers: build.query(
+            defineLiveQuery<Member[], {groupId: string; maxCount: number}>(
+                ({groupId, maxCount}, observer, {firebase}) => watchMembers(firebase, groupId, maxCount, observer),
+            ),
+        ),
+        /** Stores the members for offline use. */
+        getAllMembers: build.query(
+            defineLiveQuery<Member[], string>((groupId, {onData, onError}, {dispatch, firebase}) =>
+                watchMembers(firebase, groupId, MAX_MEMBER_COUNT, {
+                    onData(members) {
+                        dispatch(groupEntryChanged({groupId, members}));
+                        onData(members);
+                    },
+                    onError,
+                }),
+            ),
+        ),
+        /** Stores the code for offline use. */
+        getGroupInvite: build.query(
+            defineLiveQuery<GroupInvite | null, string>((groupId, {onData, onError}, {dispatch, firebase}) =>
+                watchGroupInvite(firebase, groupId, {
+                    onData(invite) {
+                        dispatch(groupEntryChanged({groupId, invite_code: invite?.invite_code ?? null}));
+                        onData(invite);
+                    },
+                    onError,
+                }),
+            ),
+        ),
         getDiscoverableGroups: build.query<Group[], string | null>({
             query: tag => context => fetchDiscoverableGroups(context.firebase, tag),
         }),
@@ -40,6 +73,7 @@ const groupsApi = api.injectEndpoints({
     }),
 });
 
+export const {getAllMembers, getFirstMembers, getGroupInvite} = groupsApi.endpoints;
 export const {
     useCreateGroupMutation,
     useDeleteGroupMutation,

@@ -1,7 +1,6 @@
 import {
     formatNotification,
     getNotificationTarget,
-    INBOX_PAGE_SIZE,
     isSocialNotification,
     listArrivedEntries,
     type Notification,
@@ -9,7 +8,8 @@ import {
 } from '../../entities/notification';
 import {MINUTE_MS} from '../../entities/time';
 import {type Unsubscribe} from '../../platform/subscription';
-import {watchInbox} from '../../services/notifications';
+import {watchFirstPage} from '../../services/firestorePages';
+import {buildInboxList} from '../../services/notifications';
 import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
 import {selectServerClockOffsetMs} from '../challenges/challengesSlice';
 import {type RootState} from '../rootReducer';
@@ -64,5 +64,5 @@ export function startInboxSync(store: AppStore, context: SessionContext): Unsubs
         previousPage = page;
     }
 
-    return watchInbox(firebase, userId, INBOX_PAGE_SIZE, {onData: handlePage});
+    return watchFirstPage(buildInboxList(firebase, userId), {onData: page => handlePage(page.items)});
 }

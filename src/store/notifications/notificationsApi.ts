@@ -1,9 +1,25 @@
-import {markInboxEntriesRead} from '../../services/notifications';
+import {type Notification} from '../../entities/notification';
+import {type Page} from '../../entities/paging';
+import {fetchPage, watchFirstPage} from '../../services/firestorePages';
+import {buildInboxList, markInboxEntriesRead} from '../../services/notifications';
 import {api} from '../api';
+import {defineLiveQuery} from '../queries/liveQuery';
+import {definePagedQuery} from '../queries/pagedQuery';
 import {inboxEntriesRead} from './notificationsSlice';
 
 export const notificationsApi = api.injectEndpoints({
     endpoints: build => ({
+        /** Shares its Firestore target with `startInboxSync`, so it adds no reads. */
+        getNewestInboxEntries: build.query(
+            defineLiveQuery<Page<Notification>, null>((_argument, observer, {firebase, userId}) =>
+                watchFirstPage(buildInboxList(firebase, userId), observer),
+            ),
+        ),
+        getOlderInboxEntries: build.infiniteQuery(
+            definePagedQuery<Notification, null>((_argument, cursor, {firebase, userId}) =>
+                fetchPage(buildInboxList(firebase, userId), cursor),
+            ),
+        ),
         /** Applies at once. If the write is lost, the inbox's next snapshot shows the entries as unread again. */
         markEntriesRead: build.mutation<void, string[]>({
             query: entryIds => context => markInboxEntriesRead(context.firebase, context.userId, entryIds),
@@ -14,4 +30,5 @@ export const notificationsApi = api.injectEndpoints({
     }),
 });
 
+export const {getNewestInboxEntries, getOlderInboxEntries} = notificationsApi.endpoints;
 export const {useMarkEntriesReadMutation} = notificationsApi;

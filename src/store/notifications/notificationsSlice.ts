@@ -1,9 +1,11 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {type Notification, omitBlockedActors} from '../../entities/notification';
+import {INBOX_PAGE_SIZE, type Notification, omitBlockedActors} from '../../entities/notification';
 import {type NotificationPrefs} from '../../entities/notificationPrefs';
+import {buildPage} from '../../entities/paging';
 import {type LocalReminder} from '../../entities/reminder';
 import {selectBlockedUserIds} from '../moderation/moderationSlice';
 import {type RootState} from '../rootReducer';
+import {selectReader} from '../user/userSlice';
 import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
 
 interface NotificationsState {
@@ -71,6 +73,22 @@ export const selectNotificationPrefs = createSelector(
         serverPrefs && jobs.reduce((prefs, {write}) => ({...prefs, ...write.changes}), serverPrefs),
 );
 
-export const selectUnreadEntries = createSelector([selectInbox, selectBlockedUserIds], (inbox, blockedUserIds) =>
-    omitBlockedActors(inbox ?? [], blockedUserIds).filter(entry => entry.read_at === null),
+export const selectInboxPage = createSelector([selectInbox], inbox =>
+    inbox === null ? undefined : buildPage(inbox, INBOX_PAGE_SIZE),
+);
+
+/**
+ * Returns a predicate that omits the entries of blocked people, and those about the posts of a group that the user has
+ * left. The server deletes the latter too, but an older page has no listener.
+ */
+export const selectInboxFilter = createSelector(
+    [selectBlockedUserIds, selectReader],
+    (blockedUserIds, reader) =>
+        (entry: Notification): boolean =>
+            omitBlockedActors([entry], blockedUserIds).length > 0 &&
+            (entry.kind !== 'group_post' || reader === null || reader.group_ids.includes(entry.group_id)),
+);
+
+export const selectUnreadEntries = createSelector([selectInbox, selectInboxFilter], (inbox, isEntryVisible) =>
+    (inbox ?? []).filter(entry => entry.read_at === null && isEntryVisible(entry)),
 );

@@ -1,21 +1,21 @@
 import {type Profile} from '../../entities/profile';
-import {fetchProfile, fetchTagFollowers, FOLLOWER_PAGE_SIZE} from '../../services/people';
+import {fetchPage} from '../../services/firestorePages';
+import {buildTagFollowerList, fetchProfile} from '../../services/people';
 import {api} from '../api';
+import {definePagedQuery} from '../queries/pagedQuery';
 
 const peopleApi = api.injectEndpoints({
     endpoints: build => ({
         getProfile: build.query<Profile | null, string>({
             query: userId => context => fetchProfile(context.firebase, userId),
         }),
-        getTagFollowers: build.infiniteQuery<Profile[], string, Profile | null>({
-            // Only a full page has an item at this index.
-            infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page[FOLLOWER_PAGE_SIZE - 1]},
-            query:
-                ({queryArg: tag, pageParam}) =>
-                context =>
-                    fetchTagFollowers(context.firebase, tag, pageParam),
-        }),
+        getTagFollowers: build.infiniteQuery(
+            definePagedQuery<Profile, string>((tag, cursor, {firebase}) =>
+                fetchPage(buildTagFollowerList(firebase, tag), cursor),
+            ),
+        ),
     }),
 });
 
-export const {useGetProfileQuery, useGetTagFollowersInfiniteQuery} = peopleApi;
+export const {getTagFollowers} = peopleApi.endpoints;
+export const {useGetProfileQuery} = peopleApi;

@@ -1,7 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {getStepKey, STEP_NOTE_PAGE_SIZE, type StepNote, type StepReference} from '../../entities/stepNote';
+import {HOUR_MS, isExpired} from '../../entities/time';
+import {isSameJson} from '../observers';
 
 export const MAX_CACHED_STEP_COUNT = 30;
+
+const MAX_PAGE_AGE_MS = 3 * HOUR_MS;
 
 /** The first page of a step's notes. */
 interface StepNotePage {
@@ -20,6 +24,10 @@ function findPage(pages: StepNotePage[], step: StepReference): StepNotePage | un
     return pages.find(({step_key}) => step_key === getStepKey(step));
 }
 
+export function isStepNotePageExpired(page: StepNotePage | undefined, nowMs: number): boolean {
+    return isExpired(page?.received_at_ms ?? null, MAX_PAGE_AGE_MS, nowMs);
+}
+
 export const stepNotesSlice = createSlice({
     name: 'stepNotes',
     initialState,
@@ -30,8 +38,12 @@ export const stepNotesSlice = createSlice({
         ) {
             const {step, notes, receivedAtMs} = payload;
             const step_key = getStepKey(step);
+            const storedPage = findPage(pages, step);
+            if (isSameJson(storedPage?.notes, notes) && !isStepNotePageExpired(storedPage, receivedAtMs)) {
+                return pages;
+            }
             // A full page keeps its previous count until `stepNotesCounted` replaces it.
-            const older_count = notes.length < STEP_NOTE_PAGE_SIZE ? 0 : (findPage(pages, step)?.older_count ?? 0);
+            const older_count = notes.length < STEP_NOTE_PAGE_SIZE ? 0 : (storedPage?.older_count ?? 0);
             const otherPages = pages.filter(page => page.step_key !== step_key);
             return [{step_key, notes, older_count, received_at_ms: receivedAtMs}, ...otherPages].slice(
                 0,

@@ -10,6 +10,9 @@ export const textDraftsSlice = createSlice({
         textDraftChanged(state, {payload: {key, text}}: PayloadAction<{key: string; text: string}>) {
             state[key] = text;
         },
+        textDraftAppended(state, {payload: {key, text}}: PayloadAction<{key: string; text: string}>) {
+            state[key] = `${state[key] ?? ''} ${text}`.trim();
+        },
         textDraftRemoved(state, {payload: key}: PayloadAction<string>) {
             delete state[key];
         },
@@ -19,5 +22,5 @@ export const textDraftsSlice = createSlice({
     },
 });
 
-export const {textDraftChanged, textDraftRemoved} = textDraftsSlice.actions;
+export const {textDraftAppended, textDraftChanged, textDraftRemoved} = textDraftsSlice.actions;
 export const {selectTextDraft} = textDraftsSlice.selectors;

@@ -1,0 +1,18 @@
+import {type PresenceSnapshot} from '../../entities/presence';
+import {watchPresence} from '../../services/presenceWatcher';
+import {api} from '../api';
+import {defineLiveQuery} from '../queries/liveQuery';
+import {selectPresenceViewer} from './presenceSelectors';
+
+const presenceApi = api.injectEndpoints({
+    endpoints: build => ({
+        /** The viewer is read from the store at each use, so a step change does not restart the listener. */
+        getPresence: build.query(
+            defineLiveQuery<PresenceSnapshot, string>((challengeId, observer, {firebase, getState, userId}) =>
+                watchPresence(firebase, challengeId, () => selectPresenceViewer(getState(), userId), observer),
+            ),
+        ),
+    }),
+});
+
+export const {getPresence} = presenceApi.endpoints;
