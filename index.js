@@ -10,7 +10,7 @@ const googleClientId = readSetting(Platform.OS === 'ios' ? 'GOOGLE_IOS_CLIENT_ID
 
 startApp(
     createNativeDependencies({
-        appDownloadUrl: readSetting('APP_DOWNLOAD_URL'),
+        invitationUrl: readSetting('INVITATION_URL'),
         contactEmail: readSetting('CONTACT_EMAIL'),
         firebaseOptions: {
             apiKey: readSetting('FIREBASE_API_KEY'),

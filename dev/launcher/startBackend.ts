@@ -2,7 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {mkdir, mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {type BackendPorts, PROJECT_ID, TEST_PORTS} from '../backend';
+import {APP_DOWNLOAD_URL, type BackendPorts, PROJECT_ID, TEST_PORTS} from '../backend';
 import {LOCAL_DIRECTORY, PROJECT_DIRECTORY} from '../directories';
 import {startMediaServer} from '../media/mediaServer';
 import {getMediaEnvironment} from '../media/settings';
@@ -65,6 +65,7 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
         workingDirectory: directory,
         environment: {
             ...getMediaEnvironment(ports.media),
+            APP_DOWNLOAD_URL,
             FUNCTIONS_DISCOVERY_TIMEOUT: '60',
             METADATA_SERVER_DETECTION: 'none',
             NO_UPDATE_NOTIFIER: '1',

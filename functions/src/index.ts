@@ -1,3 +1,4 @@
+import {join} from 'node:path';
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -23,6 +24,7 @@ import {defineRegenerateInviteCode} from './groups/regenerateInviteCode';
 import {defineRemoveGroupSubmission} from './groups/removeGroupSubmission';
 import {defineRemoveMember} from './groups/removeMember';
 import {defineSetGroupCookTime} from './groups/setGroupCookTime';
+import {defineShowInvitation} from './groups/showInvitation';
 import {defineSyncLatestSubmissions} from './groups/syncLatestSubmissions';
 import {defineSyncMemberStreaks} from './groups/syncMemberStreaks';
 import {defineTransferOwnership} from './groups/transferOwnership';
@@ -74,6 +76,7 @@ export const abandonStaleCooks = defineAbandonStaleCooks(firestore);
 export const deleteStalePresence = defineDeleteStalePresence(firestore);
 
 export const createGroup = defineCreateGroup(firestore);
+export const showInvitation = defineShowInvitation(join(__dirname, '../invitation'));
 export const getGroupPreview = defineGetGroupPreview(firestore);
 export const joinGroup = defineJoinGroup(firestore);
 export const regenerateInviteCode = defineRegenerateInviteCode(firestore);

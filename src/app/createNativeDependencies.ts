@@ -27,14 +27,14 @@ import {createFirebaseClient} from '../services/firebase';
 
 /** What differs between the release entry point and the debug one. */
 interface NativeSettings {
-    appDownloadUrl: string;
+    invitationUrl: string;
     contactEmail: string;
     firebaseOptions: FirebaseOptions;
     googleSignIn: GoogleSignIn;
 }
 
 export function createNativeDependencies({
-    appDownloadUrl,
+    invitationUrl,
     contactEmail,
     firebaseOptions,
     googleSignIn,
@@ -43,7 +43,7 @@ export function createNativeDependencies({
         appLifecycle,
         clipboard: {copyText: text => NativeClipboard.setString(text)},
         clockSettings: {uses24HourClock},
-        config: {appDownloadUrl, appVersion: `${getVersion()} (${getBuildNumber()})`, contactEmail},
+        config: {invitationUrl, appVersion: `${getVersion()} (${getBuildNumber()})`, contactEmail},
         DateTimePicker,
         dialogs,
         fileStore,

@@ -15,7 +15,11 @@ function buildCodeSource(separatorSource: string): string {
 }
 
 const CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
-const LINKED_CODE_PATTERN = new RegExp(JOIN_LINK_PREFIX + buildCodeSource('-?'), 'gi');
+/** Matches a join link or an invitation link. The server parses links too, and does not know `invitationUrl`. */
+const LINKED_CODE_PATTERN = new RegExp(
+    `(?:${JOIN_LINK_PREFIX}|https?://[^\\s#]{1,500}#)${buildCodeSource('-?')}`,
+    'gi',
+);
 const LABELLED_CODE_PATTERN = new RegExp(`(?:\\bCODE(?: IS|\\s?:)|^CODE)\\W{1,8}${buildCodeSource('[ -]{0,3}')}`, 'g');
 /** The lookahead makes matches overlap, so "THAT K7QM 4XWD" has two. */
 const UNLABELLED_CODE_PATTERN = new RegExp(`(?=${buildCodeSource('[ -]?')})`, 'g');
@@ -30,7 +34,7 @@ export const inviteCodeSchema = z.string().regex(CODE_PATTERN, INVITE_CODE_RULE_
 interface Invitation {
     groupName: string;
     inviteCode: string;
-    downloadUrl: string;
+    invitationUrl: string;
 }
 
 function normalizeCodeText(text: string): string {
@@ -62,7 +66,7 @@ export function isJoinUrl(url: string): boolean {
     return url.toLowerCase().startsWith(JOIN_LINK_PREFIX);
 }
 
-/** Returns the code of the join link in `text`, or null when there is no such link. */
+/** Returns the code of the join link or invitation link in `text`, or null when there is no such link. */
 export function parseJoinLink(text: string): string | null {
     return findLastCode(normalizeCodeText(text), LINKED_CODE_PATTERN);
 }
@@ -83,19 +87,20 @@ export function formatInviteCode(inviteCode: string): string {
     return `${inviteCode.slice(0, HALF_LENGTH)} ${inviteCode.slice(HALF_LENGTH)}`;
 }
 
+/** Returns the link that opens the app. The invitation page builds the same one. */
 export function buildJoinLink(inviteCode: string): string {
     return JOIN_LINK_PREFIX + inviteCode;
 }
 
-/** Returns the text to share. It does not rely on the link, which some messaging apps show as plain text. */
-export function formatInvitation({groupName, inviteCode, downloadUrl}: Invitation): string {
+/** Returns the link to share. Many messaging apps show a join link as plain text. */
+export function buildInvitationLink(invitationUrl: string, inviteCode: string): string {
+    return `${invitationUrl}#${inviteCode}`;
+}
+
+/** Returns the text to share. */
+export function formatInvitation({groupName, inviteCode, invitationUrl}: Invitation): string {
     return [
         `Come and cook with me in “${groupName}” on Sautéday. There's a new recipe to try together every Saturday.`,
-        '',
-        `1. Get the app: ${downloadUrl}`,
-        '2. Sign in, open Groups and tap “Join with code”',
-        `3. Enter this code: ${formatInviteCode(inviteCode)}`,
-        '',
-        `Already have the app? Open ${buildJoinLink(inviteCode)}`,
-    ].join('\n');
+        buildInvitationLink(invitationUrl, inviteCode),
+    ].join('\n\n');
 }

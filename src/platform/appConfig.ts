@@ -1,5 +1,6 @@
 export interface AppConfig {
-    appDownloadUrl: string;
     appVersion: string;
     contactEmail: string;
+    /** The URL of the `showInvitation` function. */
+    invitationUrl: string;
 }

@@ -8,7 +8,7 @@ test('a relative joins a new group by pasting its invitation, and the owner sees
     await ownerApp.screen.getByLabel('Group name').fill('Saturday Bakers');
     await ownerApp.pressButton('Create group');
     await ownerApp.pressButton('Share');
-    const invitation = await ownerApp.shareSheet.getByText(/sauteday:\/\/join/).innerText();
+    const invitation = await ownerApp.shareSheet.getByText(/showInvitation#/).innerText();
     await ownerApp.shareSheet.getByRole('button', {name: 'Close'}).click();
 
     const relativeApp = await openApp(await createUser({profile: {display_name: 'Jo'}}));

@@ -172,7 +172,7 @@ describe('Join with code', () => {
             formatInvitation({
                 groupName: 'Saturday Bakers',
                 inviteCode: 'K7QM4XWD',
-                downloadUrl: 'https://sauteday.example',
+                invitationUrl: 'https://sauteday.example',
             }),
         );
 

@@ -29,7 +29,7 @@ export function InviteCard({entry: {group, invite_code: inviteCode}}: Props): Re
     function shareInvitation(): void {
         if (inviteCode !== null) {
             sharing.shareText(
-                formatInvitation({groupName: group.name, inviteCode, downloadUrl: config.appDownloadUrl}),
+                formatInvitation({groupName: group.name, inviteCode, invitationUrl: config.invitationUrl}),
             );
         }
     }
