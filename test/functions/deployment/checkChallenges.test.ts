@@ -1,4 +1,5 @@
 import {checkChallenges} from '../../../scripts/checkDeployment/checkChallenges';
+import {buildChallenge, getDocumentFields} from '../../support/builders';
 import {setUpServerContext} from '../../support/serverContext';
 
 const NOW_MS = Date.parse('2027-01-06T12:00Z');
@@ -7,7 +8,11 @@ const WEEK_DATES = ['2027-01-02', '2027-01-09', '2027-01-16', '2027-01-23', '202
 const {firestore, writeDocuments} = setUpServerContext();
 
 beforeEach(() =>
-    writeDocuments(Object.fromEntries(WEEK_DATES.map(week_date => [`challenges/${week_date}`, {week_date}]))),
+    writeDocuments(
+        Object.fromEntries(
+            WEEK_DATES.map(week_date => [`challenges/${week_date}`, getDocumentFields(buildChallenge({week_date}))]),
+        ),
+    ),
 );
 
 test('checkChallenges finds no problem when this week and the next four are published', async () => {
