@@ -152,13 +152,15 @@ describe('a photo that an edit has replaced', () => {
     });
 });
 
-test('deleteOrphanedPhotos deletes the photo that deleteSubmission failed to delete', async () => {
+test('deleteOrphanedPhotos deletes what deleteSubmission failed to delete, once the lease has ended', async () => {
     await storeSubmission();
     jest.spyOn(mediaClient, 'deleteObject').mockRejectedValueOnce(new Error('Status 503'));
     await phone.deleteSubmission();
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+    for (const objectKey of OBJECT_KEYS) {
+        await getRecordReference(firestore, objectKey).update({deleting_until: new Date(0)});
+    }
 
-    await runSchedule(0);
+    await runSchedule(1);
 
     expect(mediaClient.getObjectKeys()).toEqual([]);
 });
