@@ -1,42 +1,56 @@
 import {type Audience, type Visibility} from './audience';
 import {type MediaFile, type Photo} from './photo';
-import {type Submission, type SubmissionContent, submissionContentSchema} from './submission';
+import {
+    getSubmissionVersion,
+    hasSameContent,
+    hasSamePhotos,
+    type Submission,
+    type SubmissionContent,
+    submissionContentSchema,
+    type SubmissionVersion,
+} from './submission';
 import {MAX_TAG_COUNT} from './tag';
 import {commitTagInput, type TagInput} from './tagInput';
 import {normalizeText} from './text';
 
 const AUDIENCE_REQUIRED_MESSAGE = 'Choose who can see this';
 
-type ContentFieldName = keyof SubmissionContent;
-
 export interface DraftPhoto extends Photo {
     /** The phone's copies of the photo and its thumbnail. Empty for a photo that a saved entry already lists. */
     files_by_key: Record<string, MediaFile>;
 }
 
+export interface DraftConflict {
+    /** What the server holds in place of the draft's base. Null when the submission has been deleted. */
+    submission: Submission | null;
+}
+
+/** Undoes a request of stored-state version 1, which named no draft, so that the server cannot undo it. */
+export type Version1Undo = {created_photo_keys: string[]} | {previous_fields: Partial<SubmissionContent>};
+
 /** The form's state for one cook, from the first change until the server holds the result. */
 export interface Draft {
+    /** Null until the first save. From then on the server may hold one of its saves, because a reply can be lost. */
+    id: string | null;
+    /** The number of saves. */
+    sequence_number: number;
     cook_id: string;
     challenge_id: string;
     challenge_title: string;
-    /** What the server held when the draft began. The photos of a `shared_post` cannot change. */
-    origin: 'cook' | 'private_entry' | 'shared_post';
-    /** Null when `origin` is `cook`. */
-    initial_content: SubmissionContent | null;
-    /** The fields that have differed from `initial_content` in any queued version. An edit sends only these. */
-    changed_field_names: ContentFieldName[];
+    /** The version that the draft changes. Null when its author has seen no submission of the cook. */
+    base: SubmissionVersion | null;
+    /** Set when the server refuses a save because `base` is stale, until the author chooses a version. */
+    conflict: DraftConflict | null;
     photos: DraftPhoto[];
     reflection: string;
     tag_input: TagInput;
     /** Null until the author chooses. */
     visibility: Visibility | null;
     group_ids: string[];
-    /**
-     * The `object_key` of each photo that a request has listed, or null before the first request. Once it is not null,
-     * the server may hold an earlier version of the draft, because a reply can be lost.
-     */
-    sent_photo_keys: string[] | null;
+    version_1_undo?: Version1Undo;
 }
+
+export type DraftStatus = 'unsaved' | 'queued' | 'failed' | 'conflict';
 
 export type DraftErrors = Partial<Record<'photos' | 'reflection' | 'audience', string>>;
 
@@ -46,40 +60,49 @@ interface ParsedDraft {
     errors: DraftErrors;
 }
 
-/** Preselects `lastAudience`, which is null before the user's first post. */
+/** Preselects `lastAudience`, which is null before the user first shares a submission. */
 export function createDraft(
     cook: Pick<Draft, 'cook_id' | 'challenge_id' | 'challenge_title'>,
     lastAudience: Audience | null,
 ): Draft {
     return {
-        ...cook,
-        origin: 'cook',
-        initial_content: null,
-        changed_field_names: [],
+        id: null,
+        sequence_number: 0,
+        cook_id: cook.cook_id,
+        challenge_id: cook.challenge_id,
+        challenge_title: cook.challenge_title,
+        base: null,
+        conflict: null,
         photos: [],
         reflection: '',
         tag_input: {tags: [], text: ''},
         visibility: lastAudience?.visibility ?? null,
         group_ids: lastAudience?.group_ids ?? [],
-        sent_photo_keys: null,
     };
 }
 
 export function createEditDraft(submission: Submission): Draft {
-    const {photos, reflection, tags, visibility, group_ids} = submission;
     return {
-        cook_id: submission.id,
-        challenge_id: submission.challenge_id,
-        challenge_title: submission.challenge_title,
-        origin: submission.shared_at === null ? 'private_entry' : 'shared_post',
-        initial_content: {photos, reflection, tags, visibility, group_ids},
-        changed_field_names: [],
-        photos: photos.map(photo => ({...photo, files_by_key: {}})),
+        ...createDraft({...submission, cook_id: submission.id}, submission),
+        base: getSubmissionVersion(submission),
+        photos: submission.photos.map(photo => ({...photo, files_by_key: {}})),
+        reflection: submission.reflection,
+        tag_input: {tags: submission.tags, text: ''},
+    };
+}
+
+/** Returns a new, unsaved draft that has the form fields of `draft`, and `submission` as its base. */
+export function rebaseDraft(draft: Draft, submission: Submission | null): Draft {
+    const {photos, reflection, tag_input, visibility, group_ids} = draft;
+    return {
+        ...createDraft(draft, null),
+        base: submission && getSubmissionVersion(submission),
+        // The objects of a deleted submission are deleted with it.
+        photos: submission === null ? photos.filter(photo => photo.object_key in photo.files_by_key) : photos,
         reflection,
-        tag_input: {tags, text: ''},
+        tag_input,
         visibility,
         group_ids,
-        sent_photo_keys: null,
     };
 }
 
@@ -89,7 +112,7 @@ export function parseDraft(draft: Draft, memberGroupIds: string[]): ParsedDraft 
         photos: draft.photos,
         reflection: draft.reflection,
         tags: commitTagInput(draft.tag_input, MAX_TAG_COUNT).input.tags,
-        // Without an audience, the other fields are still checked against the rules of a shared post.
+        // Without an audience, the other fields are still checked against the rules of a shared submission.
         visibility: draft.visibility ?? 'groups',
         group_ids: draft.visibility === 'groups' ? draft.group_ids.filter(id => memberGroupIds.includes(id)) : [],
     });
@@ -108,16 +131,39 @@ export function parseDraft(draft: Draft, memberGroupIds: string[]): ParsedDraft 
     };
 }
 
-/** Returns the fields of `content` that an edit by `draft` changes. */
-export function pickChangedFields(draft: Draft, content: SubmissionContent): Partial<SubmissionContent> {
-    return Object.fromEntries(draft.changed_field_names.map(name => [name, content[name]]));
+/** True when the form differs from `content`. An audience that is still to be chosen is no difference. */
+export function differsFromContent(draft: Draft, content: SubmissionContent): boolean {
+    const {tags, text} = draft.tag_input;
+    return (
+        text !== '' || !hasSameContent({...draft, tags, visibility: draft.visibility ?? content.visibility}, content)
+    );
 }
 
-/** True for a new, unsent draft that holds nothing but an audience. */
-export function isBlankDraft({origin, sent_photo_keys, photos, reflection, tag_input}: Draft): boolean {
-    const hasContent =
-        photos.length > 0 || tag_input.tags.length > 0 || normalizeText(reflection + tag_input.text) !== '';
-    return origin === 'cook' && sent_photo_keys === null && !hasContent;
+/** False when the draft equals its base, or has no base and holds nothing but an audience. */
+export function hasChanges(draft: Draft): boolean {
+    const {base, photos, reflection, tag_input} = draft;
+    return base === null
+        ? photos.length > 0 || tag_input.tags.length > 0 || normalizeText(reflection + tag_input.text) !== ''
+        : differsFromContent(draft, base);
+}
+
+/** True when the draft has other photos than its shared base, so that saving it creates a submission in place of that. */
+export function isReplacement(draft: Draft): boolean {
+    return draft.base !== null && draft.base.was_shared && !hasSamePhotos(draft, draft.base);
+}
+
+/** True when the draft can change the words, the tags and the audience of a shared submission, but not its photos. */
+export function isSharedEdit(draft: Draft): boolean {
+    return draft.base !== null && draft.base.was_shared && hasSamePhotos(draft, draft.base);
+}
+
+/**
+ * True when saving `draft` over `submission` overwrites nothing that its author has not seen. A later revision can have
+ * the content of the base: a discard restores it, and staff can hide a submission.
+ */
+export function canOverwrite(draft: Draft, submission: Submission): boolean {
+    const isNewlyShared = submission.shared_at !== null && !draft.base?.was_shared;
+    return draft.base !== null && hasSameContent(draft.base, submission) && !isNewlyShared;
 }
 
 /** Returns the files on the phone, by the object key to which each is uploaded. */
@@ -125,7 +171,7 @@ export function getFilesByKey({photos}: Draft): Record<string, MediaFile> {
     return Object.fromEntries(photos.flatMap(photo => Object.entries(photo.files_by_key)));
 }
 
-/** True when submitting `draft` adds a post to other people's feeds, or would once an audience is chosen. */
-export function isFirstShare({origin, visibility}: Draft): boolean {
-    return origin !== 'shared_post' && visibility !== 'private';
+/** True when saving `draft` adds a submission to other people's feeds, or would once an audience is chosen. */
+export function isFirstShare(draft: Draft): boolean {
+    return !isSharedEdit(draft) && draft.visibility !== 'private';
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {GROUP_REQUIRED_MESSAGE, groupIdListSchema, visibilitySchema} from './audience';
 import {idSchema, timestampSchema} from './document';
-import {getObjectKeys, photoListSchema} from './photo';
+import {getObjectKeys, type Photo, photoListSchema} from './photo';
 import {authorSchema} from './profile';
 import {reactionCountsSchema} from './reaction';
 import {tagListSchema, tagSchema} from './tag';
@@ -54,7 +54,7 @@ export const submissionSchema = z.object({
     revision: z.int().nonnegative().default(0),
 });
 
-/** What the author chooses. A private entry needs neither a photo nor a reflection; a shared post needs both. */
+/** What the author chooses. A private entry needs neither a photo nor a reflection; a shared submission needs both. */
 export const submissionContentSchema = z
     .object({
         photos: photoListSchema,
@@ -89,6 +89,8 @@ const baseRevisionSchema = z.int().nullish();
 
 export const createSubmissionRequestSchema = submissionContentSchema.safeExtend({
     cook_id: idSchema,
+    /** The revision of a submission that the author has chosen to replace, with its reactions and comments. */
+    replaced_revision: z.int().nullish(),
     ...draftRequestShape,
 });
 
@@ -97,7 +99,7 @@ export const updateSubmissionRequestSchema = z.object({
     submission_id: idSchema,
     base_revision: baseRevisionSchema,
     ...draftRequestShape,
-    /** Can differ from the stored photos only until the post is first shared. */
+    /** Can differ from the stored photos only until the submission is first shared. */
     photos: photoListSchema.nullish(),
     reflection: reflectionSchema.nullish(),
     tags: tagListSchema.nullish(),
@@ -112,7 +114,12 @@ export const deleteSubmissionRequestSchema = z.object({
     draft_id: idSchema.nullish(),
 });
 
-export const discardDraftRequestSchema = z.object({submission_id: idSchema, draft_id: idSchema});
+export const discardDraftRequestSchema = z.object({
+    submission_id: idSchema,
+    draft_id: idSchema,
+    /** Undoes nothing, and only refuses the draft's later requests. */
+    keeps_submission: z.boolean().default(false),
+});
 
 /** The `details` of a `failed-precondition` error from a submission or media callable. */
 export const submissionErrorDetailsSchema = z.discriminatedUnion('reason', [
@@ -122,7 +129,7 @@ export const submissionErrorDetailsSchema = z.discriminatedUnion('reason', [
     z.object({reason: z.literal('missing_photos'), object_keys: z.array(z.string())}),
     /** The author is not a member of `group_ids`. */
     z.object({reason: z.literal('not_group_member'), group_ids: z.array(idSchema)}),
-    /** A post already lists the photo, so it cannot be uploaded again, deleted or replaced. */
+    /** A submission already lists the photo, so it cannot be uploaded again, deleted or replaced. */
     z.object({reason: z.literal('photo_already_posted')}),
     /** The request was not made from the current `submission`, which is null once it has been deleted. */
     z.object({reason: z.literal('stale_revision'), submission: submissionSchema.nullable()}),
@@ -135,6 +142,13 @@ export type UpdateSubmissionRequest = z.input<typeof updateSubmissionRequestSche
 export type DeleteSubmissionRequest = z.input<typeof deleteSubmissionRequestSchema>;
 export type DiscardDraftRequest = z.input<typeof discardDraftRequestSchema>;
 export type SubmissionErrorDetails = z.infer<typeof submissionErrorDetailsSchema>;
+
+/** A submission as its author saw it when they began a change. */
+export interface SubmissionVersion extends SubmissionContent {
+    revision: number;
+    /** The photos of a submission that has ever been shared cannot change. */
+    was_shared: boolean;
+}
 
 export interface DiscardDraftResult {
     /** What the server holds after the discard. */
@@ -153,19 +167,21 @@ function areListsEqual(first: string[], second: string[]): boolean {
 }
 
 /** Order matters, because the first photo is the cover. */
-export function hasSamePhotos(first: SubmissionContent, second: SubmissionContent): boolean {
+export function hasSamePhotos(first: {photos: Photo[]}, second: {photos: Photo[]}): boolean {
     return areListsEqual(getObjectKeys(first.photos), getObjectKeys(second.photos));
 }
 
-/** `visibility` and `group_ids` form one choice, so they are listed together. */
-export function listChangedFields(first: SubmissionContent, second: SubmissionContent): (keyof SubmissionContent)[] {
-    const isSameAudience = first.visibility === second.visibility && areListsEqual(first.group_ids, second.group_ids);
-    const isSameByField = {
-        photos: hasSamePhotos(first, second),
-        reflection: first.reflection === second.reflection,
-        tags: areListsEqual(first.tags, second.tags),
-        visibility: isSameAudience,
-        group_ids: isSameAudience,
-    };
-    return submissionContentSchema.keyof().options.filter(name => !isSameByField[name]);
+export function hasSameContent(first: SubmissionContent, second: SubmissionContent): boolean {
+    return (
+        hasSamePhotos(first, second) &&
+        first.reflection === second.reflection &&
+        areListsEqual(first.tags, second.tags) &&
+        first.visibility === second.visibility &&
+        areListsEqual(first.group_ids, second.group_ids)
+    );
+}
+
+export function getSubmissionVersion(submission: Submission): SubmissionVersion {
+    const {revision, shared_at, photos, reflection, tags, visibility, group_ids} = submission;
+    return {revision, was_shared: shared_at !== null, photos, reflection, tags, visibility, group_ids};
 }

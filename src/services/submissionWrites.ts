@@ -1,7 +1,9 @@
 import {
     type CreateSubmissionRequest,
+    type DeleteSubmissionRequest,
+    type DiscardDraftRequest,
+    type DiscardDraftResult,
     type Submission,
-    type SubmissionContent,
     type SubmissionErrorDetails,
     submissionErrorDetailsSchema,
     type UpdateSubmissionRequest,
@@ -10,33 +12,54 @@ import {callFunction} from './callable';
 import {type RequestError, toRequestError} from './errors';
 import {type FirebaseClient} from './firebase';
 
-/** Resolves to the post that the server holds. If the cook already had one, that post is unchanged. */
-export function createSubmission(firebase: FirebaseClient, request: CreateSubmissionRequest): Promise<Submission> {
-    return callFunction(firebase, 'createSubmission', request);
+export interface SubmissionResult {
+    /** True when the server refused the request, because it was not made from the current revision. */
+    isStale: boolean;
+    /** What the server holds. After a repeated request, that can be a later version than the request's. */
+    submission: Submission | null;
 }
 
-export function updateSubmission(firebase: FirebaseClient, request: UpdateSubmissionRequest): Promise<Submission> {
-    return callFunction(firebase, 'updateSubmission', request);
-}
-
-/** Resolves for a missing post too. */
-export function deleteSubmission(firebase: FirebaseClient, submissionId: string): Promise<void> {
-    return callFunction(firebase, 'deleteSubmission', {submission_id: submissionId});
-}
-
-/** Restores `fields`, except the photos, whose objects may have been deleted. Resolves for a missing post too. */
-export async function revertSubmission(
+async function callSubmissionFunction(
     firebase: FirebaseClient,
-    submissionId: string,
-    fields: Partial<SubmissionContent>,
-): Promise<void> {
+    name: string,
+    request: object,
+): Promise<SubmissionResult> {
     try {
-        await updateSubmission(firebase, {submission_id: submissionId, ...fields, photos: null});
+        return {isStale: false, submission: await callFunction<Submission | null>(firebase, name, request)};
     } catch (error) {
-        if (toRequestError(error).code !== 'not-found') {
+        const details = parseErrorDetails(toRequestError(error));
+        if (details?.reason !== 'stale_revision') {
             throw error;
         }
+        return {isStale: true, submission: details.submission};
     }
+}
+
+export function createSubmission(
+    firebase: FirebaseClient,
+    request: CreateSubmissionRequest,
+): Promise<SubmissionResult> {
+    return callSubmissionFunction(firebase, 'createSubmission', request);
+}
+
+export function updateSubmission(
+    firebase: FirebaseClient,
+    request: UpdateSubmissionRequest,
+): Promise<SubmissionResult> {
+    return callSubmissionFunction(firebase, 'updateSubmission', request);
+}
+
+/** Resolves for a missing submission too. */
+export function deleteSubmission(
+    firebase: FirebaseClient,
+    request: DeleteSubmissionRequest,
+): Promise<SubmissionResult> {
+    return callSubmissionFunction(firebase, 'deleteSubmission', request);
+}
+
+/** Undoes the requests of a draft, and makes the server refuse those that are still on their way. */
+export function discardSentDraft(firebase: FirebaseClient, request: DiscardDraftRequest): Promise<DiscardDraftResult> {
+    return callFunction(firebase, 'discardDraft', request);
 }
 
 /** Returns the precondition that a submission or media callable reported, or null for any other error. */

@@ -1,9 +1,16 @@
 import {updateSubmission} from '../../src/services/submissionWrites';
-import {assertCollection} from '../support/assertions';
+import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createGroup} from '../support/groups';
-import {choosePostAction, launchPost, writePost} from '../support/posting';
+import {
+    choosePostAction,
+    discardAfterSending,
+    keepVersion,
+    launchPost,
+    REFLECTION,
+    writePost,
+} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, pressButton, typeText} from '../support/screen';
+import {findText, getScreen, pressBarButton, pressButton, typeText, waitForTextRemoval} from '../support/screen';
 
 let app;
 let author;
@@ -26,15 +33,75 @@ test("the author's edit shows on the post", async () => {
     expect(await findText('Even better cold.')).toBeOnTheScreen();
 });
 
-test('a queued edit of the reflection keeps an audience that another phone has narrowed', async () => {
-    app.networkMonitor.setMode('offline');
-    await typeText('How did it go?', 'Even better cold.');
-    await pressButton('Save');
+test('an unsaved edit for a group becomes a conflict when another phone makes the submission public', async () => {
+    await typeText('How did it go?', 'Just between us.');
 
-    await updateSubmission(author.firebase, {submission_id: post.id, visibility: 'private'});
+    await updateSubmission(author.firebase, {submission_id: post.id, visibility: 'public'});
+
+    await findText('Visible to: Everyone');
+    expect(getScreen().getByText('Visible to: Saturday Bakers')).toBeOnTheScreen();
+});
+
+describe('an edit for a group that is queued while another phone makes the submission public', () => {
+    beforeEach(async () => {
+        app.networkMonitor.setMode('offline');
+        await typeText('How did it go?', 'Just between us.');
+        await pressButton('Save');
+        await updateSubmission(author.firebase, {submission_id: post.id, visibility: 'public'});
+        app.networkMonitor.setMode('online');
+        await pressButton('Choose');
+    });
+
+    test('reaches only the group when its author keeps it', async () => {
+        await keepVersion('On this phone');
+
+        await assertCollection('submissions', [{reflection: 'Just between us.', audience_ids: [groupId]}]);
+    });
+
+    test('reaches nobody when its author keeps the other version', async () => {
+        await keepVersion('Already posted');
+
+        await waitForTextRemoval(/two versions/);
+        await assertQueueEmpty(app, author);
+        await assertCollection('submissions', [{reflection: REFLECTION, audience_ids: ['public']}]);
+    });
+});
+
+test('a save of "Only you" is sent although its form was changed again, and the later change is kept', async () => {
+    app.networkMonitor.setMode('offline');
+    await pressButton('Only you', 'radio');
+    await pressButton('Save');
+    await pressButton(/Waiting to upload/);
+    await typeText('How did it go?', `${REFLECTION}x`);
+    await pressBarButton('Back');
+
     app.networkMonitor.setMode('online');
 
-    await assertCollection('submissions', [{reflection: 'Even better cold.', audience_ids: []}]);
+    await assertCollection('submissions', [{reflection: REFLECTION, audience_ids: []}]);
+    expect(await findText('Unsaved changes')).toBeOnTheScreen();
+});
+
+test('an edit that is sent while the Discard dialog is open is undone', async () => {
+    app.networkMonitor.setMode('offline');
+    await pressButton('Everyone', 'radio');
+    await pressButton('Save');
+
+    await discardAfterSending(app, author);
+
+    await assertCollection('submissions', [{audience_ids: [groupId], revision: 3}]);
+});
+
+test("a queued deletion keeps another phone's edit, and says so", async () => {
+    await pressBarButton('Back');
+    app.networkMonitor.setMode('offline');
+    await choosePostAction('Delete post');
+    await updateSubmission(author.firebase, {submission_id: post.id, reflection: 'Even better cold.'});
+
+    app.networkMonitor.setMode('online');
+
+    await assertQueueEmpty(app, author);
+    await assertCollection('submissions', [{reflection: 'Even better cold.'}]);
+    expect(app.dialogs.showMessage.mock.calls).toMatchObject([[{title: "Your post wasn't deleted"}]]);
 });
 
 test('discarding a change to Everyone whose reply was lost returns the post to its group', async () => {

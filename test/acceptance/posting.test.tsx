@@ -1,17 +1,28 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {waitFor} from '@testing-library/react-native';
 import sharp from 'sharp';
 import {callFunction} from '../../src/services/callable';
 import {createMediaStore} from '../../src/services/mediaStore';
+import {updateSubmission} from '../../src/services/submissionWrites';
 import {launchApp} from '../support/app';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
 import {cookChallenge, moveToLastStep, startCooking} from '../support/cooking';
 import {createGroup} from '../support/groups';
-import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION, setMediaFailure, writePost} from '../support/posting';
+import {
+    choosePhotos,
+    createJpeg,
+    discardAfterSending,
+    fillSubmitForm,
+    REFLECTION,
+    setMediaFailure,
+} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton} from '../support/screen';
 
 const POST_WITH_TWO_PHOTOS = {reflection: REFLECTION, photos: [{width: 40}, {width: 30}]};
+/** Outlasts three attempts. */
+const OUTAGE_DURATION_MS = 5000;
 
 let app;
 let user;
@@ -106,15 +117,23 @@ describe('a filled form', () => {
         await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
     });
 
-    test('is posted by Retry after the media store has failed', async () => {
+    test('is posted without a tap once the media store has recovered', async () => {
         await setMediaFailure(true);
         await pressButton('Post');
-        await findText(/That didn't upload/);
+        await sleep(OUTAGE_DURATION_MS);
+
         await setMediaFailure(false);
 
-        await pressButton('Retry');
-
         await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+    });
+
+    test('leaves no submission when its upload ends while the Discard dialog is open', async () => {
+        app.networkMonitor.setMode('offline');
+        await pressButton('Post');
+
+        await discardAfterSending(app, user);
+
+        await assertCollection('submissions', []);
     });
 
     test('leaves no post when it is discarded after a lost reply', async () => {
@@ -126,16 +145,17 @@ describe('a filled form', () => {
         await assertCollection('submissions', []);
     });
 
-    test("leaves another phone's post of the same cook when it is discarded", async () => {
+    test("keeps another phone's edit when it is discarded after a lost reply, and says so", async () => {
         await postWithLostReply();
         const [{id}] = await readCollection('submissions');
-        await writePost(user, {id, reflection: 'From the other phone'});
+        await updateSubmission(user.firebase, {submission_id: id, reflection: 'From the other phone'});
 
         await pressButton('Discard');
         app.networkMonitor.setMode('online');
 
         await assertQueueEmpty(app, user);
         await assertCollection('submissions', [{reflection: 'From the other phone'}]);
+        expect(app.dialogs.showMessage.mock.calls).toMatchObject([[{title: "That couldn't be discarded"}]]);
     });
 
     test('is posted without the photo that was removed after a lost reply', async () => {

@@ -107,3 +107,35 @@ test('the next post preselects the last audience', async () => {
 
     expect(getScreen().getByRole('radio', {name: 'Everyone'})).toBeChecked();
 });
+
+test('a queued submission stays queued when its photo picker is opened and cancelled', async () => {
+    await fillSubmitForm(app);
+    await pressButton('Post');
+    await pressButton(/Waiting to upload/);
+
+    await choosePhotos(app, []);
+    await pressBarButton('Back');
+
+    expect(getScreen().getByText('Waiting to upload')).toBeOnTheScreen();
+});
+
+test('a photo that is removed from the form stays on the phone while a queued save lists it', async () => {
+    await fillSubmitForm(app);
+    await pressButton('Post');
+    await pressButton(/Waiting to upload/);
+
+    await pressButton('Remove photo 1');
+
+    expect(app.fileStore.files.size).toBe(4);
+});
+
+test('a queued submission keeps its row and its photos when the stored drafts are lost', async () => {
+    await fillSubmitForm(app);
+    await pressButton('Post');
+
+    app.storage.removeItem('users/user-1/drafts');
+    await app.relaunch();
+
+    await findText('Waiting to upload');
+    expect(app.fileStore.files.size).toBe(4);
+});

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {BACKEND_HOST, TEST_PORTS} from '../../dev/backend';
 import {MEDIA_FAULTS_PATH} from '../../dev/media/faults';
 import {launchApp} from './app';
+import {assertQueueEmpty} from './assertions';
 import {writeEntities} from './backend';
 import {chooseMenuAction, getScreen, pressBarButton, pressButton, typeText} from './screen';
 import {buildBlockedUser, buildSubmission} from './submissionBuilders';
@@ -62,4 +63,20 @@ export async function setMediaFailure(isFailing) {
 
 export function writeBlock(user, {id}) {
     return writeEntities(`accounts/${user.id}/blocked_users`, [buildBlockedUser({id, user_id: id})]);
+}
+
+/** Opens the Discard dialog of a draft that was saved offline, and confirms it only once the draft has been sent. */
+export async function discardAfterSending(app, user) {
+    let closeDialog;
+    app.dialogs.requestConfirmation.mockReturnValueOnce(new Promise(resolve => (closeDialog = resolve)));
+    await pressButton('Discard');
+    app.networkMonitor.setMode('online');
+    await assertQueueEmpty(app, user);
+    closeDialog(true);
+}
+
+/** Resolves the conflict on screen in favor of the version whose card has `title`. */
+export async function keepVersion(title) {
+    await pressButton(title, 'radio');
+    await pressButton('Keep this one');
 }

@@ -60,21 +60,25 @@ export async function deleteSubmissionData(
 }
 
 /** Deletes the caller's submission. A missing one is not an error, so the request can be repeated. */
-export function defineDeleteSubmission(firestore: Firestore, mediaClient: MediaClient): Callable<void> {
+export function defineDeleteSubmission(firestore: Firestore, mediaClient: MediaClient): Callable<null> {
     return defineCallable(firestore, deleteSubmissionRequestSchema, async ({id: userId}, request) => {
         const {submission_id, base_revision, draft_id} = request;
         const submission = await firestore.runTransaction(async transaction => {
             const state = await readSubmissionState(firestore, transaction, userId, submission_id);
-            if (state.submission !== null) {
+            // An interrupted call has left the submission at `deleted_revision`.
+            if (state.submission !== null && state.submission.revision !== state.log.deleted_revision) {
                 assertCurrentRevision(state, base_revision ?? state.submission.revision, draft_id);
             }
-            if (draft_id) {
-                updateLog(state, addTombstone(state, draft_id));
-            }
-            return makeSubmissionPrivate(state);
+            const privateSubmission = makeSubmissionPrivate(state);
+            updateLog(state, {
+                ...(draft_id && addTombstone(state, draft_id)),
+                ...(privateSubmission && {last_change: null, deleted_revision: privateSubmission.revision}),
+            });
+            return privateSubmission;
         });
         if (submission !== null) {
             await deleteSubmissionData(firestore, mediaClient, submission);
         }
+        return null;
     });
 }

@@ -1,6 +1,7 @@
 import {type Firestore, Timestamp} from 'firebase-admin/firestore';
 import {getAudienceFields, removeGroupFromAudience} from '../../../src/entities/audience';
 import {
+    type DiscardDraftRequest,
     discardDraftRequestSchema,
     type DiscardDraftResult,
     getTagFields,
@@ -41,13 +42,17 @@ function getRestoredFields(submission: Submission, previousSubmission: Submissio
     };
 }
 
-async function undoDraft(state: SubmissionState, mediaClient: MediaClient, draftId: string): Promise<UndoResult> {
+async function undoDraft(
+    state: SubmissionState,
+    mediaClient: MediaClient,
+    {draft_id: draftId, keeps_submission}: DiscardDraftRequest,
+): Promise<UndoResult> {
     const {transaction, reference, submission, log} = state;
     const lastChange = getLastChangeOfDraft(state, draftId);
     const {[draftId]: appliedSequenceNumber, ...otherSequenceNumbers} = log.sequence_numbers_by_draft_id;
-    if (submission === null || lastChange === null) {
+    if (submission === null || lastChange === null || keeps_submission) {
         updateLog(state, addTombstone(state, draftId));
-        const is_superseded = submission !== null && appliedSequenceNumber !== undefined;
+        const is_superseded = submission !== null && appliedSequenceNumber !== undefined && !keeps_submission;
         return {submission, is_superseded, pendingDeletion: null};
     }
 
@@ -81,9 +86,10 @@ async function undoDraft(state: SubmissionState, mediaClient: MediaClient, draft
  * undone. If the author has changed the submission again from another draft, that version stays.
  */
 export function defineDiscardDraft(firestore: Firestore, mediaClient: MediaClient): Callable<DiscardDraftResult> {
-    return defineCallable(firestore, discardDraftRequestSchema, async ({id: userId}, {submission_id, draft_id}) => {
+    return defineCallable(firestore, discardDraftRequestSchema, async ({id: userId}, request) => {
+        const {submission_id} = request;
         const {pendingDeletion, ...result} = await firestore.runTransaction(async transaction =>
-            undoDraft(await readSubmissionState(firestore, transaction, userId, submission_id), mediaClient, draft_id),
+            undoDraft(await readSubmissionState(firestore, transaction, userId, submission_id), mediaClient, request),
         );
         if (pendingDeletion === 'submission' && result.submission !== null) {
             await deleteSubmissionData(firestore, mediaClient, result.submission);

@@ -3,9 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {type Draft} from '../../entities/draft';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectDraftStatus} from '../../store/drafts/draftSelectors';
 import {selectDraftJob} from '../../store/drafts/draftsSlice';
 import {discardDraft} from '../../store/drafts/draftThunks';
 import {selectUploadPercentage} from '../../store/drafts/uploadProgressSlice';
+import {selectGroups} from '../../store/groups/groupsSlice';
 import {writeRetried} from '../../store/writeQueue/writeQueueSlice';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
@@ -13,7 +15,7 @@ import {IconLabel} from '../IconLabel';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {DishPicture} from './DishPicture';
-import {getDraftStatus} from './draftStatus';
+import {buildDiscardConfirmation, getStatusLabel, isRetryable} from './draftText';
 
 interface Props {
     draft: Draft;
@@ -24,29 +26,20 @@ export function DraftRow({draft}: Props): ReactElement {
     const {dialogs, router} = useDependencies();
     const job = useAppSelector(state => selectDraftJob(state, draft.cook_id));
     const uploadPercentage = useAppSelector(state => selectUploadPercentage(state, draft.cook_id));
-    const isNewPost = draft.origin === 'cook';
+    const status = useAppSelector(state => selectDraftStatus(state, draft.cook_id));
+    const groups = useAppSelector(selectGroups);
 
     function openForm(): void {
         router.push(
-            isNewPost
+            draft.base === null
                 ? {name: 'Submit/Form', cookId: draft.cook_id, challengeId: draft.challenge_id}
                 : {name: 'Submit/Edit', submissionId: draft.cook_id},
         );
     }
 
     async function confirmDiscard(): Promise<void> {
-        const sentNotice = draft.sent_photo_keys === null ? '' : ", even if they're already in the Feed";
-        const isConfirmed = await dialogs.requestConfirmation({
-            title: isNewPost ? 'Discard this post?' : 'Discard these changes?',
-            message: isNewPost
-                ? `Its photos and words will be deleted${sentNotice}. The cook still counts.`
-                : 'Your post goes back to how it was.',
-            confirmLabel: 'Discard',
-            cancelLabel: 'Keep',
-            isDestructive: true,
-        });
-        if (isConfirmed) {
-            dispatch(discardDraft(draft.cook_id));
+        if (await dialogs.requestConfirmation(buildDiscardConfirmation(draft, groups))) {
+            dispatch(discardDraft(draft));
         }
     }
 
@@ -57,21 +50,26 @@ export function DraftRow({draft}: Props): ReactElement {
                     <DishPicture challengeId={draft.challenge_id} photo={draft.photos[0]} style={styles.picture} />
                     <View style={styles.labels}>
                         <Text variant="bodyBold">{draft.challenge_title}</Text>
-                        <IconLabel {...getDraftStatus(draft, job, uploadPercentage)} />
+                        <IconLabel {...getStatusLabel({draft, status, error: job?.error, uploadPercentage})} />
                     </View>
                 </Touchable>
-                {!job?.error && <IconButton icon="trash" color="mutedText" label="Discard" onPress={confirmDiscard} />}
+                {status === 'conflict' && <Button label="Choose" variant="text" onPress={openForm} />}
+                {(status === 'unsaved' || status === 'queued') && (
+                    <IconButton icon="trash" color="mutedText" label="Discard" onPress={confirmDiscard} />
+                )}
             </View>
             {job?.error && (
                 <View style={styles.actions}>
                     <Button label="Discard" variant="text" onPress={confirmDiscard} />
                     <Button label="Edit" variant="text" onPress={openForm} />
-                    <Button
-                        label="Retry"
-                        variant="text"
-                        icon="rotate-right"
-                        onPress={() => dispatch(writeRetried(job.id))}
-                    />
+                    {isRetryable(job.error) && (
+                        <Button
+                            label="Retry"
+                            variant="text"
+                            icon="rotate-right"
+                            onPress={() => dispatch(writeRetried(job.id))}
+                        />
+                    )}
                 </View>
             )}
         </View>

@@ -18,7 +18,7 @@ export function useSubmissionMenu(submission: Submission | undefined): void {
     const showMenu = useActionMenu();
     const {blockUser} = useBlockUser();
 
-    async function deletePost(submissionId: string): Promise<void> {
+    async function confirmDeletion(ownSubmission: Submission): Promise<void> {
         const isConfirmed = await dialogs.requestConfirmation({
             title: 'Delete this post?',
             message: 'Its photos, reactions and comments go with it. The cook still counts towards your streak.',
@@ -28,7 +28,7 @@ export function useSubmissionMenu(submission: Submission | undefined): void {
         });
         if (isConfirmed) {
             closeScreen();
-            dispatch(enqueueSubmissionDeletion(submissionId));
+            dispatch(enqueueSubmissionDeletion(ownSubmission));
         }
     }
 
@@ -38,16 +38,17 @@ export function useSubmissionMenu(submission: Submission | undefined): void {
         }
     }
 
-    function listActions(post: Submission): MenuAction[] {
-        if (post.user_id === profile.id) {
+    function listActions(loadedSubmission: Submission): MenuAction[] {
+        const {id: submissionId, user_id, display_name} = loadedSubmission;
+        if (user_id === profile.id) {
             return [
-                {label: 'Edit post', onPress: () => router.push({name: 'Submit/Edit', submissionId: post.id})},
-                {label: 'Delete post', isDestructive: true, onPress: () => deletePost(post.id)},
+                {label: 'Edit post', onPress: () => router.push({name: 'Submit/Edit', submissionId})},
+                {label: 'Delete post', isDestructive: true, onPress: () => confirmDeletion(loadedSubmission)},
             ];
         }
         return [
-            {label: 'Report post', onPress: () => router.push({name: 'Submission/Report', submissionId: post.id})},
-            {label: `Block ${post.display_name}`, isDestructive: true, onPress: () => blockAuthor(post)},
+            {label: 'Report post', onPress: () => router.push({name: 'Submission/Report', submissionId})},
+            {label: `Block ${display_name}`, isDestructive: true, onPress: () => blockAuthor(loadedSubmission)},
         ];
     }
 

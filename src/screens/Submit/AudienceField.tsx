@@ -51,7 +51,7 @@ export function AudienceField({draft, errorMessage, onChange}: Props): ReactElem
                         onPress={() => toggleGroup(id)}
                     />
                 ))}
-                {(draft.origin !== 'cook' || visibility === 'private') && (
+                {(draft.base !== null || visibility === 'private') && (
                     <OptionRow
                         role="radio"
                         icon="lock"

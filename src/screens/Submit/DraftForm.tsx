@@ -1,5 +1,6 @@
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {TagField} from '../../components/TagField';
 import {Text} from '../../components/Text';
@@ -7,15 +8,16 @@ import {TextField} from '../../components/TextField';
 import {type Draft} from '../../entities/draft';
 import {MAX_REFLECTION_LENGTH} from '../../entities/submission';
 import {MAX_TAG_COUNT} from '../../entities/tag';
-import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useUnmountEffect} from '../../hooks/useUnmountEffect';
 import {selectSuggestedTags} from '../../store/challenges/challengeSelectors';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
+import {selectDraftConflict} from '../../store/drafts/draftSelectors';
 import {selectDraft} from '../../store/drafts/draftsSlice';
-import {changeDraft, removeBlankDraft} from '../../store/drafts/draftThunks';
+import {changeDraft, removeUnchangedDraft} from '../../store/drafts/draftThunks';
 import {isSameJson} from '../../store/observers';
 import {AudienceField} from './AudienceField';
+import {ConflictResolver} from './ConflictResolver';
 import {PhotoField} from './PhotoField';
 import {SubmitActions} from './SubmitActions';
 import {usePhotoImport} from './usePhotoImport';
@@ -30,29 +32,24 @@ interface Props {
 /** Every change is stored at once, so neither leaving the screen nor a kill loses any. */
 export function DraftForm({initialDraft, header}: Props): ReactElement {
     const dispatch = useAppDispatch();
-    const closeScreen = useCloseScreen();
     const cookId = initialDraft.cook_id;
-    const storedDraft = useAppSelector(state => selectDraft(state, cookId));
-    const [wasStored] = useState(storedDraft !== undefined);
-    const draft = storedDraft ?? initialDraft;
+    const draft = useAppSelector(state => selectDraft(state, cookId)) ?? initialDraft;
+    const conflict = useAppSelector(state => selectDraftConflict(state, cookId), shallowEqual);
     const challenge = useAppSelector(state => selectChallengeSummary(state, draft.challenge_id));
     const suggestedTags = useAppSelector(selectSuggestedTags);
     const {errors, isSubmitted, submitDraft} = useSubmitDraft(draft);
     const photoImport = usePhotoImport(draft);
 
-    useUnmountEffect(() => dispatch(removeBlankDraft(cookId)));
-    // A queued draft that is opened and not changed stays queued, and is removed once it has been sent.
-    const wasSent = wasStored && storedDraft === undefined && !isSubmitted;
-    useEffect(() => {
-        if (wasSent) {
-            closeScreen();
-        }
-    }, [wasSent, closeScreen]);
+    useUnmountEffect(() => dispatch(removeUnchangedDraft(cookId)));
 
     function updateDraft(changes: Partial<Draft>): void {
         if (!isSameJson({...draft, ...changes}, draft)) {
             dispatch(changeDraft(draft, () => changes));
         }
+    }
+
+    if (conflict !== null) {
+        return <ConflictResolver draft={draft} submission={conflict.submission} />;
     }
 
     const footer = (

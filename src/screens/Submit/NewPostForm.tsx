@@ -1,7 +1,8 @@
 import {type ReactElement, type ReactNode} from 'react';
 import {type ChallengeSummary} from '../../entities/challenge';
-import {createDraft} from '../../entities/draft';
+import {createDraft, createEditDraft} from '../../entities/draft';
 import {useAppSelector} from '../../hooks/useStore';
+import {useSubmission} from '../../hooks/useSubmission';
 import {selectLastAudience} from '../../store/drafts/draftsSlice';
 import {DraftForm} from './DraftForm';
 
@@ -11,8 +12,11 @@ interface Props {
     header?: ReactNode;
 }
 
+/** Opens empty at once, and shows the cook's submission instead if another phone turns out to have saved one. */
 export function NewPostForm({cookId, challenge, header}: Props): ReactElement {
     const lastAudience = useAppSelector(selectLastAudience);
+    const {submission} = useSubmission(cookId);
     const cook = {cook_id: cookId, challenge_id: challenge.id, challenge_title: challenge.title};
-    return <DraftForm initialDraft={createDraft(cook, lastAudience)} header={header} />;
+    const initialDraft = submission ? createEditDraft(submission) : createDraft(cook, lastAudience);
+    return <DraftForm initialDraft={initialDraft} header={header} />;
 }

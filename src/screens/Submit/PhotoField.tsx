@@ -5,7 +5,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {ErrorMessage} from '../../components/ErrorMessage';
 import {DishPicture} from '../../components/submissions/DishPicture';
 import {Text} from '../../components/Text';
-import {type Draft, type DraftPhoto} from '../../entities/draft';
+import {type Draft, type DraftPhoto, isSharedEdit} from '../../entities/draft';
 import {MAX_PHOTO_COUNT, PHOTO_LIMIT_MESSAGE, PHOTO_SIZE_MESSAGE} from '../../entities/photo';
 import {useDependencies} from '../../hooks/useDependencies';
 import {type PhotoFailure} from '../../store/drafts/addDraftPhotos';
@@ -35,7 +35,7 @@ export function PhotoField({draft, photoImport, errorMessage, onChange}: Props):
     const {permissions} = useDependencies();
     const {photos} = draft;
     const {failure, isImporting, startImport} = photoImport;
-    const isEditable = draft.origin !== 'shared_post';
+    const isEditable = !isSharedEdit(draft);
     const message = failure === null ? errorMessage : FAILURE_MESSAGES[failure];
 
     function renderTile(photo: DraftPhoto, photoIndex: number): ReactElement {

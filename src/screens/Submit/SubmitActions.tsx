@@ -4,9 +4,10 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Button} from '../../components/Button';
 import {IconLabel} from '../../components/IconLabel';
 import {formatAudience, type Visibility} from '../../entities/audience';
-import {type Draft, type DraftErrors, isFirstShare} from '../../entities/draft';
+import {type Draft, type DraftErrors, isFirstShare, isReplacement} from '../../entities/draft';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectGroups} from '../../store/groups/groupsSlice';
+import {REPLACEMENT_NOTICE} from './conflictText';
 
 interface Props {
     draft: Draft;
@@ -18,7 +19,7 @@ interface Props {
 /** The form's buttons. They repeat its first error or its audience, because either field can be scrolled out of view. */
 export function SubmitActions({draft, errors, isDisabled, onSubmit}: Props): ReactElement {
     const groups = useAppSelector(selectGroups);
-    const {origin, visibility} = draft;
+    const {base, visibility} = draft;
     const errorMessage = errors.photos ?? errors.reflection ?? errors.audience;
     const isKeyboardVisible = useKeyboardState(state => state.isVisible);
     const group_ids = groups.map(({id}) => id).filter(id => draft.group_ids.includes(id));
@@ -36,12 +37,15 @@ export function SubmitActions({draft, errors, isDisabled, onSubmit}: Props): Rea
                     text={`Visible to: ${formatAudience({visibility, group_ids, hidden: false}, groups)}`}
                 />
             )}
+            {isReplacement(draft) && (
+                <IconLabel icon="triangle-exclamation" color="mutedText" text={REPLACEMENT_NOTICE} />
+            )}
             <Button
                 label={isFirstShare(draft) ? 'Post' : 'Save'}
                 isDisabled={isDisabled}
                 onPress={() => onSubmit(visibility)}
             />
-            {origin === 'cook' && isFirstShare(draft) && !isKeyboardVisible && (
+            {base === null && isFirstShare(draft) && !isKeyboardVisible && (
                 <Button
                     label="Save without posting"
                     variant="text"

@@ -7,7 +7,7 @@ import {commitTagInput} from '../../entities/tagInput';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {enqueueDraft} from '../../store/drafts/draftThunks';
+import {saveDraft} from '../../store/drafts/draftThunks';
 import {selectReader} from '../../store/user/userSlice';
 
 interface DraftSubmission {
@@ -42,10 +42,10 @@ export function useSubmitDraft(draft: Draft): DraftSubmission {
             return;
         }
         Keyboard.dismiss();
-        dispatch(enqueueDraft(draft, content));
+        dispatch(saveDraft(draft, content));
         if (isFirstShare({...draft, visibility})) {
             router.openTab('Feed');
-        } else if (draft.origin === 'cook') {
+        } else if (draft.base === null) {
             router.openTab('ThisWeek');
         } else {
             closeScreen();

@@ -2,6 +2,7 @@ import {type Draft} from '../../entities/draft';
 import {MAX_PHOTO_COUNT} from '../../entities/photo';
 import {type PickerFailure, type PickerResult} from '../../platform/photoPicker';
 import {type AppThunk, type SessionContext} from '../types';
+import {draftStored} from './draftsSlice';
 import {changeDraft} from './draftThunks';
 import {type ImportFailure, importPhoto} from './importPhoto';
 
@@ -25,7 +26,7 @@ async function pickPhotos(
 export function addDraftPhotos(draft: Draft, source: PhotoSource): AppThunk<Promise<PhotoFailure | null>> {
     return async (dispatch, _getState, context) => {
         // Android may kill the app while the camera is open. The stored draft then leads back to the form.
-        dispatch(changeDraft(draft, () => ({})));
+        dispatch(draftStored(draft));
         let remainingCount = MAX_PHOTO_COUNT - draft.photos.length;
         const selection = await pickPhotos(context, source, remainingCount);
         if ('failure' in selection) {

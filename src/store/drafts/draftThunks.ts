@@ -1,8 +1,13 @@
-import {type Draft, getFilesByKey, isBlankDraft, pickChangedFields} from '../../entities/draft';
-import {listChangedFields, type SubmissionContent} from '../../entities/submission';
+import {v4 as generateUuid} from 'uuid';
+import {createEditDraft, type Draft, getFilesByKey, hasChanges, parseDraft, rebaseDraft} from '../../entities/draft';
+import {getSubmissionVersion, type Submission, type SubmissionContent} from '../../entities/submission';
+import {api} from '../api';
+import {selectVisibleSubmission} from '../feed/feedSelectors';
+import {submissionReceived, submissionRemoved} from '../feed/feedsSlice';
 import {type AppThunk} from '../types';
+import {selectReader} from '../user/userSlice';
 import {writeDiscarded, writeEnqueued} from '../writeQueue/writeQueueSlice';
-import {draftRemoved, draftSaved, selectDraft, selectDraftJob} from './draftsSlice';
+import {draftRemoved, draftStored, selectDraft, selectDraftJob} from './draftsSlice';
 
 function dequeueDraft(cookId: string): AppThunk {
     return (dispatch, getState) => {
@@ -13,68 +18,92 @@ function dequeueDraft(cookId: string): AppThunk {
     };
 }
 
-/**
- * Changes the stored draft of the same cook, or stores a changed `initialDraft` when there is none. A queued draft
- * leaves the queue, so that a reconnect cannot post a version that its author is changing.
- */
-export function changeDraft(initialDraft: Draft, getChanges: (draft: Draft) => Partial<Draft>): AppThunk {
-    return (dispatch, getState) => {
-        const draft = selectDraft(getState(), initialDraft.cook_id) ?? initialDraft;
-        dispatch(dequeueDraft(draft.cook_id));
-        dispatch(draftSaved({...draft, ...getChanges(draft)}));
-    };
-}
-
-/** The draft and its files stay on the phone until the server holds `content`. */
-export function enqueueDraft(draft: Draft, content: SubmissionContent): AppThunk {
+/** Stores what a callable has reported as the submission of `cookId`. */
+export function storeOwnSubmission(cookId: string, submission: Submission | null): AppThunk {
     return dispatch => {
-        const changedNames = listChangedFields(draft.initial_content ?? content, content);
-        dispatch(
-            changeDraft(draft, ({changed_field_names}) => ({
-                visibility: content.visibility,
-                tag_input: {tags: content.tags, text: ''},
-                changed_field_names: [...new Set([...changed_field_names, ...changedNames])],
-            })),
-        );
-        dispatch(writeEnqueued({kind: 'submission', cook_id: draft.cook_id, content}));
+        dispatch(submission === null ? submissionRemoved(cookId) : submissionReceived(submission));
+        dispatch(api.util.invalidateTags(['Submission']));
     };
 }
 
-export function removeBlankDraft(cookId: string): AppThunk {
+/** Changes the stored draft of the same cook, or stores a changed `shownDraft`. A queued save is sent as it was saved. */
+export function changeDraft(shownDraft: Draft, getChanges: (draft: Draft) => Partial<Draft>): AppThunk {
+    return (dispatch, getState) => {
+        // A saved draft can be sent and removed while the photo picker is open.
+        const sentSubmission = shownDraft.id !== null && selectVisibleSubmission(getState(), shownDraft.cook_id);
+        const draft =
+            selectDraft(getState(), shownDraft.cook_id) ??
+            (sentSubmission ? createEditDraft(sentSubmission) : shownDraft);
+        dispatch(draftStored({...draft, ...getChanges(draft)}));
+    };
+}
+
+/** Queues `content`, which `parseDraft` has made from `draft`, in place of any earlier save. */
+export function saveDraft(draft: Draft, content: SubmissionContent): AppThunk {
+    return (dispatch, getState) => {
+        // After a double tap, the stored draft is one save ahead of `draft`.
+        const {id, sequence_number} = selectDraft(getState(), draft.cook_id) ?? draft;
+        const {reflection, tags, visibility, group_ids} = content;
+        const savedDraft: Draft = {
+            ...draft,
+            id: id ?? generateUuid(),
+            sequence_number: sequence_number + 1,
+            reflection,
+            tag_input: {tags, text: ''},
+            visibility,
+            group_ids,
+        };
+        dispatch(dequeueDraft(draft.cook_id));
+        dispatch(writeEnqueued({kind: 'submission', cook_id: draft.cook_id, content, draft: savedDraft}));
+    };
+}
+
+/** Resolves a conflict in favor of `draft`. Returns false when the draft is not saved, because the form needs attention. */
+export function saveDraftOver(draft: Draft, submission: Submission | null): AppThunk<boolean> {
+    return (dispatch, getState) => {
+        if (selectDraftJob(getState(), draft.cook_id) !== undefined) {
+            return true;
+        }
+        const rebasedDraft = rebaseDraft(draft, submission);
+        const {content} = parseDraft(rebasedDraft, selectReader(getState())?.group_ids ?? []);
+        dispatch(draftStored(rebasedDraft));
+        if (content !== null) {
+            dispatch(saveDraft(rebasedDraft, content));
+        }
+        return content !== null;
+    };
+}
+
+export function removeUnchangedDraft(cookId: string): AppThunk {
     return (dispatch, getState) => {
         const draft = selectDraft(getState(), cookId);
-        if (draft !== undefined && isBlankDraft(draft) && selectDraftJob(getState(), cookId) === undefined) {
+        if (draft !== undefined && draft.id === null && draft.conflict === null && !hasChanges(draft)) {
             dispatch(draftRemoved(cookId));
         }
     };
 }
 
-/** Queues the deletion of the user's post, and removes any draft of it. */
-export function enqueueSubmissionDeletion(submissionId: string): AppThunk {
+/** Undoes the saves of `draft`, even if it has been sent and removed since the caller read it. */
+export function discardDraft(draft: Draft): AppThunk {
     return dispatch => {
-        dispatch(dequeueDraft(submissionId));
-        dispatch(writeEnqueued({kind: 'submission_deletion', cook_id: submissionId}));
-        dispatch(draftRemoved(submissionId));
+        const {id, cook_id, version_1_undo} = draft;
+        if (id !== null) {
+            const object_keys = Object.keys(getFilesByKey(draft));
+            dispatch(writeEnqueued({kind: 'draft_discard', cook_id, draft_id: id, object_keys, version_1_undo}));
+        }
+        dispatch(dequeueDraft(cook_id));
+        dispatch(draftRemoved(cook_id));
     };
 }
 
-/** Removes the draft, and reverts whatever a request whose reply was lost may have done. */
-export function discardDraft(cook_id: string): AppThunk {
-    return (dispatch, getState, {mediaStore}) => {
-        const draft = selectDraft(getState(), cook_id);
+/** Queues the deletion of the user's submission as the phone shows it now, and removes any draft of it. */
+export function enqueueSubmissionDeletion(submission: Submission): AppThunk {
+    return (dispatch, getState) => {
+        const cook_id = submission.id;
+        const base = getSubmissionVersion(selectVisibleSubmission(getState(), cook_id) ?? submission);
+        const draft_id = selectDraft(getState(), cook_id)?.id;
+        dispatch(writeEnqueued({kind: 'submission_deletion', cook_id, base, draft_id}));
         dispatch(dequeueDraft(cook_id));
-        if (draft?.sent_photo_keys) {
-            const {initial_content, sent_photo_keys} = draft;
-            dispatch(
-                writeEnqueued(
-                    initial_content === null
-                        ? {kind: 'submission_withdrawal', cook_id, sent_photo_keys}
-                        : {kind: 'submission_revert', cook_id, changes: pickChangedFields(draft, initial_content)},
-                ),
-            );
-            // The schedule `deleteOrphanedPhotos` deletes the uploads that these requests miss.
-            Promise.allSettled(Object.keys(getFilesByKey(draft)).map(key => mediaStore.remove(key)));
-        }
         dispatch(draftRemoved(cook_id));
     };
 }

@@ -1,8 +1,8 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type Audience} from '../../entities/audience';
-import {type Draft} from '../../entities/draft';
+import {type Draft, isFirstShare} from '../../entities/draft';
 import {type RootState} from '../rootReducer';
-import {matchJobOfKind, selectJobsOfKind, writeEnqueued, type WriteJob} from '../writeQueue/writeQueueSlice';
+import {type JobOfKind, matchJobOfKind, selectJobsOfKind, writeEnqueued} from '../writeQueue/writeQueueSlice';
 
 interface DraftsState {
     drafts_by_cook_id: Record<string, Draft>;
@@ -16,51 +16,65 @@ export const draftsSlice = createSlice({
     name: 'drafts',
     initialState,
     reducers: {
-        draftSaved(state, {payload: draft}: PayloadAction<Draft>) {
+        draftStored(state, {payload: draft}: PayloadAction<Draft>) {
             state.drafts_by_cook_id[draft.cook_id] = draft;
         },
         draftRemoved(state, {payload: cookId}: PayloadAction<string>) {
             delete state.drafts_by_cook_id[cookId];
         },
-        sentPhotoKeysChanged(state, {payload}: PayloadAction<Pick<Draft, 'cook_id' | 'sent_photo_keys'>>) {
-            const draft = state.drafts_by_cook_id[payload.cook_id];
-            if (draft !== undefined) {
-                draft.sent_photo_keys = payload.sent_photo_keys;
-            }
-        },
     },
     extraReducers: builder =>
         builder.addMatcher(matchJobOfKind(writeEnqueued, 'submission'), (state, {payload: {write}}) => {
-            if (write.content.visibility === 'private') {
+            const {draft, content} = write;
+            if (draft === undefined) {
                 return;
             }
-            if (state.drafts_by_cook_id[write.cook_id]?.origin !== 'shared_post') {
-                state.last_audience = {visibility: write.content.visibility, group_ids: write.content.group_ids};
+            state.drafts_by_cook_id[draft.cook_id] = draft;
+            if (isFirstShare(draft)) {
+                state.last_audience = {visibility: content.visibility, group_ids: content.group_ids};
             }
         }),
     selectors: {
-        selectDraft: (state, cookId: string): Draft | undefined => state.drafts_by_cook_id[cookId],
-        /** Includes the drafts that are queued. */
-        selectDraftCount: state => Object.keys(state.drafts_by_cook_id).length,
         selectLastAudience: state => state.last_audience,
     },
 });
 
-export const {draftRemoved, draftSaved, sentPhotoKeysChanged} = draftsSlice.actions;
-export const {selectDraft, selectDraftCount, selectLastAudience} = draftsSlice.selectors;
+export const {draftRemoved, draftStored} = draftsSlice.actions;
+export const {selectLastAudience} = draftsSlice.selectors;
 
-/** Newest first. */
-export const selectDrafts = createSelector([draftsSlice.selectSlice], state =>
-    Object.values(state.drafts_by_cook_id).reverse(),
+/** The drafts as they were last saved. The form may have changed them since. */
+export const selectQueuedDrafts = createSelector([(state: RootState) => selectJobsOfKind(state, 'submission')], jobs =>
+    jobs.flatMap(({write}) => write.draft ?? []),
 );
 
+/** A queued draft outlasts a reset of this slice. */
+const selectDraftsByCookId = createSelector(
+    [draftsSlice.selectSlice, selectQueuedDrafts],
+    (state, queuedDrafts): Record<string, Draft> => ({
+        ...state.drafts_by_cook_id,
+        ...Object.fromEntries(
+            queuedDrafts.map(draft => [draft.cook_id, state.drafts_by_cook_id[draft.cook_id] ?? draft]),
+        ),
+    }),
+);
+
+/** Newest first. Includes the drafts that are queued. */
+export const selectDrafts = createSelector([selectDraftsByCookId], drafts => Object.values(drafts).reverse());
+
+export function selectDraftCount(state: RootState): number {
+    return selectDrafts(state).length;
+}
+
+export function selectDraft(state: RootState, cookId: string): Draft | undefined {
+    return selectDraftsByCookId(state)[cookId];
+}
+
 /** The job that sends the draft of `cookId`, whether it is waiting, in flight or failed. */
-export function selectDraftJob(state: RootState, cookId: string): WriteJob | undefined {
+export function selectDraftJob(state: RootState, cookId: string): JobOfKind<'submission'> | undefined {
     return selectJobsOfKind(state, 'submission').find(({write}) => write.cook_id === cookId);
 }
 
-/** Counts the new posts that their author has not submitted. */
+/** Counts the drafts of new submissions that their author has not saved. */
 export function selectUnfinishedDraftCount(state: RootState): number {
-    return selectDrafts(state).filter(({origin, cook_id}) => origin === 'cook' && !selectDraftJob(state, cook_id))
-        .length;
+    return selectDrafts(state).filter(({base, cook_id}) => base === null && !selectDraftJob(state, cook_id)).length;
 }

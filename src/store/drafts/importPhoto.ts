@@ -48,14 +48,21 @@ async function savePhoto(
 /** Converts the picker's file at `uri` to a photo and a thumbnail that stay on the phone. Never rejects. */
 export function importPhoto(cookId: string, uri: string): AppThunk<Promise<ImportResult>> {
     return async (_dispatch, _getState, context) => {
-        const images = await resizePhoto(context.imageResizer, uri).catch(() => null);
-        if (images === null) {
+        let images: ResizedImages;
+        try {
+            images = await resizePhoto(context.imageResizer, uri);
+        } catch {
+            // The resizer has no error code for a file that it cannot decode.
             return {failure: 'not_an_image'};
         }
         if (images.fullSize.byteCount > MAX_PHOTO_BYTES) {
             return {failure: 'too_large'};
         }
-        const photo = await savePhoto(context, cookId, images).catch(() => null);
-        return photo === null ? {failure: 'not_saved'} : {photo};
+        try {
+            return {photo: await savePhoto(context, cookId, images)};
+        } catch (error) {
+            console.error(`Saving the photo at uri ${uri} failed`, error);
+            return {failure: 'not_saved'};
+        }
     };
 }

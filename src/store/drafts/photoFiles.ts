@@ -6,17 +6,17 @@ import {type ResizedImage} from '../../platform/imageResizer';
 import {type Unsubscribe} from '../../platform/subscription';
 import {subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
-import {selectDrafts} from './draftsSlice';
+import {selectDrafts, selectQueuedDrafts} from './draftsSlice';
 
-const selectDraftFileNames = createSelector([selectDrafts], drafts =>
-    drafts.flatMap(draft => Object.values(getFilesByKey(draft))).map(file => file.name),
+const selectDraftFileNames = createSelector([selectDrafts, selectQueuedDrafts], (drafts, queuedDrafts) =>
+    [...drafts, ...queuedDrafts].flatMap(draft => Object.values(getFilesByKey(draft))).map(file => file.name),
 );
 
 function getFileNamePrefix(userId: string): string {
     return `photo.${userId}.`;
 }
 
-/** Moves `image` out of the cache, which the system may clear before the post is uploaded. */
+/** Moves `image` out of the cache, which the system may clear before the photo is uploaded. */
 export async function savePhotoFile({fileStore, userId}: SessionContext, image: ResizedImage): Promise<MediaFile> {
     const name = `${getFileNamePrefix(userId)}${generateUuid()}.jpg`;
     await fileStore.importFile(image.uri, name);

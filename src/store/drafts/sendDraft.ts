@@ -1,70 +1,93 @@
-import {type Draft, pickChangedFields} from '../../entities/draft';
-import {hasSamePhotos, listChangedFields} from '../../entities/submission';
+import {canOverwrite, type Draft, getFilesByKey, isReplacement} from '../../entities/draft';
 import {toRequestError} from '../../services/errors';
-import {createSubmission, deleteSubmission, parseErrorDetails, updateSubmission} from '../../services/submissionWrites';
+import {
+    createSubmission,
+    parseErrorDetails,
+    type SubmissionResult,
+    updateSubmission,
+} from '../../services/submissionWrites';
+import {type RootState} from '../rootReducer';
 import {type AppThunk} from '../types';
-import {draftRemoved, selectDraft, sentPhotoKeysChanged} from './draftsSlice';
-import {selectIsWriteCancelled, sendWithUploads} from './sendWithUploads';
-import {type DraftWrite} from './submissionWrites';
-import {uploadEnded} from './uploadProgressSlice';
+import {selectDraftJob} from './draftsSlice';
+import {type SubmissionWrite} from './submissionWrite';
+import {uploadEnded, uploadProgressed} from './uploadProgressSlice';
 
-/** `createSubmission` never changes an existing post, so one that an earlier request created is corrected here. */
-function sendNewPost(write: DraftWrite, draft: Draft): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, {firebase}) => {
-        const {cook_id, content} = write;
-        const createPost = sendWithUploads(write, draft, () => createSubmission(firebase, {cook_id, ...content}));
-        const updatePost = sendWithUploads(write, draft, () =>
-            updateSubmission(firebase, {submission_id: cook_id, ...content}),
-        );
-
-        const post = await dispatch(createPost);
-        if (post === null || listChangedFields(post, content).length === 0) {
-            return;
-        }
-        const isEarlierVersion = post.photos.some(photo => draft.sent_photo_keys?.includes(photo.object_key));
-        if (isEarlierVersion && post.shared_at !== null && !hasSamePhotos(post, content)) {
-            // The photos of a shared post cannot change, so it is replaced.
-            await deleteSubmission(firebase, cook_id);
-            await dispatch(createPost);
-        } else {
-            await dispatch(updatePost);
-        }
-    };
+/** True once a later save, a discard or a deletion has taken `write` out of the queue. */
+export function selectIsWriteCancelled(state: RootState, write: SubmissionWrite): boolean {
+    return selectDraftJob(state, write.cook_id)?.write !== write;
 }
 
-function sendEdit(write: DraftWrite, draft: Draft): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, {firebase}) => {
-        const request = {submission_id: write.cook_id, ...pickChangedFields(draft, write.content)};
-        try {
-            await dispatch(sendWithUploads(write, draft, () => updateSubmission(firebase, request)));
-        } catch (error) {
-            if (parseErrorDetails(toRequestError(error))?.reason === 'photo_already_posted') {
-                // The entry has been shared since the draft began. A narrower audience must still take effect.
-                await updateSubmission(firebase, {...request, photos: null});
+/** Uploads one file at a time, so that a dropped connection costs at most one. */
+function uploadFiles(write: SubmissionWrite, draft: Draft, objectKeys: string[]): AppThunk<Promise<void>> {
+    return async (dispatch, getState, {mediaStore}) => {
+        const entries = Object.entries(getFilesByKey(draft)).filter(([key]) => objectKeys.includes(key));
+        const totalByteCount = entries.reduce((sum, [, file]) => sum + file.byte_count, 0);
+        let completedByteCount = 0;
+
+        function reportProgress(sentByteCount: number): void {
+            const percentage = Math.floor((100 * (completedByteCount + sentByteCount)) / totalByteCount);
+            dispatch(uploadProgressed({cookId: write.cook_id, percentage}));
+        }
+
+        for (const [key, file] of entries) {
+            if (selectIsWriteCancelled(getState(), write)) {
+                return;
             }
-            throw error;
+            reportProgress(0);
+            await mediaStore.upload(file, key, reportProgress);
+            completedByteCount += file.byte_count;
         }
     };
 }
 
-/** Makes the server hold `write.content`, and then removes the draft. */
-export function sendDraft(write: DraftWrite): AppThunk<Promise<void>> {
+function sendRequest(
+    {cook_id, content}: SubmissionWrite,
+    draft: Draft,
+    baseRevision: number | null,
+): AppThunk<Promise<SubmissionResult>> {
+    return (_dispatch, _getState, {firebase}) => {
+        const request = {...content, draft_id: draft.id, sequence_number: draft.sequence_number};
+        return baseRevision === null || isReplacement(draft)
+            ? createSubmission(firebase, {...request, cook_id, replaced_revision: baseRevision})
+            : updateSubmission(firebase, {...request, submission_id: cook_id, base_revision: baseRevision});
+    };
+}
+
+/**
+ * If the server names missing photos, uploads those and repeats the request. The phone therefore keeps no record of its
+ * uploads, which a kill or the server's cleanup could make wrong.
+ */
+function sendWithUploads(
+    write: SubmissionWrite,
+    draft: Draft,
+    baseRevision: number | null,
+): AppThunk<Promise<SubmissionResult | null>> {
     return async (dispatch, getState) => {
-        const {cook_id, content} = write;
-        const draft = selectDraft(getState(), cook_id);
-        // The app was killed after it removed the draft, and before it removed the job.
-        if (draft === undefined) {
-            return;
+        async function sendUnlessCancelled(): Promise<SubmissionResult | null> {
+            return selectIsWriteCancelled(getState(), write) ? null : dispatch(sendRequest(write, draft, baseRevision));
         }
-        const photoKeys = new Set([...(draft.sent_photo_keys ?? []), ...content.photos.map(photo => photo.object_key)]);
-        dispatch(sentPhotoKeysChanged({cook_id, sent_photo_keys: [...photoKeys]}));
+
         try {
-            await dispatch(draft.origin === 'cook' ? sendNewPost(write, draft) : sendEdit(write, draft));
+            return await sendUnlessCancelled();
+        } catch (error) {
+            const details = parseErrorDetails(toRequestError(error));
+            if (details?.reason !== 'missing_photos') {
+                throw error;
+            }
+            await dispatch(uploadFiles(write, draft, details.object_keys));
+            return await sendUnlessCancelled();
         } finally {
-            dispatch(uploadEnded(cook_id));
+            dispatch(uploadEnded(write.cook_id));
         }
-        if (!selectIsWriteCancelled(getState(), write)) {
-            dispatch(draftRemoved(cook_id));
-        }
+    };
+}
+
+/** Resolves to null when `write` is cancelled before its last request. */
+export function sendDraft(write: SubmissionWrite, draft: Draft): AppThunk<Promise<SubmissionResult | null>> {
+    return async dispatch => {
+        const result = await dispatch(sendWithUploads(write, draft, draft.base?.revision ?? null));
+        return result?.isStale && result.submission !== null && canOverwrite(draft, result.submission)
+            ? dispatch(sendWithUploads(write, draft, result.submission.revision))
+            : result;
     };
 }

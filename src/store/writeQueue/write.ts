@@ -1,7 +1,9 @@
 import {type RequestError} from '../../services/errors';
 import {type CommentDeletionWrite, type CommentWrite} from '../comments/commentWrites';
 import {type CookWrite} from '../cooks/cookWrite';
-import {type SubmissionWrite} from '../drafts/submissionWrites';
+import {type DraftDiscardWrite} from '../drafts/draftDiscardWrite';
+import {type SubmissionDeletionWrite} from '../drafts/submissionDeletionWrite';
+import {type SubmissionWrite} from '../drafts/submissionWrite';
 import {type BlockWrite, type ReportWrite} from '../moderation/moderationWrites';
 import {type NotificationPrefsWrite} from '../notifications/notificationPrefsWrite';
 import {type ReactionWrite} from '../reactions/reactionWrite';
@@ -17,6 +19,8 @@ export type Write =
     | NotificationPrefsWrite
     | CookWrite
     | SubmissionWrite
+    | SubmissionDeletionWrite
+    | DraftDiscardWrite
     | StepNoteWrite
     | StepNoteDeletionWrite
     | CommentWrite

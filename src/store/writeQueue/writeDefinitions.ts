@@ -1,6 +1,8 @@
 import {commentDeletionWrite, commentWrite} from '../comments/commentWrites';
 import {cookWrite} from '../cooks/cookWrite';
-import {SUBMISSION_WRITE_DEFINITIONS} from '../drafts/submissionWrites';
+import {draftDiscardWrite} from '../drafts/draftDiscardWrite';
+import {submissionDeletionWrite} from '../drafts/submissionDeletionWrite';
+import {submissionWrite} from '../drafts/submissionWrite';
 import {blockWrite, reportWrite} from '../moderation/moderationWrites';
 import {notificationPrefsWrite} from '../notifications/notificationPrefsWrite';
 import {reactionWrite} from '../reactions/reactionWrite';
@@ -11,7 +13,9 @@ import {type Write, type WriteDefinition, type WriteKind} from './write';
 /** Signing out lists the unsent changes in this order. */
 export const WRITE_DEFINITIONS: {[Kind in WriteKind]: WriteDefinition<Kind>} = {
     cook: cookWrite,
-    ...SUBMISSION_WRITE_DEFINITIONS,
+    submission: submissionWrite,
+    submission_deletion: submissionDeletionWrite,
+    draft_discard: draftDiscardWrite,
     step_note: stepNoteWrite,
     step_note_deletion: stepNoteDeletionWrite,
     comment: commentWrite,

@@ -33,7 +33,7 @@ test('deleteSubmission deletes the post with its comments, reactions and photos'
 test('deleteSubmission succeeds when repeated', async () => {
     await deleteSubmission();
 
-    await expect(deleteSubmission()).resolves.toBeUndefined();
+    await expect(deleteSubmission()).resolves.toBeNull();
 });
 
 test('deleteSubmission refuses a user who is not the author', async () => {

@@ -2,7 +2,14 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {buildPhoto} from '../../support/submissionBuilders';
 import {setUpSubmissionContext} from './submissionContext';
 
-const {firestore, createDraftClient, readSubmission, storeSubmission} = setUpSubmissionContext();
+const {
+    firestore,
+    countCommentsAndReactions,
+    createDraftClient,
+    readSubmission,
+    storeCommentAndReaction,
+    storeSubmission,
+} = setUpSubmissionContext();
 const phoneA = createDraftClient('draft-a');
 const phoneB = createDraftClient('draft-b');
 const STALE_ERROR = {code: 'failed-precondition', details: {reason: 'stale_revision'}};
@@ -110,4 +117,53 @@ test('a version 1 document has revision 0', async () => {
     await firestore.doc('submissions/cook-1').update({revision: FieldValue.delete()});
 
     expect(await phoneA.updateSubmission({base_revision: 0, reflection: 'More salt.'})).toMatchObject({revision: 1});
+});
+
+describe('createSubmission with replaced_revision', () => {
+    const photos = [buildPhoto({photo_id: 'photo-2'})];
+
+    test('replaces a shared submission, with its comments and reactions', async () => {
+        await storeSubmission({comment_count: 1});
+        await storeCommentAndReaction();
+
+        await phoneA.createSubmission({replaced_revision: 1, photos});
+
+        expect(await readSubmission()).toMatchObject({photos, comment_count: 0, revision: 2});
+        expect(await countCommentsAndReactions()).toBe(0);
+    });
+
+    test('refuses to replace a later revision', async () => {
+        await storeSubmission({revision: 2});
+
+        await expect(phoneA.createSubmission({replaced_revision: 1, photos})).rejects.toMatchObject(STALE_ERROR);
+    });
+
+    test('keeps a hidden submission hidden', async () => {
+        await storeSubmission({hidden: true});
+
+        expect(await phoneA.createSubmission({replaced_revision: 1, photos})).toMatchObject({
+            hidden: true,
+            audience_ids: [],
+        });
+    });
+});
+
+test('deleteSubmission resumes an interrupted call from the same base_revision', async () => {
+    await storeSubmission();
+    jest.spyOn(firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('Deadline exceeded'));
+    await Promise.allSettled([phoneA.deleteSubmission({base_revision: 1})]);
+
+    await phoneA.deleteSubmission({base_revision: 1});
+
+    expect(await readSubmission()).toBeUndefined();
+});
+
+test('discardDraft with keeps_submission undoes nothing, and refuses a later save', async () => {
+    await phoneA.createSubmission({visibility: 'private'});
+
+    await phoneA.discardDraft({keeps_submission: true});
+
+    await expect(phoneA.createSubmission({sequence_number: 2})).rejects.toMatchObject({
+        details: {submission: {visibility: 'private', revision: 1}},
+    });
 });

@@ -60,7 +60,7 @@ export function setUpSubmissionContext() {
             createSubmission: fields => callFunction(defineCreateSubmission, buildCreateSubmissionRequest(fields)),
             updateSubmission: fields => callFunction(defineUpdateSubmission, {submission_id, ...fields}),
             deleteSubmission: fields => callFunction(defineDeleteSubmission, {submission_id, ...fields}),
-            discardDraft: () => callFunction(defineDiscardDraft, {submission_id}),
+            discardDraft: fields => callFunction(defineDiscardDraft, {submission_id, ...fields}),
         };
     }
 
