@@ -30,13 +30,9 @@ export const TIMER_CATEGORY: IOSNotificationCategory = {id: 'timer_alert', actio
 
 export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
     timer_alerts: {
-        androidChannel: {
-            id: 'timer_alerts_v1',
-            name: 'Timer alerts',
-            importance: AndroidImportance.HIGH,
-            sound: ALARM_SOUND,
-            vibrationPattern: ALARM_VIBRATION_PATTERN_MS,
-        },
+        // TimerAlertChannel.kt has already created this channel, with a sound that uses the alarm volume. The
+        // importance is repeated, because creating a channel again can lower it.
+        androidChannel: {id: 'timer_alerts_v2', name: 'Timer alerts', importance: AndroidImportance.HIGH},
         android: {
             actions: TIMER_ACTIONS.map(({id, title}) => ({title, pressAction: {id}})),
             category: AndroidCategory.ALARM,
@@ -49,6 +45,7 @@ export const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
         },
         ios: {
             categoryId: TIMER_CATEGORY.id,
+            // The open app cancels an alert before it fires, unless its sign-in has expired and it cannot ring itself.
             foregroundPresentationOptions: {banner: true, list: true, sound: true},
             interruptionLevel: 'timeSensitive',
             sound: TIMER_SOUND_FILE_NAME,

@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {setImmediate} from 'node:timers/promises';
 import notifee, {AlarmType, AndroidImportance, AndroidNotificationSetting, EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
@@ -72,19 +73,20 @@ describe('scheduleNotification', () => {
         expect(notifee.createTriggerNotification.mock.lastCall[0].body).toBe(expected);
     });
 
-    test("creates an alert's channel with high importance and the alarm sound", async () => {
+    test('uses the channel that the Android app creates with the alarm volume, at high importance', async () => {
+        const kotlinSource = readFileSync('android/app/src/main/java/app/sauteday/TimerAlertChannel.kt', 'utf8');
+        const [, id] = kotlinSource.match(/val CHANNEL_ID = "(.+)"/);
+
         await createPushService().scheduleNotification(ALERT);
 
-        expect(notifee.createChannel.mock.lastCall).toMatchObject([
-            {id: 'timer_alerts_v1', importance: AndroidImportance.HIGH, sound: 'timer_alarm'},
-        ]);
+        expect(notifee.createChannel.mock.lastCall).toMatchObject([{id, importance: AndroidImportance.HIGH}]);
     });
 
     test('makes an alert keep ringing, in the foreground too', async () => {
         await createPushService().scheduleNotification(ALERT);
 
         expect(notifee.createTriggerNotification.mock.lastCall[0]).toMatchObject({
-            android: {channelId: 'timer_alerts_v1', loopSound: true},
+            android: {channelId: 'timer_alerts_v2', loopSound: true},
             ios: {sound: 'timer_alarm.wav', foregroundPresentationOptions: {sound: true}},
         });
     });
