@@ -18,7 +18,7 @@ export function createLinkHandler(links: Links, router: Router): LinkHandler {
 
     return {
         async openInitialUrl() {
-            // iOS also reports the initial URL as an event. The router opens a repeated route once.
+            // Null on iOS, which reports the URL that launched the app as an event.
             const url = await links.getInitialUrl();
             if (url !== null) {
                 openUrl(url);
