@@ -107,7 +107,7 @@ function formatCookTimeNotification(
 }
 
 /** Returns the text of `content` for both its Activity row and its system alert. A time is in the local zone. */
-export function formatNotification(content: NotificationContent, is24HourClock: boolean = true): NotificationText {
+export function formatNotification(content: NotificationContent, is24HourClock: boolean): NotificationText {
     switch (content.kind) {
         case 'reaction':
             return {

@@ -5,6 +5,7 @@ import {expect, test} from '../browser/support/fixtures';
 import {buildInboxDocuments, buildInboxEntry} from '../support/notificationBuilders';
 
 function buildEntries(nowMs) {
+    const groupFields = {group_id: 'group-2', group_name: 'Bread Heads', created_at: nowMs - 3 * HOUR_MS};
     return [
         buildInboxEntry(),
         buildInboxEntry({
@@ -25,6 +26,24 @@ function buildEntries(nowMs) {
             group_name: 'The Featherstonehaugh Family Supper Club',
             created_at: nowMs - DAY_MS,
             read_at: nowMs,
+        }),
+        ...['join_request', 'join_approved', 'member_joined'].map(kind =>
+            buildInboxEntry({...groupFields, id: kind, kind}),
+        ),
+        buildInboxEntry({
+            ...groupFields,
+            id: 'reply',
+            kind: 'reply',
+            comment_id: 'comment-2',
+            comment_body: 'Overnight.',
+        }),
+        buildInboxEntry({
+            ...groupFields,
+            id: 'cook-time',
+            kind: 'cook_time',
+            cook_at_ms: nowMs + DAY_MS,
+            cook_time_revision: 1,
+            is_change: false,
         }),
         {
             id: 'saturday',

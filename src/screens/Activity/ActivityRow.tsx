@@ -7,6 +7,7 @@ import {Touchable} from '../../components/Touchable';
 import {formatNotification, getNotificationTarget, type Notification} from '../../entities/notification';
 import {formatRelativeTime} from '../../entities/relativeTime';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useIs24HourClock} from '../../hooks/useIs24HourClock';
 import {openNotificationTarget} from '../../store/notifications/notificationRouting';
 import {ActivityIcon} from './ActivityIcon';
 
@@ -18,7 +19,7 @@ interface Props {
 export function ActivityRow({entry, isNew}: Props): ReactElement {
     const styles = useStyles();
     const {router} = useDependencies();
-    const {title, body} = formatNotification(entry);
+    const {title, body} = formatNotification(entry, useIs24HourClock());
     const age = formatRelativeTime(entry.created_at, Date.now());
     return (
         <Card hasPadding={false} style={styles.row}>

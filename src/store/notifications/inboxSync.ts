@@ -27,11 +27,11 @@ function selectAlertableEntries(state: RootState): Notification[] {
     );
 }
 
-function buildSocialAlert(entry: Notification): ExpectedNotification {
+function buildSocialAlert(entry: Notification, is24HourClock: boolean): ExpectedNotification {
     return {
         id: entry.id,
         channel: 'social',
-        ...formatNotification(entry),
+        ...formatNotification(entry, is24HourClock),
         data: getNotificationTarget(entry),
         firesAtMs: null,
     };
@@ -40,17 +40,18 @@ function buildSocialAlert(entry: Notification): ExpectedNotification {
 /** Removes an alert when its entry is read or deleted, or its actor is blocked. */
 export const socialNotificationSource: NotificationSource<Notification[]> = {
     selectInput: selectAlertableEntries,
-    listExpected: entries => entries.map(entry => ({...buildSocialAlert(entry), isRaisedBySource: true})),
+    listExpected: (entries, _nowMs, is24HourClock) =>
+        entries.map(entry => ({...buildSocialAlert(entry, is24HourClock), isRaisedBySource: true})),
 };
 
 /** Stores the inbox's first page, and raises an alert for each social entry that arrives after the first snapshot. */
 export function startInboxSync(store: AppStore, context: SessionContext): Unsubscribe {
-    const {firebase, pushService, userId} = context;
+    const {clockSettings, firebase, pushService, userId} = context;
     let previousPage: Notification[] | null = null;
 
     function raiseAlert(entry: Notification): void {
         pushService
-            .scheduleNotification({...buildSocialAlert(entry), userId})
+            .scheduleNotification({...buildSocialAlert(entry, clockSettings.uses24HourClock()), userId})
             .catch(error => console.warn(`The alert for inbox entry ${entry.id} failed`, error));
     }
 

@@ -23,11 +23,11 @@ function selectReminderState(state: RootState): ReminderState | null {
     };
 }
 
-function buildReminderAlert({id, content, fires_at_ms}: LocalReminder): ExpectedNotification {
+function buildReminderAlert({id, content, fires_at_ms}: LocalReminder, is24HourClock: boolean): ExpectedNotification {
     return {
         id,
         channel: 'reminders',
-        ...formatNotification(content),
+        ...formatNotification(content, is24HourClock),
         data: getNotificationTarget(content),
         firesAtMs: fires_at_ms,
     };
@@ -36,7 +36,8 @@ function buildReminderAlert({id, content, fires_at_ms}: LocalReminder): Expected
 /** Schedules the Saturday and Friday alerts on the phone, so that they arrive while the app is closed. */
 export const reminderNotificationSource: NotificationSource<LocalReminder[]> = {
     selectInput: selectReminderSchedule,
-    listExpected: schedule => schedule.map(buildReminderAlert),
+    listExpected: (schedule, _nowMs, is24HourClock) =>
+        schedule.map(reminder => buildReminderAlert(reminder, is24HourClock)),
 };
 
 /** Keeps the stored schedule of reminders current. */

@@ -61,6 +61,10 @@ test.each([
     expect(formatNotification(content, true)).toEqual({title, body});
 });
 
+test('formatNotification formats a cook time for a 12-hour clock', () => {
+    expect(formatNotification(cookTime, false).body).toBe('Sun 10 Jan, 5:00 pm');
+});
+
 test.each([
     ['a reaction', reaction, {type: 'submission', submission_id: 'cook-1'}],
     ['a comment', comment, {type: 'submission', submission_id: 'cook-1'}],
