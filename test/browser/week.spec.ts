@@ -1,8 +1,11 @@
-import {createCookingUser, createUser} from './support/backend';
+import {DEV_APP_SETTINGS} from '../../dev/appSettings';
+import {getInvitationUrl} from '../../dev/backend';
+import {createCookingUser, createUser, PORTS} from './support/backend';
 import {expect, test} from './support/fixtures';
 
 test('two people share a week: invite, cook, post to the group, respond offline, and delete an account', async ({
     openApp,
+    page,
 }) => {
     const ownerApp = await openApp(await createCookingUser({'shakshuka-with-feta': 6}, {display_name: 'Noor'}));
     let memberApp;
@@ -13,7 +16,9 @@ test('two people share a week: invite, cook, post to the group, respond offline,
         await ownerApp.screen.getByLabel('Group name').fill('The Cousins');
         await ownerApp.pressButton('Create group');
         await ownerApp.pressButton('Share');
-        const [link] = (await ownerApp.shareSheet.innerText()).match(/sauteday:\/\/join\/\w+/);
+        const [invitationLink] = (await ownerApp.shareSheet.innerText()).match(/http\S+/);
+        await page.goto(invitationLink.replace(DEV_APP_SETTINGS.invitationUrl, getInvitationUrl(PORTS)));
+        const link = await page.getByRole('link', {name: 'Open in Sautéday'}).getAttribute('href');
         await ownerApp.launch();
         memberApp = await openApp(await createUser({profile: {display_name: 'Ines'}}), {link});
         await memberApp.pressButton(/^Join/);

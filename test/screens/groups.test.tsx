@@ -31,15 +31,13 @@ describe('Group Detail', () => {
         expect(app.clipboard.copyText).toHaveBeenCalledWith('K7QM4XWD');
     });
 
-    test('Share sends the name, the download address, the code and the link', async () => {
+    test('Share sends the name and the invitation link', async () => {
         const app = await launchOfflineApp();
         await openGroup();
 
         await pressButton('Share');
 
-        expect(app.sharing.shareText.mock.lastCall[0]).toMatch(
-            /Saturday Bakers.*https:\/\/sauteday\.example\/get.*K7QM 4XWD.*sauteday:\/\/join\/K7QM4XWD/s,
-        );
+        expect(app.sharing.shareText.mock.lastCall[0]).toMatch(/Saturday Bakers.*showInvitation#K7QM4XWD$/s);
     });
 
     test('a member sees no invite code', async () => {
