@@ -122,9 +122,15 @@ export type Step = z.infer<typeof stepSchema>;
 export type ChallengeSummary = z.infer<typeof challengeSummarySchema>;
 export type Challenge = z.infer<typeof challengeSchema>;
 
+/** A summary with the words that Archive search needs. */
+export interface ChallengeListItem extends ChallengeSummary {
+    /** British and American. */
+    ingredient_names: string[];
+}
+
 export interface ChallengeList {
     /** The challenges whose `release_at` has passed, newest week first. */
-    challenges: ChallengeSummary[];
+    challenges: ChallengeListItem[];
     /** The weeks of the challenges whose `release_at` has not passed, ascending. */
     upcoming_week_dates: WeekDate[];
     server_time_ms: number;
@@ -136,9 +142,19 @@ export const DIFFICULTY_LABELS: Record<ChallengeSummary['difficulty'], string> =
     hard: 'Hard',
 };
 
+export function buildChallengeListItem(challenge: Challenge): ChallengeListItem {
+    const names = challenge.ingredients.flatMap(({name, american_name}) => [name, american_name]);
+    return {...challengeSummarySchema.parse(challenge), ingredient_names: names.filter(name => name !== null)};
+}
+
 /** Returns "Active 25 min · Total 1 h 10 min". */
 export function formatCookingTimes({active_minutes, total_minutes}: ChallengeSummary): string {
     return `Active ${formatDuration(active_minutes * 60)} · Total ${formatDuration(total_minutes * 60)}`;
+}
+
+/** Returns the URLs of the dish's picture and of the steps' pictures. */
+export function getImageUrls({hero_image_url, steps}: Challenge): string[] {
+    return [hero_image_url, ...steps.flatMap(({image}) => image?.url ?? [])];
 }
 
 /** Returns the diets that the dish suits, strictest first. */

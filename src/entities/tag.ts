@@ -25,16 +25,21 @@ export function buildTagListSchema(maxTagCount: number): z.ZodArray<z.ZodString>
 
 export const tagListSchema = buildTagListSchema(MAX_TAG_COUNT);
 
+/** Returns `text` in lower case, without accents or apostrophes. */
+export function foldText(text: string): string {
+    return normalizeText(text)
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f\u200c-\u200f'’]/g, '')
+        .replace(/[^a-z]/g, character => TRANSLITERATIONS[character] ?? character);
+}
+
 /** Returns the tag that typed `text` stands for, or null when there is none. */
 export function parseTag(text: string): string | null {
     if (text.length > MAX_RAW_TEXT_LENGTH) {
         return null;
     }
-    const tag = normalizeText(text)
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(/[\u0300-\u036f\u200c-\u200f'’]/g, '')
-        .replace(/[^a-z]/g, character => TRANSLITERATIONS[character] ?? character)
+    const tag = foldText(text)
         .replace(/[\s_\u2010-\u2015-]+/g, '-')
         .replace(/^[#-]+|[-.,!]+$/g, '');
     return TAG_PATTERN.test(tag) ? tag : null;

@@ -1,5 +1,5 @@
 import {Image} from 'react-native';
-import {type Challenge, type ChallengeList, type ChallengeSummary} from '../entities/challenge';
+import {type Challenge, type ChallengeList} from '../entities/challenge';
 import {callFunction} from './callable';
 import {type FirebaseClient} from './firebase';
 
@@ -13,6 +13,6 @@ export function getChallenge(firebase: FirebaseClient, challengeId: string): Pro
 }
 
 /** Loads the pictures into the platform's image cache. A picture that fails is loaded when it is displayed. */
-export async function prefetchHeroImages(challenges: ChallengeSummary[]): Promise<void> {
-    await Promise.allSettled(challenges.map(challenge => Image.prefetch(challenge.hero_image_url)));
+export async function prefetchImages(urls: string[]): Promise<void> {
+    await Promise.allSettled(urls.map(url => Image.prefetch(url)));
 }

@@ -1,9 +1,14 @@
+import {ArchiveCard} from '../../src/screens/Archive/ArchiveCard';
 import {recipeReceived} from '../../src/store/challenges/recipesSlice';
 import {cookReceived} from '../../src/store/cooks/cooksSlice';
 import {launchCachedApp} from '../support/app';
-import {buildCompletedCook} from '../support/builders';
+import {buildCompletedCook, buildCook} from '../support/builders';
 import {buildChallengeListAction, buildWeeklyChallenge} from '../support/cooking';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+
+jest.mock('../../src/screens/Archive/ArchiveCard', () => ({
+    ArchiveCard: jest.fn(jest.requireActual('../../src/screens/Archive/ArchiveCard').ArchiveCard),
+}));
 
 let app;
 
@@ -13,6 +18,8 @@ beforeEach(async () => {
     app = await launchCachedApp([
         buildChallengeListAction([buildWeeklyChallenge(), dessert, soup]),
         recipeReceived({recipe: dessert, pinnedIds: []}),
+        recipeReceived({recipe: buildWeeklyChallenge(), pinnedIds: []}),
+        cookReceived(buildCook({id: 'cook-2', current_step: 1})),
         cookReceived(buildCompletedCook({challenge_id: 'soup'})),
     ]);
     await pressBarButton('Archive tab');
@@ -33,7 +40,7 @@ test('Archive marks a cooked challenge', () => {
 });
 
 test('a search narrows the Archive', async () => {
-    await typeText('Search by title', 'creme');
+    await typeText('Dish, ingredient or technique', 'creme');
 
     expect(listTitles()).toEqual(['Crème brûlée']);
 });
@@ -53,4 +60,15 @@ test.each([
     await pressButton(name);
 
     expect(await findText(expected)).toBeOnTheScreen();
+});
+
+test('a step change in Cook Mode renders no card of the Archive', async () => {
+    await pressBarButton('This Week tab');
+    await pressButton('Resume cooking');
+    ArchiveCard.mockClear();
+
+    await pressButton('Next');
+
+    expect(getScreen().getByRole('button', {name: 'Finish'})).toBeOnTheScreen();
+    expect(ArchiveCard).not.toHaveBeenCalled();
 });

@@ -120,7 +120,7 @@ test('a recipe that is not cached says offline that it needs a connection', asyn
 test('a screen that throws offers a way back', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     registerCleanup(() => consoleError.mockRestore());
-    await openRecipe({ingredients: null});
+    await openRecipe({equipment: null});
 
     await pressButton('Go back');
 

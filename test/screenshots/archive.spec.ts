@@ -15,7 +15,7 @@ test('Archive while loading, loaded, and with no match', async ({openApp}) => {
     await expect(app.screen.getByText(/You've cooked \d/)).toBeVisible();
     await captureScreen(app.page, 'archive');
 
-    await app.screen.getByLabel('Search by title').fill('haggis');
+    await app.screen.getByLabel('Dish, ingredient or technique').fill('haggis');
     await expect(app.screen.getByText('No challenge matches')).toBeVisible();
     await captureScreen(app.page, 'archive-no-match');
 });

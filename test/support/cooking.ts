@@ -1,3 +1,4 @@
+import {buildChallengeListItem} from '../../src/entities/challenge';
 import {addWeeks, getLocalReleaseMs, getReleasedWeekDate} from '../../src/entities/week';
 import {challengeListReceived} from '../../src/store/challenges/challengesSlice';
 import {recipeReceived} from '../../src/store/challenges/recipesSlice';
@@ -12,7 +13,7 @@ export function buildWeeklyChallenge(overrides = {}, weekOffset = 0) {
 }
 
 export function buildChallengeListAction(challenges, {upcomingWeekDates = [], isComplete = true} = {}) {
-    const list = {challenges, upcoming_week_dates: upcomingWeekDates, server_time_ms: Date.now()};
+    const list = {challenges: challenges.map(buildChallengeListItem), upcoming_week_dates: upcomingWeekDates, server_time_ms: Date.now()};
     return challengeListReceived({list, isComplete, receivedAtMs: Date.now()});
 }
 

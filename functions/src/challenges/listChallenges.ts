@@ -1,5 +1,5 @@
 import {type Firestore} from 'firebase-admin/firestore';
-import {type ChallengeList, challengeSummarySchema, listChallengesRequestSchema} from '../../../src/entities/challenge';
+import {buildChallengeListItem, type ChallengeList, listChallengesRequestSchema} from '../../../src/entities/challenge';
 import {type Callable, defineCallable} from '../common/callable';
 import {DEFAULT_PAGE_SIZE, readPages} from '../common/paging';
 import {parseChallengeDocument} from './parseChallengeDocument';
@@ -16,7 +16,7 @@ export function defineListChallenges(firestore: Firestore): Callable<ChallengeLi
                 if (challenge.release_at > list.server_time_ms) {
                     list.upcoming_week_dates.unshift(challenge.week_date);
                 } else {
-                    list.challenges.push(challengeSummarySchema.parse(challenge));
+                    list.challenges.push(buildChallengeListItem(challenge));
                 }
                 if (list.challenges.length === limit) {
                     return list;

@@ -32,7 +32,7 @@ export function ArchiveGrid({archiveIndex, onRefresh}: Props): ReactElement {
     const header = (
         <View style={styles.header}>
             <SearchField
-                label="Search by title"
+                label="Dish, ingredient or technique"
                 value={filter.searchText}
                 onChangeText={searchText => setFilter({...filter, searchText})}
             />
@@ -54,7 +54,7 @@ export function ArchiveGrid({archiveIndex, onRefresh}: Props): ReactElement {
             title="No challenge matches"
             message={
                 filter.tag === null
-                    ? 'Try another word from its title.'
+                    ? 'Try fewer words, or an ingredient such as “lentils”.'
                     : `Try another word, or look beyond #${filter.tag}.`
             }>
             <Button label="Show all" variant="secondary" onPress={() => setFilter(EMPTY_FILTER)} />

@@ -1,13 +1,12 @@
-import {HOUR_MS, MINUTE_MS} from '../../entities/time';
+import {HOUR_MS, isExpired, MINUTE_MS} from '../../entities/time';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {selectReleasedWeekDate} from '../calendar/calendarSlice';
 import {selectIsForeground, selectIsOnline} from '../connection/connectionSlice';
 import {subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {type AppStore} from '../types';
-import {selectHasChallengeRefreshFailed} from './challengeRefreshSlice';
+import {selectHasChallengeRefreshFailed, selectListReceivedAtMs} from './challengeRefreshSlice';
 import {selectIsChallengeDue, selectIsRecipeStale, selectPinnedChallenges} from './challengeSelectors';
-import {selectListReceivedAtMs} from './challengesSlice';
 import {cachePinnedChallenges, refreshChallenges} from './challengeThunks';
 
 const CHECK_INTERVAL_MS = MINUTE_MS;
@@ -18,7 +17,7 @@ function isRefreshNeeded(state: RootState, nowMs: number): boolean {
         selectHasChallengeRefreshFailed(state) ||
         selectIsChallengeDue(state) ||
         selectPinnedChallenges(state).some(({id}) => selectIsRecipeStale(state, id)) ||
-        nowMs - (selectListReceivedAtMs(state) ?? 0) > LIST_MAX_AGE_MS
+        isExpired(selectListReceivedAtMs(state), LIST_MAX_AGE_MS, nowMs)
     );
 }
 
@@ -41,8 +40,8 @@ export function startChallengeSync(store: AppStore): Unsubscribe {
         subscribeToCondition(store, selectIsForeground, refreshList),
         subscribeToCondition(store, selectIsOnline, refreshList),
         subscribeToState(store, selectReleasedWeekDate, refreshList),
-        // Each received list replaces the newest summaries, so this also runs after every refresh.
-        subscribeToState(store, selectPinnedChallenges, () => store.dispatch(cachePinnedChallenges())),
+        // Every refresh retries a challenge or a picture that failed to load.
+        subscribeToState(store, state => [selectListReceivedAtMs(state), ...selectPinnedChallenges(state)], () => store.dispatch(cachePinnedChallenges())),
         () => clearInterval(intervalId),
     );
 }

@@ -1,5 +1,6 @@
-import {DAY_MS} from '../../entities/time';
-import {getChallenge, listChallenges, prefetchHeroImages} from '../../services/challenges';
+import {getImageUrls} from '../../entities/challenge';
+import {DAY_MS, isExpired} from '../../entities/time';
+import {getChallenge, listChallenges, prefetchImages} from '../../services/challenges';
 import {type AppThunk} from '../types';
 import {challengeRefreshFailed, challengeRefreshStarted} from './challengeRefreshSlice';
 import {selectIsRecipeStale, selectPinnedChallenges} from './challengeSelectors';
@@ -28,10 +29,8 @@ function loadChallengeList(limit: number | null): AppThunk<Promise<void>> {
 /** Loads the newest challenges, or all of them when the stored list has expired. A failure is stored, not thrown. */
 export function refreshChallenges(): AppThunk<Promise<void>> {
     return (dispatch, getState) => {
-        const ageMs = Date.now() - (selectCompleteListReceivedAtMs(getState()) ?? 0);
-        // The age is negative after the phone's clock has been set back.
-        const isExpired = ageMs < 0 || ageMs > COMPLETE_LIST_MAX_AGE_MS;
-        return dispatch(loadChallengeList(isExpired ? null : PARTIAL_LIST_LIMIT));
+        const isListExpired = isExpired(selectCompleteListReceivedAtMs(getState()), COMPLETE_LIST_MAX_AGE_MS, Date.now());
+        return dispatch(loadChallengeList(isListExpired ? null : PARTIAL_LIST_LIMIT));
     };
 }
 
@@ -40,22 +39,26 @@ export function refreshAllChallenges(): AppThunk<Promise<void>> {
     return loadChallengeList(null);
 }
 
-/** Caches the server's copy of the recipe. Rejects when the request fails. */
+/** Caches the server's copy of the challenge, and then its pictures. Rejects when the request for it fails. */
 export function loadRecipe(challengeId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState, {firebase}) => {
         const recipe = await getChallenge(firebase, challengeId);
         dispatch(recipeReceived({recipe, pinnedIds: selectPinnedChallenges(getState()).map(({id}) => id)}));
+        await prefetchImages(getImageUrls(recipe));
     };
 }
 
-/** Caches the recipes and pictures of the pinned challenges. A recipe that fails stays stale until the next call. */
+/** Caches the pinned challenges and their pictures. A challenge that fails stays stale until the next call. */
 export function cachePinnedChallenges(): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
-        const challenges = selectPinnedChallenges(getState());
-        const staleChallenges = challenges.filter(({id}) => selectIsRecipeStale(getState(), id));
-        await Promise.allSettled([
-            prefetchHeroImages(challenges),
-            ...staleChallenges.map(({id}) => dispatch(loadRecipe(id))),
-        ]);
+        const state = getState();
+        await Promise.allSettled(
+            selectPinnedChallenges(state).map(({id}) => {
+                const challenge = selectRecipe(state, id);
+                return challenge === undefined || selectIsRecipeStale(state, id)
+                    ? dispatch(loadRecipe(id))
+                    : prefetchImages(getImageUrls(challenge));
+            }),
+        );
     };
 }

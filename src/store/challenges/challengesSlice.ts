@@ -1,16 +1,13 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {type ChallengeList, type ChallengeSummary} from '../../entities/challenge';
+import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
+import {type ChallengeList, type ChallengeListItem} from '../../entities/challenge';
 import {type WeekDate} from '../../entities/week';
+import {isSameJson} from '../observers';
 
 interface ChallengesState {
     /** Every challenge that the server has released, newest week first. The newest may not be visible yet. */
-    summaries: ChallengeSummary[];
+    summaries: ChallengeListItem[];
     upcoming_week_dates: WeekDate[];
-    /** The server's time minus the phone's. */
-    server_clock_offset_ms: number;
-    /** When a list was last received, by the phone's clock. Null until the first. */
-    received_at_ms: number | null;
-    /** The same, for a list of all challenges. */
+    /** When a list of all challenges was last received, by the phone's clock. Null until the first. */
     complete_list_received_at_ms: number | null;
 }
 
@@ -24,10 +21,16 @@ interface ReceivedChallengeList {
 const initialState: ChallengesState = {
     summaries: [],
     upcoming_week_dates: [],
-    server_clock_offset_ms: 0,
-    received_at_ms: null,
     complete_list_received_at_ms: null,
 };
+
+/** Returns `newestSummaries`, followed by those of `storedSummaries` that are older. */
+function mergeSummaries(storedSummaries: ChallengeListItem[], newestSummaries: ChallengeListItem[]): ChallengeListItem[] {
+    const olderSummaries = storedSummaries.filter(summary =>
+        newestSummaries.every(({id, week_date}) => summary.id !== id && summary.week_date < week_date),
+    );
+    return [...newestSummaries, ...olderSummaries];
+}
 
 export const challengesSlice = createSlice({
     name: 'challenges',
@@ -35,27 +38,25 @@ export const challengesSlice = createSlice({
     reducers: {
         challengeListReceived(state, {payload}: PayloadAction<ReceivedChallengeList>) {
             const {list, isComplete, receivedAtMs} = payload;
-            if (isComplete) {
-                state.summaries = list.challenges;
-                state.complete_list_received_at_ms = receivedAtMs;
-            } else {
-                const olderSummaries = state.summaries.filter(summary =>
-                    list.challenges.every(({id, week_date}) => summary.id !== id && summary.week_date < week_date),
-                );
-                state.summaries = [...list.challenges, ...olderSummaries];
+            const storedState = current(state);
+            const summaries = isComplete ? list.challenges : mergeSummaries(storedState.summaries, list.challenges);
+            // An unchanged list must cost no storage write and no render.
+            if (!isSameJson(summaries, storedState.summaries)) {
+                state.summaries = summaries;
             }
-            state.upcoming_week_dates = list.upcoming_week_dates;
-            state.server_clock_offset_ms = list.server_time_ms - receivedAtMs;
-            state.received_at_ms = receivedAtMs;
+            if (!isSameJson(list.upcoming_week_dates, storedState.upcoming_week_dates)) {
+                state.upcoming_week_dates = list.upcoming_week_dates;
+            }
+            if (isComplete) {
+                state.complete_list_received_at_ms = receivedAtMs;
+            }
         },
     },
     selectors: {
         selectChallengeSummaries: state => state.summaries,
         selectChallengeSummary: (state, challengeId: string) => state.summaries.find(({id}) => id === challengeId),
         selectCompleteListReceivedAtMs: state => state.complete_list_received_at_ms,
-        selectHasChallengeList: state => state.received_at_ms !== null,
-        selectListReceivedAtMs: state => state.received_at_ms,
-        selectServerClockOffsetMs: state => state.server_clock_offset_ms,
+        selectHasChallengeList: state => state.complete_list_received_at_ms !== null,
         selectUpcomingWeekDates: state => state.upcoming_week_dates,
     },
 });
@@ -66,7 +67,5 @@ export const {
     selectChallengeSummary,
     selectCompleteListReceivedAtMs,
     selectHasChallengeList,
-    selectListReceivedAtMs,
-    selectServerClockOffsetMs,
     selectUpcomingWeekDates,
 } = challengesSlice.selectors;

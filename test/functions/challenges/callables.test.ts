@@ -64,6 +64,7 @@ describe('listChallenges', () => {
         const list = await invokeCallable(listChallenges, 'maya');
 
         expect(list.challenges[0]).not.toHaveProperty('steps');
+        expect(list.challenges[0].ingredient_names).toEqual(['flour', 'olive oil', 'flaky salt']);
     });
 
     test('logs the id and the field of a malformed challenge', async () => {

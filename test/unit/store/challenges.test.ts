@@ -1,12 +1,15 @@
+import {buildChallengeListItem} from '../../../src/entities/challenge';
 import {DAY_MS, MINUTE_MS} from '../../../src/entities/time';
-import {getChallenge, listChallenges, prefetchHeroImages} from '../../../src/services/challenges';
+import {getChallenge, listChallenges, prefetchImages} from '../../../src/services/challenges';
 import {NetworkError} from '../../../src/services/errors';
 import {selectChallengeSummaries, selectServerClockOffsetMs} from '../../../src/store/challenges/challengesSlice';
 import {startChallengeSync} from '../../../src/store/challenges/challengeSync';
 import {refreshChallenges} from '../../../src/store/challenges/challengeThunks';
 import {MAX_CACHED_RECIPE_COUNT, recipeReceived, selectRecipe} from '../../../src/store/challenges/recipesSlice';
 import {createStore} from '../../../src/store/createStore';
+import {startPersistence} from '../../../src/store/persistence';
 import {FakeStorage} from '../../fakes/FakeStorage';
+import {buildStep} from '../../support/builders';
 import {registerCleanup} from '../../support/cleanup';
 import {installFakeClock} from '../../support/clock';
 import {buildCacheActions, buildChallengeListAction, buildWeeklyChallenge} from '../../support/cooking';
@@ -16,7 +19,7 @@ jest.mock('../../../src/services/challenges');
 let store;
 
 function setServerChallenges(challenges, server_time_ms = Date.now()) {
-    listChallenges.mockResolvedValue({challenges, upcoming_week_dates: [], server_time_ms});
+    listChallenges.mockResolvedValue({challenges: challenges.map(buildChallengeListItem), upcoming_week_dates: [], server_time_ms});
     getChallenge.mockImplementation(async (_firebase, challengeId) => challenges.find(({id}) => id === challengeId));
 }
 
@@ -42,10 +45,31 @@ test('startChallengeSync loads the recipes of the current and the next challenge
     expect(getChallenge.mock.calls.map(([, challengeId]) => challengeId)).toEqual(['next', 'current']);
 });
 
-test('startChallengeSync prefetches the pictures of the current and the next challenge', async () => {
+test.each([
+    ['new', false],
+    ['cached', true],
+])("startChallengeSync prefetches the dish's and the steps' pictures of a %s challenge", async (_, isCached) => {
+    const steps = [buildStep({image: {url: 'step.jpg', description: 'Blisters'}}), buildStep({id: 'rest'})];
+    const challenges = [buildWeeklyChallenge({hero_image_url: 'dish.jpg', steps})];
+    buildCacheActions({challenges: isCached ? challenges : []}).forEach(action => store.dispatch(action));
+    jest.advanceTimersByTime(MINUTE_MS);
+    setServerChallenges(challenges);
+
     await startSync();
 
-    expect(prefetchHeroImages.mock.lastCall[0]).toMatchObject([{id: 'next'}, {id: 'current'}]);
+    expect(prefetchImages.mock.calls).toEqual([[['dish.jpg', 'step.jpg']]]);
+});
+
+test('a refresh that finds no change saves neither the list nor the cached challenges', async () => {
+    const storage = new FakeStorage();
+    await startSync();
+    registerCleanup(startPersistence(store, {storage, userId: 'user-1'}));
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    setServerChallenges(buildThreeChallenges());
+
+    await store.dispatch(refreshChallenges());
+
+    expect([...storage.items.keys()]).toEqual(['users/user-1/challengeRefresh']);
 });
 
 test.each([

@@ -1,0 +1,48 @@
+import {challengeSchema} from '../../../src/entities/challenge';
+import {listChallenges} from '../../../src/services/challenges';
+import {selectArchiveIndex, selectIsRecipeStale} from '../../../src/store/challenges/challengeSelectors';
+import {refreshChallenges} from '../../../src/store/challenges/challengeThunks';
+import {selectRecipe} from '../../../src/store/challenges/recipesSlice';
+import {createStore} from '../../../src/store/createStore';
+import {FakeStorage} from '../../fakes/FakeStorage';
+import version1 from '../../screens/storedState/version1.json';
+import {buildChallenge} from '../../support/builders';
+import {installFakeClock} from '../../support/clock';
+import {buildChallengeListAction, buildWeeklyChallenge} from '../../support/cooking';
+
+jest.mock('../../../src/services/challenges');
+
+let store;
+
+beforeEach(() => {
+    installFakeClock('2027-01-10T12:00');
+    const storage = new FakeStorage();
+    Object.entries(version1.items).forEach(([key, value]) => storage.setItem(key, JSON.stringify(value)));
+    store = createStore({storage, userId: 'user-1'});
+});
+
+test('a challenge that version 1 cached has every field of challengeSchema', () => {
+    const challenge = selectRecipe(store.getState(), 'flatbread');
+
+    expect(challenge).toEqual(challengeSchema.parse(challenge));
+});
+
+test('a challenge that version 1 cached is stale, although the server has not changed it', () => {
+    store.dispatch(buildChallengeListAction([buildChallenge()]));
+
+    expect(selectIsRecipeStale(store.getState(), 'flatbread')).toBe(true);
+});
+
+test('a summary that version 1 stored joins the Archive', () => {
+    store.dispatch(buildChallengeListAction([buildWeeklyChallenge({id: 'soup'})], {isComplete: false}));
+
+    expect(selectArchiveIndex(store.getState()).challenges).toMatchObject([{id: 'flatbread', technique: null}]);
+});
+
+test('the first refreshChallenges after version 1 requests every challenge', async () => {
+    listChallenges.mockResolvedValue({challenges: [], upcoming_week_dates: [], server_time_ms: Date.now()});
+
+    await store.dispatch(refreshChallenges());
+
+    expect(listChallenges.mock.lastCall[1]).toBeNull();
+});
