@@ -1,6 +1,7 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {type ColorName} from '../styles/colors';
 import {CHIP_HEIGHT, CHIP_HIT_SLOP} from '../styles/metrics';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -11,6 +12,8 @@ interface Props {
     children: ReactNode;
     icon?: IconName;
     trailingIcon?: IconName;
+    /** Of the text and the icons, unless the chip is selected. */
+    color?: ColorName;
     /** When defined, the chip is a toggle. */
     isSelected?: boolean;
     accessibilityLabel?: string;
@@ -22,21 +25,22 @@ export function Chip({
     children,
     icon,
     trailingIcon,
+    color = 'text',
     isSelected,
     accessibilityLabel,
     maxFontScale,
     onPress,
 }: Props): ReactElement {
     const styles = useStyles();
-    const color = isSelected ? 'background' : 'text';
+    const contentColor = isSelected ? 'background' : color;
     const style = [styles.chip, isSelected && styles.selected];
     const content = (
         <>
-            {icon && <Icon name={icon} size={13} color={color} />}
-            <Text variant="caption" color={color} style={styles.label} maxFontSizeMultiplier={maxFontScale}>
+            {icon && <Icon name={icon} size={13} color={contentColor} />}
+            <Text variant="caption" color={contentColor} style={styles.label} maxFontSizeMultiplier={maxFontScale}>
                 {children}
             </Text>
-            {trailingIcon && <Icon name={trailingIcon} size={12} color={color} />}
+            {trailingIcon && <Icon name={trailingIcon} size={12} color={contentColor} />}
         </>
     );
     if (onPress === undefined) {

@@ -142,6 +142,8 @@ export const DIFFICULTY_LABELS: Record<ChallengeSummary['difficulty'], string> =
     hard: 'Hard',
 };
 
+const DIET_LABELS: Record<Diet, string> = {vegan: 'Vegan', vegetarian: 'Vegetarian'};
+
 export function buildChallengeListItem(challenge: Challenge): ChallengeListItem {
     const names = challenge.ingredients.flatMap(({name, american_name}) => [name, american_name]);
     return {...challengeSummarySchema.parse(challenge), ingredient_names: names.filter(name => name !== null)};
@@ -163,6 +165,20 @@ export function getDiets({tags}: Pick<ChallengeSummary, 'tags'>): Diet[] {
         return ['vegan', 'vegetarian'];
     }
     return tags.includes('vegetarian') ? ['vegetarian'] : [];
+}
+
+/** Returns the strictest diet, "Vegetarian with a swap", or null. */
+export function formatDiet(challenge: Challenge): string | null {
+    const [diet] = getDiets(challenge);
+    if (diet !== undefined) {
+        return DIET_LABELS[diet];
+    }
+    return challenge.swaps.some(swap => swap.is_vegetarian) ? 'Vegetarian with a swap' : null;
+}
+
+/** Returns "Contains egg, milk", or null without allergens: the app never claims that a dish has none. */
+export function formatAllergens({allergens}: Challenge): string | null {
+    return allergens === null || allergens.length === 0 ? null : `Contains ${allergens.join(', ')}`;
 }
 
 export function shouldStartDayBefore({total_minutes}: Pick<ChallengeSummary, 'total_minutes'>): boolean {

@@ -1,9 +1,9 @@
 import {act} from '@testing-library/react-native';
 import {launchCachedApp} from '../support/app';
-import {buildCook, buildIngredient} from '../support/builders';
+import {buildCook, buildIngredient, buildStep, buildSwap, buildTechnique} from '../support/builders';
 import {registerCleanup} from '../support/cleanup';
 import {buildCacheActions, buildChallengeListAction, buildWeeklyChallenge} from '../support/cooking';
-import {getScreen, pressBarButton, pressButton} from '../support/screen';
+import {getScreen, pressButton} from '../support/screen';
 
 async function openRecipe(overrides) {
     const app = await launchCachedApp(buildCacheActions({challenges: [buildWeeklyChallenge(overrides)]}));
@@ -21,6 +21,44 @@ async function selectSixServings() {
     await pressButton('More servings');
     await pressButton('More servings');
 }
+
+test.each([
+    ['Kneading by feel', {technique: buildTechnique()}],
+    ['Working the dough aligns its gluten, which traps the steam.', {technique: buildTechnique()}],
+    ['Learn to knead by feel.', {technique: null}],
+    ['Vegan', {tags: ['vegetarian', 'vegan']}],
+    ['Vegetarian', {tags: ['vegetarian']}],
+    ['Vegetarian with a swap', {swaps: [buildSwap({is_vegetarian: true})]}],
+    ['Contains milk, wheat', {allergens: ['milk', 'wheat']}],
+    ['Instead of olive oil', {swaps: [buildSwap()]}],
+    ['Start the day before', {total_minutes: 480}],
+])('Recipe shows "%s"', async (expectedText, overrides) => {
+    await openRecipe(overrides);
+
+    expect(getScreen().getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([[null], [[]]])('Recipe for a plain dish with allergens %j makes no claim', async allergens => {
+    await openRecipe({allergens, swaps: [buildSwap()]});
+
+    expect(getScreen().getByText('Ingredients')).toBeOnTheScreen();
+    expect(getScreen().queryByText(/Contains|Veg|day before/)).toBeNull();
+});
+
+test("Recipe shows a step's picture", async () => {
+    await openRecipe({steps: [buildStep({image: {url: 'http://127.0.0.1/step.jpg', description: 'Brown blisters'}})]});
+
+    expect(getScreen().getByLabelText('Brown blisters')).toBeOnTheScreen();
+});
+
+test('Recipe in imperial shows the American name and the cup measure', async () => {
+    const flour = buildIngredient({american_name: 'all-purpose flour', volume: {quantity: 4, unit: 'cup'}});
+    await openRecipe({ingredients: [flour]});
+
+    await pressButton('Imperial', 'radio');
+
+    expect(getScreen().getByRole('checkbox', {name: '18 oz (4 cups) all-purpose flour'})).toBeOnTheScreen();
+});
 
 test('Recipe keeps changed servings after a restart', async () => {
     const app = await openRecipe();
@@ -75,7 +113,7 @@ test('the shopping list holds only the unchecked ingredients', async () => {
     const app = await openRecipe();
     await pressButton('500 g flour', 'checkbox');
 
-    await pressBarButton('Share shopping list');
+    await pressButton('Share shopping list');
 
     expect(app.sharing.shareText).toHaveBeenCalledWith(
         'Shopping list: Skillet flatbread (serves 4)\n\n• 60 ml olive oil\n• flaky salt, to taste',
@@ -86,7 +124,7 @@ test('an empty shopping list shows a message', async () => {
     const app = await openRecipe({ingredients: [buildIngredient()]});
     await pressButton('500 g flour', 'checkbox');
 
-    await pressBarButton('Share shopping list');
+    await pressButton('Share shopping list');
 
     expect(app.dialogs.showMessage.mock.lastCall[0].title).toBe('You have everything');
 });

@@ -35,7 +35,12 @@ export function ArchiveCard({challenge, isCooked}: Props): ReactElement {
                     <Text variant="heading" style={styles.title}>
                         {challenge.title}
                     </Text>
-                    <Text variant="captionBold">{DIFFICULTY_LABELS[challenge.difficulty]}</Text>
+                    {challenge.technique !== null && (
+                        <Text variant="caption" color="primary">
+                            {challenge.technique.name}
+                        </Text>
+                    )}
+                    <Text variant="captionBold" style={styles.difficulty}>{DIFFICULTY_LABELS[challenge.difficulty]}</Text>
                     <Text variant="caption" color="mutedText">
                         Active {formatDuration(challenge.active_minutes * 60)}
                     </Text>
@@ -57,7 +62,8 @@ const useStyles = makeStyles(({colors}) => ({
     fill: {flexGrow: 1},
     picture: {aspectRatio: 4 / 3},
     body: {flexGrow: 1, padding: 12},
-    title: {flexGrow: 1, marginBottom: 8, fontSize: 18, lineHeight: 23},
+    title: {fontSize: 18, lineHeight: 23},
+    difficulty: {marginTop: 'auto', paddingTop: 8},
     badge: {
         position: 'absolute',
         top: 8,

@@ -1,6 +1,7 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconLabel} from '../../components/IconLabel';
+import {Picture} from '../../components/Picture';
 import {Text} from '../../components/Text';
 import {type Step} from '../../entities/challenge';
 import {formatDuration} from '../../entities/duration';
@@ -18,6 +19,9 @@ export function StepRow({step, stepIndex}: Props): ReactElement {
             </Text>
             <View style={styles.body}>
                 <Text>{step.text}</Text>
+                {step.image !== null && (
+                    <Picture url={step.image.url} accessibilityLabel={step.image.description} style={styles.picture} />
+                )}
                 {step.timer_seconds !== null && (
                     <IconLabel icon="stopwatch" color="mutedText" text={formatDuration(step.timer_seconds)} />
                 )}
@@ -30,4 +34,5 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12},
     number: {minWidth: 22, textAlign: 'center'},
     body: {flex: 1, gap: 4},
+    picture: {aspectRatio: 2, marginVertical: 4, borderRadius: 12},
 });
