@@ -46,7 +46,7 @@ function getBuildOptions(backendPorts: BackendPorts, outputDirectory: string): B
         tsconfigRaw: {},
         alias: {'react-native': 'react-native-web'},
         resolveExtensions: ['.web.js', '.web.ts', '.web.tsx', '.js', '.ts', '.tsx', '.json'],
-        loader: {'.js': 'jsx', '.html': 'copy', '.ttf': 'file', '.wav': 'file'},
+        loader: {'.js': 'jsx', '.html': 'copy', '.jpg': 'file', '.ttf': 'file', '.wav': 'file'},
         define: {__DEV__: 'true', global: 'globalThis', BACKEND_PORTS: JSON.stringify(backendPorts)},
         // React Native's libraries expect this global.
         banner: {js: 'globalThis.process = {env: {}};'},

@@ -85,7 +85,8 @@ function parseSearchTerms(searchText: string): string[] {
 function findMatchingWords(words: string[], term: string): string[] {
     const singulars = [term.replace(/s$/, ''), term.replace(/es$/, '')];
     const exactMatches = words.filter(
-        word => (term.length < MIN_INFIX_LENGTH ? word.startsWith(term) : word.includes(term)) || singulars.includes(word),
+        word =>
+            (term.length < MIN_INFIX_LENGTH ? word.startsWith(term) : word.includes(term)) || singulars.includes(word),
     );
     if (exactMatches.length > 0) {
         return exactMatches;

@@ -76,7 +76,7 @@ export const challengeSummarySchema = z.object({
     id: idSchema,
     week_date: weekDateSchema,
     release_at: timestampSchema,
-    /** Changes when the challenge is published again, which invalidates the recipe that a phone has cached. */
+    /** Changes when the challenge is published again, which invalidates the challenge that a phone has cached. */
     updated_at: timestampSchema.default(0),
     title: requiredTextSchema,
     summary: requiredTextSchema,

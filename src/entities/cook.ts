@@ -128,7 +128,7 @@ export function getActiveCooks(cooks: Cook[]): Cook[] {
     );
 }
 
-/** Returns `cook.current_step`, limited to the last step: a corrected recipe can have fewer steps. */
+/** Returns `cook.current_step`, limited to the last step: a corrected challenge can have fewer steps. */
 export function getStepIndex(cook: Cook, challenge: Challenge): number {
     return Math.min(cook.current_step, challenge.steps.length - 1);
 }

@@ -5,8 +5,11 @@ import {subscribeToState} from './observers';
 import {PERSISTED_SLICE_NAMES, type RootState} from './rootReducer';
 import {type AppStore, type SessionContext} from './types';
 
+/** A slice that has been renamed keeps the key under which phones have stored it. */
+const STORAGE_NAMES: Record<string, string> = {challengeCache: 'recipes', challengeSettings: 'recipeSettings'};
+
 function getStorageKey(userId: string, sliceName: string): string {
-    return `users/${userId}/${sliceName}`;
+    return `users/${userId}/${STORAGE_NAMES[sliceName] ?? sliceName}`;
 }
 
 export function saveSlice(storage: KeyValueStorage, userId: string, sliceName: string, state: unknown): void {

@@ -2,10 +2,10 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {alertAccessSlice} from './alerts/alertAccessSlice';
 import {api} from './api';
 import {calendarSlice} from './calendar/calendarSlice';
+import {challengeCacheSlice} from './challenges/challengeCacheSlice';
 import {challengeRefreshSlice} from './challenges/challengeRefreshSlice';
+import {challengeSettingsSlice} from './challenges/challengeSettingsSlice';
 import {challengesSlice} from './challenges/challengesSlice';
-import {recipeSettingsSlice} from './challenges/recipeSettingsSlice';
-import {recipesSlice} from './challenges/recipesSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {cooksSlice, remoteEndingsSlice} from './cooks/cooksSlice';
 import {draftsSlice} from './drafts/draftsSlice';
@@ -37,8 +37,8 @@ export const rootReducer = combineSlices(
     calendarSlice,
     challengesSlice,
     challengeRefreshSlice,
-    recipesSlice,
-    recipeSettingsSlice,
+    challengeCacheSlice,
+    challengeSettingsSlice,
     cooksSlice,
     remoteEndingsSlice,
     timersSlice,
@@ -66,8 +66,9 @@ export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = [
     'user',
     'groups',
     'challenges',
-    'recipes',
-    'recipeSettings',
+    'challengeRefresh',
+    'challengeCache',
+    'challengeSettings',
     'cooks',
     'timers',
     'alertAccess',

@@ -73,7 +73,7 @@ test.each([
     const timerIds = trackTimers();
     const app = await launchApp(owner);
     await findText('30 cooking now');
-    await assertStoredState(app, owner, {recipes: [{id: 'flatbread'}], writeQueue: {jobs: []}});
+    await assertStoredState(app, owner, {challengeCache: [{id: 'flatbread'}], writeQueue: {jobs: []}});
     const countResources = () => ({listenerCount: mockListeners.size, timerCount: timerIds.size});
     const expected = countResources();
     await pressBarButton(`${tabLabel} tab`);

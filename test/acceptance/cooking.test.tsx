@@ -106,7 +106,7 @@ describe('with a current and a past challenge', () => {
     test('an unopened recipe is cooked offline, and counts after a restart and a reconnect', async () => {
         const user = await createUserWithStreak();
         const app = await launchApp(user);
-        await assertStoredState(app, user, {recipes: [{id: 'flatbread'}]});
+        await assertStoredState(app, user, {challengeCache: [{id: 'flatbread'}]});
         app.networkMonitor.setMode('offline');
         await cookChallenge();
 

@@ -43,7 +43,7 @@ let serverState;
 async function runCooks(user) {
     const faults = fc.sample(faultArbitrary, COOK_COUNT * FAULTS_PER_COOK);
     let app = await launchApp(user);
-    await assertStoredState(app, user, {recipes: [{id: 'flatbread'}]});
+    await assertStoredState(app, user, {challengeCache: [{id: 'flatbread'}]});
 
     /** Performs `action` under the next fault. After a restart, `restoreScreen` returns to where `action` ended. */
     async function runWithFault(action, restoreScreen = () => {}) {

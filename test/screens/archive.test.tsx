@@ -1,5 +1,5 @@
 import {ArchiveCard} from '../../src/screens/Archive/ArchiveCard';
-import {recipeReceived} from '../../src/store/challenges/recipesSlice';
+import {challengeReceived} from '../../src/store/challenges/challengeCacheSlice';
 import {cookReceived} from '../../src/store/cooks/cooksSlice';
 import {launchCachedApp} from '../support/app';
 import {buildCompletedCook, buildCook} from '../support/builders';
@@ -10,6 +10,11 @@ jest.mock('../../src/screens/Archive/ArchiveCard', () => ({
     ArchiveCard: jest.fn(jest.requireActual('../../src/screens/Archive/ArchiveCard').ArchiveCard),
 }));
 
+// Unlike a phone, the navigation mock renders every screen again when the title of one changes.
+jest.mock('../../src/screens/Archive/ArchiveScreen', () => ({
+    ArchiveScreen: require('react').memo(jest.requireActual('../../src/screens/Archive/ArchiveScreen').ArchiveScreen),
+}));
+
 let app;
 
 beforeEach(async () => {
@@ -17,8 +22,8 @@ beforeEach(async () => {
     const soup = buildWeeklyChallenge({id: 'soup', title: 'Squash soup', tags: ['soup']}, -2);
     app = await launchCachedApp([
         buildChallengeListAction([buildWeeklyChallenge(), dessert, soup]),
-        recipeReceived({recipe: dessert, pinnedIds: []}),
-        recipeReceived({recipe: buildWeeklyChallenge(), pinnedIds: []}),
+        challengeReceived({challenge: dessert, pinnedIds: []}),
+        challengeReceived({challenge: buildWeeklyChallenge(), pinnedIds: []}),
         cookReceived(buildCook({id: 'cook-2', current_step: 1})),
         cookReceived(buildCompletedCook({challenge_id: 'soup'})),
     ]);

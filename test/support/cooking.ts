@@ -1,7 +1,7 @@
 import {buildChallengeListItem} from '../../src/entities/challenge';
 import {addWeeks, getLocalReleaseMs, getReleasedWeekDate} from '../../src/entities/week';
+import {challengeReceived} from '../../src/store/challenges/challengeCacheSlice';
 import {challengeListReceived} from '../../src/store/challenges/challengesSlice';
-import {recipeReceived} from '../../src/store/challenges/recipesSlice';
 import {cookReceived} from '../../src/store/cooks/cooksSlice';
 import {buildChallenge} from './builders';
 import {pressButton} from './screen';
@@ -13,15 +13,19 @@ export function buildWeeklyChallenge(overrides = {}, weekOffset = 0) {
 }
 
 export function buildChallengeListAction(challenges, {upcomingWeekDates = [], isComplete = true} = {}) {
-    const list = {challenges: challenges.map(buildChallengeListItem), upcoming_week_dates: upcomingWeekDates, server_time_ms: Date.now()};
+    const list = {
+        challenges: challenges.map(buildChallengeListItem),
+        upcoming_week_dates: upcomingWeekDates,
+        server_time_ms: Date.now(),
+    };
     return challengeListReceived({list, isComplete, receivedAtMs: Date.now()});
 }
 
-/** Returns the actions with which `launchCachedApp` stores `challenges` (newest first), their recipes and `cooks`. */
+/** Returns the actions with which `launchCachedApp` stores `challenges` (newest first), their challenges and `cooks`. */
 export function buildCacheActions({challenges = [buildWeeklyChallenge()], cooks = [], upcomingWeekDates} = {}) {
     return [
         buildChallengeListAction(challenges, {upcomingWeekDates}),
-        ...challenges.map(recipe => recipeReceived({recipe, pinnedIds: []})),
+        ...challenges.map(challenge => challengeReceived({challenge, pinnedIds: []})),
         ...cooks.map(cook => cookReceived(cook)),
     ];
 }
@@ -32,7 +36,7 @@ export async function startCooking() {
     await pressButton('Start');
 }
 
-/** Goes from the first step of `buildChallenge`'s recipe to the last. */
+/** Goes from the first step of `buildChallenge`'s challenge to the last. */
 export async function moveToLastStep() {
     await pressButton('Next');
     await pressButton('Next');

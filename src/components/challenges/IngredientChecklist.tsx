@@ -1,7 +1,7 @@
 import {type ReactElement} from 'react';
 import {type IngredientLine} from '../../entities/ingredientLine';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {ingredientToggled, selectCheckedIngredientIds} from '../../store/challenges/recipeSettingsSlice';
+import {ingredientToggled, selectCheckedIngredientIds} from '../../store/challenges/challengeSettingsSlice';
 import {ListCard} from '../ListCard';
 import {IngredientRow} from './IngredientRow';
 

@@ -25,6 +25,12 @@ export function TechniqueCard({label, technique}: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    card: {gap: 4, paddingHorizontal: 16, paddingVertical: 12, borderRadius: CARD_RADIUS, backgroundColor: colors.softPrimary},
+    card: {
+        gap: 4,
+        paddingHorizontal: 16,
+        paddingVertical: 12,
+        borderRadius: CARD_RADIUS,
+        backgroundColor: colors.softPrimary,
+    },
     label: {fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase'},
 }));

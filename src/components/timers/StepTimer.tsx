@@ -28,7 +28,7 @@ const MIN_HEIGHT_FOR_DIAL = 760;
 const BANNER_ROW_HEIGHT = 96;
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** The timer of a recipe step. Renders nothing for a step that has none. */
+/** The timer of a challenge step. Renders nothing for a step that has none. */
 export function StepTimer({cookId, stepIndex, step}: Props): ReactElement | null {
     const dispatch = useAppDispatch();
     const {height, fontScale} = useWindowDimensions();

@@ -1,9 +1,13 @@
 import {type Migration} from '../storedState';
+import {migrateChallengeCache, migrateChallenges} from './challenges';
 import {migrateDrafts} from './drafts';
 import {migrateWriteQueue} from './writeQueue';
 
 /** Upgrades version 1 to version 2. Each slice's step is in a file of this directory that is named after the slice. */
 export const VERSION_2_MIGRATION: Migration = {
+    challenges: migrateChallenges,
+    challengeCache: migrateChallengeCache,
+
     drafts: migrateDrafts,
     writeQueue: migrateWriteQueue,
 };

@@ -20,12 +20,12 @@ export function ArchiveCard({challenge, isCooked}: Props): ReactElement {
     const styles = useStyles();
     const {router} = useDependencies();
 
-    function openRecipe(): void {
+    function openRecipeScreen(): void {
         router.push({name: 'Recipe/Detail', challengeId: challenge.id});
     }
 
     return (
-        <Touchable onPress={openRecipe} style={styles.fill}>
+        <Touchable onPress={openRecipeScreen} style={styles.fill}>
             <Card hasPadding={false} style={styles.fill}>
                 <Picture url={challenge.hero_image_url} style={styles.picture} />
                 <View style={styles.body}>
@@ -40,7 +40,9 @@ export function ArchiveCard({challenge, isCooked}: Props): ReactElement {
                             {challenge.technique.name}
                         </Text>
                     )}
-                    <Text variant="captionBold" style={styles.difficulty}>{DIFFICULTY_LABELS[challenge.difficulty]}</Text>
+                    <Text variant="captionBold" style={styles.difficulty}>
+                        {DIFFICULTY_LABELS[challenge.difficulty]}
+                    </Text>
                     <Text variant="caption" color="mutedText">
                         Active {formatDuration(challenge.active_minutes * 60)}
                     </Text>

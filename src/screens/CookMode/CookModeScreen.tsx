@@ -1,5 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import {RecipeLoader} from '../../components/challenges/RecipeLoader';
+import {ChallengeLoader} from '../../components/challenges/ChallengeLoader';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCookById, selectCookEnding} from '../../store/cooks/cooksSlice';
 import {NewPostForm} from '../Submit/NewPostForm';
@@ -21,14 +21,14 @@ export function CookModeScreen({cookId}: Props): ReactElement {
         return <EndedCook cook={cook} ending={ending ?? 'ended'} />;
     }
     return (
-        <RecipeLoader challengeId={cook.challenge_id}>
-            {recipe =>
+        <ChallengeLoader challengeId={cook.challenge_id}>
+            {challenge =>
                 cook.status === 'completed' ? (
-                    <NewPostForm cookId={cook.id} challenge={recipe} header={<FinishHeader />} />
+                    <NewPostForm cookId={cook.id} challenge={challenge} header={<FinishHeader />} />
                 ) : (
-                    <CookSteps cook={cook} recipe={recipe} />
+                    <CookSteps cook={cook} challenge={challenge} />
                 )
             }
-        </RecipeLoader>
+        </ChallengeLoader>
     );
 }

@@ -27,28 +27,28 @@ import {useStepNotes} from './useStepNotes';
 
 interface Props {
     cook: Cook;
-    recipe: Challenge;
+    challenge: Challenge;
 }
 
-export function CookSteps({cook, recipe}: Props): ReactElement {
+export function CookSteps({cook, challenge}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {Pager} = useDependencies();
     const [openSheet, setOpenSheet] = useState<'ingredients' | 'customTimer' | 'notes' | 'presence' | null>(null);
     const confirmFinish = useConfirmFinish(cook);
-    const currentStepIndex = getStepIndex(cook, recipe);
-    const currentStep = getCurrentStep(cook, recipe);
+    const currentStepIndex = getStepIndex(cook, challenge);
+    const currentStep = getCurrentStep(cook, challenge);
 
-    const stepReference = {challengeId: recipe.id, stepId: currentStep.id};
+    const stepReference = {challengeId: challenge.id, stepId: currentStep.id};
     const noteList = useStepNotes(stepReference);
-    const presence = usePresence(recipe.id, currentStepIndex);
+    const presence = usePresence(challenge.id, currentStepIndex);
 
     useKeepAwake();
-    usePublishPosition(recipe.id, currentStepIndex);
-    usePrefetchStepNotesQuery(recipe.steps.map(({id}) => ({challengeId: recipe.id, stepId: id})));
+    usePublishPosition(challenge.id, currentStepIndex);
+    usePrefetchStepNotesQuery(challenge.steps.map(({id}) => ({challengeId: challenge.id, stepId: id})));
     // A screen reader's focus stays on Next, so it would not read the new step.
     useEffect(() => AccessibilityInfo.announceForAccessibility(currentStep.text), [currentStep.text]);
     useTopBar({
-        title: formatCookProgress(cook, recipe),
+        title: formatCookProgress(cook, challenge),
         // The top bar stays pressable above a sheet, and replacing that sheet would lose its typed text.
         button: {
             icon: 'ingredients',
@@ -67,11 +67,11 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
 
     return (
         <>
-            <StepProgressBar stepIndex={currentStepIndex} stepCount={recipe.steps.length} />
+            <StepProgressBar stepIndex={currentStepIndex} stepCount={challenge.steps.length} />
             <PresenceStrip presence={presence} onPress={() => setOpenSheet('presence')} />
             <Pager pageIndex={currentStepIndex} onPageChange={moveToStep}>
-                {recipe.steps.map((step, stepIndex) => (
-                    <StepPage key={step.id} cook={cook} recipe={recipe} step={step} stepIndex={stepIndex} />
+                {challenge.steps.map((step, stepIndex) => (
+                    <StepPage key={step.id} cook={cook} challenge={challenge} step={step} stepIndex={stepIndex} />
                 ))}
             </Pager>
             <View style={styles.timerBar}>
@@ -85,13 +85,13 @@ export function CookSteps({cook, recipe}: Props): ReactElement {
             <Footer hasDivider={false}>
                 <StepButtons
                     stepIndex={currentStepIndex}
-                    stepCount={recipe.steps.length}
+                    stepCount={challenge.steps.length}
                     onStepChange={moveToStep}
                     onFinish={confirmFinish}
                 />
             </Footer>
             {openSheet === 'ingredients' && (
-                <IngredientsSheet recipe={recipe} servings={cook.servings} onClose={closeSheet} />
+                <IngredientsSheet challenge={challenge} servings={cook.servings} onClose={closeSheet} />
             )}
             {openSheet === 'notes' && (
                 <StepNotesSheet

@@ -8,19 +8,19 @@ import {getIngredientLines} from '../../entities/ingredientLine';
 import {useProfile} from '../../hooks/useProfile';
 
 interface Props {
-    recipe: Challenge;
+    challenge: Challenge;
     servings: number;
     onClose: () => void;
 }
 
-export function IngredientsSheet({recipe, servings, onClose}: Props): ReactElement {
+export function IngredientsSheet({challenge, servings, onClose}: Props): ReactElement {
     const [profile, updateProfile] = useProfile();
-    const lines = getIngredientLines(recipe, {servings, units: profile.units});
+    const lines = getIngredientLines(challenge, {servings, units: profile.units});
     return (
         <Sheet title={`Ingredients for ${servings}`} onClose={onClose}>
             <UnitsToggle units={profile.units} onChange={units => updateProfile({units})} />
             <ScrollView>
-                <IngredientChecklist challengeId={recipe.id} lines={lines} />
+                <IngredientChecklist challengeId={challenge.id} lines={lines} />
             </ScrollView>
         </Sheet>
     );

@@ -13,15 +13,15 @@ import {StepScrollView} from './StepScrollView';
 
 interface Props {
     cook: Cook;
-    recipe: Challenge;
+    challenge: Challenge;
     step: Step;
     stepIndex: number;
 }
 
 /** One step. Its text and ingredients scroll when they do not fit, so that its timer stays in view. */
-export function StepPage({cook, recipe, step, stepIndex}: Props): ReactElement {
+export function StepPage({cook, challenge, step, stepIndex}: Props): ReactElement {
     const [{units}] = useProfile();
-    const lines = getStepIngredientLines(recipe, step, {servings: cook.servings, units});
+    const lines = getStepIngredientLines(challenge, step, {servings: cook.servings, units});
     return (
         <View style={styles.page}>
             <StepScrollView>

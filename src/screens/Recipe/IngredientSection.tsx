@@ -27,12 +27,17 @@ export function IngredientSection({challenge, servings}: Props): ReactElement {
 
     return (
         <>
-            <Section title="Ingredients" action={<ShoppingListButton challenge={challenge} servings={servings} lines={lines} />}>
+            <Section
+                title="Ingredients"
+                action={<ShoppingListButton challenge={challenge} servings={servings} lines={lines} />}>
                 <View style={styles.controls}>
                     <View style={styles.units}>
                         <UnitsToggle units={profile.units} onChange={units => updateProfile({units})} />
                     </View>
-                    <ServingsStepper servings={servings} onChange={value => dispatch(changeServings(challenge.id, value))} />
+                    <ServingsStepper
+                        servings={servings}
+                        onChange={value => dispatch(changeServings(challenge.id, value))}
+                    />
                 </View>
                 {servings !== challenge.servings && (
                     <Text variant="caption" color="mutedText">

@@ -12,7 +12,7 @@ interface Props {
     challengeId: string;
 }
 
-/** Has no loading or error state, because the recipe is complete without it. */
+/** Has no loading or error state, because the challenge is complete without it. */
 export function LastReflection({challengeId}: Props): ReactElement | null {
     const styles = useStyles();
     const {router} = useDependencies();

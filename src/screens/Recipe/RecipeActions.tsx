@@ -9,17 +9,17 @@ import {selectActiveCook} from '../../store/cooks/cooksSlice';
 import {startCook, stopCook} from '../../store/cooks/cookThunks';
 
 interface Props {
-    recipe: Challenge;
+    challenge: Challenge;
     servings: number;
 }
 
-export function RecipeActions({recipe, servings}: Props): ReactElement {
+export function RecipeActions({challenge, servings}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {dialogs, router} = useDependencies();
-    const cook = useAppSelector(state => selectActiveCook(state, recipe.id));
+    const cook = useAppSelector(state => selectActiveCook(state, challenge.id));
 
     function openCookMode(): void {
-        const cookId = dispatch(startCook(recipe.id, servings));
+        const cookId = dispatch(startCook(challenge.id, servings));
         router.push({name: 'CookMode/Steps', cookId});
     }
 
@@ -49,7 +49,7 @@ export function RecipeActions({recipe, servings}: Props): ReactElement {
                 style={styles.restart}
             />
             <Button
-                label={`Resume step ${getStepIndex(cook, recipe) + 1}`}
+                label={`Resume step ${getStepIndex(cook, challenge) + 1}`}
                 onPress={openCookMode}
                 style={styles.resume}
             />

@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {RecipeLoader} from '../../components/challenges/RecipeLoader';
+import {ChallengeLoader} from '../../components/challenges/ChallengeLoader';
 import {RecipeContent} from './RecipeContent';
 
 interface Props {
@@ -7,5 +7,9 @@ interface Props {
 }
 
 export function RecipeScreen({challengeId}: Props): ReactElement {
-    return <RecipeLoader challengeId={challengeId}>{recipe => <RecipeContent recipe={recipe} />}</RecipeLoader>;
+    return (
+        <ChallengeLoader challengeId={challengeId}>
+            {challenge => <RecipeContent challenge={challenge} />}
+        </ChallengeLoader>
+    );
 }

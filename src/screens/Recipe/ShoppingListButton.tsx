@@ -7,7 +7,7 @@ import {type Challenge} from '../../entities/challenge';
 import {formatShoppingList, type IngredientLine} from '../../entities/ingredientLine';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectCheckedIngredientIds} from '../../store/challenges/recipeSettingsSlice';
+import {selectCheckedIngredientIds} from '../../store/challenges/challengeSettingsSlice';
 import {MIN_TOUCH_SIZE} from '../../styles/metrics';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 

@@ -44,7 +44,11 @@ export function DishMosaic(): ReactElement {
                 {IMAGE_ROWS.map((sources, rowIndex) => (
                     <View key={rowIndex} style={styles.row}>
                         {sources.map((source, columnIndex) => (
-                            <Image key={columnIndex} source={source} style={[styles.tile, {width: tileSize, height: tileSize}]} />
+                            <Image
+                                key={columnIndex}
+                                source={source}
+                                style={[styles.tile, {width: tileSize, height: tileSize}]}
+                            />
                         ))}
                     </View>
                 ))}

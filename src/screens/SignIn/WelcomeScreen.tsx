@@ -37,7 +37,9 @@ export function WelcomeScreen(): ReactElement {
                 <Text variant="display" maxFontSizeMultiplier={1.3}>
                     Sautéday
                 </Text>
-                <Text style={styles.tagline}>One new dish and one new skill every Saturday, cooked with your people.</Text>
+                <Text style={styles.tagline}>
+                    One new dish and one new skill every Saturday, cooked with your people.
+                </Text>
             </View>
         </ScrollScreen>
     );

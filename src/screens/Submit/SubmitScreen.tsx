@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {RecipeLoader} from '../../components/challenges/RecipeLoader';
+import {ChallengeLoader} from '../../components/challenges/ChallengeLoader';
 import {type ChallengeSummary} from '../../entities/challenge';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
@@ -10,7 +10,7 @@ interface Props {
     challengeId: string;
 }
 
-/** Posts a cook from the history, or continues its draft. It needs no more of the recipe than its summary. */
+/** Posts a cook from the history, or continues its draft. It needs no more of the challenge than its summary. */
 export function SubmitScreen({cookId, challengeId}: Props): ReactElement {
     const summary = useAppSelector(state => selectChallengeSummary(state, challengeId));
 
@@ -18,5 +18,5 @@ export function SubmitScreen({cookId, challengeId}: Props): ReactElement {
         return <NewPostForm cookId={cookId} challenge={challenge} />;
     }
 
-    return summary ? renderForm(summary) : <RecipeLoader challengeId={challengeId}>{renderForm}</RecipeLoader>;
+    return summary ? renderForm(summary) : <ChallengeLoader challengeId={challengeId}>{renderForm}</ChallengeLoader>;
 }

@@ -4,7 +4,7 @@ import {IconLabel} from '../../components/IconLabel';
 import {formatCookProgress} from '../../entities/cook';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectRecipe} from '../../store/challenges/recipesSlice';
+import {selectCachedChallenge} from '../../store/challenges/challengeCacheSlice';
 import {selectActiveCook} from '../../store/cooks/cooksSlice';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 export function ChallengeActions({challengeId}: Props): ReactElement {
     const {router} = useDependencies();
     const cook = useAppSelector(state => selectActiveCook(state, challengeId));
-    const recipe = useAppSelector(state => selectRecipe(state, challengeId));
+    const challenge = useAppSelector(state => selectCachedChallenge(state, challengeId));
 
     function openRecipe(): void {
         router.push({name: 'Recipe/Detail', challengeId});
@@ -25,7 +25,7 @@ export function ChallengeActions({challengeId}: Props): ReactElement {
     }
     return (
         <>
-            {recipe && <IconLabel icon="fire-burner" color="primary" text={formatCookProgress(cook, recipe)} />}
+            {challenge && <IconLabel icon="fire-burner" color="primary" text={formatCookProgress(cook, challenge)} />}
             <Button label="Resume cooking" onPress={() => router.push({name: 'CookMode/Steps', cookId: cook.id})} />
             <Button label="View recipe" variant="secondary" onPress={openRecipe} />
         </>

@@ -6,8 +6,8 @@ import {Picture} from '../../components/Picture';
 import {type Cook, formatCookProgress} from '../../entities/cook';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
+import {selectCachedChallenge} from '../../store/challenges/challengeCacheSlice';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
-import {selectRecipe} from '../../store/challenges/recipesSlice';
 
 interface Props {
     cook: Cook;
@@ -16,8 +16,8 @@ interface Props {
 /** Renders nothing until the phone knows the challenge of a cook that another phone started. */
 export function EarlierCookCard({cook}: Props): ReactElement | null {
     const {router} = useDependencies();
-    const recipe = useAppSelector(state => selectRecipe(state, cook.challenge_id));
-    const challenge = useAppSelector(state => selectChallengeSummary(state, cook.challenge_id)) ?? recipe;
+    const cachedChallenge = useAppSelector(state => selectCachedChallenge(state, cook.challenge_id));
+    const challenge = useAppSelector(state => selectChallengeSummary(state, cook.challenge_id)) ?? cachedChallenge;
     if (challenge === undefined) {
         return null;
     }
@@ -25,7 +25,9 @@ export function EarlierCookCard({cook}: Props): ReactElement | null {
         <ListCard>
             <ListRow
                 title={challenge.title}
-                subtitle={recipe ? `Still cooking · ${formatCookProgress(cook, recipe)}` : 'Still cooking'}
+                subtitle={
+                    cachedChallenge ? `Still cooking · ${formatCookProgress(cook, cachedChallenge)}` : 'Still cooking'
+                }
                 leading={<Picture url={challenge.hero_image_url} style={styles.picture} />}
                 onPress={() => router.push({name: 'CookMode/Steps', cookId: cook.id})}
             />

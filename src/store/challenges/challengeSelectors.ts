@@ -6,10 +6,10 @@ import {selectReleasedWeekDate} from '../calendar/calendarSlice';
 import {selectIsOnline} from '../connection/connectionSlice';
 import {selectActiveCook, selectActiveCooks} from '../cooks/cooksSlice';
 import {type RootState} from '../rootReducer';
+import {selectCachedChallenge} from './challengeCacheSlice';
 import {selectHasChallengeRefreshFailed} from './challengeRefreshSlice';
+import {selectChosenServings} from './challengeSettingsSlice';
 import {selectChallengeSummaries, selectChallengeSummary, selectUpcomingWeekDates} from './challengesSlice';
-import {selectChosenServings} from './recipeSettingsSlice';
-import {selectRecipe} from './recipesSlice';
 
 /** The challenges that the server has released and whose local Saturday 08:00 has passed, newest first. */
 export const selectVisibleChallenges = createSelector(
@@ -54,11 +54,11 @@ export function selectCanLoadChallenges(state: RootState): boolean {
     return selectIsOnline(state) && !selectHasChallengeRefreshFailed(state);
 }
 
-/** True when the recipe is not cached, or has been corrected since it was. */
-export function selectIsRecipeStale(state: RootState, challengeId: string): boolean {
-    const recipe = selectRecipe(state, challengeId);
+/** True when the challenge is not cached, or has been corrected since it was. */
+export function selectIsChallengeStale(state: RootState, challengeId: string): boolean {
+    const challenge = selectCachedChallenge(state, challengeId);
     const summary = selectChallengeSummary(state, challengeId);
-    return recipe === undefined || (summary !== undefined && summary.updated_at > recipe.updated_at);
+    return challenge === undefined || (summary !== undefined && summary.updated_at > challenge.updated_at);
 }
 
 /** A cook in progress takes precedence, because it may have been started on another phone. */

@@ -6,7 +6,7 @@ import {subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {type AppStore} from '../types';
 import {selectHasChallengeRefreshFailed, selectListReceivedAtMs} from './challengeRefreshSlice';
-import {selectIsChallengeDue, selectIsRecipeStale, selectPinnedChallenges} from './challengeSelectors';
+import {selectIsChallengeDue, selectIsChallengeStale, selectPinnedChallenges} from './challengeSelectors';
 import {cachePinnedChallenges, refreshChallenges} from './challengeThunks';
 
 const CHECK_INTERVAL_MS = MINUTE_MS;
@@ -16,7 +16,7 @@ function isRefreshNeeded(state: RootState, nowMs: number): boolean {
     return (
         selectHasChallengeRefreshFailed(state) ||
         selectIsChallengeDue(state) ||
-        selectPinnedChallenges(state).some(({id}) => selectIsRecipeStale(state, id)) ||
+        selectPinnedChallenges(state).some(({id}) => selectIsChallengeStale(state, id)) ||
         isExpired(selectListReceivedAtMs(state), LIST_MAX_AGE_MS, nowMs)
     );
 }
@@ -41,7 +41,11 @@ export function startChallengeSync(store: AppStore): Unsubscribe {
         subscribeToCondition(store, selectIsOnline, refreshList),
         subscribeToState(store, selectReleasedWeekDate, refreshList),
         // Every refresh retries a challenge or a picture that failed to load.
-        subscribeToState(store, state => [selectListReceivedAtMs(state), ...selectPinnedChallenges(state)], () => store.dispatch(cachePinnedChallenges())),
+        subscribeToState(
+            store,
+            state => [selectListReceivedAtMs(state), ...selectPinnedChallenges(state)],
+            () => store.dispatch(cachePinnedChallenges()),
+        ),
         () => clearInterval(intervalId),
     );
 }

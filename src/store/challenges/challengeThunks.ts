@@ -2,10 +2,10 @@ import {getImageUrls} from '../../entities/challenge';
 import {DAY_MS, isExpired} from '../../entities/time';
 import {getChallenge, listChallenges, prefetchImages} from '../../services/challenges';
 import {type AppThunk} from '../types';
+import {challengeReceived, selectCachedChallenge} from './challengeCacheSlice';
 import {challengeRefreshFailed, challengeRefreshStarted} from './challengeRefreshSlice';
-import {selectIsRecipeStale, selectPinnedChallenges} from './challengeSelectors';
+import {selectIsChallengeStale, selectPinnedChallenges} from './challengeSelectors';
 import {challengeListReceived, selectCompleteListReceivedAtMs} from './challengesSlice';
-import {recipeReceived} from './recipesSlice';
 
 /** A correction to an older challenge reaches the phone within this time. */
 const COMPLETE_LIST_MAX_AGE_MS = 7 * DAY_MS;
@@ -29,7 +29,11 @@ function loadChallengeList(limit: number | null): AppThunk<Promise<void>> {
 /** Loads the newest challenges, or all of them when the stored list has expired. A failure is stored, not thrown. */
 export function refreshChallenges(): AppThunk<Promise<void>> {
     return (dispatch, getState) => {
-        const isListExpired = isExpired(selectCompleteListReceivedAtMs(getState()), COMPLETE_LIST_MAX_AGE_MS, Date.now());
+        const isListExpired = isExpired(
+            selectCompleteListReceivedAtMs(getState()),
+            COMPLETE_LIST_MAX_AGE_MS,
+            Date.now(),
+        );
         return dispatch(loadChallengeList(isListExpired ? null : PARTIAL_LIST_LIMIT));
     };
 }
@@ -40,11 +44,11 @@ export function refreshAllChallenges(): AppThunk<Promise<void>> {
 }
 
 /** Caches the server's copy of the challenge, and then its pictures. Rejects when the request for it fails. */
-export function loadRecipe(challengeId: string): AppThunk<Promise<void>> {
+export function loadChallenge(challengeId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState, {firebase}) => {
-        const recipe = await getChallenge(firebase, challengeId);
-        dispatch(recipeReceived({recipe, pinnedIds: selectPinnedChallenges(getState()).map(({id}) => id)}));
-        await prefetchImages(getImageUrls(recipe));
+        const challenge = await getChallenge(firebase, challengeId);
+        dispatch(challengeReceived({challenge, pinnedIds: selectPinnedChallenges(getState()).map(({id}) => id)}));
+        await prefetchImages(getImageUrls(challenge));
     };
 }
 
@@ -54,9 +58,9 @@ export function cachePinnedChallenges(): AppThunk<Promise<void>> {
         const state = getState();
         await Promise.allSettled(
             selectPinnedChallenges(state).map(({id}) => {
-                const challenge = selectRecipe(state, id);
-                return challenge === undefined || selectIsRecipeStale(state, id)
-                    ? dispatch(loadRecipe(id))
+                const challenge = selectCachedChallenge(state, id);
+                return challenge === undefined || selectIsChallengeStale(state, id)
+                    ? dispatch(loadChallenge(id))
                     : prefetchImages(getImageUrls(challenge));
             }),
         );

@@ -25,7 +25,10 @@ const initialState: ChallengesState = {
 };
 
 /** Returns `newestSummaries`, followed by those of `storedSummaries` that are older. */
-function mergeSummaries(storedSummaries: ChallengeListItem[], newestSummaries: ChallengeListItem[]): ChallengeListItem[] {
+function mergeSummaries(
+    storedSummaries: ChallengeListItem[],
+    newestSummaries: ChallengeListItem[],
+): ChallengeListItem[] {
     const olderSummaries = storedSummaries.filter(summary =>
         newestSummaries.every(({id, week_date}) => summary.id !== id && summary.week_date < week_date),
     );

@@ -7,8 +7,8 @@ import {
     markCookStopped,
     recordActivity,
 } from '../../entities/cook';
-import {selectServerClockOffsetMs} from '../challenges/challengesSlice';
-import {checklistCleared, servingsSelected} from '../challenges/recipeSettingsSlice';
+import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
+import {checklistCleared, servingsSelected} from '../challenges/challengeSettingsSlice';
 import {type RootState} from '../rootReducer';
 import {cookTimersRemoved} from '../timers/timersSlice';
 import {type AppThunk} from '../types';

@@ -11,7 +11,7 @@ import {type Unsubscribe} from '../../platform/subscription';
 import {watchFirstPage} from '../../services/firestorePages';
 import {buildInboxList} from '../../services/notifications';
 import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
-import {selectServerClockOffsetMs} from '../challenges/challengesSlice';
+import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
 import {inboxReceived, selectNotificationPrefs, selectUnreadEntries} from './notificationsSlice';

@@ -1,5 +1,5 @@
 import {type CookingPosition, type PresenceViewer} from '../../entities/presence';
-import {selectServerClockOffsetMs} from '../challenges/challengesSlice';
+import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
 import {type RootState} from '../rootReducer';
 import {selectProfile} from '../user/userSlice';
 import {selectCookingPosition} from './presenceSlice';

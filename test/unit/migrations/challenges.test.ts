@@ -1,8 +1,8 @@
 import {challengeSchema} from '../../../src/entities/challenge';
 import {listChallenges} from '../../../src/services/challenges';
-import {selectArchiveIndex, selectIsRecipeStale} from '../../../src/store/challenges/challengeSelectors';
+import {selectCachedChallenge} from '../../../src/store/challenges/challengeCacheSlice';
+import {selectArchiveIndex, selectIsChallengeStale} from '../../../src/store/challenges/challengeSelectors';
 import {refreshChallenges} from '../../../src/store/challenges/challengeThunks';
-import {selectRecipe} from '../../../src/store/challenges/recipesSlice';
 import {createStore} from '../../../src/store/createStore';
 import {FakeStorage} from '../../fakes/FakeStorage';
 import version1 from '../../screens/storedState/version1.json';
@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 
 test('a challenge that version 1 cached has every field of challengeSchema', () => {
-    const challenge = selectRecipe(store.getState(), 'flatbread');
+    const challenge = selectCachedChallenge(store.getState(), 'flatbread');
 
     expect(challenge).toEqual(challengeSchema.parse(challenge));
 });
@@ -30,7 +30,7 @@ test('a challenge that version 1 cached has every field of challengeSchema', () 
 test('a challenge that version 1 cached is stale, although the server has not changed it', () => {
     store.dispatch(buildChallengeListAction([buildChallenge()]));
 
-    expect(selectIsRecipeStale(store.getState(), 'flatbread')).toBe(true);
+    expect(selectIsChallengeStale(store.getState(), 'flatbread')).toBe(true);
 });
 
 test('a summary that version 1 stored joins the Archive', () => {

@@ -1,33 +1,33 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {MAX_CACHED_RECIPE_COUNT} from './recipesSlice';
+import {MAX_CACHED_CHALLENGE_COUNT} from './challengeCacheSlice';
 
-/** What the user has chosen on one recipe. It stays on the phone. */
-interface RecipeSettings {
+/** What the user has chosen on one challenge. It stays on the phone. */
+interface ChallengeSettings {
     challenge_id: string;
     servings?: number;
     checked_ingredient_ids?: string[];
 }
 
 /** Most recently changed first. */
-const initialState: RecipeSettings[] = [];
+const initialState: ChallengeSettings[] = [];
 const NO_IDS: string[] = [];
 
-function findSettings(state: RecipeSettings[], challengeId: string): RecipeSettings | undefined {
+function findSettings(state: ChallengeSettings[], challengeId: string): ChallengeSettings | undefined {
     return state.find(settings => settings.challenge_id === challengeId);
 }
 
-function getCheckedIngredientIds(state: RecipeSettings[], challengeId: string): string[] {
+function getCheckedIngredientIds(state: ChallengeSettings[], challengeId: string): string[] {
     return findSettings(state, challengeId)?.checked_ingredient_ids ?? NO_IDS;
 }
 
-function mergeSettings(state: RecipeSettings[], changes: RecipeSettings): RecipeSettings[] {
+function mergeSettings(state: ChallengeSettings[], changes: ChallengeSettings): ChallengeSettings[] {
     const settings = {...findSettings(state, changes.challenge_id), ...changes};
     const otherSettings = state.filter(({challenge_id}) => challenge_id !== changes.challenge_id);
-    return [settings, ...otherSettings].slice(0, MAX_CACHED_RECIPE_COUNT);
+    return [settings, ...otherSettings].slice(0, MAX_CACHED_CHALLENGE_COUNT);
 }
 
-export const recipeSettingsSlice = createSlice({
-    name: 'recipeSettings',
+export const challengeSettingsSlice = createSlice({
+    name: 'challengeSettings',
     initialState,
     reducers: {
         servingsSelected(state, {payload}: PayloadAction<{challengeId: string; servings: number}>) {
@@ -53,5 +53,5 @@ export const recipeSettingsSlice = createSlice({
     },
 });
 
-export const {checklistCleared, ingredientToggled, servingsSelected} = recipeSettingsSlice.actions;
-export const {selectCheckedIngredientIds, selectChosenServings} = recipeSettingsSlice.selectors;
+export const {checklistCleared, ingredientToggled, servingsSelected} = challengeSettingsSlice.actions;
+export const {selectCheckedIngredientIds, selectChosenServings} = challengeSettingsSlice.selectors;

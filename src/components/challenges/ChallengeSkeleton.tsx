@@ -3,7 +3,7 @@ import {ListSkeleton} from '../ListSkeleton';
 import {ScrollScreen} from '../ScrollScreen';
 import {Skeleton} from '../Skeleton';
 
-export function RecipeSkeleton(): ReactElement {
+export function ChallengeSkeleton(): ReactElement {
     return (
         <ScrollScreen>
             <Skeleton height={150} radius={20} />
