@@ -25,6 +25,15 @@ service cloud.firestore {
             return isUser(userId) && getAccount().deleted_at == null;
         }
 
+        // The server sets `limited_until` when the user reaches a limit of src/entities/dailyLimit.ts.
+        function isWithinDailyLimit(usageKind) {
+            return getAccount().get(['limited_until', usageKind], request.time) <= request.time;
+        }
+
+        function hasQueryLimit(maxCount) {
+            return isInteger(request.query.limit, 1, maxCount);
+        }
+
         // A missing document passes, so that a client can check whether a timed-out write was committed.
         function isOwnOrMissing(ownerField) {
             return isSignedIn() && (resource == null || isUser(resource.data[ownerField]));
@@ -104,10 +113,12 @@ service cloud.firestore {
                     && data.is_presence_visible is bool;
             }
 
-            allow read: if isSignedIn();
+            allow get: if isSignedIn();
+            allow list: if isSignedIn() && hasQueryLimit(100);
             allow update: if isActiveUser(userId)
                 && changesOnly(['display_name', 'units', 'followed_tags', 'is_presence_visible'])
-                && isValidProfile(request.resource.data);
+                && isValidProfile(request.resource.data)
+                && (request.resource.data.display_name == resource.data.display_name || isWithinDailyLimit('rename'));
         }
 
         match /accounts/{userId} {
@@ -174,8 +185,11 @@ service cloud.firestore {
                     && matchesProfile(data);
             }
 
-            allow read: if isSignedIn();
-            allow create: if isActiveUser(request.resource.data.user_id) && isValidStepNote(request.resource.data);
+            allow get: if isSignedIn();
+            // The rules cannot tell a count from a list, and the count of one step's notes has no limit.
+            allow list: if isSignedIn() && (hasQueryLimit(1000) || isId(resource.data.step_id));
+            allow create: if isActiveUser(request.resource.data.user_id) && isValidStepNote(request.resource.data)
+                && isWithinDailyLimit('step_note');
             allow delete: if canDelete();
         }
 
@@ -213,7 +227,8 @@ service cloud.firestore {
         }
 
         match /submissions/{submissionId} {
-            allow read: if canReadSubmission(resource.data);
+            allow get: if canReadSubmission(resource.data);
+            allow list: if hasQueryLimit(100) && canReadSubmission(resource.data);
 
             match /reactions/{reactionId} {
                 function isValidReaction(data) {
@@ -245,10 +260,15 @@ service cloud.firestore {
                 }
 
                 // A comment keeps the audience that it was written for when the post's audience grows.
-                allow read: if isUser(getSubmission(submissionId).user_id)
-                    || (isInAudience(getSubmission(submissionId)) && isInAudience(resource.data));
+                function canReadComment() {
+                    return isUser(getSubmission(submissionId).user_id)
+                        || (isInAudience(getSubmission(submissionId)) && isInAudience(resource.data));
+                }
+
+                allow get: if canReadComment();
+                allow list: if hasQueryLimit(1000) && canReadComment();
                 allow create: if isActiveUser(request.resource.data.user_id) && isValidComment(request.resource.data)
-                    && canRespondTo(getSubmission(submissionId));
+                    && canRespondTo(getSubmission(submissionId)) && isWithinDailyLimit('comment');
                 allow delete: if canDelete();
             }
         }
@@ -270,7 +290,8 @@ service cloud.firestore {
             allow get: if isOwnOrMissing('reporter_id') && reportId.matches('.+_' + request.auth.uid);
             allow list: if isUser(resource.data.reporter_id);
             allow create: if isActiveUser(request.resource.data.reporter_id) && isValidReport(request.resource.data)
-                && canReadSubmission(getSubmission(request.resource.data.submission_id));
+                && canReadSubmission(getSubmission(request.resource.data.submission_id))
+                && isWithinDailyLimit('report');
         }
 
         match /groups/{groupId} {
@@ -278,7 +299,12 @@ service cloud.firestore {
                 return isUser(get(/databases/$(database)/documents/groups/$(groupId)).data.owner_id);
             }
 
-            allow read: if isSignedIn() && (resource.data.is_discoverable == true || isMember(groupId));
+            function canReadGroup() {
+                return isSignedIn() && (resource.data.is_discoverable == true || isMember(groupId));
+            }
+
+            allow get: if canReadGroup();
+            allow list: if hasQueryLimit(100) && canReadGroup();
 
             match /members/{userId} {
                 allow read: if isMember(groupId);

@@ -7,6 +7,8 @@ export const accountSchema = z.object({
     id: idSchema,
     group_ids: z.array(idSchema),
     counted_weeks: z.array(weekDateSchema),
+    /** By `UsageKind`: the end of the last day on which the user reached that daily limit. */
+    limited_until: z.record(z.string(), timestampSchema).optional(),
     deleted_at: timestampSchema.nullable(),
 });
 

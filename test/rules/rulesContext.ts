@@ -9,6 +9,7 @@ import {
     getCountFromServer,
     getDocFromServer,
     getDocsFromServer,
+    limit,
     query,
     setDoc,
     setLogLevel,
@@ -36,12 +37,16 @@ function omitUndefined(fields) {
     return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }
 
+/** `list` and `count` have a limit of 20 unless `constraints` has one, so that a denial is due to something else. */
 function createClient(firestore) {
+    const buildQuery = (path, ...constraints) => query(collection(firestore, path), ...constraints);
     return {
         get: path => getDocFromServer(doc(firestore, path)),
-        list: (path, ...constraints) => getDocsFromServer(query(collection(firestore, path), ...constraints)),
+        list: (path, ...constraints) => getDocsFromServer(buildQuery(path, limit(20), ...constraints)),
+        listUnlimited: (path, ...constraints) => getDocsFromServer(buildQuery(path, ...constraints)),
         listGroup: (id, ...constraints) => getDocsFromServer(query(collectionGroup(firestore, id), ...constraints)),
-        count: (path, ...constraints) => getCountFromServer(query(collection(firestore, path), ...constraints)),
+        count: (path, ...constraints) => getCountFromServer(buildQuery(path, limit(20), ...constraints)),
+        countUnlimited: (path, ...constraints) => getCountFromServer(buildQuery(path, ...constraints)),
         set: (path, fields) => setDoc(doc(firestore, path), omitUndefined(fields)),
         update: (path, fields) => updateDoc(doc(firestore, path), fields),
         delete: path => deleteDoc(doc(firestore, path)),

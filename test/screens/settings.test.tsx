@@ -1,4 +1,5 @@
 import {act, fireEvent} from '@testing-library/react-native';
+import {HOUR_MS} from '../../src/entities/time';
 import {groupReceived} from '../../src/store/groups/groupsSlice';
 import {blockedUsersReceived} from '../../src/store/moderation/moderationSlice';
 import {notificationPrefsReceived} from '../../src/store/notifications/notificationsSlice';
@@ -84,6 +85,17 @@ describe('the name form', () => {
 
         expect(getScreen().getByLabelText('Your name')).toHaveDisplayValue('Maya Lin');
     });
+});
+
+test('the name form names the daily limit and keeps the text', async () => {
+    await launchSettings([accountReceived(buildAccount({limited_until: {rename: Date.now() + 3 * HOUR_MS}}))]);
+    await pressButton(/Change your name/);
+    await typeText('Your name', 'Maya Lin');
+
+    await pressButton('Save');
+
+    expect(await findText('You can change your name 10 times a day. Try again in 3 hours.')).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('Your name')).toHaveDisplayValue('Maya Lin');
 });
 
 test('Unblock removes the person from Blocked people', async () => {

@@ -2,6 +2,7 @@ import {type Firestore} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
 import {createUploadUrlRequestSchema, type CreateUploadUrlResult} from '../../../src/entities/photo';
 import {type Callable, defineCallable} from '../common/callable';
+import {countAction, createLimitError} from '../limits/usageCounter';
 import {parseOwnCompletedCook} from '../submissions/preconditions';
 import {type MediaClient} from './MediaClient';
 import {requireWritableKey} from './objectAccess';
@@ -21,6 +22,10 @@ export function defineCreateUploadUrl(firestore: Firestore, mediaClient: MediaCl
     return defineCallable(firestore, createUploadUrlRequestSchema, async (caller, {object_key, content_length}) => {
         const {cook_id} = await requireWritableKey(firestore, caller.id, object_key);
         parseOwnCompletedCook(await firestore.doc(`cooks/${cook_id}`).get(), caller.id);
+        const exceededLimit = await countAction(firestore, {userId: caller.id, usageKind: 'upload', actionId: object_key});
+        if (exceededLimit !== null) {
+            throw createLimitError(caller.id, exceededLimit);
+        }
         await recordUpload(firestore, object_key);
         return {upload_url: await mediaClient.signUploadUrl(object_key, content_length)};
     });

@@ -1,8 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
-import {type Firestore} from 'firebase-admin/firestore';
+import {type DocumentSnapshot, type Firestore} from 'firebase-admin/firestore';
 import {onDocumentWritten} from 'firebase-functions/firestore';
 import {type SocialContent, type SubmissionFields} from '../../../src/entities/notification';
 import {getGroupReference, getMembersReference} from '../groups/references';
+import {countAction} from '../limits/usageCounter';
 import {deleteUnreadableNotifications} from './deleteUnreadableNotifications';
 import {type PushMessage, type PushSender} from './PushSender';
 import {sendMessages} from './sendMessages';
@@ -39,6 +40,15 @@ async function* buildGroupPostPages(
 }
 
 /**
+ * Counts a write that adds a group as a repost, unless it is the first revision. Resolves to false above the daily
+ * limit, which `discardDraft` can exceed because it is never refused.
+ */
+async function countRepost(firestore: Firestore, snapshot: DocumentSnapshot, actionId: string): Promise<boolean> {
+    const action = {userId: snapshot.get('user_id'), usageKind: 'repost', actionId} as const;
+    return snapshot.get('revision') === 1 || (await countAction(firestore, action)) === null;
+}
+
+/**
  * Notifies the members of each group that a write adds to a post, whether it creates, first shares or edits the post.
  * Deletes the entries of those who can no longer read a post when it is deleted or its audience narrows.
  */
@@ -46,7 +56,7 @@ export function defineSyncSubmissionNotifications(
     firestore: Firestore,
     pushSender: PushSender,
 ): ReturnType<typeof onDocumentWritten<typeof TRIGGER_OPTIONS.document>> {
-    return onDocumentWritten(TRIGGER_OPTIONS, async ({data, params, time}) => {
+    return onDocumentWritten(TRIGGER_OPTIONS, async ({data, id, params, time}) => {
         const previousAudienceIds: string[] | undefined = data?.before.get('audience_ids');
         const audienceIds: string[] | undefined = data?.after.get('audience_ids');
         if (data === undefined || isDeepStrictEqual(previousAudienceIds, audienceIds)) {
@@ -57,7 +67,7 @@ export function defineSyncSubmissionNotifications(
         const nextGroupIds: string[] = data.after.get('group_ids') ?? [];
         const addedGroupIds = nextGroupIds.filter(groupId => !previousGroupIds.includes(groupId));
         const context =
-            addedGroupIds.length > 0
+            addedGroupIds.length > 0 && (await countRepost(firestore, data.after, id))
                 ? await readSubmissionContext(firestore, params.submission_id, data.after.get('user_id'))
                 : null;
         if (context !== null) {

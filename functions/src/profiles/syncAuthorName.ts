@@ -5,6 +5,7 @@ import {parseDocument} from '../../../src/entities/document';
 import {type Author, getAuthor, profileSchema} from '../../../src/entities/profile';
 import {listAuthorUpdates} from '../accounts/userCollections';
 import {updateQueryResults} from '../common/queryWrites';
+import {countAction} from '../limits/usageCounter';
 
 const TRIGGER_OPTIONS = {document: 'profiles/{user_id}', retry: true, timeoutSeconds: 540} as const;
 
@@ -32,8 +33,9 @@ async function copyAuthor(firestore: Firestore, userId: string): Promise<void> {
 export function defineSyncAuthorName(
     firestore: Firestore,
 ): ReturnType<typeof onDocumentUpdated<typeof TRIGGER_OPTIONS.document>> {
-    return onDocumentUpdated(TRIGGER_OPTIONS, async ({data, params}) => {
+    return onDocumentUpdated(TRIGGER_OPTIONS, async ({data, id, params}) => {
         if (data !== undefined && !isDeepStrictEqual(parseAuthor(data.before), parseAuthor(data.after))) {
+            await countAction(firestore, {userId: params.user_id, usageKind: 'rename', actionId: id});
             await copyAuthor(firestore, params.user_id);
         }
     });

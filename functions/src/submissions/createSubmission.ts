@@ -13,6 +13,7 @@ import {
 } from '../../../src/entities/submission';
 import {readReleasedChallenge} from '../challenges/getChallenge';
 import {type Callable, defineCallable, parseActiveAccount} from '../common/callable';
+import {assertWithinDailyLimit} from '../limits/usageCounter';
 import {type MediaClient} from '../media/MediaClient';
 import {changeListedPhotos} from '../media/photoListing';
 import {getHiddenMarkerReference} from './hiddenMarker';
@@ -44,7 +45,13 @@ async function insertSubmission(
     ]);
     const {challenge_id} = parseOwnCompletedCook(cookSnapshot, userId);
     const audienceFields = getAudienceFields({...content, hidden: submission?.hidden ?? hiddenMarker.exists});
-    assertGroupMember(parseActiveAccount(accountSnapshot), audienceFields.group_ids);
+    const revision = (submission?.revision ?? log.deleted_revision) + 1;
+    const account = parseActiveAccount(accountSnapshot);
+    assertGroupMember(account, audienceFields.group_ids);
+    assertWithinDailyLimit(account, 'submission');
+    if (revision > 1 && audienceFields.group_ids.length > 0) {
+        assertWithinDailyLimit(account, 'repost');
+    }
     assertKeysBelongToCook(getObjectKeys(content.photos), userId, cookId);
     await changeListedPhotos(firestore, transaction, mediaClient, {
         before: submission?.photos ?? [],
@@ -65,7 +72,7 @@ async function insertSubmission(
         created_at: now,
         edited_at: null,
         shared_at: content.visibility === 'private' ? null : now,
-        revision: (submission?.revision ?? log.deleted_revision) + 1,
+        revision,
     };
     transaction.set(reference, fields);
     transaction.delete(hiddenMarker.ref);

@@ -14,6 +14,7 @@ import {
     updateSubmissionRequestSchema,
 } from '../../../src/entities/submission';
 import {type Callable, defineCallable, parseActiveAccount} from '../common/callable';
+import {assertWithinDailyLimit} from '../limits/usageCounter';
 import {type MediaClient} from '../media/MediaClient';
 import {changeListedPhotos} from '../media/photoListing';
 import {assertGroupMember, assertKeysBelongToCook, createPreconditionError} from './preconditions';
@@ -97,8 +98,11 @@ export async function replaceContent(
     assertSharedPhotosUnchanged(getSubmissionBeforeDraft(state, draftId), content);
 
     const {firestore} = reference;
-    const accountSnapshot = await transaction.get(firestore.doc(`accounts/${submission.user_id}`));
-    assertGroupMember(parseActiveAccount(accountSnapshot), contentFields.group_ids);
+    const account = parseActiveAccount(await transaction.get(firestore.doc(`accounts/${submission.user_id}`)));
+    assertGroupMember(account, contentFields.group_ids);
+    if (contentFields.group_ids.some(groupId => !submission.group_ids.includes(groupId))) {
+        assertWithinDailyLimit(account, 'repost');
+    }
     assertKeysBelongToCook(getObjectKeys(content.photos), submission.user_id, submission.id);
     await changeListedPhotos(firestore, transaction, mediaClient, {before: submission.photos, after: content.photos});
 

@@ -1,7 +1,9 @@
 import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {type z} from 'zod';
+import {type UsageKind} from '../../entities/dailyLimit';
 import {getValidationMessage, normalizeText} from '../../entities/text';
+import {useDailyLimitMessage} from '../../hooks/useDailyLimitMessage';
 import {useTextDraft} from '../../hooks/useTextDraft';
 import {IconButton} from '../IconButton';
 import {TextField} from '../TextField';
@@ -19,6 +21,7 @@ interface Props {
     onSend: (body: string) => void;
     bodySchema: z.ZodString;
     lengthLimit: number;
+    usageKind: UsageKind;
 }
 
 /** The counter shows from this fraction of `lengthLimit`. */
@@ -33,10 +36,11 @@ export function MessageComposer({
     onSend,
     bodySchema,
     lengthLimit,
+    usageKind,
 }: Props): ReactElement {
     const [text, setText] = useTextDraft(draftKey);
     const body = normalizeText(text);
-    const validationMessage = getValidationMessage(bodySchema, text);
+    const validationMessage = useDailyLimitMessage(usageKind) ?? getValidationMessage(bodySchema, text);
 
     function sendMessage(): void {
         setText('');

@@ -1,4 +1,5 @@
 import {formatAudience} from '../../entities/audience';
+import {formatReachedLimit, parseReachedLimit} from '../../entities/dailyLimit';
 import {type Draft, type DraftStatus} from '../../entities/draft';
 import {type Group} from '../../entities/group';
 import {type SubmissionErrorDetails} from '../../entities/submission';
@@ -31,16 +32,23 @@ const REFUSAL_MESSAGES: Record<SubmissionErrorDetails['reason'], string> = {
     stale_revision: 'Not saved: there are two versions',
 };
 
-/** False when the server has named a reason, which the same request would meet again. */
+/** False when the server has named a reason that the same request would meet again. A daily limit is not one. */
 export function isRetryable(error: RequestError): boolean {
     return parseErrorDetails(error) === null;
 }
 
+function getFailureText(error: RequestError): string {
+    const reachedLimit = parseReachedLimit(error.details);
+    if (reachedLimit !== null) {
+        return `Not posted. ${formatReachedLimit(reachedLimit, Date.now())}`;
+    }
+    const reason = parseErrorDetails(error)?.reason;
+    return reason === undefined ? "That didn't upload. It's safe on this phone." : REFUSAL_MESSAGES[reason];
+}
+
 export function getStatusLabel({draft, status, error, uploadPercentage}: DraftProgress): StatusLabel {
     if (error) {
-        const reason = parseErrorDetails(error)?.reason;
-        const text = reason === undefined ? "That didn't upload. It's safe on this phone." : REFUSAL_MESSAGES[reason];
-        return {icon: 'triangle-exclamation', text, color: 'primary'};
+        return {icon: 'triangle-exclamation', text: getFailureText(error), color: 'primary'};
     }
     if (status === 'conflict') {
         return {icon: 'clone', text: REFUSAL_MESSAGES.stale_revision, color: 'primary'};

@@ -55,6 +55,7 @@ export function StepNotesSheet({cookId, step, stepIndex, list, onClose}: Props):
                 onSend={addNote}
                 bodySchema={stepNoteBodySchema}
                 lengthLimit={MAX_STEP_NOTE_LENGTH}
+                usageKind="step_note"
             />
         </Sheet>
     );

@@ -5,6 +5,7 @@ import {TextField} from '../../components/TextField';
 import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH} from '../../entities/profile';
 import {getValidationMessage} from '../../entities/text';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {useDailyLimitMessage} from '../../hooks/useDailyLimitMessage';
 import {useProfile} from '../../hooks/useProfile';
 import {useTextDraft} from '../../hooks/useTextDraft';
 
@@ -13,7 +14,7 @@ export function NameScreen(): ReactElement {
     const [profile, updateProfile] = useProfile();
     const [text, setText] = useTextDraft('display_name', profile.display_name);
     const [isSubmitted, setIsSubmitted] = useState(false);
-    const errorMessage = getValidationMessage(displayNameSchema, text);
+    const errorMessage = useDailyLimitMessage('rename') ?? getValidationMessage(displayNameSchema, text);
 
     function clearDraft(): void {
         setText(profile.display_name);

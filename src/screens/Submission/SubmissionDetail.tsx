@@ -53,6 +53,7 @@ export function SubmissionDetail({submission}: Props): ReactElement {
             onSend={addComment}
             bodySchema={commentBodySchema}
             lengthLimit={MAX_COMMENT_LENGTH}
+            usageKind="comment"
         />
     );
     const shareButton = !submission.hidden && (

@@ -9,6 +9,7 @@ import {getDocumentFields} from '../../support/builders';
 import {buildGroupDocuments} from '../../support/groupBuilders';
 import {setUpServerContext} from '../../support/serverContext';
 import {buildBlockedUser, buildComment, buildReaction, buildSubmission} from '../../support/submissionBuilders';
+import {storeUsage} from '../../support/usage';
 import {captureWriteEvent} from '../../support/writeEvent';
 
 const {firestore, createUser, writeDocuments} = setUpServerContext();
@@ -238,6 +239,18 @@ describe('syncSubmissionNotifications', () => {
         await postToGroups(['family', 'bakers']);
 
         await postToGroups(groupIds, fields);
+
+        expect((await readInboxEntries()).map(entry => entry.group_id)).toEqual(expectedIds);
+    });
+
+    test.each([
+        ['a new post', 1, 50, ['family']],
+        ['the 50th repost of a day', 2, 49, ['family']],
+        ['the 51st repost of a day', 2, 50, []],
+    ])('decides by the repost limit whether %s notifies', async (_, revision, repostCount, expectedIds) => {
+        await storeUsage(firestore, 'maya', 'repost', repostCount);
+
+        await postToGroups(['family'], {revision});
 
         expect((await readInboxEntries()).map(entry => entry.group_id)).toEqual(expectedIds);
     });
