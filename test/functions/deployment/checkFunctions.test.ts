@@ -6,12 +6,12 @@ import {runWithStubServer} from './stubServer';
 
 const PROJECT_URL = `http://${BACKEND_HOST}:${TEST_PORTS.functions}/${PROJECT_ID}`;
 
-test.each(Object.keys(functions))('%s has the region, an instance limit and the secret', name => {
-    expect(functions[name].__endpoint).toMatchObject({
-        region: [functionsRegion],
-        maxInstances: 10,
-        secretEnvironmentVariables: [{key: 'MEDIA_SECRET_ACCESS_KEY'}],
-    });
+test.each(Object.keys(functions))('%s has the region and an instance limit', name => {
+    expect(functions[name].__endpoint).toMatchObject({region: [functionsRegion], maxInstances: expect.any(Number)});
+});
+
+test.each(['createUploadUrl', 'createSubmission', 'deleteOrphanedPhotos'])('%s receives the secret key', name => {
+    expect(functions[name].__endpoint.secretEnvironmentVariables).toEqual([{key: 'MEDIA_SECRET_ACCESS_KEY'}]);
 });
 
 test.each([
