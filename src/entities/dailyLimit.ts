@@ -43,7 +43,9 @@ const LIMIT_DESCRIPTIONS: Record<UsageKind, string> = {
 
 export function getReachedLimit(account: Account | null, usageKind: UsageKind, nowMs: number): ReachedLimit | null {
     const limitedUntilMs = account?.limited_until?.[usageKind] ?? 0;
-    return nowMs < limitedUntilMs ? {reason: 'daily_limit', usage_kind: usageKind, limited_until: limitedUntilMs} : null;
+    return nowMs < limitedUntilMs
+        ? {reason: 'daily_limit', usage_kind: usageKind, limited_until: limitedUntilMs}
+        : null;
 }
 
 /** Returns null when `errorDetails` are those of another error. */

@@ -22,7 +22,11 @@ export function defineCreateUploadUrl(firestore: Firestore, mediaClient: MediaCl
     return defineCallable(firestore, createUploadUrlRequestSchema, async (caller, {object_key, content_length}) => {
         const {cook_id} = await requireWritableKey(firestore, caller.id, object_key);
         parseOwnCompletedCook(await firestore.doc(`cooks/${cook_id}`).get(), caller.id);
-        const exceededLimit = await countAction(firestore, {userId: caller.id, usageKind: 'upload', actionId: object_key});
+        const exceededLimit = await countAction(firestore, {
+            userId: caller.id,
+            usageKind: 'upload',
+            actionId: object_key,
+        });
         if (exceededLimit !== null) {
             throw createLimitError(caller.id, exceededLimit);
         }

@@ -17,7 +17,9 @@ const phone = createDraftClient('draft-1');
 const accountReference = firestore.doc('accounts/user-1');
 
 function countComments(actionIds) {
-    return Promise.all(actionIds.map(actionId => countAction(firestore, {userId: 'user-1', usageKind: 'comment', actionId})));
+    return Promise.all(
+        actionIds.map(actionId => countAction(firestore, {userId: 'user-1', usageKind: 'comment', actionId})),
+    );
 }
 
 function storeRemainingCount(usageKind, remainingCount) {
