@@ -15,8 +15,6 @@ export interface BackendOptions {
     /** The Firebase configuration that declares the emulators' `ports`. */
     configFileName: string;
     ports: BackendPorts;
-    /** The port at which a debugger attaches to the functions. */
-    inspectorPort: number;
     /** Receives the logs and the data. */
     directory: string;
     /** Deletes the data of the previous run. */
@@ -29,7 +27,6 @@ export interface BackendOptions {
 export const TEST_BACKEND_OPTIONS: BackendOptions = {
     configFileName: 'firebase.test.json',
     ports: TEST_PORTS,
-    inspectorPort: 19229,
     directory: join(LOCAL_DIRECTORY, 'test'),
     shouldReset: true,
     shouldExportOnExit: false,
@@ -45,7 +42,7 @@ export function getBackendPaths(directory: string): Record<'logPath' | 'dataDire
 }
 
 async function startEmulators(launcher: Launcher, options: BackendOptions): Promise<void> {
-    const {configFileName, ports, inspectorPort, directory, shouldExportOnExit, hasFunctions = true} = options;
+    const {configFileName, ports, directory, shouldExportOnExit, hasFunctions = true} = options;
     const {logPath, exportDirectory} = getBackendPaths(directory);
     // The CLI finds the emulators to export through a file in TMPDIR that is named after the project alone.
     const temporaryDirectory = await mkdtemp(join(tmpdir(), 'sauteday-'));
@@ -58,8 +55,6 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
             `--config=${join(PROJECT_DIRECTORY, configFileName)}`,
             `--project=${PROJECT_ID}`,
             hasFunctions ? '--only=auth,firestore,functions' : '--only=auth,firestore',
-            // Runs all functions in one process, one call at a time. Otherwise each has its own process of 120 MB.
-            `--inspect-functions=${inspectorPort}`,
             ...(shouldExportOnExit ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
         ],
         workingDirectory: directory,
@@ -67,6 +62,8 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
             ...getMediaEnvironment(ports.media),
             APP_DOWNLOAD_URL,
             FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+            // The emulator starts another process for each concurrent call of a function, and keeps them all.
+            FUNCTIONS_EMULATOR_PARALLEL: '1',
             METADATA_SERVER_DETECTION: 'none',
             NO_UPDATE_NOTIFIER: '1',
             TMPDIR: temporaryDirectory,
@@ -82,9 +79,9 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
 
 /** Builds the functions, then runs the emulators and the media fake until `launcher` ends. */
 export async function startBackend(launcher: Launcher, options: BackendOptions): Promise<void> {
-    const {ports, inspectorPort, directory, shouldReset} = options;
+    const {ports, directory, shouldReset} = options;
     assertEmulatorsInstalled();
-    await assertPortsFree({...ports, inspector: inspectorPort});
+    await assertPortsFree({...ports});
     execFileSync('npm', ['run', '--silent', 'build', '--workspace=functions'], {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
     writeLocalSecret(join(PROJECT_DIRECTORY, 'functions', '.secret.local'));
 

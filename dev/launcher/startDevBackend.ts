@@ -29,7 +29,6 @@ export async function startDevBackend(launcher: Launcher, {reset, empty}: DataOp
     await startBackend(launcher, {
         configFileName: 'firebase.json',
         ports: DEV_PORTS,
-        inspectorPort: 9230,
         directory: DEV_DIRECTORY,
         shouldReset,
         shouldExportOnExit: true,
