@@ -21,7 +21,7 @@ import {subscribeToCondition} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
 import {startPresencePublisher} from '../store/presence/presencePublisher';
 import {startQueryRetry} from '../store/queries/queryRetry';
-import {startReactionExpiry} from '../store/reactions/reactionExpiry';
+import {startCountRefresh} from '../store/submissions/countRefresh';
 import {startTimerAlarm} from '../store/timers/timerAlarm';
 import {startTimerEndDetection} from '../store/timers/timerMonitor';
 import {type AppStore, type SessionContext, type SessionEffect} from '../store/types';
@@ -55,7 +55,7 @@ const FEATURE_EFFECTS: SessionEffect[] = [
     startPresencePublisher,
     startModerationSync,
     startFeedCacheSync,
-    startReactionExpiry,
+    startCountRefresh,
     startNotificationPrefsSync,
     startInboxSync,
     startReminderSync,

@@ -1,6 +1,8 @@
 import {makeStyles} from '@rneui/themed';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {Image, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {getRetryDelayMs} from '../entities/retry';
+import {useIsScreenVisible} from '../hooks/useIsScreenVisible';
 import {useAppSelector} from '../hooks/useStore';
 import {selectIsOnline} from '../store/connection/connectionSlice';
 import {Icon} from './Icon';
@@ -17,12 +19,28 @@ interface Props {
     style: StyleProp<ViewStyle>;
 }
 
-const MAX_RETRY_COUNT = 2;
+interface RetryTimerProps {
+    failureCount: number;
+    onElapsed: (failureCount: number) => void;
+}
 
-/** A picture over a tinted placeholder of the same size. One that fails is retried, and again after a reconnect. */
+/** Runs while the screen is visible and online. As a component, it spares the loaded pictures those renders. */
+function RetryTimer({failureCount, onElapsed}: RetryTimerProps): null {
+    const isOnline = useAppSelector(selectIsOnline);
+    const isVisible = useIsScreenVisible();
+    useEffect(() => {
+        if (isOnline && isVisible) {
+            const timeoutId = setTimeout(() => onElapsed(failureCount), getRetryDelayMs(failureCount));
+            return () => clearTimeout(timeoutId);
+        }
+    }, [isOnline, isVisible, failureCount, onElapsed]);
+    return null;
+}
+
+/** A picture over a tinted placeholder of the same size. One that fails is loaded again, with backoff. */
 export function Picture({url, previewUrl, accessibilityLabel, resizeMode, style}: Props): ReactElement {
     const styles = useStyles();
-    const isOnline = useAppSelector(selectIsOnline);
+    const [failureCount, setFailureCount] = useState(0);
     const [retryCount, setRetryCount] = useState(0);
     const hasLabel = accessibilityLabel !== undefined;
 
@@ -40,13 +58,12 @@ export function Picture({url, previewUrl, accessibilityLabel, resizeMode, style}
                     style={StyleSheet.absoluteFill}
                 />
             )}
-            {url !== undefined && (
+            {failureCount > retryCount && <RetryTimer failureCount={failureCount} onElapsed={setRetryCount} />}
+            {url !== undefined && failureCount === retryCount && (
                 <Image
-                    // A new key loads the picture again.
-                    key={retryCount === 0 ? 'first' : `${retryCount}/${isOnline}`}
                     source={{uri: url, cache: 'force-cache'}}
                     resizeMode={resizeMode}
-                    onError={() => setRetryCount(Math.min(retryCount + 1, MAX_RETRY_COUNT))}
+                    onError={() => setFailureCount(failureCount + 1)}
                     style={StyleSheet.absoluteFill}
                 />
             )}

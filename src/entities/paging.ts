@@ -10,6 +10,8 @@ export interface Page<Item> {
     items: Item[];
     /** Null when the page ends the list. */
     next_cursor: Cursor | null;
+    /** Set when the page comes from a persisted slice, and may therefore be days old. */
+    is_stored?: true;
 }
 
 /** An item of a list that is sorted newest first. */
@@ -32,12 +34,21 @@ export function buildPage<Item extends DatedItem>(items: Item[], pageSize: numbe
     };
 }
 
+export function buildStoredPage<Item extends DatedItem>(items: Item[], pageSize: number): Page<Item> {
+    return {...buildPage(items, pageSize), is_stored: true};
+}
+
 function getCursorPosition({id, sort_value}: Cursor): DatedItem {
     return {id, created_at: Number(sort_value)};
 }
 
 function isAfterCursor(item: DatedItem, cursor: Cursor | null): boolean {
     return cursor !== null && compareDatedItems(item, getCursorPosition(cursor)) > 0;
+}
+
+/** True when `item` is within the range that `firstPage` covers, and `firstPage` does not list it. */
+export function isMissingFromPage(item: DatedItem, firstPage: Page<DatedItem>): boolean {
+    return !isAfterCursor(item, firstPage.next_cursor) && !firstPage.items.some(({id}) => id === item.id);
 }
 
 /** Builds one page from the `pages` of several queries that start at the same cursor. */
@@ -53,15 +64,25 @@ export function combinePages<Item extends DatedItem>(pages: Page<Item>[], pageSi
 
 /** Extends `page` by the items of `laterPage` that are beyond its end. `laterPage` starts at or before that end. */
 export function appendPage<Item extends DatedItem>(page: Page<Item>, laterPage: Page<Item>): Page<Item> {
-    if (page.next_cursor === null) {
+    const laterCursor = laterPage.next_cursor;
+    if (
+        page.next_cursor === null ||
+        (laterCursor && !isAfterCursor(getCursorPosition(laterCursor), page.next_cursor))
+    ) {
         return page;
     }
     const listedIds = new Set(page.items.map(item => item.id));
     const laterItems = laterPage.items.filter(item => isAfterCursor(item, page.next_cursor) && !listedIds.has(item.id));
-    return {items: [...page.items, ...laterItems], next_cursor: laterPage.next_cursor};
+    return {items: [...page.items, ...laterItems], next_cursor: laterCursor};
 }
 
-/** True when `newestPage` ends before the first item of `olderPage`, so that items can be missing between them. */
-export function isGapPossible(newestPage: Page<DatedItem>, olderPage: Page<DatedItem>): boolean {
-    return olderPage.items.every(item => isAfterCursor(item, newestPage.next_cursor));
+/**
+ * True when the loaded `olderPage` can continue `newestPage`. It cannot when it is a stored page, or when `newestPage`
+ * ends before its first item, because items can then be missing between the two.
+ */
+export function canAppendPage(newestPage: Page<DatedItem>, olderPage: Page<DatedItem>): boolean {
+    const {next_cursor} = newestPage;
+    return (
+        next_cursor !== null && !olderPage.is_stored && olderPage.items.some(item => !isAfterCursor(item, next_cursor))
+    );
 }

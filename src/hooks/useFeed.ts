@@ -1,87 +1,96 @@
-import {useEffect, useMemo, useState} from 'react';
-import {type FeedFilter} from '../entities/feed';
-import {type FeedQuery} from '../services/submissionQueries';
-import {selectIsOnline} from '../store/connection/connectionSlice';
-import {createFeedSelector, type VisibleFeed} from '../store/feed/feedSelectors';
-import {pendingPageMerged} from '../store/feed/feedsSlice';
-import {loadNextFeedPage, refreshFeed, subscribeToFeed} from '../store/feed/feedThunks';
+import {skipToken} from '@reduxjs/toolkit/query/react';
+import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
+import {type FeedFilter, getStoredFeedKey, SUBMISSION_PAGE_SIZE} from '../entities/feed';
+import {buildStoredPage, type DatedItem, isMissingFromPage, type Page} from '../entities/paging';
+import {type Submission} from '../entities/submission';
+import {getNewestSubmissions, getOlderSubmissions} from '../store/feed/feedApi';
+import {feedViewed, selectStoredFeedItems} from '../store/feed/feedCacheSlice';
+import {ownReactionsExpired} from '../store/reactions/reactionsSlice';
+import {selectFeedLookup} from '../store/submissions/submissionSelectors';
 import {selectReader} from '../store/user/userSlice';
-import {type NextPage} from './usePagedQuery';
+import {useLiveList} from './useLiveList';
+import {useLiveQuery} from './useLiveQuery';
+import {type ListQuery} from './usePagedQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
-import {type Subscribe, useSubscription} from './useSubscription';
+import {useSubmissionRefresh, type ViewabilityHandler} from './useSubmissionRefresh';
 
 export interface FeedView {
-    /** Undefined until the first page has reached the phone. */
-    feed: VisibleFeed | undefined;
-    hasFailed: boolean;
-    retry: () => void;
-    /** Never rejects. */
-    refresh: () => Promise<void>;
-    showNewPosts: () => void;
-    nextPage: NextPage | null;
+    query: ListQuery<Submission>;
+    /** The number of submissions that have arrived above the listed ones, and wait for `showNewSubmissions`. */
+    newSubmissionCount: number;
+    showNewSubmissions: () => void;
+    /** For the list, so that the submissions in view stay current. */
+    onViewableItemsChanged: ViewabilityHandler;
+}
+
+/** Stores the top of a feed for offline use. `submissions` is undefined while it may be out of date. */
+function useFeedStorage(feedKey: string | null, submissions: Submission[] | undefined): void {
+    const dispatch = useAppDispatch();
+    useEffect(() => {
+        if (feedKey !== null && submissions !== undefined) {
+            const items = submissions.slice(0, SUBMISSION_PAGE_SIZE).map(({id, created_at}) => ({id, created_at}));
+            dispatch(feedViewed({key: feedKey, items}));
+        }
+    }, [dispatch, feedKey, submissions]);
 }
 
 /**
- * Loads a feed while its screen is visible. The first snapshot is listed at once if `isAtTop()` is true. Any other post
- * that arrives waits in `feed.newEntries` for `showNewPosts`, so that nothing moves while it is being read.
+ * Lists the submissions that match the filter and that the user may see, newest first.
+ *
+ * With `isAtTop`, new ones wait for `showNewSubmissions`, so that nothing moves while it is being read. While the list
+ * is at its top, a listener's first snapshot and the user's own submission are listed at once.
  */
-export function useFeed({tag, groupId, authorId}: FeedFilter, isAtTop: () => boolean): FeedView {
+export function useFeed({tag, groupId, authorId, challengeId}: FeedFilter, isAtTop?: () => boolean): FeedView {
     const dispatch = useAppDispatch();
     const reader = useAppSelector(selectReader);
-    const isOnline = useAppSelector(selectIsOnline);
-    const filter = useMemo(() => ({tag, groupId, authorId}), [tag, groupId, authorId]);
-    const feed = useAppSelector(useMemo(() => createFeedSelector(filter), [filter]));
-    const [nextPageStatus, setNextPageStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
+    const listSubmissions = useAppSelector(selectFeedLookup);
+    const filter = useMemo(() => ({tag, groupId, authorId, challengeId}), [tag, groupId, authorId, challengeId]);
+    const feedKey = getStoredFeedKey(filter);
+    const storedItems = useAppSelector(state => selectStoredFeedItems(state, feedKey));
+    const storedPage = useMemo(() => storedItems && buildStoredPage(storedItems, SUBMISSION_PAGE_SIZE), [storedItems]);
+    const feedQuery = reader === null ? skipToken : {...filter, reader};
+    const newestQuery = useLiveQuery(getNewestSubmissions, feedQuery, storedPage);
+    const {currentData: newestPage, isLive} = newestQuery;
 
-    const subscribe = useMemo<Subscribe<void> | null>(() => {
-        if (reader === null || !isOnline) {
-            return null;
+    // The list starts from `listedPage`, which follows `newestPage` until that has new submissions.
+    const [previousPage, setListedPage] = useState<Page<DatedItem>>();
+    const newItems = newestPage?.items.filter(item => isAtTop && previousPage && isMissingFromPage(item, previousPage));
+    const newSubmissions = listSubmissions(newItems ?? [], filter);
+    const listedPage = newSubmissions.length === 0 ? newestPage : previousPage;
+    if (listedPage !== previousPage) {
+        setListedPage(listedPage);
+    }
+    const listQuery = useLiveList({...newestQuery, currentData: listedPage}, getOlderSubmissions, feedQuery);
+    const submissions = useMemo(() => {
+        const items = listQuery.currentData?.filter(item => !newestPage || !isMissingFromPage(item, newestPage));
+        return items && listSubmissions(items, filter);
+    }, [listQuery.currentData, newestPage, listSubmissions, filter]);
+
+    const isNewExpected = newSubmissions.some(({user_id}) => user_id === reader?.id || submissions?.length === 0);
+    useLayoutEffect(() => {
+        if ((isLive || isNewExpected) && isAtTop?.()) {
+            setListedPage(undefined);
         }
-        return ({onError}) => {
-            let isFirstSnapshot = true;
-            function onData(): void {
-                if (isFirstSnapshot && isAtTop()) {
-                    dispatch(pendingPageMerged(filter));
-                }
-                isFirstSnapshot = false;
-            }
-            return dispatch(subscribeToFeed({...filter, reader}, {onData, onError}));
-        };
-    }, [dispatch, filter, reader, isOnline, isAtTop]);
-    const {error, retry} = useSubscription(subscribe);
+    }, [isLive, isNewExpected, isAtTop]);
 
-    // An empty list has nothing to move. The user expects their own post to appear, and on a profile, its author's.
-    const isMergeExpected = feed?.newEntries.some(
-        post => feed.entries.length === 0 || post.user_id === (authorId ?? reader?.id),
-    );
-    useEffect(() => {
-        if (isMergeExpected && isAtTop()) {
-            dispatch(pendingPageMerged(filter));
-        }
-    }, [dispatch, filter, isMergeExpected, isAtTop]);
+    const isLoadingFirstItems = submissions?.length === 0 && listQuery.nextPage !== null;
+    useFeedStorage(feedKey, isLive && !isLoadingFirstItems ? submissions : undefined);
 
-    function loadNextPage(feedQuery: FeedQuery): void {
-        setNextPageStatus('loading');
-        dispatch(loadNextFeedPage(feedQuery)).then(
-            () => setNextPageStatus('idle'),
-            () => setNextPageStatus('failed'),
-        );
+    function isInLivePage(submissionId: string): boolean {
+        // The newest page of a tag is fetched once when its screen returns, and then has no listener.
+        const isPageListening = tag === undefined || !isLive;
+        return isPageListening && newestPage !== undefined && newestPage.items.some(({id}) => id === submissionId);
+    }
+
+    function refreshFeed(): Promise<unknown> {
+        dispatch(ownReactionsExpired());
+        return listQuery.refetch();
     }
 
     return {
-        feed,
-        hasFailed: error !== undefined,
-        retry,
-        async refresh() {
-            retry();
-            if (reader !== null) {
-                await Promise.allSettled([dispatch(refreshFeed({...filter, reader}))]);
-            }
-        },
-        showNewPosts: () => dispatch(pendingPageMerged(filter)),
-        nextPage:
-            feed?.hasMore && reader !== null
-                ? {status: nextPageStatus, fetchPage: () => loadNextPage({...filter, reader})}
-                : null,
+        query: {...listQuery, currentData: submissions, refetch: refreshFeed},
+        newSubmissionCount: newSubmissions.length,
+        showNewSubmissions: () => setListedPage(undefined),
+        onViewableItemsChanged: useSubmissionRefresh(isInLivePage),
     };
 }

@@ -1,6 +1,6 @@
 import {type SkipToken, skipToken} from '@reduxjs/toolkit/query/react';
 import {useMemo, useState} from 'react';
-import {appendPage, type Cursor, type DatedItem, isGapPossible, type Page} from '../entities/paging';
+import {appendPage, canAppendPage, type Cursor, type DatedItem, type Page} from '../entities/paging';
 import {type LiveQuery} from './useLiveQuery';
 import {type ListQuery, type NextPage, type PagedEndpoint, usePagedQuery} from './usePagedQuery';
 
@@ -29,7 +29,7 @@ function updateState<Item extends DatedItem>(
     if (newestPage === undefined || newestPage === state.newestPage) {
         return state;
     }
-    if (state.topPage === undefined || newestPage.next_cursor === null || isGapPossible(newestPage, state.topPage)) {
+    if (state.topPage === undefined || !canAppendPage(newestPage, state.topPage)) {
         return createState(argumentJson, newestPage);
     }
     return {...state, newestPage, topPage: appendPage(newestPage, state.topPage)};

@@ -1,11 +1,12 @@
 import {type SkipToken, type TypedUseQuery} from '@reduxjs/toolkit/query/react';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {type RequestError} from '../services/errors';
 import {type ServiceQuery} from '../store/api';
+import {selectIsOnline} from '../store/connection/connectionSlice';
 import {type LiveResult} from '../store/queries/liveQuery';
 import {requestHidden, requestShown} from '../store/queries/visibleRequestsSlice';
 import {useIsScreenVisible} from './useIsScreenVisible';
-import {useAppDispatch} from './useStore';
+import {useAppDispatch, useAppSelector} from './useStore';
 
 /** An endpoint that `defineLiveQuery` has defined. */
 interface LiveEndpoint<Data, Argument> {
@@ -21,7 +22,7 @@ export interface LiveQuery<Data> {
     error: RequestError | undefined;
     /** True while a listener keeps `currentData` current. */
     isLive: boolean;
-    /** Restarts the listener. */
+    /** Restarts the listener. Resolves at its first snapshot, or as soon as none can arrive. */
     refetch: () => Promise<unknown>;
 }
 
@@ -37,6 +38,9 @@ export function useLiveQuery<Data, Argument>(
     const dispatch = useAppDispatch();
     const isVisible = useIsScreenVisible();
     const {currentData: result, isUninitialized, requestId, refetch} = endpoint.useQuery(argument);
+    const isOnline = useAppSelector(selectIsOnline);
+    const isAwaitingSnapshot = isVisible && isOnline && result?.isLive === false && result.error === undefined;
+    const [pendingRefetch, setPendingRefetch] = useState<{resolve: () => void}>();
 
     useEffect(() => {
         if (isVisible && requestId !== undefined) {
@@ -47,10 +51,23 @@ export function useLiveQuery<Data, Argument>(
         }
     }, [dispatch, isVisible, requestId]);
 
+    useEffect(() => {
+        if (!isAwaitingSnapshot) {
+            pendingRefetch?.resolve();
+        }
+    }, [isAwaitingSnapshot, pendingRefetch]);
+
+    async function restartListener(): Promise<void> {
+        if (!isUninitialized) {
+            await refetch();
+            await new Promise<void>(resolve => setPendingRefetch({resolve}));
+        }
+    }
+
     return {
         currentData: result?.data === undefined ? storedData : result.data,
         error: result?.error,
         isLive: result?.isLive ?? false,
-        refetch: async () => (isUninitialized ? undefined : refetch()),
+        refetch: restartListener,
     };
 }

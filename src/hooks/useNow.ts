@@ -3,10 +3,10 @@ import {SECOND_MS} from '../entities/time';
 import {useIsScreenVisible} from './useIsScreenVisible';
 
 /**
- * Returns the current time. While the screen is visible, the caller renders again at each whole second before and
+ * Returns the current time. While the screen is visible, the caller renders again at each `intervalMs` before and
  * after `anchorMs`, so a countdown neither drifts nor skips a digit. Null stops the ticks.
  */
-export function useNow(anchorMs: number | null): number {
+export function useNow(anchorMs: number | null, intervalMs: number = SECOND_MS): number {
     const isVisible = useIsScreenVisible();
     const [, forceRender] = useReducer((tickCount: number) => tickCount + 1, 0);
 
@@ -14,11 +14,11 @@ export function useNow(anchorMs: number | null): number {
         if (anchorMs === null || !isVisible) {
             return;
         }
-        const phaseMs = anchorMs % SECOND_MS;
+        const phaseMs = anchorMs % intervalMs;
         let timeoutId: ReturnType<typeof setTimeout>;
 
         function scheduleTick(): void {
-            const delayMs = SECOND_MS - ((Date.now() - phaseMs) % SECOND_MS);
+            const delayMs = intervalMs - ((Date.now() - phaseMs) % intervalMs);
             timeoutId = setTimeout(() => {
                 forceRender();
                 scheduleTick();
@@ -27,7 +27,7 @@ export function useNow(anchorMs: number | null): number {
 
         scheduleTick();
         return () => clearTimeout(timeoutId);
-    }, [anchorMs, isVisible]);
+    }, [anchorMs, intervalMs, isVisible]);
 
     return Date.now();
 }

@@ -3,9 +3,12 @@ import {FirebaseError} from 'firebase/app';
 /** A request that got no usable reply. The server may still have carried it out. */
 export class NetworkError extends Error {}
 
+/** A document that does not match its schema. */
+export class InvalidDocumentError extends Error {}
+
 /** A failed request in a form that the store can hold. */
 export interface RequestError {
-    /** A gRPC status name such as `permission-denied`, `network`, or `unexpected`. */
+    /** A gRPC status name such as `permission-denied`, `network`, `invalid-document`, or `unexpected`. */
     code: string;
     /** True when the same request may succeed later. */
     isTransient: boolean;
@@ -24,6 +27,9 @@ export function toRequestError(error: unknown): RequestError {
     }
     if (error instanceof NetworkError) {
         return {code: 'network', isTransient: true, details: null};
+    }
+    if (error instanceof InvalidDocumentError) {
+        return {code: 'invalid-document', isTransient: false, details: null};
     }
     console.error('A request failed with an unexpected error', error);
     return {code: 'unexpected', isTransient: false, details: null};

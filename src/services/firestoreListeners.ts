@@ -11,7 +11,7 @@ import {type z} from 'zod';
 import {parseValidDocuments} from '../entities/document';
 import {getRetryDelayMs} from '../entities/retry';
 import {type Unsubscribe} from '../platform/subscription';
-import {type RequestError, toRequestError} from './errors';
+import {InvalidDocumentError, type RequestError, toRequestError} from './errors';
 import {restartConnection} from './firestoreRequests';
 
 export interface Observer<Data> {
@@ -23,8 +23,6 @@ export interface Observer<Data> {
 
 /** Without metadata changes, Firestore omits the server's snapshot when it equals the cached one. */
 const LISTEN_OPTIONS = {includeMetadataChanges: true};
-
-const INVALID_DOCUMENT_ERROR: RequestError = {code: 'unexpected', isTransient: false, details: null};
 
 function logListenerError(error: RequestError): void {
     console.warn(`A listener failed with code ${error.code}`);
@@ -109,7 +107,7 @@ export function watchDocument<Entity>(
         function handleSnapshot(snapshot: DocumentSnapshot): void {
             const [entity] = snapshot.exists() ? parseSnapshots(schema, [snapshot]) : [null];
             if (entity === undefined) {
-                onError(INVALID_DOCUMENT_ERROR);
+                onError(toRequestError(new InvalidDocumentError(reference.path)));
             } else {
                 onData(entity);
             }

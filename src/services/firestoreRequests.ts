@@ -10,8 +10,8 @@ import {
     type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import {type z} from 'zod';
-import {parseDocument, parseValidDocuments} from '../entities/document';
-import {NetworkError, toRequestError} from './errors';
+import {parseValidDocuments} from '../entities/document';
+import {InvalidDocumentError, NetworkError, toRequestError} from './errors';
 import {applyTimeout} from './timeout';
 
 const restartCounts = new WeakMap<Firestore, number>();
@@ -55,7 +55,11 @@ export async function fetchDocument<Entity>(
 ): Promise<Entity | null> {
     const request = sendRead(reference.firestore, () => getDocFromServer(reference));
     const snapshot = await awaitRequest(reference.firestore, request);
-    return snapshot.exists() ? parseDocument(schema, snapshot) : null;
+    const [entity] = snapshot.exists() ? parseValidDocuments(schema, [snapshot]) : [null];
+    if (entity === undefined) {
+        throw new InvalidDocumentError(reference.path);
+    }
+    return entity;
 }
 
 /** Reads from the server. Offline, `getDocs` would resolve with an empty result from the cache. */

@@ -1,70 +1,52 @@
-import {
-    collection,
-    documentId,
-    limit,
-    orderBy,
-    type Query,
-    query,
-    startAfter,
-    Timestamp,
-    where,
-} from 'firebase/firestore';
-import {type CompletedCook, cookSchema, isCompletedCook} from '../entities/cook';
-import {type HistoryEntry} from '../entities/history';
+import {collection, doc, limit, orderBy, query, where} from 'firebase/firestore';
+import {type CompletedCook, type Cook, cookSchema, isCompletedCook} from '../entities/cook';
+import {compareCompletedCooks} from '../entities/history';
+import {type Cursor, type Page} from '../entities/paging';
 import {type Submission, submissionSchema} from '../entities/submission';
 import {type FirebaseClient} from './firebase';
-import {fetchCount, fetchDocuments} from './firestoreRequests';
-import {fetchSubmission} from './submissionQueries';
+import {fetchPage, type ListSource} from './firestorePages';
+import {fetchCount, fetchDocument, fetchDocuments} from './firestoreRequests';
 
-export const HISTORY_PAGE_SIZE = 20;
+const HISTORY_PAGE_SIZE = 20;
 
-/** More than one submission is read, because a private entry can have no reflection. */
+/** More than one is read, because a private entry can have no reflection, and an older cook can be posted later. */
 const REFLECTION_SEARCH_LIMIT = 5;
 
-function buildCompletedCooksQuery({firestore}: FirebaseClient, userId: string): Query {
-    return query(
-        collection(firestore, 'cooks'),
-        where('user_id', '==', userId),
-        where('status', '==', 'completed'),
-        orderBy('completed_at', 'desc'),
-        orderBy(documentId(), 'desc'),
-    );
+function buildCookList({firestore}: FirebaseClient, userId: string): ListSource<Cook> {
+    return {
+        documents: query(
+            collection(firestore, 'cooks'),
+            where('user_id', '==', userId),
+            where('status', '==', 'completed'),
+        ),
+        schema: cookSchema,
+        sortField: 'completed_at',
+        sortDirection: 'desc',
+        pageSize: HISTORY_PAGE_SIZE,
+    };
 }
 
 export function fetchCompletedCookCount(firebase: FirebaseClient, userId: string): Promise<number> {
-    return fetchCount(buildCompletedCooksQuery(firebase, userId));
+    return fetchCount(buildCookList(firebase, userId).documents);
 }
 
 /** Fetches the `pageSize` cooks that follow `cursor`, newest first. A null `cursor` starts at the newest. */
 export async function fetchCompletedCooks(
     firebase: FirebaseClient,
     userId: string,
-    cursor: CompletedCook | null,
-    pageSize: number,
-): Promise<CompletedCook[]> {
-    const pageQuery = query(
-        buildCompletedCooksQuery(firebase, userId),
-        ...(cursor === null ? [] : [startAfter(Timestamp.fromMillis(cursor.completed_at), cursor.id)]),
-        limit(pageSize),
-    );
-    return (await fetchDocuments(pageQuery, cookSchema)).filter(isCompletedCook);
+    cursor: Cursor | null,
+    pageSize: number = HISTORY_PAGE_SIZE,
+): Promise<Page<CompletedCook>> {
+    const page = await fetchPage({...buildCookList(firebase, userId), pageSize}, cursor);
+    return {...page, items: page.items.filter(isCompletedCook)};
 }
 
-export async function fetchHistoryPage(
-    firebase: FirebaseClient,
-    userId: string,
-    cursor: CompletedCook | null,
-): Promise<HistoryEntry[]> {
-    const cooks = await fetchCompletedCooks(firebase, userId, cursor, HISTORY_PAGE_SIZE);
-    return Promise.all(cooks.map(async cook => ({cook, submission: await fetchSubmission(firebase, cook.id)})));
-}
-
-/** Resolves to the user's latest post or private entry on the challenge that has a reflection, or to null. */
-export async function fetchLastReflection(
+/** Fetches the user's latest submissions on the challenge, shared or private. */
+export function fetchOwnSubmissions(
     {firestore}: FirebaseClient,
     userId: string,
     challengeId: string,
-): Promise<Submission | null> {
+): Promise<Submission[]> {
     const submissionsQuery = query(
         collection(firestore, 'submissions'),
         where('user_id', '==', userId),
@@ -72,6 +54,24 @@ export async function fetchLastReflection(
         orderBy('created_at', 'desc'),
         limit(REFLECTION_SEARCH_LIMIT),
     );
-    const submissions = await fetchDocuments(submissionsQuery, submissionSchema);
-    return submissions.find(({reflection}) => reflection !== '') ?? null;
+    return fetchDocuments(submissionsQuery, submissionSchema);
+}
+
+/** Resolves to whichever of `cookIds` was completed last. One that is among `knownCooks` is not fetched. */
+export async function fetchLatestCook(
+    {firestore}: FirebaseClient,
+    cookIds: string[],
+    knownCooks: CompletedCook[],
+): Promise<CompletedCook | undefined> {
+    const cooks = await Promise.all(
+        cookIds.map(
+            cookId =>
+                knownCooks.find(({id}) => id === cookId) ??
+                fetchDocument(doc(firestore, `cooks/${cookId}`), cookSchema),
+        ),
+    );
+    return cooks
+        .filter(cook => cook !== null)
+        .filter(isCompletedCook)
+        .sort(compareCompletedCooks)[0];
 }

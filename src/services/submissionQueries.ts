@@ -1,27 +1,14 @@
-import {
-    and,
-    collection,
-    doc,
-    documentId,
-    endAt,
-    limit,
-    or,
-    orderBy,
-    type Query,
-    query,
-    type QueryFilterConstraint,
-    startAfter,
-    Timestamp,
-    where,
-} from 'firebase/firestore';
+import {and, collection, doc, endAt, or, query, type QueryFilterConstraint, where} from 'firebase/firestore';
 import {getReaderAudienceIds, type Reader} from '../entities/audience';
-import {buildPage, type FeedEntry, type FeedFilter, type FeedPage, SUBMISSION_PAGE_SIZE} from '../entities/feed';
+import {type FeedFilter, SUBMISSION_PAGE_SIZE} from '../entities/feed';
+import {combinePages, type Cursor, type Page} from '../entities/paging';
 import {type Submission, submissionSchema, TAG_FIELD_NAMES} from '../entities/submission';
 import {type Unsubscribe} from '../platform/subscription';
-import {toRequestError} from './errors';
+import {type RequestError, toRequestError} from './errors';
 import {type FirebaseClient} from './firebase';
-import {type Observer, watchDocument, watchDocuments} from './firestoreListeners';
-import {fetchDocument, fetchDocuments} from './firestoreRequests';
+import {type Observer, watchDocument, watchRequest} from './firestoreListeners';
+import {buildPageQuery, getCursorValues, type ListSource, parsePage, watchFirstPage} from './firestorePages';
+import {fetchDocument, fetchSnapshots} from './firestoreRequests';
 
 /** Firestore expands a query to at most 30 disjunctions, and a tag filter has one for each tag field and audience. */
 const MAX_AUDIENCE_COUNT_WITH_TAG = 5;
@@ -46,88 +33,81 @@ function buildTagFilters(audienceIds: string[], tag: string): QueryFilterConstra
     return filters;
 }
 
-/** Authors get their own private and hidden posts too. */
-function buildUntaggedFilter({reader, groupId, authorId}: FeedQuery): QueryFilterConstraint {
+/** Authors get their own private and hidden submissions too. */
+function buildUntaggedFilter({reader, groupId, authorId, challengeId}: FeedQuery): QueryFilterConstraint {
     const audienceFilter = buildAudienceFilter(
         groupId === undefined ? getReaderAudienceIds(reader.group_ids) : [groupId],
     );
-    if (authorId === undefined) {
-        return audienceFilter;
+    if (authorId !== undefined) {
+        const authorFilter = where('user_id', '==', authorId);
+        return authorId === reader.id ? authorFilter : and(authorFilter, audienceFilter);
     }
-    const authorFilter = where('user_id', '==', authorId);
-    return authorId === reader.id ? authorFilter : and(authorFilter, audienceFilter);
+    return challengeId === undefined ? audienceFilter : and(where('challenge_id', '==', challengeId), audienceFilter);
 }
 
-function buildPageQuery({firestore}: FirebaseClient, filter: QueryFilterConstraint, cursor: FeedEntry | null): Query {
-    return query(
-        collection(firestore, 'submissions'),
-        and(filter),
-        orderBy('created_at', 'desc'),
-        orderBy(documentId(), 'desc'),
-        ...(cursor === null ? [] : [startAfter(Timestamp.fromMillis(cursor.created_at), cursor.id)]),
-        limit(SUBMISSION_PAGE_SIZE),
-    );
-}
-
-function fetchEach(queries: Query[]): Promise<Submission[][]> {
-    return Promise.all(queries.map(pageQuery => fetchDocuments(pageQuery, submissionSchema)));
+function buildSubmissionList({firestore}: FirebaseClient, filter: QueryFilterConstraint): ListSource<Submission> {
+    return {
+        documents: query(collection(firestore, 'submissions'), and(filter)),
+        schema: submissionSchema,
+        sortField: 'created_at',
+        sortDirection: 'desc',
+        pageSize: SUBMISSION_PAGE_SIZE,
+    };
 }
 
 /** Fetches the page that follows `cursor`, or the first page when that is null. */
 export async function fetchFeedPage(
     firebase: FirebaseClient,
     feedQuery: FeedQuery,
-    cursor: FeedEntry | null,
-): Promise<FeedPage<Submission>> {
+    cursor: Cursor | null,
+): Promise<Page<Submission>> {
+    async function fetchRange(filter: QueryFilterConstraint, endCursor: Cursor | null): Promise<Page<Submission>> {
+        const source = buildSubmissionList(firebase, filter);
+        const bounds = endCursor === null ? [] : [endAt(...getCursorValues(endCursor))];
+        return parsePage(source, await fetchSnapshots(query(buildPageQuery(source, cursor), ...bounds)));
+    }
+
     const {reader, tag} = feedQuery;
     const filters =
         tag === undefined
             ? [buildUntaggedFilter(feedQuery)]
             : buildTagFilters(getReaderAudienceIds(reader.group_ids), tag);
-    const queries = filters.map(filter => buildPageQuery(firebase, filter, cursor));
-    // The first query has the public posts. When it fills the page, the others need not read anything older.
-    const firstResults = await fetchEach(queries.slice(0, 1));
-    const oldestPost = firstResults[0]?.[SUBMISSION_PAGE_SIZE - 1];
-    const bounds = oldestPost === undefined ? [] : [endAt(Timestamp.fromMillis(oldestPost.created_at))];
-    const otherResults = await fetchEach(queries.slice(1).map(pageQuery => query(pageQuery, ...bounds)));
-    return buildPage([...firstResults, ...otherResults], SUBMISSION_PAGE_SIZE);
+    // The first query has the public submissions. When it fills the page, the others need not read anything older.
+    const firstPages = await Promise.all(filters.slice(0, 1).map(filter => fetchRange(filter, null)));
+    const endCursor = firstPages[0]?.next_cursor ?? null;
+    const otherPages = await Promise.all(filters.slice(1).map(filter => fetchRange(filter, endCursor)));
+    return combinePages([...firstPages, ...otherPages], SUBMISSION_PAGE_SIZE);
 }
 
 /** A page with a tag is merged from several queries, so it is fetched once instead. */
 export function watchFirstFeedPage(
     firebase: FirebaseClient,
     feedQuery: FeedQuery,
-    {onData, onError}: Observer<FeedPage<Submission>>,
+    observer: Observer<Page<Submission>>,
 ): Unsubscribe {
-    if (feedQuery.tag === undefined) {
-        return watchDocuments(buildPageQuery(firebase, buildUntaggedFilter(feedQuery), null), submissionSchema, {
-            onData: submissions => onData(buildPage([submissions], SUBMISSION_PAGE_SIZE)),
-            onError,
-        });
-    }
-    let isSubscribed = true;
-    fetchFeedPage(firebase, feedQuery, null).then(
-        page => isSubscribed && onData(page),
-        error => isSubscribed && onError?.(toRequestError(error)),
-    );
-    return () => {
-        isSubscribed = false;
-    };
+    return feedQuery.tag === undefined
+        ? watchFirstPage(buildSubmissionList(firebase, buildUntaggedFilter(feedQuery)), observer)
+        : watchRequest(() => fetchFeedPage(firebase, feedQuery, null), observer);
 }
 
-/** Resolves to null when the post is missing or unreadable: the rules refuse both alike. */
+/** The rules refuse a missing submission and an unreadable one alike. */
+function isUnavailable({code}: RequestError): boolean {
+    return code === 'permission-denied' || code === 'invalid-document';
+}
+
+/** Resolves to null when the submission is missing or unreadable, or does not parse. */
 export async function fetchSubmission({firestore}: FirebaseClient, submissionId: string): Promise<Submission | null> {
     try {
         return await fetchDocument(doc(firestore, `submissions/${submissionId}`), submissionSchema);
     } catch (error) {
-        if (toRequestError(error).code === 'permission-denied') {
+        if (isUnavailable(toRequestError(error))) {
             return null;
         }
         throw error;
     }
 }
 
-/** Passes null to `onData`, and ends, when the post is missing or unreadable. */
+/** Passes null to `onData` when the submission is missing or unreadable, or does not parse. */
 export function watchSubmission(
     {firestore}: FirebaseClient,
     submissionId: string,
@@ -135,6 +115,6 @@ export function watchSubmission(
 ): Unsubscribe {
     return watchDocument(doc(firestore, `submissions/${submissionId}`), submissionSchema, {
         onData,
-        onError: error => (error.code === 'permission-denied' ? onData(null) : onError?.(error)),
+        onError: error => (isUnavailable(error) ? onData(null) : onError?.(error)),
     });
 }

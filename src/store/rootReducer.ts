@@ -11,7 +11,6 @@ import {cooksSlice, remoteEndingsSlice} from './cooks/cooksSlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {uploadProgressSlice} from './drafts/uploadProgressSlice';
 import {feedCacheSlice} from './feed/feedCacheSlice';
-import {feedsSlice} from './feed/feedsSlice';
 import {groupsSlice} from './groups/groupsSlice';
 import {historySlice} from './history/historySlice';
 import {deletedMessagesSlice} from './messages/deletedMessagesSlice';
@@ -22,6 +21,7 @@ import {presenceSlice} from './presence/presenceSlice';
 import {visibleRequestsSlice} from './queries/visibleRequestsSlice';
 import {reactionsSlice} from './reactions/reactionsSlice';
 import {stepNotesSlice} from './stepNotes/stepNotesSlice';
+import {submissionsSlice} from './submissions/submissionsSlice';
 import {textDraftsSlice} from './textDrafts/textDraftsSlice';
 import {timersSlice} from './timers/timersSlice';
 import {userSlice} from './user/userSlice';
@@ -50,7 +50,7 @@ export const rootReducer = combineSlices(
     deletedMessagesSlice,
     draftsSlice,
     uploadProgressSlice,
-    feedsSlice,
+    submissionsSlice,
     feedCacheSlice,
     photoUrlsSlice,
     reactionsSlice,

@@ -1,13 +1,12 @@
-import {fireEvent, waitFor} from '@testing-library/react-native';
-import {FlatList} from 'react-native';
+import {waitFor} from '@testing-library/react-native';
 import {callFunction} from '../../src/services/callable';
 import {fetchFeedPage} from '../../src/services/submissionQueries';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser} from '../support/backend';
 import {buildIds} from '../support/groupBuilders';
-import {choosePostAction, launchFeed, launchPost, REFLECTION, writePost} from '../support/posting';
+import {choosePostAction, launchFeed, launchPost, listReflections, REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
+import {findText, pressBarButton, pressButton, scrollToEnd} from '../support/screen';
 
 let author;
 let reader;
@@ -17,12 +16,6 @@ beforeEach(async () => {
     author = await createUser();
     reader = await createUser({profile: {display_name: 'Tom'}});
 });
-
-function listReflections() {
-    return getScreen()
-        .UNSAFE_getByType(FlatList)
-        .props.data.map(post => post.reflection);
-}
 
 test('selecting #bread lists only the posts that have that tag', async () => {
     await writePost(author, {reflection: 'Loaf', tags: ['first-try', 'bread']});
@@ -42,9 +35,9 @@ test("a tag filter merges a full page of public posts with those of the reader's
     const member = await createUser({account: {group_ids: buildIds('group', 25)}});
     const feedQuery = {tag: 'bread', reader: {id: member.id, group_ids: buildIds('group', 25)}};
 
-    const {entries} = await fetchFeedPage(member.firebase, feedQuery, null);
+    const {items} = await fetchFeedPage(member.firebase, feedQuery, null);
 
-    expect([entries[0].reflection, entries.length]).toEqual(['Loaf', 24]);
+    expect([items[0].reflection, items.length]).toEqual(['Loaf', 24]);
 });
 
 describe('a post that arrives while the Feed is open', () => {
@@ -74,7 +67,7 @@ test('paging lists each of 30 posts with the same created_at once', async () => 
     await launchFeed(reader);
     await waitFor(() => expect(listReflections()).toHaveLength(24));
 
-    fireEvent(getScreen().UNSAFE_getByType(FlatList), 'endReached');
+    scrollToEnd();
 
     await waitFor(() => expect(listReflections().sort()).toEqual(reflections.sort()));
 });

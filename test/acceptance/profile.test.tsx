@@ -1,19 +1,21 @@
 import {randomUUID} from 'node:crypto';
 import {waitFor} from '@testing-library/react-native';
+import {DAY_MS} from '../../src/entities/time';
 import {launchApp} from '../support/app';
 import {assertCollection, assertDocument} from '../support/assertions';
 import {createUser, writeEntities} from '../support/backend';
 import {buildCompletedCook} from '../support/builders';
 import {createGroup} from '../support/groups';
-import {fillSubmitForm, launchFeed, writeBlock, writePost} from '../support/posting';
+import {fillSubmitForm, launchFeed, REFLECTION, writeBlock, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
 
 beforeEach(resetSharedContent);
 
 async function launchProfile(user) {
-    await launchApp(user);
+    const app = await launchApp(user);
     await pressBarButton('Profile tab');
+    return app;
 }
 
 function listTileLabels() {
@@ -52,14 +54,96 @@ describe('of a public, a group and a private post', () => {
 
         await waitFor(() => expect(listTileLabels()).toEqual(['Skillet flatbread, Everyone']));
     });
+});
 
-    test('Recipe shows the author the latest reflection', async () => {
-        await launchApp(author);
+async function writeCook(user, ageMs) {
+    const timeMs = Date.now() - ageMs;
+    const cook = buildCompletedCook({id: randomUUID(), user_id: user.id, completed_at: timeMs, updated_at: timeMs});
+    await writeEntities('cooks', [cook]);
+    return cook;
+}
 
+describe('after an older cook was posted later than a newer one', () => {
+    let app;
+
+    beforeEach(async () => {
+        const user = await createUser();
+        await writePost(user, {
+            id: (await writeCook(user, 40 * DAY_MS)).id,
+            reflection: 'Newer',
+            visibility: 'private',
+        });
+        await writePost(user, {id: (await writeCook(user, 50 * DAY_MS)).id, reflection: 'Older'});
+        app = await launchApp(user);
+        await pressButton('Start cooking');
+    });
+
+    test("Recipe shows the newer cook's reflection", async () => {
+        expect(await findText('Newer')).toBeOnTheScreen();
+    });
+
+    test('Recipe still shows it after an offline launch', async () => {
+        await findText('Newer');
+        app.networkMonitor.setMode('offline');
+
+        await app.relaunch();
         await pressButton('Start cooking');
 
-        expect(await findText('Less salt next time.')).toBeOnTheScreen();
+        expect(await findText('Newer')).toBeOnTheScreen();
     });
+});
+
+test('the profile counts three cooks of another phone after a restart', async () => {
+    const user = await createUser();
+    const app = await launchProfile(user);
+    await waitFor(() => getScreen().getByLabelText('Dishes cooked: 0'));
+    await Promise.all([0, DAY_MS, 40 * DAY_MS].map(ageMs => writeCook(user, ageMs)));
+
+    await app.relaunch();
+    await pressBarButton('Profile tab');
+
+    expect(await waitFor(() => getScreen().getByLabelText('Dishes cooked: 3'))).toBeOnTheScreen();
+});
+
+describe('the history after an offline launch', () => {
+    beforeEach(async () => {
+        const user = await createUser();
+        await writeCook(user, 0);
+        await writePost(user, {id: (await writeCook(user, DAY_MS)).id});
+        const app = await launchProfile(user);
+        await pressButton('Cooking history');
+        await findText('Posted');
+        await findText('Not posted');
+        app.networkMonitor.setMode('offline');
+        await app.relaunch();
+        await pressBarButton('Profile tab');
+        await pressButton('Cooking history');
+    });
+
+    test('opens a posted cook', async () => {
+        await pressButton(/Posted/);
+
+        expect(await findText(REFLECTION)).toBeOnTheScreen();
+    });
+
+    test('offers Post for the other', async () => {
+        await pressButton('Post Skillet flatbread');
+
+        expect(await findText('How did it go?')).toBeOnTheScreen();
+    });
+});
+
+test('the history that was opened offline loads after a reconnect', async () => {
+    const user = await createUser();
+    await writeCook(user, 40 * DAY_MS);
+    const app = await launchProfile(user);
+    app.networkMonitor.setMode('offline');
+    await pressButton('Cooking history');
+    await findText('This needs a connection');
+
+    app.networkMonitor.setMode('online');
+
+    expect(await findText('Not posted')).toBeOnTheScreen();
 });
 
 test('a cook that another phone finished is posted from the history', async () => {

@@ -6,7 +6,7 @@ import {MEDIA_FAULTS_PATH} from '../../dev/media/faults';
 import {launchApp} from './app';
 import {assertQueueEmpty} from './assertions';
 import {writeEntities} from './backend';
-import {chooseMenuAction, getScreen, pressBarButton, pressButton, typeText} from './screen';
+import {chooseMenuAction, getList, getScreen, pressBarButton, pressButton, typeText} from './screen';
 import {buildBlockedUser, buildSubmission} from './submissionBuilders';
 
 export const REFLECTION = 'A hotter pan gave better blisters.';
@@ -35,6 +35,10 @@ export async function launchPost(user) {
     const app = await launchFeed(user);
     await pressButton(new RegExp(REFLECTION));
     return app;
+}
+
+export function listReflections() {
+    return (getList().props.data ?? []).map(submission => submission.reflection);
 }
 
 export async function choosePostAction(label) {

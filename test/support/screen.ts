@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
-import {ActionSheetIOS, RefreshControl} from 'react-native';
+import {ActionSheetIOS, FlatList, RefreshControl} from 'react-native';
 import {VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 
 /** Returns queries for the screen on top. Covered screens and the other tabs stay mounted. */
@@ -52,4 +52,17 @@ export async function chooseMenuAction(label) {
 export async function pullToRefresh() {
     act(() => getScreen().UNSAFE_getByType(RefreshControl).props.onRefresh());
     await flushUpdates();
+}
+
+export function getList() {
+    return getScreen().UNSAFE_getByType(FlatList);
+}
+
+export function scrollToEnd() {
+    fireEvent(getList(), 'endReached');
+}
+
+/** Reports the item with `key` as the only one in view. Jest has no layout from which the list could tell. */
+export function scrollToItem(key) {
+    fireEvent(getList(), 'viewableItemsChanged', {viewableItems: [{key}]});
 }

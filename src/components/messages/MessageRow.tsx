@@ -1,9 +1,9 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatRelativeTime} from '../../entities/relativeTime';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {useProfile} from '../../hooks/useProfile';
+import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {useAppDispatch} from '../../hooks/useStore';
 import {textDraftAppended} from '../../store/textDrafts/textDraftsSlice';
 import {type Write} from '../../store/writeQueue/write';
@@ -34,6 +34,7 @@ export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Pro
     const {dialogs} = useDependencies();
     const [profile] = useProfile();
     const openProfile = useOpenProfile();
+    const age = useRelativeTime(message.created_at);
 
     function openAuthor(): void {
         openProfile(message.user_id);
@@ -76,7 +77,7 @@ export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Pro
                     </Touchable>
                     {job === undefined && (
                         <Text variant="caption" color="mutedText">
-                            {formatRelativeTime(message.created_at, Date.now())}
+                            {age}
                         </Text>
                     )}
                     {job?.error === null && (

@@ -1,12 +1,11 @@
-import {memo, type ReactElement, useRef} from 'react';
-import {type FlatList, StyleSheet, View} from 'react-native';
-import {type FeedFilter} from '../../entities/feed';
+import {memo, type ReactElement, useRef, useState} from 'react';
+import {Animated, type FlatList, StyleSheet, View} from 'react-native';
+import {type FeedFilter, type VisibleFeed} from '../../entities/feed';
 import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
 import {useFeed} from '../../hooks/useFeed';
 import {useScrollPosition} from '../../hooks/useScrollPosition';
-import {type VisibleFeed} from '../../store/feed/feedSelectors';
-import {CONTROL_HEIGHT} from '../../styles/metrics';
+import {CONTROL_HEIGHT, SCREEN_MARGIN} from '../../styles/metrics';
 import {Button} from '../Button';
 import {PagedList} from '../PagedList';
 import {QueryFallback} from '../QueryFallback';
@@ -22,24 +21,25 @@ interface Props {
 
 const MAX_TOP_OFFSET = 40;
 
-/** FlatList renders every cell whenever its props change, but only a card whose post has changed needs to. */
+/** FlatList renders every cell whenever its props change, but only a card whose submission has changed needs to. */
 const MemoizedCard = memo(SubmissionCard);
 
 export function FeedList({filter, renderHeader, emptyState}: Props): ReactElement {
     const listRef = useRef<FlatList<Submission>>(null);
-    const {isAtTop, handleScroll} = useScrollPosition(MAX_TOP_OFFSET);
-    const {feed, hasFailed, retry, refresh, showNewPosts, nextPage} = useFeed(filter, isAtTop);
-    const newPostCount = feed?.newEntries.length ?? 0;
-    const loadingState = (
-        <QueryFallback
-            subject="these posts"
-            query={{error: hasFailed || undefined, refetch: retry}}
-            skeleton={<SubmissionSkeleton />}
-        />
-    );
+    const {isAtTop, handleScroll, scrollOffset} = useScrollPosition(MAX_TOP_OFFSET);
+    const {query, newSubmissionCount, showNewSubmissions, onViewableItemsChanged} = useFeed(filter, isAtTop);
+    const [headerHeight, setHeaderHeight] = useState(0);
+    const header = renderHeader?.(query.currentData && {entries: query.currentData, hasMore: query.nextPage !== null});
+    // The button floats below the header until that has scrolled out of view.
+    const headerBottom = header ? SCREEN_MARGIN + headerHeight : 0;
+    const translateY = scrollOffset.interpolate({
+        inputRange: [0, headerBottom],
+        outputRange: [headerBottom, 0],
+        extrapolate: 'clamp',
+    });
 
-    function scrollToNewPosts(): void {
-        showNewPosts();
+    function scrollToNewSubmissions(): void {
+        showNewSubmissions();
         listRef.current?.scrollToOffset({offset: 0, animated: false});
     }
 
@@ -47,37 +47,40 @@ export function FeedList({filter, renderHeader, emptyState}: Props): ReactElemen
         <View style={styles.container}>
             <PagedList
                 ref={listRef}
-
                 initialNumToRender={3}
                 windowSize={7}
                 maintainVisibleContentPosition={{minIndexForVisible: 0, autoscrollToTopThreshold: MAX_TOP_OFFSET}}
-                data={feed?.entries}
+                data={query.currentData}
                 renderItem={({item}) => <MemoizedCard submission={item} />}
-                ListHeaderComponent={renderHeader?.(feed)}
-                ListEmptyComponent={feed === undefined ? loadingState : emptyState}
+                ListHeaderComponent={
+                    header && <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+                }
+                ListEmptyComponent={
+                    <QueryFallback query={query} subject="these posts" skeleton={<SubmissionSkeleton />}>
+                        {emptyState}
+                    </QueryFallback>
+                }
                 onScroll={handleScroll}
-                onRefresh={refresh}
-                nextPage={nextPage}
+                onViewableItemsChanged={onViewableItemsChanged}
+                onRefresh={query.refetch}
+                nextPage={query.nextPage}
             />
-            {newPostCount > 0 && (
-                <Button
-                    label={formatCount(newPostCount, 'new post')}
-                    icon="arrow-up"
-                    onPress={scrollToNewPosts}
-                    style={styles.newPostsButton}
-                />
+            {newSubmissionCount > 0 && (
+                <Animated.View style={[styles.buttonContainer, {transform: [{translateY}]}]}>
+                    <Button
+                        label={formatCount(newSubmissionCount, 'new post')}
+                        icon="arrow-up"
+                        onPress={scrollToNewSubmissions}
+                        style={styles.button}
+                    />
+                </Animated.View>
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    container: {flex: 1},
-    newPostsButton: {
-        position: 'absolute',
-        top: 8,
-        alignSelf: 'center',
-        minWidth: 160,
-        borderRadius: CONTROL_HEIGHT / 2,
-    },
+    container: {flex: 1, overflow: 'hidden'},
+    buttonContainer: {position: 'absolute', top: 8, alignSelf: 'center'},
+    button: {minWidth: 160, borderRadius: CONTROL_HEIGHT / 2},
 });

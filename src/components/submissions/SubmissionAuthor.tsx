@@ -1,10 +1,9 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatAudience, PUBLIC_AUDIENCE_ID} from '../../entities/audience';
-import {formatRelativeTime} from '../../entities/relativeTime';
 import {type Submission} from '../../entities/submission';
-import {useNow} from '../../hooks/useNow';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
+import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectGroups} from '../../store/groups/groupsSlice';
 import {Avatar} from '../Avatar';
@@ -21,7 +20,7 @@ export function SubmissionAuthor({submission}: Props): ReactElement {
     const openProfile = useOpenProfile();
     const audience = useAppSelector(state => formatAudience(submission, selectGroups(state)));
     const isPublic = submission.audience_ids.includes(PUBLIC_AUDIENCE_ID);
-    const nowMs = useNow(null);
+    const age = useRelativeTime(submission.created_at);
 
     return (
         <Touchable role="link" onPress={() => openProfile(submission.user_id)} style={styles.row}>
@@ -31,7 +30,7 @@ export function SubmissionAuthor({submission}: Props): ReactElement {
                 <IconLabel
                     icon={isPublic ? 'earth-americas' : 'lock'}
                     color="mutedText"
-                    text={`${audience} · ${formatRelativeTime(submission.created_at, nowMs)}`}
+                    text={`${audience} · ${age}`}
                 />
             </View>
         </Touchable>

@@ -3,6 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCommentCount} from '../../store/submissions/submissionSelectors';
 import {MIN_TOUCH_SIZE} from '../../styles/metrics';
 import {Card} from '../Card';
 import {IconLabel} from '../IconLabel';
@@ -20,7 +22,8 @@ interface Props {
 
 export function SubmissionCard({submission}: Props): ReactElement {
     const {router} = useDependencies();
-    const {id, challenge_id, challenge_title, comment_count, photos, reflection, tags} = submission;
+    const {id, challenge_id, challenge_title, photos, reflection, tags} = submission;
+    const commentCount = useAppSelector(state => selectCommentCount(state, submission));
 
     function openDetail(): void {
         router.push({name: 'Submission/Detail', submissionId: id});
@@ -43,10 +46,10 @@ export function SubmissionCard({submission}: Props): ReactElement {
                 <TagLinks tags={tags} />
                 <ReactionBar submission={submission}>
                     <Touchable
-                        aria-label={formatCount(comment_count, 'comment')}
+                        aria-label={formatCount(commentCount, 'comment')}
                         onPress={openDetail}
                         style={styles.comments}>
-                        <IconLabel icon="comment" color="mutedText" text={String(comment_count)} />
+                        <IconLabel icon="comment" color="mutedText" text={String(commentCount)} />
                     </Touchable>
                 </ReactionBar>
             </View>

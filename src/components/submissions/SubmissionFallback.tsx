@@ -1,8 +1,9 @@
 import {type ReactElement} from 'react';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {type LiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectSubmissionsById} from '../../store/feed/feedsSlice';
 import {selectReportedSubmissionIds} from '../../store/moderation/moderationSlice';
+import {selectSubmissionsById} from '../../store/submissions/submissionsSlice';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {QueryFallback} from '../QueryFallback';
@@ -11,13 +12,11 @@ import {SubmissionSkeleton} from './SubmissionSkeleton';
 
 interface Props {
     submissionId: string;
-    isLoaded: boolean;
-    hasFailed: boolean;
-    onRetry: () => void;
+    query: LiveQuery<null>;
 }
 
-/** Fills a screen whose post is loading, or is not there for this user. */
-export function SubmissionFallback({submissionId, isLoaded, hasFailed, onRetry}: Props): ReactElement {
+/** Fills a screen whose submission is loading, or is not there for this user. */
+export function SubmissionFallback({submissionId, query}: Props): ReactElement {
     const closeScreen = useCloseScreen();
     const isReported = useAppSelector(state => selectReportedSubmissionIds(state).includes(submissionId));
     const isCached = useAppSelector(state => selectSubmissionsById(state)[submissionId] !== undefined);
@@ -34,7 +33,7 @@ export function SubmissionFallback({submissionId, isLoaded, hasFailed, onRetry}:
                 </EmptyState>
             );
         }
-        if (isLoaded || isCached) {
+        if (query.currentData !== undefined || isCached) {
             return (
                 <EmptyState
                     icon="eye-slash"
@@ -44,13 +43,7 @@ export function SubmissionFallback({submissionId, isLoaded, hasFailed, onRetry}:
                 </EmptyState>
             );
         }
-        return (
-            <QueryFallback
-                subject="this post"
-                query={{error: hasFailed || undefined, refetch: onRetry}}
-                skeleton={<SubmissionSkeleton />}
-            />
-        );
+        return <QueryFallback subject="this post" query={query} skeleton={<SubmissionSkeleton />} />;
     }
 
     return <ScrollScreen>{renderState()}</ScrollScreen>;

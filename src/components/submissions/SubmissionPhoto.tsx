@@ -3,7 +3,7 @@ import {type StyleProp, type ViewStyle} from 'react-native';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
-import {loadPhotoUrls} from '../../store/photoUrls/loadPhotoUrls';
+import {loadPhotoUrls} from '../../store/photoUrls/photoUrlsApi';
 import {selectPhotoUrls} from '../../store/photoUrls/photoUrlsSlice';
 import {Picture} from '../Picture';
 

@@ -1,6 +1,8 @@
 import {type Migration} from '../storedState';
 import {migrateChallengeCache, migrateChallenges} from './challenges';
 import {migrateDrafts} from './drafts';
+import {migrateFeedCache} from './feedCache';
+import {migrateHistory} from './history';
 import {migrateWriteQueue} from './writeQueue';
 
 /** Upgrades version 1 to version 2. Each slice's step is in a file of this directory that is named after the slice. */
@@ -9,5 +11,7 @@ export const VERSION_2_MIGRATION: Migration = {
     challengeCache: migrateChallengeCache,
 
     drafts: migrateDrafts,
+    feedCache: migrateFeedCache,
+    history: migrateHistory,
     writeQueue: migrateWriteQueue,
 };

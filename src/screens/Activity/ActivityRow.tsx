@@ -5,9 +5,9 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatNotification, getNotificationTarget, type Notification} from '../../entities/notification';
-import {formatRelativeTime} from '../../entities/relativeTime';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useIs24HourClock} from '../../hooks/useIs24HourClock';
+import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {openNotificationTarget} from '../../store/notifications/notificationRouting';
 import {ActivityIcon} from './ActivityIcon';
 
@@ -20,7 +20,7 @@ export function ActivityRow({entry, isNew}: Props): ReactElement {
     const styles = useStyles();
     const {router} = useDependencies();
     const {title, body} = formatNotification(entry, useIs24HourClock());
-    const age = formatRelativeTime(entry.created_at, Date.now());
+    const age = useRelativeTime(entry.created_at);
     return (
         <Card hasPadding={false} style={styles.row}>
             <ActivityIcon content={entry} />

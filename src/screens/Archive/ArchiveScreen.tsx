@@ -4,17 +4,16 @@ import {useHistorySync} from '../../hooks/useHistorySync';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectArchiveIndex} from '../../store/challenges/challengeSelectors';
 import {refreshAllChallenges} from '../../store/challenges/challengeThunks';
-import {syncCookedChallenges} from '../../store/history/historyThunks';
 import {ArchiveFallback} from './ArchiveFallback';
 import {ArchiveGrid} from './ArchiveGrid';
 
 export function ArchiveScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const archiveIndex = useAppSelector(selectArchiveIndex);
-    useHistorySync(syncCookedChallenges);
+    const historyQuery = useHistorySync('cooked_challenges');
 
     function refreshArchive(): Promise<unknown> {
-        return Promise.all([dispatch(refreshAllChallenges()), dispatch(syncCookedChallenges({isForced: true}))]);
+        return Promise.all([dispatch(refreshAllChallenges()), historyQuery.refetch()]);
     }
 
     if (archiveIndex.challenges.length === 0) {

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {listMessageItems, type MessageItem} from '../../components/messages/messageItems';
-import {buildPage} from '../../entities/paging';
+import {buildStoredPage} from '../../entities/paging';
 import {getAuthor} from '../../entities/profile';
 import {STEP_NOTE_PAGE_SIZE, type StepNote, type StepReference} from '../../entities/stepNote';
 import {useLiveList} from '../../hooks/useLiveList';
@@ -29,7 +29,10 @@ export function useStepNotes(step: StepReference): StepNoteList {
     const deletedIds = useAppSelector(selectDeletedMessageIds);
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
     const cachedPage = useAppSelector(state => selectStepNotePage(state, step));
-    const storedPage = useMemo(() => cachedPage && buildPage(cachedPage.notes, STEP_NOTE_PAGE_SIZE), [cachedPage]);
+    const storedPage = useMemo(
+        () => cachedPage && buildStoredPage(cachedPage.notes, STEP_NOTE_PAGE_SIZE),
+        [cachedPage],
+    );
     const query = useLiveList(useLiveQuery(getNewestStepNotes, step, storedPage), getOlderStepNotes, step);
     const serverMessages = query.currentData ?? [];
 

@@ -4,13 +4,13 @@ import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {formatWeeklyAuthorCount} from '../../entities/feed';
+import {type VisibleFeed} from '../../entities/feed';
 import {formatCount} from '../../entities/text';
 import {getLocalWeekStartMs} from '../../entities/week';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentWeekDate} from '../../store/calendar/calendarSlice';
-import {type VisibleFeed} from '../../store/feed/feedSelectors';
 import {getFirstMembers} from '../../store/groups/groupsApi';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 
@@ -26,8 +26,7 @@ export function MembersCard({entry: {group, members: cachedMembers}, feed}: Prop
     const query = useLiveQuery(getFirstMembers, {groupId: group.id, maxCount: MAX_AVATAR_COUNT});
     const members = query.currentData ?? cachedMembers?.slice(0, MAX_AVATAR_COUNT);
     const weekStartMs = getLocalWeekStartMs(useAppSelector(selectCurrentWeekDate));
-    const activityText =
-        feed && formatWeeklyAuthorCount({...feed, entries: [...feed.newEntries, ...feed.entries]}, weekStartMs);
+    const activityText = feed && formatWeeklyAuthorCount(feed, weekStartMs);
     const invitationText = group.member_count === 1 ? 'Just you so far. Share the code!' : undefined;
     return (
         <ListCard>

@@ -7,23 +7,18 @@ import {IconLabel} from '../../components/IconLabel';
 import {DishPicture} from '../../components/submissions/DishPicture';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {
-    formatCompletionDate,
-    getHistoryStatus,
-    type HistoryEntry,
-    type HistoryStatus,
-    isPostable,
-} from '../../entities/history';
+import {type CompletedCook} from '../../entities/cook';
+import {formatCompletionDate, getHistoryStatus, type HistoryStatus, isPostable} from '../../entities/history';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {type Route} from '../../navigation/routes';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
 import {selectDraft, selectDraftJob} from '../../store/drafts/draftsSlice';
-import {selectQueuedCookIds} from '../../store/history/historySlice';
+import {selectVisibleSubmission} from '../../store/submissions/submissionSelectors';
 import {type ColorName} from '../../styles/colors';
 
 interface Props {
-    entry: HistoryEntry;
+    cook: CompletedCook;
 }
 
 const STATUS_LABELS: Record<Exclude<HistoryStatus, 'unknown'>, {icon: IconName; text: string; color: ColorName}> = {
@@ -38,15 +33,14 @@ const STATUS_LABELS: Record<Exclude<HistoryStatus, 'unknown'>, {icon: IconName; 
 /** With large text, the labels need the whole width and the button wraps below them. */
 const MIN_SUMMARY_WIDTH = 180;
 
-export function HistoryCard({entry}: Props): ReactElement {
-    const {cook, submission} = entry;
+export function HistoryCard({cook}: Props): ReactElement {
+    const submission = useAppSelector(state => selectVisibleSubmission(state, cook.id));
     const {router} = useDependencies();
     const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
     const challenge = useAppSelector(state => selectChallengeSummary(state, cook.challenge_id));
     const job = useAppSelector(state => selectDraftJob(state, cook.id));
     const status = useAppSelector(state =>
-        getHistoryStatus(entry, {
-            isCookQueued: selectQueuedCookIds(state).includes(cook.id),
+        getHistoryStatus(submission, {
             isSubmissionQueued: job !== undefined,
             hasSubmissionFailed: Boolean(job?.error),
             hasDraft: selectDraft(state, cook.id) !== undefined,
@@ -69,7 +63,7 @@ export function HistoryCard({entry}: Props): ReactElement {
                     <Text variant="caption" color="mutedText">
                         {formatCompletionDate(cook)}
                     </Text>
-                    {status !== 'unknown' && <IconLabel {...STATUS_LABELS[status]} />}
+                    <IconLabel {...STATUS_LABELS[status]} />
                 </View>
             </Touchable>
             {isPostable(status) && (

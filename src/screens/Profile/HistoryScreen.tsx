@@ -5,29 +5,25 @@ import {PagedList} from '../../components/PagedList';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ThisWeekButton} from '../../components/ThisWeekButton';
 import {mergeHistory} from '../../entities/history';
+import {type NextPage, usePagedQuery} from '../../hooks/usePagedQuery';
 import {useAppSelector} from '../../hooks/useStore';
+import {useSubmissionRefresh} from '../../hooks/useSubmissionRefresh';
 import {selectCompletedCooks} from '../../store/cooks/cooksSlice';
-import {useGetHistoryInfiniteQuery} from '../../store/history/historyApi';
+import {getHistory} from '../../store/history/historyApi';
 import {HistoryCard} from './HistoryCard';
 
 export function HistoryScreen(): ReactElement {
     const localCooks = useAppSelector(selectCompletedCooks);
-    const query = useGetHistoryInfiniteQuery(undefined, {refetchOnMountOrArgChange: true});
-    const entries = mergeHistory(
-        {
-            entries: query.data?.pages.flat() ?? [],
-            hasNextPage: query.hasNextPage,
-            isCurrent: query.isSuccess && !query.isFetching,
-        },
-        localCooks,
-    );
-    const hasOnlyLocalCooks = query.data === undefined && entries.length > 0;
+    const query = usePagedQuery(getHistory, null);
+    const cooks = mergeHistory(query.currentData ?? [], query.nextPage !== null, localCooks);
+    const handleViewableItemsChange = useSubmissionRefresh(() => query.currentData === undefined);
+    // The phone's own cooks show at once, so the state of the server's first page shows below them.
+    const firstPage: NextPage = {status: query.error === undefined ? 'loading' : 'failed', fetchPage: query.refetch};
 
     return (
         <PagedList
-            data={entries}
-            keyExtractor={entry => entry.cook.id}
-            renderItem={({item}) => <HistoryCard entry={item} />}
+            data={cooks}
+            renderItem={({item}) => <HistoryCard cook={item} />}
             ListEmptyComponent={
                 <QueryFallback query={query} subject="your history" skeleton={<ListSkeleton rowCount={5} />}>
                     <EmptyState
@@ -39,14 +35,8 @@ export function HistoryScreen(): ReactElement {
                 </QueryFallback>
             }
             onRefresh={query.refetch}
-            nextPage={
-                query.hasNextPage || hasOnlyLocalCooks
-                    ? {
-                          status: query.isFetching ? 'loading' : query.isError ? 'failed' : 'idle',
-                          fetchPage: query.fetchNextPage,
-                      }
-                    : null
-            }
+            onViewableItemsChanged={handleViewableItemsChange}
+            nextPage={query.currentData === undefined ? firstPage : query.nextPage}
         />
     );
 }

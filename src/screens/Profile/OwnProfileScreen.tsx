@@ -10,24 +10,22 @@ import {formatCount} from '../../entities/text';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useHistorySync} from '../../hooks/useHistorySync';
 import {useProfile} from '../../hooks/useProfile';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
 import {selectUnfinishedDraftCount} from '../../store/drafts/draftsSlice';
 import {selectCookCount} from '../../store/history/historySlice';
-import {syncCookCount} from '../../store/history/historyThunks';
 import {FollowedTags} from './FollowedTags';
 import {OwnStatsCard} from './OwnStatsCard';
 import {ProfileHeader} from './ProfileHeader';
 import {SubmissionGrid} from './SubmissionGrid';
 
 export function OwnProfileScreen(): ReactElement {
-    const dispatch = useAppDispatch();
     const {router} = useDependencies();
     const [profile] = useProfile();
     const draftCount = useAppSelector(selectUnfinishedDraftCount);
     const hasCooked = Boolean(useAppSelector(selectCookCount));
     useTopBar({button: {icon: 'settings', label: 'Settings', onPress: () => router.push({name: 'Settings/Home'})}});
-    useHistorySync(syncCookCount);
+    const historyQuery = useHistorySync('cook_count');
 
     function openHistory(): void {
         router.push({name: 'Profile/History'});
@@ -47,10 +45,7 @@ export function OwnProfileScreen(): ReactElement {
     );
 
     return (
-        <SubmissionGrid
-            authorId={profile.id}
-            emptyState={emptyState}
-            onRefresh={() => dispatch(syncCookCount({isForced: true}))}>
+        <SubmissionGrid authorId={profile.id} emptyState={emptyState} onRefresh={historyQuery.refetch}>
             <ProfileHeader profile={profile} />
             <FollowedTags tags={profile.followed_tags}>
                 <Chip icon="pen" onPress={() => router.push({name: 'Profile/FollowedTags'})}>

@@ -17,27 +17,15 @@ interface Props {
     children: ReactNode;
 }
 
-/** A new tile does not disturb a reader, so the grid always lists it. */
-function isAtTop(): boolean {
-    return true;
-}
-
-/** The layout of a profile: `children`, then the author's posts that the user may see. */
+/** The layout of a profile: `children`, then the author's submissions that the user may see. */
 export function SubmissionGrid({authorId, emptyState, onRefresh, children}: Props): ReactElement {
-    const {feed, hasFailed, retry, refresh, nextPage} = useFeed({authorId}, isAtTop);
-    const loadingState = (
-        <QueryFallback
-            subject="these posts"
-            query={{error: hasFailed || undefined, refetch: retry}}
-            skeleton={<GridSkeleton />}
-        />
-    );
+    const {query, onViewableItemsChanged} = useFeed({authorId});
     return (
         <PagedList
             numColumns={GRID_COLUMN_COUNT}
             contentContainerStyle={styles.content}
             columnWrapperStyle={styles.row}
-            data={feed?.entries}
+            data={query.currentData}
             renderItem={({item}) => (
                 <View style={styles.cell}>
                     <SubmissionTile submission={item} />
@@ -49,9 +37,14 @@ export function SubmissionGrid({authorId, emptyState, onRefresh, children}: Prop
                     <Section title="Posts" />
                 </View>
             }
-            ListEmptyComponent={feed === undefined ? loadingState : emptyState}
-            onRefresh={() => Promise.all([refresh(), onRefresh()])}
-            nextPage={nextPage}
+            ListEmptyComponent={
+                <QueryFallback query={query} subject="these posts" skeleton={<GridSkeleton />}>
+                    {emptyState}
+                </QueryFallback>
+            }
+            onViewableItemsChanged={onViewableItemsChanged}
+            onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
+            nextPage={query.nextPage}
         />
     );
 }

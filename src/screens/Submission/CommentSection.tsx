@@ -62,7 +62,12 @@ export function CommentSection({submission, draftKey}: Props): ReactElement {
                     key={item.message.id}
                     item={item}
                     noun="comment"
-                    deletion={{kind: 'comment_deletion', submission_id: submissionId, comment: item.message}}
+                    deletion={{
+                        kind: 'comment_deletion',
+                        submission_id: submissionId,
+                        comment: item.message,
+                        is_counted: item.job === undefined,
+                    }}
                     draftKey={draftKey}
                 />
             ))}

@@ -12,6 +12,8 @@ export interface CommentWrite {
 
 export interface CommentDeletionWrite extends Omit<CommentWrite, 'kind'> {
     kind: 'comment_deletion';
+    /** True when the server had acknowledged the comment, so that `comment_count` includes it. */
+    is_counted?: boolean;
 }
 
 export const commentWrite: WriteDefinition<'comment'> = {

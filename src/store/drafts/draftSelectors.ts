@@ -1,6 +1,6 @@
 import {canOverwrite, type DraftConflict, type DraftStatus} from '../../entities/draft';
-import {selectVisibleSubmission} from '../feed/feedSelectors';
 import {type RootState} from '../rootReducer';
+import {selectVisibleSubmission} from '../submissions/submissionSelectors';
 import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
 import {selectDraft, selectDraftJob} from './draftsSlice';
 

@@ -1,7 +1,13 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {MAIN_FEED_KEY} from '../../entities/feed';
+import {type DatedItem} from '../../entities/paging';
 import {type ReactionKind} from '../../entities/reaction';
 import {type Submission} from '../../entities/submission';
 import {type DownloadUrl} from '../../services/mediaStore';
+import {isSameJson} from '../observers';
+
+/** The slice is saved whole at each change, so its size is limited. */
+const MAX_STORED_FEED_COUNT = 10;
 
 /** Everything that one card needs offline. */
 export interface StoredCard {
@@ -11,25 +17,45 @@ export interface StoredCard {
     own_reaction_kinds: ReactionKind[];
 }
 
-/** `cards` is null until the feed has loaded once. */
-const initialState: {cards: StoredCard[] | null} = {cards: null};
+/** The top of a feed, as the user last saw it. */
+interface StoredFeed {
+    key: string;
+    items: DatedItem[];
+}
 
-/** The top of the main feed, which is the only part of any feed that outlasts the process. */
+interface FeedCacheState {
+    /** The one that changed last is first. */
+    feeds: StoredFeed[];
+    /** Read only at launch. Screens read `submissionsSlice`. */
+    cards: StoredCard[];
+}
+
+const initialState: FeedCacheState = {feeds: [], cards: []};
+
 export const feedCacheSlice = createSlice({
     name: 'feedCache',
     initialState,
     reducers: {
-        feedCacheSaved(state, {payload: cards}: PayloadAction<StoredCard[]>) {
+        feedViewed(state, {payload: feed}: PayloadAction<StoredFeed>) {
+            if (!state.feeds.some(({key, items}) => key === feed.key && isSameJson(items, feed.items))) {
+                state.feeds = [feed, ...state.feeds.filter(({key}) => key !== feed.key)].filter(
+                    ({key}, index) => index < MAX_STORED_FEED_COUNT || key === MAIN_FEED_KEY,
+                );
+            }
+        },
+        cardsSaved(state, {payload: cards}: PayloadAction<StoredCard[]>) {
             state.cards = cards;
         },
     },
     selectors: {
         selectStoredCards: state => state.cards,
+        selectStoredFeedItems: (state, feedKey: string | null) => state.feeds.find(({key}) => key === feedKey)?.items,
+        selectStoredFeeds: state => state.feeds,
     },
 });
 
-/** Loads the cache into the slices that screens read: feeds, submissions, photo URLs and reactions. */
+/** Loads the cards into the slices that screens read: submissions, photo URLs and reactions. */
 export const feedCacheRestored = createAction<StoredCard[]>('feedCache/feedCacheRestored');
 
-export const {feedCacheSaved} = feedCacheSlice.actions;
-export const {selectStoredCards} = feedCacheSlice.selectors;
+export const {cardsSaved, feedViewed} = feedCacheSlice.actions;
+export const {selectStoredCards, selectStoredFeedItems, selectStoredFeeds} = feedCacheSlice.selectors;

@@ -1,34 +1,44 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {SUBMISSION_PAGE_SIZE} from '../../entities/feed';
+import {shallowEqual} from 'react-redux';
 import {type Unsubscribe} from '../../platform/subscription';
-import {isSameJson, subscribeToState} from '../observers';
+import {selectStoredCooks} from '../history/historySlice';
+import {subscribeToState} from '../observers';
 import {selectPhotoUrls} from '../photoUrls/photoUrlsSlice';
 import {selectOwnReactionKinds} from '../reactions/reactionsSlice';
+import {selectSubmissionLookup} from '../submissions/submissionSelectors';
 import {type AppStore} from '../types';
-import {feedCacheRestored, feedCacheSaved, selectStoredCards, type StoredCard} from './feedCacheSlice';
-import {createFeedSelector} from './feedSelectors';
-
-const selectMainFeed = createFeedSelector({});
+import {cardsSaved, feedCacheRestored, selectStoredCards, selectStoredFeeds, type StoredCard} from './feedCacheSlice';
 
 const selectCards = createSelector(
-    [selectMainFeed, selectPhotoUrls, selectOwnReactionKinds],
-    (feed, urlsByKey, kindsById) =>
-        feed?.entries.slice(0, SUBMISSION_PAGE_SIZE).map((submission): StoredCard => ({
-            submission,
-            cover_url: urlsByKey[submission.photos[0]?.thumbnail_key ?? ''] ?? null,
-            own_reaction_kinds: kindsById[submission.id] ?? [],
-        })),
+    [selectStoredFeeds, selectStoredCooks, selectSubmissionLookup, selectPhotoUrls, selectOwnReactionKinds],
+    (feeds, cooks, getSubmission, urlsByKey, kindsById) => {
+        // A submission has the id of its cook.
+        const submissionIds = new Set([...feeds.flatMap(feed => feed.items), ...cooks].map(({id}) => id));
+        return [...submissionIds]
+            .flatMap(id => getSubmission(id) ?? [])
+            .map((submission): StoredCard => ({
+                submission,
+                cover_url: urlsByKey[submission.photos[0]?.thumbnail_key ?? ''] ?? null,
+                own_reaction_kinds: kindsById[submission.id] ?? [],
+            }));
+    },
 );
 
-/** Restores the cache of the main feed, and then keeps it equal to the feed's first page. */
+function isSameCard(card: StoredCard, storedCard: StoredCard | undefined): boolean {
+    return (
+        card.submission === storedCard?.submission &&
+        card.cover_url === storedCard.cover_url &&
+        shallowEqual(card.own_reaction_kinds, storedCard.own_reaction_kinds)
+    );
+}
+
+/** Restores the submissions of the stored feeds and cooks, and then saves them whenever they change. */
 export function startFeedCacheSync(store: AppStore): Unsubscribe {
-    const storedCards = selectStoredCards(store.getState());
-    if (storedCards !== null) {
-        store.dispatch(feedCacheRestored(storedCards));
-    }
+    store.dispatch(feedCacheRestored(selectStoredCards(store.getState())));
     return subscribeToState(store, selectCards, cards => {
-        if (cards !== undefined && !isSameJson(cards, selectStoredCards(store.getState()))) {
-            store.dispatch(feedCacheSaved(cards));
+        const storedCards = selectStoredCards(store.getState());
+        if (cards.length !== storedCards.length || cards.some((card, index) => !isSameCard(card, storedCards[index]))) {
+            store.dispatch(cardsSaved(cards));
         }
     });
 }

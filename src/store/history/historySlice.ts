@@ -1,28 +1,38 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type CompletedCook, isCompletedCook} from '../../entities/cook';
+import {compareCompletedCooks} from '../../entities/history';
 import {cookReceived, selectCompletedCooks} from '../cooks/cooksSlice';
 import {type RootState} from '../rootReducer';
 import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
+
+const MAX_REFLECTION_COOK_COUNT = 20;
 
 /** What the phone knows about the completed cooks that the server holds. */
 interface HistoryState {
     /** The server's last count, plus the cooks that it has acknowledged since. Null until the first count. */
     cook_count: number | null;
-    /** When the server last counted, by the phone's clock. */
-    counted_at_ms: number | null;
     /** Complete when it has `cook_count` keys, because a completed cook is never changed or deleted. */
     challenge_ids_by_cook_id: Record<string, string>;
+    /** For each challenge that was opened recently, the latest cook that has a reflection. */
+    reflection_cooks: CompletedCook[];
 }
 
-const initialState: HistoryState = {cook_count: null, counted_at_ms: null, challenge_ids_by_cook_id: {}};
+const initialState: HistoryState = {cook_count: null, challenge_ids_by_cook_id: {}, reflection_cooks: []};
 
 export const historySlice = createSlice({
     name: 'history',
     initialState,
     reducers: {
-        cookCountReceived(state, {payload}: PayloadAction<{cookCount: number; receivedAtMs: number}>) {
-            state.cook_count = payload.cookCount;
-            state.counted_at_ms = payload.receivedAtMs;
+        cookCountReceived(state, {payload: cookCount}: PayloadAction<number>) {
+            state.cook_count = cookCount;
+        },
+        reflectionCookReceived(state, {payload: cook}: PayloadAction<CompletedCook>) {
+            if (!state.reflection_cooks.some(({id}) => id === cook.id)) {
+                const otherCooks = state.reflection_cooks.filter(
+                    ({challenge_id}) => challenge_id !== cook.challenge_id,
+                );
+                state.reflection_cooks = [cook, ...otherCooks].slice(0, MAX_REFLECTION_COOK_COUNT);
+            }
         },
         completedCooksReceived(state, {payload: cooks}: PayloadAction<CompletedCook[]>) {
             for (const cook of cooks) {
@@ -38,15 +48,15 @@ export const historySlice = createSlice({
             }
         }),
     selectors: {
-        selectCountedAtMs: state => state.counted_at_ms,
+        selectReflectionCooks: state => state.reflection_cooks,
         /** The number of the server's completed cooks that the phone has not read. */
         selectMissingCookCount: state =>
             Math.max(0, (state.cook_count ?? 0) - Object.keys(state.challenge_ids_by_cook_id).length),
     },
 });
 
-export const {completedCooksReceived, cookCountReceived} = historySlice.actions;
-export const {selectCountedAtMs, selectMissingCookCount} = historySlice.selectors;
+export const {completedCooksReceived, cookCountReceived, reflectionCookReceived} = historySlice.actions;
+export const {selectMissingCookCount} = historySlice.selectors;
 
 /** The ids of the completed cooks that are still in the write queue. */
 export const selectQueuedCookIds = createSelector([(state: RootState) => selectJobsOfKind(state, 'cook')], jobs =>
@@ -66,4 +76,10 @@ export const selectCookedChallengeIds = createSelector(
     [historySlice.selectSlice, selectCompletedCooks],
     ({challenge_ids_by_cook_id}, localCooks) =>
         new Set([...Object.values(challenge_ids_by_cook_id), ...localCooks.map(cook => cook.challenge_id)]),
+);
+
+/** The completed cooks that open offline, with their submissions. The latest is first, and one can be listed twice. */
+export const selectStoredCooks = createSelector(
+    [selectCompletedCooks, historySlice.selectors.selectReflectionCooks],
+    (recentCooks, reflectionCooks) => [...recentCooks, ...reflectionCooks].sort(compareCompletedCooks),
 );

@@ -1,7 +1,7 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {INBOX_PAGE_SIZE, type Notification, omitBlockedActors} from '../../entities/notification';
 import {type NotificationPrefs} from '../../entities/notificationPrefs';
-import {buildPage} from '../../entities/paging';
+import {buildStoredPage} from '../../entities/paging';
 import {type LocalReminder} from '../../entities/reminder';
 import {selectBlockedUserIds} from '../moderation/moderationSlice';
 import {type RootState} from '../rootReducer';
@@ -74,7 +74,7 @@ export const selectNotificationPrefs = createSelector(
 );
 
 export const selectInboxPage = createSelector([selectInbox], inbox =>
-    inbox === null ? undefined : buildPage(inbox, INBOX_PAGE_SIZE),
+    inbox === null ? undefined : buildStoredPage(inbox, INBOX_PAGE_SIZE),
 );
 
 /**

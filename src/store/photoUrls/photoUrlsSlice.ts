@@ -10,7 +10,7 @@ interface PhotoUrlsState {
 
 interface PhotoUrlsResult {
     requestedKeys: string[];
-    /** Has no entry for a key whose request failed. */
+    /** Has no entry for a key that the user may not read. */
     urlsByKey: Record<string, DownloadUrl>;
 }
 

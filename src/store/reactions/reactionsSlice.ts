@@ -10,14 +10,15 @@ import {
 import {type Submission} from '../../entities/submission';
 import {feedCacheRestored} from '../feed/feedCacheSlice';
 import {type RootState} from '../rootReducer';
+import {countsRefreshed} from '../submissions/submissionsSlice';
 import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
 
 interface ReactionsState {
     /** The user's reactions as the server holds them, by submission id. */
     ownKindsById: Record<string, ReactionKind[]>;
-    /** The posts whose reactions have been requested. */
+    /** The submissions whose reactions have been requested. */
     requestedIds: string[];
-    /** The saved toggles that a post's counts may not include yet, oldest first. */
+    /** The saved toggles that a submission's counts may not include yet, oldest first. */
     recentChanges: ReactionChange[];
 }
 
@@ -47,9 +48,6 @@ export const reactionsSlice = createSlice({
         ownReactionsExpired(state) {
             state.requestedIds = [];
         },
-        recentChangesExpired(state) {
-            state.recentChanges = [];
-        },
     },
     extraReducers: builder =>
         builder
@@ -57,6 +55,9 @@ export const reactionsSlice = createSlice({
                 for (const {submission, own_reaction_kinds} of cards) {
                     state.ownKindsById[submission.id] = own_reaction_kinds;
                 }
+            })
+            .addCase(countsRefreshed, state => {
+                state.recentChanges = [];
             })
             .addMatcher(matchJobOfKind(writeCompleted, 'reaction'), (state, {payload: {write}}) => {
                 applyChange(state, write.change);
@@ -69,8 +70,7 @@ export const reactionsSlice = createSlice({
     },
 });
 
-export const {ownReactionsExpired, ownReactionsReceived, ownReactionsRequested, recentChangesExpired} =
-    reactionsSlice.actions;
+export const {ownReactionsExpired, ownReactionsReceived, ownReactionsRequested} = reactionsSlice.actions;
 export const {selectOwnReactionKinds, selectRecentChanges, selectRequestedReactionIds} = reactionsSlice.selectors;
 
 /** The recent and the queued toggles, newest first. */

@@ -1,0 +1,113 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {type Submission} from '../../entities/submission';
+import {isExpired, MINUTE_MS} from '../../entities/time';
+import {feedCacheRestored} from '../feed/feedCacheSlice';
+import {isSameJson} from '../observers';
+import {matchJobOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
+
+/** An older copy is fetched again when it scrolls into view. */
+const MAX_SUBMISSION_AGE_MS = MINUTE_MS;
+
+interface SubmissionsState {
+    /** The one copy of each submission. A list takes only its order from its pages, so a change shows everywhere. */
+    submissionsById: Record<string, Submission>;
+    /** The submissions that the server has reported as deleted or unreadable. */
+    removedIds: string[];
+    /** When a list last asked the server for each submission, whether or not it exists. */
+    fetchTimesById: Record<string, number>;
+    /** The submissions whose counts on the server may not include the user's latest reaction or comment yet. */
+    recountIds: string[];
+}
+
+interface FetchedSubmissions {
+    /** Null for a submission that is deleted or unreadable. */
+    resultsById: Record<string, Submission | null>;
+    fetchedAtMs: number;
+}
+
+const initialState: SubmissionsState = {submissionsById: {}, removedIds: [], fetchTimesById: {}, recountIds: []};
+
+/** A late reply does not replace a newer revision. An unchanged copy keeps its identity, so its card does not render. */
+function storeSubmission(state: SubmissionsState, submission: Submission): void {
+    const storedSubmission = state.submissionsById[submission.id];
+    if (submission.revision >= (storedSubmission?.revision ?? 0) && !isSameJson(submission, storedSubmission)) {
+        state.submissionsById[submission.id] = submission;
+        state.removedIds = state.removedIds.filter(id => id !== submission.id);
+    }
+}
+
+function removeSubmission(state: SubmissionsState, submissionId: string): void {
+    delete state.submissionsById[submissionId];
+    if (!state.removedIds.includes(submissionId)) {
+        state.removedIds.push(submissionId);
+    }
+}
+
+function addToCommentCount(state: SubmissionsState, submissionId: string, difference: number): void {
+    const submission = state.submissionsById[submissionId];
+    if (submission !== undefined) {
+        submission.comment_count = Math.max(0, submission.comment_count + difference);
+    }
+    state.recountIds.push(submissionId);
+}
+
+export const submissionsSlice = createSlice({
+    name: 'submissions',
+    initialState,
+    reducers: {
+        submissionReceived(state, {payload: submission}: PayloadAction<Submission>) {
+            storeSubmission(state, submission);
+        },
+        submissionRemoved(state, {payload: submissionId}: PayloadAction<string>) {
+            removeSubmission(state, submissionId);
+        },
+        submissionsFetched(state, {payload: {resultsById, fetchedAtMs}}: PayloadAction<FetchedSubmissions>) {
+            for (const [submissionId, submission] of Object.entries(resultsById)) {
+                state.fetchTimesById[submissionId] = fetchedAtMs;
+                if (submission === null) {
+                    removeSubmission(state, submissionId);
+                } else {
+                    storeSubmission(state, submission);
+                }
+            }
+        },
+        submissionsExpired(state) {
+            state.fetchTimesById = {};
+        },
+        countsRefreshed(state) {
+            state.recountIds = [];
+        },
+    },
+    extraReducers: builder =>
+        builder
+            .addCase(feedCacheRestored, (state, {payload: cards}) => {
+                cards.forEach(card => storeSubmission(state, card.submission));
+            })
+            // The server recounts after it has acknowledged a write. Until then, the copy includes the write itself.
+            .addMatcher(matchJobOfKind(writeCompleted, 'comment'), (state, {payload: {write}}) => {
+                addToCommentCount(state, write.submission_id, 1);
+            })
+            .addMatcher(matchJobOfKind(writeCompleted, 'comment_deletion'), (state, {payload: {write}}) => {
+                addToCommentCount(state, write.submission_id, write.is_counted ? -1 : 0);
+            })
+            .addMatcher(matchJobOfKind(writeCompleted, 'reaction'), (state, {payload: {write}}) => {
+                const {submission_id, kind, is_active, other_user_count} = write.change;
+                const counts = state.submissionsById[submission_id]?.reaction_counts;
+                if (counts?.[kind] === other_user_count + Number(!is_active)) {
+                    counts[kind] = other_user_count + Number(is_active);
+                }
+                state.recountIds.push(submission_id);
+            }),
+    selectors: {
+        selectIsSubmissionExpired: (state, submissionId: string, nowMs: number) =>
+            isExpired(state.fetchTimesById[submissionId] ?? null, MAX_SUBMISSION_AGE_MS, nowMs),
+        selectRecountIds: state => state.recountIds,
+        selectRemovedSubmissionIds: state => state.removedIds,
+        selectSubmissionsById: state => state.submissionsById,
+    },
+});
+
+export const {countsRefreshed, submissionReceived, submissionRemoved, submissionsExpired, submissionsFetched} =
+    submissionsSlice.actions;
+export const {selectIsSubmissionExpired, selectRecountIds, selectRemovedSubmissionIds, selectSubmissionsById} =
+    submissionsSlice.selectors;
