@@ -6,14 +6,14 @@ import {Provider} from 'react-redux';
 import {CrashFallback} from '../components/CrashFallback';
 import {FailedWriteBanner} from '../components/FailedWriteBanner';
 import {OfflineBanner} from '../components/OfflineBanner';
+import {SignInBanner} from '../components/SignInBanner';
+import {StorageBanner} from '../components/StorageBanner';
 import {TapGuard} from '../components/TapGuard';
 import {EndedTimerBanner} from '../components/timers/EndedTimerBanner';
 import {RunningTimerBar} from '../components/timers/RunningTimerBar';
 import {type ScreenInstance} from '../navigation/navigator';
-import {type RouteName} from '../navigation/routes';
 import {isTabRoot} from '../navigation/tabs';
 import {type AppStore} from '../store/types';
-import {type WriteKind} from '../store/writeQueue/write';
 import {MAX_CONTENT_WIDTH} from '../styles/metrics';
 import {renderRoute, ROUTE_TABLE} from './routeTable';
 
@@ -22,12 +22,6 @@ interface Props {
     /** Null while nobody is signed in. */
     store: AppStore | null;
 }
-
-/** The kinds of write whose failure a screen shows beside their content. */
-const INLINE_FAILURE_KINDS: Partial<Record<RouteName, WriteKind[]>> = {
-    'CookMode/Steps': ['step_note'],
-    'Submission/Detail': ['comment'],
-};
 
 /** Surrounds a screen with what is app-wide. That stays outside the error boundary, so it survives a crash. */
 export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElement {
@@ -40,7 +34,9 @@ export function ScreenFrame({screen: {route, tabName}, store}: Props): ReactElem
                 <View style={styles.column}>
                     {isInTab && !ROUTE_TABLE[route.name].isImmersive && <OfflineBanner />}
                     {isInTab && <EndedTimerBanner />}
-                    {isInTab && <FailedWriteBanner ignoredKinds={INLINE_FAILURE_KINDS[route.name] ?? []} />}
+                    {isInTab && <SignInBanner />}
+                    {isInTab && <StorageBanner />}
+                    {isInTab && <FailedWriteBanner route={route} />}
                     {isInTab && !listsTimers && <RunningTimerBar />}
                     <View style={styles.content}>
                         <ErrorBoundary fallback={<CrashFallback canGoBack={isInTab && !isTabRoot(route)} />}>

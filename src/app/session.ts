@@ -1,11 +1,12 @@
-import {type Unsubscribe} from '../platform/subscription';
+import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {startAlertAccessMonitor} from '../store/alerts/alertAccess';
 import {startNotificationSync} from '../store/alerts/notificationSync';
 import {startPermissionOffer} from '../store/alerts/permissionOffer';
 import {api} from '../store/api';
 import {startCalendarSync} from '../store/calendar/calendarSync';
 import {startChallengeSync} from '../store/challenges/challengeSync';
-import {startConnectionMonitor} from '../store/connection/connectionMonitor';
+import {startConnectionMonitor, startReachabilityMonitor} from '../store/connection/connectionMonitor';
+import {selectIsAuthenticated} from '../store/connection/connectionSlice';
 import {startCookSync} from '../store/cooks/cookSync';
 import {createStore} from '../store/createStore';
 import {deletePhotoFiles, startPhotoFileCleanup} from '../store/drafts/photoFiles';
@@ -17,10 +18,11 @@ import {startInboxSync} from '../store/notifications/inboxSync';
 import {startNotificationRouting} from '../store/notifications/notificationRouting';
 import {startNotificationPrefsSync} from '../store/notifications/prefsSync';
 import {startReminderSync} from '../store/notifications/reminderSync';
-import {subscribeToCondition} from '../store/observers';
+import {subscribeToCondition, subscribeToState} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
 import {startPresencePublisher} from '../store/presence/presencePublisher';
 import {startQueryRetry} from '../store/queries/queryRetry';
+import {type RootState} from '../store/rootReducer';
 import {startCountRefresh} from '../store/submissions/countRefresh';
 import {startTimerAlarm} from '../store/timers/timerAlarm';
 import {startTimerEndDetection} from '../store/timers/timerMonitor';
@@ -29,11 +31,13 @@ import {selectHasProfile} from '../store/user/userSlice';
 import {startUserSync} from '../store/user/userSync';
 import {startQueueProcessor} from '../store/writeQueue/queueProcessor';
 
-/** These run from sign-in. */
+/** These run from sign-in. Any that uses the server does so only while `selectIsOnline` is true. */
 const CORE_EFFECTS: SessionEffect[] = [
     startPersistence,
     startConnectionMonitor,
-    startUserSync,
+    startCalendarSync,
+    startQueryRetry,
+    startPresencePublisher,
     startAlertAccessMonitor,
     startTimerEndDetection,
     startTimerAlarm,
@@ -43,16 +47,16 @@ const CORE_EFFECTS: SessionEffect[] = [
     startPhotoFileCleanup,
 ];
 
-/** These run once the user has a profile, because the server refuses their requests until then. */
+/** These run while Firebase Auth holds the user. */
+const ACCOUNT_EFFECTS: SessionEffect[] = [startReachabilityMonitor, startUserSync];
+
+/** These also need the user's profile, because the server refuses their requests without one. */
 const FEATURE_EFFECTS: SessionEffect[] = [
     startQueueProcessor,
-    startQueryRetry,
     startGroupsSync,
     startMembershipMonitor,
-    startCalendarSync,
     startChallengeSync,
     startCookSync,
-    startPresencePublisher,
     startModerationSync,
     startFeedCacheSync,
     startCountRefresh,
@@ -71,28 +75,33 @@ export interface Session {
 
 export function startSession(context: SessionContext, onProfileLoaded: () => void): Session {
     const store = createStore(context);
-    const unsubscribes: Unsubscribe[] = [];
 
-    function startEffects(effects: SessionEffect[]): void {
-        unsubscribes.push(...effects.map(startEffect => startEffect(store, context)));
+    function runEffectsWhile(predicate: (state: RootState) => boolean, effects: SessionEffect[]): Unsubscribe {
+        let stopEffects: Unsubscribe | undefined;
+
+        function setIsRunning(isRunning: boolean): void {
+            stopEffects?.();
+            stopEffects = isRunning
+                ? combineUnsubscribes(...effects.map(startEffect => startEffect(store, context)))
+                : undefined;
+        }
+
+        setIsRunning(predicate(store.getState()));
+        return combineUnsubscribes(subscribeToState(store, predicate, setIsRunning), () => setIsRunning(false));
     }
 
-    startEffects(CORE_EFFECTS);
-    if (selectHasProfile(store.getState())) {
-        startEffects(FEATURE_EFFECTS);
-    }
-    unsubscribes.push(
-        subscribeToCondition(store, selectHasProfile, () => {
-            startEffects(FEATURE_EFFECTS);
-            onProfileLoaded();
-        }),
+    const stopAllEffects = combineUnsubscribes(
+        ...CORE_EFFECTS.map(startEffect => startEffect(store, context)),
+        runEffectsWhile(selectIsAuthenticated, ACCOUNT_EFFECTS),
+        runEffectsWhile(state => selectIsAuthenticated(state) && selectHasProfile(state), FEATURE_EFFECTS),
+        subscribeToCondition(store, selectHasProfile, onProfileLoaded),
     );
 
     return {
         userId: context.userId,
         store,
         stop() {
-            unsubscribes.forEach(unsubscribe => unsubscribe());
+            stopAllEffects();
             store.dispatch(api.util.resetApiState());
         },
     };

@@ -1,19 +1,34 @@
 import {onAuthStateChanged} from 'firebase/auth';
 import {type Router} from '../navigation/router';
+import {type MessageDialog} from '../platform/dialogs';
 import {type Identity, signInWithGoogle} from '../services/auth';
 import {type AppDependencies, type Dependencies} from '../services/dependencies';
 import {createMediaStore} from '../services/mediaStore';
+import {connectionChanged, selectIsAuthenticated} from '../store/connection/connectionSlice';
+import {selectActiveCooks} from '../store/cooks/cooksSlice';
 import {cancelAccountAlerts} from '../store/notifications/cancelAccountAlerts';
+import {type RootState} from '../store/rootReducer';
+import {selectTimers} from '../store/timers/timersSlice';
+import {selectHasProfile} from '../store/user/userSlice';
 import {eraseUserData, type Session, startSession} from './session';
 
 export const SIGNED_IN_USER_KEY = 'signed_in_user_id';
 /** The `Identity` whose data the phone holds. It outlasts a session that Firebase Auth ends. */
 const LAST_IDENTITY_KEY = 'last_identity';
 
+const OTHER_ACCOUNT_MESSAGE: MessageDialog = {
+    title: "That's a different account",
+    message: "Choose the account you've been cooking with. To switch accounts, sign out in Settings first.",
+};
+
 export interface SessionManager {
     appDependencies: AppDependencies;
     getSession(): Session | null;
     dispose(): void;
+}
+
+function selectIsCooking(state: RootState): boolean {
+    return selectHasProfile(state) && (selectActiveCooks(state).length > 0 || selectTimers(state).length > 0);
 }
 
 /**
@@ -31,18 +46,27 @@ export function createSessionManager(dependencies: Dependencies, router: Router,
     function eraseDeletedAccount({google_id, user_id}: Identity): void {
         const lastIdentity: Identity | null = JSON.parse(storage.getItem(LAST_IDENTITY_KEY) ?? 'null');
         if (lastIdentity !== null && lastIdentity.google_id === google_id && lastIdentity.user_id !== user_id) {
+            stopSession();
             eraseUserData({...appDependencies, userId: lastIdentity.user_id});
         }
     }
 
     async function signIn(): Promise<void> {
         const identity = await signInWithGoogle(dependencies);
-        if (identity !== null && session === null) {
-            eraseDeletedAccount(identity);
+        if (identity === null) {
+            return;
+        }
+        eraseDeletedAccount(identity);
+        if (session === null) {
             storage.setItem(LAST_IDENTITY_KEY, JSON.stringify(identity));
             storage.setItem(SIGNED_IN_USER_KEY, identity.user_id);
             session = startSession({...appDependencies, userId: identity.user_id}, onChange);
             onChange();
+        } else if (session.userId === identity.user_id) {
+            session.store.dispatch(connectionChanged({isAuthenticated: true}));
+        } else {
+            await firebase.auth.signOut();
+            dependencies.dialogs.showMessage(OTHER_ACCOUNT_MESSAGE);
         }
     }
 
@@ -57,16 +81,25 @@ export function createSessionManager(dependencies: Dependencies, router: Router,
         firebase.auth.signOut();
     }
 
-    function endSession(): void {
+    function stopSession(): void {
         session?.stop();
         session = null;
+    }
+
+    function endSession(): void {
+        stopSession();
         storage.removeItem(SIGNED_IN_USER_KEY);
         onChange();
     }
 
-    // Firebase Auth also drops its user after a 503 at launch, so this keeps the user's write queue and timers.
+    // Firebase Auth drops a deleted user, but also any user after a 503 at launch, so this erases nothing.
     const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, user => {
-        if (session !== null && session.userId !== user?.uid) {
+        if (session === null || session.userId === user?.uid || !selectIsAuthenticated(session.store.getState())) {
+            return;
+        }
+        if (selectIsCooking(session.store.getState())) {
+            session.store.dispatch(connectionChanged({isAuthenticated: false}));
+        } else {
             endSession();
             cancelAccountAlerts(dependencies.pushService);
         }

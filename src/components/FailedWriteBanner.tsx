@@ -1,30 +1,29 @@
-import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
-import {View} from 'react-native';
 import {useDependencies} from '../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
-import {type WriteKind} from '../store/writeQueue/write';
+import {type Route} from '../navigation/routes';
 import {getWriteDefinition} from '../store/writeQueue/writeDefinitions';
+import {describeRefusal} from '../store/writeQueue/writeDescriptions';
 import {selectJobs, writeDiscarded, type WriteJob, writeRetried} from '../store/writeQueue/writeQueueSlice';
-import {CONTROL_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
 import {Button} from './Button';
-import {Text} from './Text';
+import {Notice} from './Notice';
 
 interface Props {
-    /** The kinds of write whose failure the screen shows itself. */
-    ignoredKinds: WriteKind[];
+    route: Route;
 }
 
-function isShownInBanner({error, write}: WriteJob, ignoredKinds: WriteKind[]): boolean {
-    return error !== null && getWriteDefinition(write).failureMessage !== null && !ignoredKinds.includes(write.kind);
+/** Returns null for a job that has no banner on the screen of `route`. */
+function getBannerTitle({error, write}: WriteJob, route: Route): string | null {
+    const {failureMessage, isShownInline} = getWriteDefinition(write);
+    return error === null || isShownInline?.(write, error, route) ? null : failureMessage;
 }
 
-/** Offers Retry and Discard for the oldest write that the server refused. */
-export function FailedWriteBanner({ignoredKinds}: Props): ReactElement | null {
-    const styles = useStyles();
+/** Says why the server refused the oldest failed write, and offers Retry only if that can succeed. */
+export function FailedWriteBanner({route}: Props): ReactElement | null {
     const dispatch = useAppDispatch();
     const {dialogs} = useDependencies();
-    const failedJob = useAppSelector(state => selectJobs(state).find(job => isShownInBanner(job, ignoredKinds)));
+    const failedJob = useAppSelector(state => selectJobs(state).find(job => getBannerTitle(job, route) !== null));
+    const title = failedJob && getBannerTitle(failedJob, route);
 
     async function discardJob(job: WriteJob): Promise<void> {
         const isConfirmed = await dialogs.requestConfirmation({
@@ -39,31 +38,14 @@ export function FailedWriteBanner({ignoredKinds}: Props): ReactElement | null {
         }
     }
 
-    if (failedJob === undefined) {
+    if (!title || !failedJob.error) {
         return null;
     }
+    const {reason, canRetry} = describeRefusal(failedJob.write, failedJob.error);
     return (
-        <View role="alert" style={styles.banner}>
-            <Text variant="caption" style={styles.message}>
-                {getWriteDefinition(failedJob.write).failureMessage}
-            </Text>
+        <Notice title={title} message={reason}>
             <Button label="Discard" variant="text" onPress={() => discardJob(failedJob)} />
-            <Button label="Retry" variant="text" onPress={() => dispatch(writeRetried(failedJob.id))} />
-        </View>
+            {canRetry && <Button label="Retry" variant="text" onPress={() => dispatch(writeRetried(failedJob.id))} />}
+        </Notice>
     );
 }
-
-const useStyles = makeStyles(({colors}) => ({
-    banner: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        marginHorizontal: SCREEN_MARGIN,
-        marginBottom: 8,
-        padding: 4,
-        borderRadius: CONTROL_RADIUS,
-        backgroundColor: colors.softPrimary,
-    },
-    message: {flexGrow: 1, flexBasis: 120, paddingLeft: 12, paddingVertical: 4},
-}));

@@ -2,14 +2,15 @@ import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useAppSelector} from '../hooks/useStore';
-import {selectIsOnline} from '../store/connection/connectionSlice';
+import {selectIsAuthenticated, selectIsOnline} from '../store/connection/connectionSlice';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 export function OfflineBanner(): ReactElement | null {
     const styles = useStyles();
     const isOnline = useAppSelector(selectIsOnline);
-    if (isOnline) {
+    const isAuthenticated = useAppSelector(selectIsAuthenticated);
+    if (isOnline || !isAuthenticated) {
         return null;
     }
     return (

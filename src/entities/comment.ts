@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {getReaderAudienceIds} from './audience';
+import {getReaderAudienceIds, PUBLIC_AUDIENCE_ID} from './audience';
 import {idSchema, timestampSchema} from './document';
 import {authorSchema} from './profile';
 import {buildTextSchema, storedTextSchema} from './text';
@@ -37,4 +37,16 @@ export type UnsentComment = Pick<Comment, 'id' | 'body' | 'audience_ids' | 'crea
 export function getCommentAudienceIds(audienceIds: string[], writerGroupIds: string[]): string[] {
     const writerAudienceIds = getReaderAudienceIds(writerGroupIds);
     return audienceIds.filter(audienceId => writerAudienceIds.includes(audienceId));
+}
+
+/** Returns the audience of `comment` on a post whose audience has become `audienceIds`. It reaches no new reader. */
+export function narrowCommentAudience(
+    comment: UnsentComment,
+    audienceIds: string[],
+    writerGroupIds: string[],
+): string[] {
+    const wasPublic = comment.audience_ids.includes(PUBLIC_AUDIENCE_ID);
+    return getCommentAudienceIds(audienceIds, writerGroupIds).filter(
+        audienceId => wasPublic || comment.audience_ids.includes(audienceId),
+    );
 }

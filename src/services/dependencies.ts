@@ -55,7 +55,7 @@ export interface Dependencies {
 export interface AppDependencies extends Dependencies {
     mediaStore: MediaStore;
     router: Router;
-    /** Resolves without a session when the user cancels. Rejects when Google or Firebase fails. */
+    /** Starts a session or reauthenticates the current one, unless the user cancels. Rejects when the sign-in fails. */
     signIn(): Promise<void>;
     /** Ends the session and erases the user's data from the phone. Needs no network. */
     signOut(): void;

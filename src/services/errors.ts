@@ -6,13 +6,23 @@ export class NetworkError extends Error {}
 /** A document that does not match its schema. */
 export class InvalidDocumentError extends Error {}
 
+/** A refusal whose `reason` the phone has determined, because the rules report none. */
+export class RefusalError extends Error {
+    constructor(
+        message: string,
+        readonly reason: string,
+    ) {
+        super(message);
+    }
+}
+
 /** A failed request in a form that the store can hold. */
 export interface RequestError {
     /** A gRPC status name such as `permission-denied`, `network`, `invalid-document`, or `unexpected`. */
     code: string;
     /** True when the same request may succeed later. */
     isTransient: boolean;
-    /** The `details` of a callable's HttpsError, or null. */
+    /** The `details` of a callable's HttpsError, the `reason` of a RefusalError, or null. */
     details: unknown;
 }
 
@@ -30,6 +40,9 @@ export function toRequestError(error: unknown): RequestError {
     }
     if (error instanceof InvalidDocumentError) {
         return {code: 'invalid-document', isTransient: false, details: null};
+    }
+    if (error instanceof RefusalError) {
+        return {code: 'failed-precondition', isTransient: false, details: error.reason};
     }
     console.error('A request failed with an unexpected error', error);
     return {code: 'unexpected', isTransient: false, details: null};

@@ -1,42 +1,113 @@
-import {migrateSlice, STORED_STATE_VERSION, type StoredSlice} from '../migrations/storedState';
+import {getRetryDelayMs} from '../entities/retry';
+import {migrateSlice, STORED_STATE_VERSION, type StoredSlice, storedSliceSchema} from '../migrations/storedState';
 import {type KeyValueStorage} from '../platform/storage';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {subscribeToState} from './observers';
 import {PERSISTED_SLICE_NAMES, type RootState} from './rootReducer';
+import {selectStorageStatus, storageStatusChanged} from './storageStatusSlice';
 import {type AppStore, type SessionContext} from './types';
 
 /** A slice that has been renamed keeps the key under which phones have stored it. */
 const STORAGE_NAMES: Record<string, string> = {challengeCache: 'recipes', challengeSettings: 'recipeSettings'};
 
+/** Matches a stored write queue up to the end of its last whole job that is waiting to be sent. */
+const WHOLE_JOBS_PATTERN = /^.*"error":null\}/s;
+
 function getStorageKey(userId: string, sliceName: string): string {
     return `users/${userId}/${STORAGE_NAMES[sliceName] ?? sliceName}`;
 }
 
+/** Writes nothing when the storage already holds `state`. */
 export function saveSlice(storage: KeyValueStorage, userId: string, sliceName: string, state: unknown): void {
-    const storedSlice: StoredSlice = {version: STORED_STATE_VERSION, state};
-    storage.setItem(getStorageKey(userId, sliceName), JSON.stringify(storedSlice));
+    const key = getStorageKey(userId, sliceName);
+    const json = JSON.stringify({version: STORED_STATE_VERSION, state} satisfies StoredSlice);
+    if (storage.getItem(key) !== json) {
+        storage.setItem(key, json);
+    }
 }
 
+/** Returns undefined when `json` is damaged. */
+function parseSlice(sliceName: string, json: string): unknown {
+    try {
+        return migrateSlice(sliceName, storedSliceSchema.parse(JSON.parse(json)));
+    } catch (error) {
+        console.warn(`The stored slice ${sliceName} is damaged`, error);
+        return undefined;
+    }
+}
+
+/** Returns the jobs that precede the cut in a truncated write queue, or undefined when there is none. */
+function recoverWriteQueue(json: string): unknown {
+    const match = WHOLE_JOBS_PATTERN.exec(json);
+    return match === null ? undefined : parseSlice('writeQueue', `${match[0]}]}}`);
+}
+
+/** A damaged slice starts from its initial state, and `storageStatus` names it. */
 export function loadStoredState(storage: KeyValueStorage, userId: string): Partial<RootState> {
-    const entries = PERSISTED_SLICE_NAMES.flatMap(sliceName => {
+    const state: Record<string, unknown> = {};
+    const damagedSliceNames: string[] = [];
+    for (const sliceName of PERSISTED_SLICE_NAMES) {
         const json = storage.getItem(getStorageKey(userId, sliceName));
-        return json === null ? [] : [[sliceName, migrateSlice(sliceName, JSON.parse(json))]];
-    });
-    return Object.fromEntries(entries);
+        if (json === null) {
+            continue;
+        }
+        state[sliceName] = parseSlice(sliceName, json);
+        if (state[sliceName] === undefined) {
+            damagedSliceNames.push(sliceName);
+            state[sliceName] = sliceName === 'writeQueue' ? recoverWriteQueue(json) : undefined;
+        }
+    }
+    return {...state, storageStatus: {damagedSliceNames, hasUnsavedChanges: false}};
 }
 
 export function deleteStoredState(storage: KeyValueStorage, userId: string): void {
     PERSISTED_SLICE_NAMES.forEach(sliceName => storage.removeItem(getStorageKey(userId, sliceName)));
 }
 
-/** Saves each persisted slice synchronously whenever it changes, so that a kill loses nothing. */
+/**
+ * Saves each persisted slice synchronously whenever it changes, so that a kill loses nothing. A failed save never
+ * throws into a dispatch: it is retried with backoff.
+ */
 export function startPersistence(store: AppStore, {storage, userId}: SessionContext): Unsubscribe {
-    const unsubscribes = PERSISTED_SLICE_NAMES.map(sliceName =>
-        subscribeToState(
-            store,
-            state => state[sliceName],
-            sliceState => saveSlice(storage, userId, sliceName, sliceState),
+    const {damagedSliceNames} = selectStorageStatus(store.getState());
+    const unsavedSliceNames = new Set(PERSISTED_SLICE_NAMES.filter(name => damagedSliceNames.includes(name)));
+    let failureCount = 0;
+    let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    function saveUnsavedSlices(): void {
+        for (const sliceName of unsavedSliceNames) {
+            try {
+                saveSlice(storage, userId, sliceName, store.getState()[sliceName]);
+                unsavedSliceNames.delete(sliceName);
+            } catch (error) {
+                console.warn(`Saving the slice ${sliceName} failed`, error);
+            }
+        }
+        const hasUnsavedChanges = unsavedSliceNames.size > 0;
+        failureCount = hasUnsavedChanges ? failureCount + 1 : 0;
+        clearTimeout(retryTimeoutId);
+        if (hasUnsavedChanges) {
+            retryTimeoutId = setTimeout(saveUnsavedSlices, getRetryDelayMs(failureCount));
+        }
+        if (hasUnsavedChanges !== selectStorageStatus(store.getState()).hasUnsavedChanges) {
+            store.dispatch(storageStatusChanged({hasUnsavedChanges}));
+        }
+    }
+
+    function handleSliceChange(sliceName: keyof RootState): void {
+        unsavedSliceNames.add(sliceName);
+        saveUnsavedSlices();
+    }
+
+    saveUnsavedSlices();
+    return combineUnsubscribes(
+        ...PERSISTED_SLICE_NAMES.map(sliceName =>
+            subscribeToState(
+                store,
+                state => state[sliceName],
+                () => handleSliceChange(sliceName),
+            ),
         ),
+        () => clearTimeout(retryTimeoutId),
     );
-    return combineUnsubscribes(...unsubscribes);
 }

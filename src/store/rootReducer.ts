@@ -21,6 +21,7 @@ import {presenceSlice} from './presence/presenceSlice';
 import {visibleRequestsSlice} from './queries/visibleRequestsSlice';
 import {reactionsSlice} from './reactions/reactionsSlice';
 import {stepNotesSlice} from './stepNotes/stepNotesSlice';
+import {storageStatusSlice} from './storageStatusSlice';
 import {submissionsSlice} from './submissions/submissionsSlice';
 import {textDraftsSlice} from './textDrafts/textDraftsSlice';
 import {timersSlice} from './timers/timersSlice';
@@ -31,6 +32,7 @@ export const rootReducer = combineSlices(
     api,
     visibleRequestsSlice,
     connectionSlice,
+    storageStatusSlice,
     userSlice,
     {writeQueue: writeQueueReducer},
     groupsSlice,

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {assertCollection, assertDocument, assertQueueEmpty} from '../support/assertions';
-import {createUser, readCollection, writeEntities} from '../support/backend';
+import {createUser, deleteCollection, readCollection, writeDocuments, writeEntities} from '../support/backend';
 import {launchFeed, launchPost, writeBlock, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressButton, typeText} from '../support/screen';
@@ -105,6 +105,47 @@ describe('on an open post', () => {
         await pressButton('Delete comment');
 
         await assertCollection(`${postPath}/comments`, []);
+    });
+});
+
+describe('a comment that is written offline', () => {
+    async function commentOffline(audience_ids) {
+        await resetSharedContent();
+        reader = await createUser({account: {group_ids: ['family']}});
+        postPath = `submissions/${(await writePost(await createUser(), {audience_ids})).id}`;
+        app = await launchPost(reader);
+        await findText('No comments yet.');
+        app.networkMonitor.setMode('offline');
+        await sendComment('Lovely.');
+    }
+
+    test('reaches the group to which a public post has been narrowed', async () => {
+        await commentOffline(['public']);
+        await writeDocuments({[postPath]: {audience_ids: ['family', 'runners']}});
+
+        app.networkMonitor.setMode('online');
+
+        await assertCollection(`${postPath}/comments`, [{body: 'Lovely.', audience_ids: ['family']}]);
+    });
+
+    test('is refused with the reason and no Retry once its group post is public', async () => {
+        await commentOffline(['family']);
+        await writeDocuments({[postPath]: {audience_ids: ['public']}});
+
+        app.networkMonitor.setMode('online');
+
+        await findText('The post is now shared with different people than you wrote this for.');
+        expect(getScreen().queryAllByText('Retry').length).toBe(0);
+    });
+
+    test('is refused with the reason and no Retry once its post is deleted', async () => {
+        await commentOffline(['public']);
+        await deleteCollection('submissions');
+
+        app.networkMonitor.setMode('online');
+
+        await findText("The post was deleted, or it's no longer shared with you.");
+        expect(getScreen().queryAllByText('Retry').length).toBe(0);
     });
 });
 

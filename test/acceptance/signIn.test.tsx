@@ -1,7 +1,10 @@
 import {waitFor} from '@testing-library/react-native';
 import {buildGoogleIdToken} from '../../dev/testLogins/testLogins';
+import {loadStoredState} from '../../src/store/persistence';
 import {launchApp} from '../support/app';
-import {createUser, readDocument, writeDocuments} from '../support/backend';
+import {assertDocument, assertStoredState} from '../support/assertions';
+import {createUser, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
+import {buildWeeklyChallenge, moveToLastStep, startCooking} from '../support/cooking';
 import {findText, pressBarButton, pressButton, typeText} from '../support/screen';
 
 async function submitName(name) {
@@ -48,6 +51,50 @@ test('a write queued before Firebase Auth dropped the user is sent after the nex
     await pressButton('Continue with Google');
 
     await waitFor(async () => expect(await readUnits(user)).toBe('imperial'));
+});
+
+describe('after a launch at which Firebase Auth has no user, with a timer running', () => {
+    let app;
+    let user;
+
+    beforeEach(async () => {
+        await replaceChallenges([buildWeeklyChallenge()]);
+        user = await createUser();
+        const firstApp = await launchApp(user);
+        await startCooking();
+        await pressButton('Start timer: Knead');
+        await firstApp.kill();
+        app = await launchApp(null, firstApp);
+        await pressButton('Resume cooking');
+        await findText('Sign in again to sync');
+    });
+
+    test('+1 min extends the timer', async () => {
+        const [{ends_at_ms}] = loadStoredState(app.storage, user.id).timers;
+
+        await pressButton('+1 min on Knead timer');
+
+        await assertStoredState(app, user, {timers: [{ends_at_ms: ends_at_ms + 60_000}]});
+    });
+
+    test('a Finish counts once the user has signed in again', async () => {
+        await moveToLastStep();
+        await pressButton('Finish');
+        app.googleSignIn.requestIdToken.mockResolvedValue(buildGoogleIdToken(user.googleId));
+
+        await pressButton('Sign in');
+
+        await assertDocument(`profiles/${user.id}`, {current_streak: 1});
+    });
+
+    test('a sign-in with another account is undone', async () => {
+        await pressButton('Sign in');
+
+        await waitFor(() =>
+            expect(app.dialogs.showMessage.mock.lastCall?.[0].title).toBe("That's a different account"),
+        );
+        expect(app.firebase.auth.currentUser).toBeNull();
+    });
 });
 
 test('Retry sends a write that the server refused', async () => {

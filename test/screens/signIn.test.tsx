@@ -1,5 +1,10 @@
+import {writeEnqueued} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp, launchCachedApp} from '../support/app';
+import {buildCompletedCook} from '../support/builders';
+import {buildCacheActions, cookChallenge} from '../support/cooking';
+import {fillSubmitForm} from '../support/posting';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
+import {openSettings} from '../support/settingsScreens';
 
 test('a cancelled sign-in shows no message', async () => {
     const app = await launchApp(null);
@@ -36,4 +41,33 @@ test('signing out on a stalled network empties the storage', async () => {
     await pressButton('Sign out');
 
     expect([...app.storage.items.keys()]).toEqual([]);
+});
+
+async function listSignOutLosses(app) {
+    await openSettings();
+    await pressButton('Sign out');
+    return app.dialogs.requestConfirmation.mock.lastCall[0].message.match(/(?<=• ).+/g);
+}
+
+test("signing out after an unsent Finish and post names the week's streak, the cook and the post", async () => {
+    const app = await launchCachedApp(buildCacheActions());
+    await cookChallenge();
+    await fillSubmitForm(app);
+    await pressButton('Post');
+
+    expect(await listSignOutLosses(app)).toEqual([
+        "This week's streak",
+        'Your finished cook of Skillet flatbread',
+        "1 post waiting to upload (one that's already on its way may still appear)",
+    ]);
+});
+
+test('signing out does not name the streak when a sent cook has counted the week', async () => {
+    const app = await launchCachedApp([
+        ...buildCacheActions({cooks: [buildCompletedCook()]}),
+        writeEnqueued({kind: 'cook', cook: buildCompletedCook({id: 'cook-2'})}),
+        writeEnqueued({kind: 'followed_tag', tag: 'rice', is_followed: true}),
+    ]);
+
+    expect(await listSignOutLosses(app)).toEqual(['Your finished cook of Skillet flatbread', 'Following #rice']);
 });

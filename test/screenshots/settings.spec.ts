@@ -48,7 +48,7 @@ test('Settings', async ({openApp}) => {
     await app.setOffline(true);
     await app.screen.getByRole('switch', {name: 'Show me in cook-along'}).uncheck();
     await app.pressButton('Sign out');
-    await expect(app.alert).toContainText('1 change');
+    await expect(app.alert).toContainText('Your cook-along setting');
     await captureScreen(app.page, 'settings-sign-out');
 });
 

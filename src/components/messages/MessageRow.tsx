@@ -7,6 +7,7 @@ import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {useAppDispatch} from '../../hooks/useStore';
 import {textDraftAppended} from '../../store/textDrafts/textDraftsSlice';
 import {type Write} from '../../store/writeQueue/write';
+import {describeRefusal} from '../../store/writeQueue/writeDescriptions';
 import {writeDiscarded, writeEnqueued, writeRetried} from '../../store/writeQueue/writeQueueSlice';
 import {Avatar} from '../Avatar';
 import {Button} from '../Button';
@@ -35,6 +36,7 @@ export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Pro
     const [profile] = useProfile();
     const openProfile = useOpenProfile();
     const age = useRelativeTime(message.created_at);
+    const refusal = job?.error && describeRefusal(job.write, job.error);
 
     function openAuthor(): void {
         openProfile(message.user_id);
@@ -86,9 +88,16 @@ export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Pro
                     {job?.error && <IconLabel icon="triangle-exclamation" text="Not sent" color="primary" />}
                 </View>
                 <Text selectable>{message.body}</Text>
-                {job?.error && (
+                {refusal && (
+                    <Text variant="caption" color="mutedText">
+                        {refusal.reason}
+                    </Text>
+                )}
+                {refusal && (
                     <View style={[styles.line, styles.actions]}>
-                        <Button label="Retry" variant="text" onPress={() => dispatch(writeRetried(job.id))} />
+                        {refusal.canRetry && (
+                            <Button label="Retry" variant="text" onPress={() => dispatch(writeRetried(job.id))} />
+                        )}
                         <Button label="Edit" variant="text" onPress={editMessage} />
                     </View>
                 )}

@@ -1,32 +1,36 @@
 import {type ReactElement, useState} from 'react';
-import {shallowEqual} from 'react-redux';
 import {Button} from '../../components/Button';
-import {hasToggleChange} from '../../entities/notificationPrefs';
+import {formatCount} from '../../entities/text';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {selectDraftCount} from '../../store/drafts/draftsSlice';
+import {useAppDispatch} from '../../hooks/useStore';
+import {selectDraftJob, selectDrafts} from '../../store/drafts/draftsSlice';
 import {clearPushToken} from '../../store/notifications/clearPushToken';
-import {type RootState} from '../../store/rootReducer';
-import {selectJobs} from '../../store/writeQueue/writeQueueSlice';
-import {buildSignOutConfirmation, type UnsentCounts} from './confirmations';
+import {textDraftsSlice} from '../../store/textDrafts/textDraftsSlice';
+import {type AppThunk} from '../../store/types';
+import {describeUnsentWrites} from '../../store/writeQueue/writeDescriptions';
+import {buildSignOutConfirmation} from './confirmations';
 
-/** Omits a write of only the push token or the UTC offset, which is no change of the user's. */
-function selectUnsentCounts(state: RootState): UnsentCounts {
-    const jobs = selectJobs(state).filter(
-        ({write}) => write.kind !== 'notification_prefs' || hasToggleChange(write.changes),
-    );
-    const postCount = jobs.filter(({write}) => write.kind === 'submission').length;
-    return {postCount, draftCount: selectDraftCount(state) - postCount, changeCount: jobs.length - postCount};
+/** Returns the user's words for everything that exists only on this phone. */
+function listLosses(): AppThunk<string[]> {
+    return (_dispatch, getState) => {
+        const state = getState();
+        const draftCount = selectDrafts(state).filter(draft => !selectDraftJob(state, draft.cook_id)).length;
+        const hasTypedText = Object.values(textDraftsSlice.selectSlice(state)).some(text => text.trim() !== '');
+        return [
+            ...describeUnsentWrites(state),
+            ...(draftCount > 0 ? [`${formatCount(draftCount, 'draft')} you haven't posted`] : []),
+            ...(hasTypedText ? ["Text you typed but haven't sent"] : []),
+        ];
+    };
 }
 
 export function SignOutButton(): ReactElement {
     const dispatch = useAppDispatch();
     const {dialogs, signOut} = useDependencies();
-    const unsentCounts = useAppSelector(selectUnsentCounts, shallowEqual);
     const [isSigningOut, setIsSigningOut] = useState(false);
 
     async function confirmSignOut(): Promise<void> {
-        if (await dialogs.requestConfirmation(buildSignOutConfirmation(unsentCounts))) {
+        if (await dialogs.requestConfirmation(buildSignOutConfirmation(dispatch(listLosses())))) {
             setIsSigningOut(true);
             await dispatch(clearPushToken());
             signOut();

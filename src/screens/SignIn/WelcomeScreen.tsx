@@ -1,33 +1,19 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ErrorMessage} from '../../components/ErrorMessage';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
-import {useDependencies} from '../../hooks/useDependencies';
+import {useSignIn} from '../../hooks/useSignIn';
 import {DishMosaic} from './DishMosaic';
 
 export function WelcomeScreen(): ReactElement {
-    const {signIn} = useDependencies();
-    const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
-
-    async function handleSignIn(): Promise<void> {
-        setStatus('pending');
-        try {
-            await signIn();
-            setStatus('idle');
-        } catch (error) {
-            console.warn('Sign-in failed', error);
-            setStatus('failed');
-        }
-    }
+    const {startSignIn, isPending, errorMessage} = useSignIn();
 
     const footer = (
         <>
-            {status === 'failed' && (
-                <ErrorMessage text="We couldn't sign you in. Check your connection and try again." />
-            )}
-            <Button label="Continue with Google" isLoading={status === 'pending'} onPress={handleSignIn} />
+            {errorMessage !== null && <ErrorMessage text={errorMessage} />}
+            <Button label="Continue with Google" isLoading={isPending} onPress={startSignIn} />
         </>
     );
 

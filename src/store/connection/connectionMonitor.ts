@@ -10,8 +10,7 @@ import {connectionChanged, selectIsForeground, selectIsOnline} from './connectio
 const UNREACHABLE_DELAY_MS = 2000;
 
 export function startConnectionMonitor(store: AppStore, context: SessionContext): Unsubscribe {
-    const {appLifecycle, firebase, networkMonitor, userId} = context;
-    let unreachableTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    const {appLifecycle, firebase, networkMonitor} = context;
 
     function handleForegroundChange(isForeground: boolean): void {
         // The system can drop the connection of a suspended app without reporting it.
@@ -28,6 +27,18 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
         store.dispatch(connectionChanged({isNetworkConnected}));
     }
 
+    handleForegroundChange(appLifecycle.isForeground());
+    return combineUnsubscribes(
+        appLifecycle.subscribeToForeground(handleForegroundChange),
+        networkMonitor.subscribeToNetwork(handleNetworkChange),
+        subscribeToCondition(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
+        subscribeToCondition(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),
+    );
+}
+
+export function startReachabilityMonitor(store: AppStore, {firebase, userId}: SessionContext): Unsubscribe {
+    let unreachableTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
     function handleReachabilityChange(isServerReachable: boolean): void {
         clearTimeout(unreachableTimeoutId);
         const action = connectionChanged({isServerReachable});
@@ -38,13 +49,7 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
         }
     }
 
-    handleForegroundChange(appLifecycle.isForeground());
-    return combineUnsubscribes(
-        appLifecycle.subscribeToForeground(handleForegroundChange),
-        networkMonitor.subscribeToNetwork(handleNetworkChange),
-        watchServerReachability(firebase, userId, handleReachabilityChange),
-        subscribeToCondition(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
-        subscribeToCondition(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),
-        () => clearTimeout(unreachableTimeoutId),
+    return combineUnsubscribes(watchServerReachability(firebase, userId, handleReachabilityChange), () =>
+        clearTimeout(unreachableTimeoutId),
     );
 }

@@ -1,12 +1,14 @@
 import {v4 as generateUuid} from 'uuid';
 import {
     type Cook,
+    COOK_INACTIVITY_TIMEOUT_MS,
     markCookAbandoned,
     markCookCompleted,
     markCookResumed,
     markCookStopped,
     recordActivity,
 } from '../../entities/cook';
+import {isExpired} from '../../entities/time';
 import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
 import {checklistCleared, servingsSelected} from '../challenges/challengeSettingsSlice';
 import {type RootState} from '../rootReducer';
@@ -102,6 +104,17 @@ export function stopCook(cookId: string): AppThunk {
 
 export function resumeCook(cookId: string): AppThunk {
     return updateCook(cookId, markCookResumed);
+}
+
+/** Resumes a cook in progress that the server may have abandoned for inactivity while the phone was offline. */
+export function resumeInactiveCook(cookId: string): AppThunk {
+    return (dispatch, getState) => {
+        const cook = selectCookById(getState(), cookId);
+        const nowMs = getServerNowMs(getState());
+        if (cook?.status === 'in_progress' && isExpired(cook.updated_at, COOK_INACTIVITY_TIMEOUT_MS, nowMs)) {
+            dispatch(resumeCook(cookId));
+        }
+    };
 }
 
 /**

@@ -23,6 +23,8 @@ export const reportWrite: WriteDefinition<'report'> = {
             createReport(firebase, userId, write.report),
     refusalPolicy: 'block',
     failureMessage: "Your report wasn't sent",
+    getRefusalReason: error =>
+        error.code === 'permission-denied' ? "The post was deleted, or it's no longer shared with you." : null,
     describeUnsent: writes => [formatCount(writes.length, 'report')],
 };
 

@@ -44,6 +44,7 @@ export const stepNoteWrite: WriteDefinition<'step_note'> = {
     selectIsDeferred: selectIsRenameQueued,
     refusalPolicy: 'skip',
     failureMessage: "Your step note wasn't added",
+    isShownInline: (write, _error, route) => route.name === 'CookMode/Steps' && route.cookId === write.note.cook_id,
     describeUnsent: writes => [formatCount(writes.length, 'step note')],
 };
 

@@ -1,3 +1,4 @@
+import {type Route} from '../../navigation/routes';
 import {type RequestError} from '../../services/errors';
 import {type CommentDeletionWrite, type CommentWrite} from '../comments/commentWrites';
 import {type CookWrite} from '../cooks/cookWrite';
@@ -52,6 +53,8 @@ export interface WriteDefinition<Kind extends WriteKind> {
     refusalPolicy: RefusalPolicy;
     /** What the banner says after a refusal. Null when the refusal is shown only beside the write's content. */
     failureMessage: string | null;
+    /** True when the screen of `route` shows the refusal beside the write's content, in place of the banner. */
+    isShownInline?(write: WriteOfKind<Kind>, error: RequestError, route: Route): boolean;
     /** Returns the user's words for a refusal that no retry can change, or null when `error` is not one. */
     getRefusalReason?(error: RequestError): string | null;
     /** Returns what signing out loses, in the user's words, one line for each loss. `writes` is never empty. */

@@ -1,3 +1,5 @@
+import {formatCount} from '../../entities/text';
+import {RefusalError} from '../../services/errors';
 import {commentDeletionWrite, commentWrite} from '../comments/commentWrites';
 import {cookWrite} from '../cooks/cookWrite';
 import {draftDiscardWrite} from '../drafts/draftDiscardWrite';
@@ -10,7 +12,6 @@ import {stepNoteDeletionWrite, stepNoteWrite} from '../stepNotes/stepNoteWrites'
 import {followedTagWrite, profileWrite} from '../user/profileWrites';
 import {type Write, type WriteDefinition, type WriteKind} from './write';
 
-/** Signing out lists the unsent changes in this order. */
 export const WRITE_DEFINITIONS: {[Kind in WriteKind]: WriteDefinition<Kind>} = {
     cook: cookWrite,
     submission: submissionWrite,
@@ -28,8 +29,18 @@ export const WRITE_DEFINITIONS: {[Kind in WriteKind]: WriteDefinition<Kind>} = {
     notification_prefs: notificationPrefsWrite,
 };
 
+/** Keeps a stored job whose kind is not in `WRITE_DEFINITIONS`, for the version of the app that can send it. */
+const unknownWrite: WriteDefinition<WriteKind> = {
+    getOrderingKey: () => 'unknown',
+    sendWrite: write => () => Promise.reject(new RefusalError(`kind ${write.kind} has no definition`, 'unknown_kind')),
+    refusalPolicy: 'block',
+    failureMessage: "One of your changes hasn't been sent",
+    getRefusalReason: () => 'It needs a newer version of Sautéday.',
+    describeUnsent: writes => [`${formatCount(writes.length, 'change')} made with another version of Sautéday`],
+};
+
 export function getWriteDefinition(write: Write): WriteDefinition<WriteKind> {
-    return WRITE_DEFINITIONS[write.kind] as WriteDefinition<WriteKind>;
+    return (WRITE_DEFINITIONS[write.kind] ?? unknownWrite) as WriteDefinition<WriteKind>;
 }
 
 export function getOrderingKey(write: Write): string {

@@ -1,4 +1,4 @@
-import {getCommentAudienceIds} from '../../../src/entities/comment';
+import {getCommentAudienceIds, narrowCommentAudience} from '../../../src/entities/comment';
 
 test.each([
     [['family', 'runners'], ['family', 'bakers'], ['family']],
@@ -6,4 +6,14 @@ test.each([
     [['runners'], ['family'], []],
 ])('getCommentAudienceIds narrows %j for a member of %j to %j', (audienceIds, writerGroupIds, expectedIds) => {
     expect(getCommentAudienceIds(audienceIds, writerGroupIds)).toEqual(expectedIds);
+});
+
+test.each([
+    [['public'], ['family', 'runners'], ['family']],
+    [['family', 'bakers'], ['family'], ['family']],
+    [['family'], ['family', 'bakers'], ['family']],
+    [['family'], ['bakers'], []],
+    [['family'], ['public'], []],
+])('narrowCommentAudience of %j on a post that now has %j returns %j', (audience_ids, audienceIds, expectedIds) => {
+    expect(narrowCommentAudience({audience_ids}, audienceIds, ['family', 'bakers'])).toEqual(expectedIds);
 });

@@ -14,6 +14,7 @@ import {
     moveCookToStep,
     recordTimerActivity,
     resumeCook,
+    resumeInactiveCook,
     startCook,
     stopCook,
 } from '../../../src/store/cooks/cookThunks';
@@ -91,6 +92,25 @@ test.each([
 
     expect(selectCookById(state, cook.id).status).toBe(expectedStatus);
 });
+
+test.each([
+    [8, 'in_progress'],
+    [6, 'abandoned'],
+])(
+    'resumeInactiveCook after %d days, and then an abandoned snapshot, leave the cook %s',
+    (dayCount, expectedStatus) => {
+        const timeMs = Date.now() - dayCount * DAY_MS;
+        const oldCook = buildCook({started_at: timeMs, updated_at: timeMs});
+
+        const state = getStateAfter(
+            cookReceived(oldCook),
+            resumeInactiveCook(cook.id),
+            receiveCook(markCookAbandoned(oldCook)),
+        );
+
+        expect(selectCookById(state, cook.id).status).toBe(expectedStatus);
+    },
+);
 
 test('stopCook twice queues one abandonment', () => {
     const state = getStateAfter(cookReceived(cook), stopCook(cook.id), stopCook(cook.id));

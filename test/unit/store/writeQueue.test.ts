@@ -87,6 +87,21 @@ test('the write queue doubles the retry delay from 1 s up to 8 s', async () => {
     expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 23, 31]);
 });
 
+test.each(['functions/unavailable', 'functions/internal'])(
+    'the write queue sends a job within 30 s of the end of 10 minutes of %s',
+    async code => {
+        saveProfile.mockRejectedValue(new FirebaseError(code, 'Status 503'));
+        const queue = startQueue();
+        await queue.dispatch(changeProfile());
+        await jest.advanceTimersByTimeAsync(600_000);
+
+        saveProfile.mockResolvedValue();
+        await jest.advanceTimersByTimeAsync(30_000);
+
+        expect(queue.getJobs()).toEqual([]);
+    },
+);
+
 test('the write queue keeps a refused job with its error', async () => {
     saveProfile.mockRejectedValue(REFUSAL);
     const queue = startQueue();

@@ -1,0 +1,42 @@
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {CONTROL_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
+import {Text} from './Text';
+
+interface Props {
+    title: string;
+    message: string;
+    /** Text buttons. */
+    children?: ReactNode;
+}
+
+/** A banner above a screen's content, for a problem that does not stop the user. */
+export function Notice({title, message, children}: Props): ReactElement {
+    const styles = useStyles();
+    return (
+        <View role="alert" style={styles.banner}>
+            <View style={styles.text}>
+                <Text variant="captionBold">{title}</Text>
+                <Text variant="caption">{message}</Text>
+            </View>
+            <View style={styles.actions}>{children}</View>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    banner: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        marginHorizontal: SCREEN_MARGIN,
+        marginBottom: 8,
+        padding: 4,
+        borderRadius: CONTROL_RADIUS,
+        backgroundColor: colors.softPrimary,
+    },
+    text: {flexGrow: 1, flexBasis: 160, paddingLeft: 12, paddingVertical: 4},
+    actions: {flexDirection: 'row'},
+}));
