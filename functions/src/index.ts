@@ -12,6 +12,7 @@ import {defineListChallenges} from './challenges/listChallenges';
 import {defineReportEmptyWeeks} from './challenges/reportEmptyWeeks';
 import {defineAbandonStaleCooks} from './cooks/abandonStaleCooks';
 import {defineDeleteStalePresence} from './cooks/deleteStalePresence';
+import {defineGetPresencePage} from './cooks/getPresencePage';
 import {defineUpdateStreak} from './cooks/updateStreak';
 import {defineCompleteGroupCleanup} from './groups/completeGroupCleanup';
 import {defineCreateGroup} from './groups/createGroup';
@@ -73,6 +74,7 @@ export const getChallenge = defineGetChallenge(firestore);
 export const reportEmptyWeeks = defineReportEmptyWeeks(firestore);
 export const updateStreak = defineUpdateStreak(firestore);
 export const abandonStaleCooks = defineAbandonStaleCooks(firestore);
+export const getPresencePage = defineGetPresencePage(firestore);
 export const deleteStalePresence = defineDeleteStalePresence(firestore);
 
 export const createGroup = defineCreateGroup(firestore);

@@ -6,6 +6,8 @@ import {SECOND_MS} from './time';
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 export const PRESENCE_TIMEOUT_MS = 60 * SECOND_MS;
 export const MAX_LISTED_PERSON_COUNT = 20;
+/** One of the entries may be the viewer's. */
+export const PRESENCE_PAGE_SIZE = MAX_LISTED_PERSON_COUNT + 1;
 
 /** `challenges/{challenge_id}/presence/{user_id}`. */
 export const presenceSchema = z.object({
@@ -36,14 +38,21 @@ export interface PresenceViewer {
     serverClockOffsetMs: number;
 }
 
-/** The people who were counted on the server, but whose entries were not read. */
+/** The reply of `getPresencePage`. */
+export interface PresencePage {
+    /** The `PRESENCE_PAGE_SIZE` live entries that joined last. */
+    entries: Presence[];
+    /** The number of further live entries, by step index. */
+    overflow_counts: number[];
+}
+
+/** The people other than the viewer who were counted on the server, but whose entries were not read. */
 export interface PresenceOverflow {
     totalCount: number;
-    /** The viewer's step at the time of the count. */
-    stepIndex: number | null;
-    /** How many of `totalCount` are on `stepIndex`. */
-    sameStepCount: number;
+    countsByStepIndex: number[];
 }
+
+export const NO_OVERFLOW: PresenceOverflow = {totalCount: 0, countsByStepIndex: []};
 
 /** The other people who are cooking one challenge. It holds neither the viewer's entry nor an expired one. */
 export interface PresenceSnapshot {
@@ -57,8 +66,8 @@ export interface PresenceSummary {
     /** The number of people beyond `people`. */
     unlistedCount: number;
     totalCount: number;
-    /** The number of people on the viewer's step. Null from a step change until the overflow is counted again. */
-    sameStepCount: number | null;
+    /** The number of people on the viewer's step. */
+    sameStepCount: number;
 }
 
 /** Returns the server's time at which `entry` stops counting. */
@@ -72,6 +81,17 @@ export function getLiveEntries(entries: Presence[], viewer: PresenceViewer, nowM
     return entries.filter(entry => entry.user_id !== viewer.userId && getExpiryMs(entry) > serverNowMs);
 }
 
+/** Subtracts the entry of `viewer` from the counts of `page`, unless it is one of `page.entries`. */
+export function getOverflow({entries, overflow_counts}: PresencePage, viewer: PresenceViewer): PresenceOverflow {
+    const viewerCount = viewer.hasEntry && !entries.some(({user_id}) => user_id === viewer.userId) ? 1 : 0;
+    return {
+        totalCount: Math.max(0, overflow_counts.reduce((sum, count) => sum + count, 0) - viewerCount),
+        countsByStepIndex: overflow_counts.map((count, stepIndex) =>
+            stepIndex === viewer.stepIndex ? Math.max(0, count - viewerCount) : count,
+        ),
+    };
+}
+
 /** `stepIndex` is the viewer's step, or null outside Cook Mode. */
 export function summarizePresence(
     {entries, overflow}: PresenceSnapshot,
@@ -83,12 +103,13 @@ export function summarizePresence(
     const otherStepPeople = knownPeople.filter(({step}) => step !== stepIndex);
     const people = [...sameStepPeople, ...otherStepPeople].slice(0, MAX_LISTED_PERSON_COUNT);
     const totalCount = knownPeople.length + overflow.totalCount;
-    const isStepCounted = overflow.totalCount === 0 || overflow.stepIndex === stepIndex;
+    const sameStepOverflowCount = stepIndex === null ? 0 : (overflow.countsByStepIndex[stepIndex] ?? 0);
     return {
         people,
         unlistedCount: totalCount - people.length,
         totalCount,
-        sameStepCount: isStepCounted ? sameStepPeople.length + overflow.sameStepCount : null,
+        // The server may have counted the viewer on their previous step.
+        sameStepCount: sameStepPeople.length + Math.min(sameStepOverflowCount, overflow.totalCount),
     };
 }
 

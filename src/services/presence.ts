@@ -6,18 +6,25 @@ import {
     limit,
     orderBy,
     query,
-    type Query,
     serverTimestamp,
     setDoc,
     updateDoc,
     where,
 } from 'firebase/firestore';
-import {type CookingPosition, type Presence, PRESENCE_TIMEOUT_MS, presenceSchema} from '../entities/presence';
+import {
+    type CookingPosition,
+    type Presence,
+    PRESENCE_PAGE_SIZE,
+    PRESENCE_TIMEOUT_MS,
+    type PresencePage,
+    presenceSchema,
+} from '../entities/presence';
 import {type Author} from '../entities/profile';
 import {type Unsubscribe} from '../platform/subscription';
+import {callFunction} from './callable';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocuments} from './firestoreListeners';
-import {awaitRequest, fetchCount, fetchDocuments} from './firestoreRequests';
+import {awaitRequest} from './firestoreRequests';
 
 function getPresenceCollection({firestore}: FirebaseClient, challengeId: string): CollectionReference {
     return collection(firestore, `challenges/${challengeId}/presence`);
@@ -48,39 +55,26 @@ export function deletePresence(firebase: FirebaseClient, userId: string, challen
     return awaitAcknowledgement(firebase, deleteDoc(doc(getPresenceCollection(firebase, challengeId), userId)));
 }
 
-/** Includes expired entries. Ordered by `lastBeat`, a listener would read everyone's heartbeats despite its limit. */
-function buildNewestEntriesQuery(firebase: FirebaseClient, challengeId: string, maxCount: number): Query {
-    return query(getPresenceCollection(firebase, challengeId), orderBy('joined_at', 'desc'), limit(maxCount));
-}
-
+/**
+ * Listens to the people who joined last, of those whose entries are live at `serverNowMs`. Ordered by `lastBeat`, it
+ * would read everyone's heartbeats despite its limit.
+ */
 export function watchNewestEntries(
     firebase: FirebaseClient,
     challengeId: string,
-    maxCount: number,
+    serverNowMs: number,
     observer: Observer<Presence[]>,
 ): Unsubscribe {
-    return watchDocuments(buildNewestEntriesQuery(firebase, challengeId, maxCount), presenceSchema, observer);
+    const newestEntries = query(
+        getPresenceCollection(firebase, challengeId),
+        where('lastBeat', '>', new Date(serverNowMs - PRESENCE_TIMEOUT_MS)),
+        orderBy('joined_at', 'desc'),
+        orderBy('lastBeat', 'desc'),
+        limit(PRESENCE_PAGE_SIZE),
+    );
+    return watchDocuments(newestEntries, presenceSchema, observer);
 }
 
-export function fetchNewestEntries(
-    firebase: FirebaseClient,
-    challengeId: string,
-    maxCount: number,
-): Promise<Presence[]> {
-    return fetchDocuments(buildNewestEntriesQuery(firebase, challengeId, maxCount), presenceSchema);
-}
-
-/**
- * Counts the entries that have not expired at `serverNowMs`, on `stepIndex` or, when that is omitted, on every step.
- * Costs one read for each 1,000 entries.
- */
-export function countLiveEntries(
-    firebase: FirebaseClient,
-    challengeId: string,
-    serverNowMs: number,
-    stepIndex?: number,
-): Promise<number> {
-    const cutoff = new Date(serverNowMs - PRESENCE_TIMEOUT_MS);
-    const liveEntries = query(getPresenceCollection(firebase, challengeId), where('lastBeat', '>', cutoff));
-    return fetchCount(stepIndex === undefined ? liveEntries : query(liveEntries, where('step', '==', stepIndex)));
+export function fetchPresencePage(firebase: FirebaseClient, challengeId: string): Promise<PresencePage> {
+    return callFunction(firebase, 'getPresencePage', {challenge_id: challengeId});
 }

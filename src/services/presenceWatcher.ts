@@ -1,49 +1,24 @@
 import {
     getExpiryMs,
     getLiveEntries,
+    getOverflow,
     HEARTBEAT_INTERVAL_MS,
-    MAX_LISTED_PERSON_COUNT,
+    NO_OVERFLOW,
     type Presence,
-    type PresenceOverflow,
+    PRESENCE_PAGE_SIZE,
+    type PresencePage,
     type PresenceSnapshot,
     type PresenceViewer,
 } from '../entities/presence';
 import {type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
-import {type Observer} from './firestoreListeners';
-import {countLiveEntries, fetchNewestEntries, watchNewestEntries} from './presence';
-
-/** One of the entries may be the viewer's. */
-const PAGE_SIZE = MAX_LISTED_PERSON_COUNT + 1;
-
-const NO_OVERFLOW: PresenceOverflow = {totalCount: 0, stepIndex: null, sameStepCount: 0};
-
-/** Counts the people who are cooking but are not on `page`, with at most two count queries. */
-async function fetchOverflow(
-    firebase: FirebaseClient,
-    challengeId: string,
-    viewer: PresenceViewer,
-    page: Presence[],
-): Promise<PresenceOverflow> {
-    const {stepIndex} = viewer;
-    const nowMs = Date.now();
-    const serverNowMs = nowMs + viewer.serverClockOffsetMs;
-    const [serverTotalCount, serverStepCount] = await Promise.all([
-        countLiveEntries(firebase, challengeId, serverNowMs),
-        stepIndex === null ? 0 : countLiveEntries(firebase, challengeId, serverNowMs, stepIndex),
-    ]);
-    const viewerCount = viewer.hasEntry ? 1 : 0;
-    const entries = getLiveEntries(page, viewer, nowMs);
-    const sameStepEntries = entries.filter(({step}) => step === stepIndex);
-    const totalCount = Math.max(0, serverTotalCount - viewerCount - entries.length);
-    const sameStepCount = Math.max(0, serverStepCount - viewerCount - sameStepEntries.length);
-    return {totalCount, stepIndex, sameStepCount: Math.min(sameStepCount, totalCount)};
-}
+import {type Observer, watchRequest} from './firestoreListeners';
+import {fetchPresencePage, watchNewestEntries} from './presence';
 
 /**
  * Reports who else is cooking a challenge, at a cost that does not grow with their number. It listens to one page of
- * the people who joined last. A listener is billed for every join, so while that page is full, it is fetched once a
- * heartbeat interval instead, and the other people are counted.
+ * the people who joined last. A listener is billed for every join and heartbeat, so while live entries fill that page,
+ * it polls the server's cached page instead.
  */
 export function watchPresence(
     firebase: FirebaseClient,
@@ -51,62 +26,63 @@ export function watchPresence(
     getViewer: () => PresenceViewer,
     {onData, onError}: Observer<PresenceSnapshot>,
 ): Unsubscribe {
-    let page: Presence[] = [];
+    let entries: Presence[] = [];
     let overflow = NO_OVERFLOW;
-    let isStopped = false;
     let pollTimeoutId: ReturnType<typeof setTimeout> | undefined;
     let expiryTimeoutId: ReturnType<typeof setTimeout> | undefined;
-    let stopListener: Unsubscribe | undefined;
+    /** Stops the listener or the request, whichever is running. */
+    let stopSource: Unsubscribe;
+
+    function getServerNowMs(): number {
+        return Date.now() + getViewer().serverClockOffsetMs;
+    }
 
     function emitSnapshot(): void {
-        const viewer = getViewer();
-        const entries = getLiveEntries(page, viewer, Date.now());
+        const liveEntries = getLiveEntries(entries, getViewer(), Date.now());
         clearTimeout(expiryTimeoutId);
-        if (entries.length > 0) {
+        if (liveEntries.length > 0) {
             // A killed app leaves its entry unchanged, so no listener reports the expiry.
-            const nextExpiryMs = Math.min(...entries.map(getExpiryMs)) - viewer.serverClockOffsetMs;
-            expiryTimeoutId = setTimeout(emitSnapshot, nextExpiryMs - Date.now());
+            expiryTimeoutId = setTimeout(emitSnapshot, Math.min(...liveEntries.map(getExpiryMs)) - getServerNowMs());
         }
-        onData({entries, overflow});
+        onData({entries: liveEntries, overflow});
     }
 
     function startListener(): void {
-        stopListener ??= watchNewestEntries(firebase, challengeId, PAGE_SIZE, {onData: handlePage, onError});
+        stopSource = watchNewestEntries(firebase, challengeId, getServerNowMs(), {onData: handleEntries, onError});
     }
 
-    async function pollPage(): Promise<void> {
-        const entries = await fetchNewestEntries(firebase, challengeId, PAGE_SIZE).catch(() => page);
-        if (!isStopped) {
-            handlePage(entries);
-        }
+    function requestPage(): void {
+        stopSource = watchRequest(() => fetchPresencePage(firebase, challengeId), {onData: handlePage, onError});
     }
 
-    async function updateOverflow(): Promise<void> {
-        overflow = await fetchOverflow(firebase, challengeId, getViewer(), page).catch(() => overflow);
-        if (!isStopped) {
-            emitSnapshot();
-        }
-    }
-
-    function handlePage(entries: Presence[]): void {
-        page = entries;
-        if (page.length < PAGE_SIZE) {
+    function handleEntries(newestEntries: Presence[]): void {
+        entries = newestEntries;
+        if (entries.length < PRESENCE_PAGE_SIZE) {
             overflow = NO_OVERFLOW;
+        } else if (entries.some(entry => getExpiryMs(entry) < getServerNowMs())) {
+            // A new listener leaves out the entries that have expired since this one started.
+            stopSource();
             startListener();
         } else {
-            stopListener?.();
-            stopListener = undefined;
-            pollTimeoutId = setTimeout(pollPage, HEARTBEAT_INTERVAL_MS);
-            updateOverflow();
+            stopSource();
+            requestPage();
         }
+        emitSnapshot();
+    }
+
+    function handlePage(page: PresencePage): void {
+        entries = page.entries;
+        overflow = getOverflow(page, getViewer());
+        // The listener waits too: the cached page may be older than the full one that the listener has just reported.
+        const isFull = entries.length === PRESENCE_PAGE_SIZE;
+        pollTimeoutId = setTimeout(isFull ? requestPage : startListener, HEARTBEAT_INTERVAL_MS);
         emitSnapshot();
     }
 
     startListener();
     return () => {
-        isStopped = true;
         clearTimeout(pollTimeoutId);
         clearTimeout(expiryTimeoutId);
-        stopListener?.();
+        stopSource();
     };
 }

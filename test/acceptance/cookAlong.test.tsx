@@ -23,6 +23,15 @@ test('This Week counts the people who are cooking', async () => {
     expect(await findText('2 cooking now')).toBeOnTheScreen();
 });
 
+test('25 newer entries that have expired do not displace a live cook', async () => {
+    await writePresence(['jo']);
+    await writePresence(buildIds('cook', 25), {ageMs: 90_000});
+
+    await launchApp(await createUser());
+
+    expect(await findText('Jo is on step 1')).toBeOnTheScreen();
+});
+
 test('a user who is hidden from cook-along sees others and has no entry', async () => {
     await launchApp(await createUser({profile: {is_presence_visible: false}}));
     await startCooking();

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
-import {formatBusiestStep, getLiveEntries, summarizePresence} from '../../../src/entities/presence';
-
-const NO_OVERFLOW = {totalCount: 0, stepIndex: null, sameStepCount: 0};
+import {
+    formatBusiestStep,
+    getLiveEntries,
+    getOverflow,
+    NO_OVERFLOW,
+    summarizePresence,
+} from '../../../src/entities/presence';
 
 function buildEntries(stepIndexes) {
     return stepIndexes.map((step, index) => ({user_id: `user-${index}`, display_name: `Cook${index} Smith`, step}));
@@ -31,6 +35,25 @@ test('summarizePresence omits a blocked person', () => {
     const summary = summarizePresence({entries: buildEntries([0, 0]), overflow: NO_OVERFLOW}, 0, ['user-0']);
 
     expect(summary).toMatchObject({people: [{user_id: 'user-1'}], totalCount: 1});
+});
+
+test("summarizePresence adds the overflow of the viewer's step", () => {
+    const overflow = {totalCount: 12, countsByStepIndex: [5, 7]};
+
+    expect(summarizePresence({entries: buildEntries([1]), overflow}, 1, [])).toMatchObject({
+        totalCount: 13,
+        sameStepCount: 8,
+    });
+});
+
+test.each([
+    ['has no entry', {userId: 'viewer', hasEntry: false}, {totalCount: 12, countsByStepIndex: [5, 7]}],
+    ['is listed', {userId: 'user-0', hasEntry: true}, {totalCount: 12, countsByStepIndex: [5, 7]}],
+    ['is only counted', {userId: 'viewer', hasEntry: true}, {totalCount: 11, countsByStepIndex: [5, 6]}],
+])('getOverflow counts only other people when the viewer %s', (_, viewer, expected) => {
+    const page = {entries: buildEntries([1]), overflow_counts: [5, 7]};
+
+    expect(getOverflow(page, {...viewer, stepIndex: 1})).toEqual(expected);
 });
 
 test.each([
