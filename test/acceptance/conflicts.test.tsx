@@ -65,6 +65,7 @@ describe('a cook that the history shows as "Not posted"', () => {
             await pressButton('Post Skillet flatbread');
             await fillSubmitForm(app);
             await pressBarButton('Back');
+            await pressBarButton('Back');
             await saveOnOtherPhone('public');
             await pressBarButton('Feed tab');
             await pressButton('Choose');

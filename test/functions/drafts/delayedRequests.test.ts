@@ -1,0 +1,102 @@
+import {setImmediate} from 'node:timers/promises';
+import {createDraft, createEditDraft, parseDraft} from '../../../src/entities/draft';
+import {NetworkError} from '../../../src/services/errors';
+import {selectDraftStatus} from '../../../src/store/drafts/draftSelectors';
+import {draftRemoved, selectDraft} from '../../../src/store/drafts/draftsSlice';
+import {discardDraft, saveDraft} from '../../../src/store/drafts/draftThunks';
+import {buildSubmission} from '../../support/submissionBuilders';
+import {setUpPhoneContext} from './phoneContext';
+
+const {
+    createDraftClient,
+    deliverAllRequests,
+    executeRequest,
+    launchPhone,
+    pendingRequests,
+    readSubmission,
+    storeSubmission,
+} = setUpPhoneContext();
+const otherPhone = createDraftClient('other-draft');
+const PRIVATE_ENTRY_DRAFT = createEditDraft(buildSubmission({visibility: 'private'}));
+const NEW_DRAFT = createDraft({cook_id: 'cook-1', challenge_id: 'flatbread', challenge_title: 'Flatbread'}, null);
+
+let phone;
+
+beforeEach(() => {
+    phone = launchPhone();
+});
+
+function saveForm(draft) {
+    phone.store.dispatch(saveDraft(draft, parseDraft(draft, []).content));
+}
+
+function discardStoredDraft() {
+    phone.store.dispatch(discardDraft(selectDraft(phone.store.getState(), 'cook-1')));
+}
+
+/** Makes the phone's request time out, and resolves to it. */
+async function delayRequest() {
+    await setImmediate();
+    const request = pendingRequests.shift();
+    request.reply({error: new NetworkError('No reply')});
+    return request;
+}
+
+test('a change to Everyone that arrives after its discard leaves the entry private', async () => {
+    await storeSubmission({visibility: 'private'});
+    saveForm({...PRIVATE_ENTRY_DRAFT, visibility: 'public'});
+    const delayedRequest = await delayRequest();
+    discardStoredDraft();
+    await deliverAllRequests([phone]);
+
+    await executeRequest(delayedRequest);
+
+    expect(await readSubmission()).toMatchObject({visibility: 'private', audience_ids: []});
+});
+
+test('a create that lost a conflict does not succeed when it arrives after the other version is deleted', async () => {
+    await otherPhone.createSubmission();
+    saveForm({...NEW_DRAFT, reflection: 'Given up', visibility: 'private'});
+    const delayedRequest = await delayRequest();
+    await deliverAllRequests([phone]);
+    phone.store.dispatch(draftRemoved('cook-1'));
+    await otherPhone.deleteSubmission();
+
+    await executeRequest(delayedRequest);
+
+    expect(await readSubmission()).toBeUndefined();
+});
+
+test('an edit that follows a queued discard is no conflict, although the discard increments the revision', async () => {
+    await storeSubmission({visibility: 'private'});
+    saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Discarded'});
+    await executeRequest(await delayRequest());
+    discardStoredDraft();
+
+    saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Kept'});
+    await deliverAllRequests([phone]);
+
+    expect(await readSubmission()).toMatchObject({reflection: 'Kept', revision: 4});
+});
+
+test('a discard undoes both saves of a double tap', async () => {
+    const draft = {...NEW_DRAFT, reflection: 'Twice', visibility: 'private'};
+    saveForm(draft);
+    saveForm(draft);
+    const savedDraft = selectDraft(phone.store.getState(), 'cook-1');
+    await deliverAllRequests([phone]);
+
+    phone.store.dispatch(discardDraft(savedDraft));
+    await deliverAllRequests([phone]);
+
+    expect(await readSubmission()).toBeUndefined();
+});
+
+test('an edit of a submission that another phone has deleted is still a conflict after a kill', async () => {
+    saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Too late'});
+    await deliverAllRequests([phone]);
+
+    phone.relaunch();
+
+    expect(selectDraftStatus(phone.store.getState(), 'cook-1')).toBe('conflict');
+});
