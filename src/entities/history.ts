@@ -1,15 +1,9 @@
 import {DateTime, FixedOffsetZone} from 'luxon';
 import {type CompletedCook} from './cook';
+import {type DraftStatus} from './draft';
 import {type Submission} from './submission';
 
-export type HistoryStatus = 'posted' | 'private' | 'queued' | 'failed' | 'draft' | 'not_posted';
-
-/** What the phone holds for a cook and has not sent. */
-interface UnsentState {
-    isSubmissionQueued: boolean;
-    hasSubmissionFailed: boolean;
-    hasDraft: boolean;
-}
+export type HistoryStatus = 'shared' | 'private' | 'queued' | 'failed' | 'conflict' | 'draft' | 'unsubmitted';
 
 /** Sorts the cook that was completed last first. */
 export function compareCompletedCooks(first: CompletedCook, second: CompletedCook): number {
@@ -28,18 +22,22 @@ export function mergeHistory(
     return [...unlistedCooks, ...serverCooks].sort(compareCompletedCooks);
 }
 
-export function getHistoryStatus(submission: Submission | undefined, unsentState: UnsentState): HistoryStatus {
-    if (unsentState.isSubmissionQueued) {
-        return unsentState.hasSubmissionFailed ? 'failed' : 'queued';
+/** `draftStatus` is undefined when the cook has no draft. */
+export function getHistoryStatus(
+    submission: Submission | undefined,
+    draftStatus: DraftStatus | undefined,
+): HistoryStatus {
+    if (draftStatus !== undefined && draftStatus !== 'unsaved') {
+        return draftStatus;
     }
     if (submission) {
-        return submission.visibility === 'private' ? 'private' : 'posted';
+        return submission.visibility === 'private' ? 'private' : 'shared';
     }
-    return unsentState.hasDraft ? 'draft' : 'not_posted';
+    return draftStatus === undefined ? 'unsubmitted' : 'draft';
 }
 
-export function isPostable(status: HistoryStatus): boolean {
-    return ['not_posted', 'draft', 'failed', 'private'].includes(status);
+export function isShareable(status: HistoryStatus): boolean {
+    return ['unsubmitted', 'draft', 'failed', 'private'].includes(status);
 }
 
 /** Returns "8 Jan 2027", in the time zone in which the cook was finished. */

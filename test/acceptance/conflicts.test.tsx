@@ -68,17 +68,26 @@ describe('a cook that the history shows as "Not posted"', () => {
             await pressBarButton('Back');
             await saveOnOtherPhone('public');
             await pressBarButton('Feed tab');
-            await pressButton('Choose');
+            await findText(/Two versions/);
+        });
+
+        test('has the same status in the history', async () => {
+            await pressBarButton('Profile tab');
+            await pressButton(/^Cooking history/);
+
+            expect(await findText('Two versions')).toBeOnTheScreen();
         });
 
         test('offers both versions', async () => {
-            await findText('Which one do you want to keep?');
+            await pressButton(/Two versions/);
 
             expect(getScreen().getByText(REFLECTION)).toBeOnTheScreen();
             expect(getScreen().getByText(OTHER_REFLECTION)).toBeOnTheScreen();
         });
 
         test("gets the draft's photos and words when its author keeps the draft", async () => {
+            await pressButton(/Two versions/);
+
             await keepVersion('On this phone');
 
             await assertCollection('submissions', [{reflection: REFLECTION, photos: [{width: 40}, {width: 30}]}]);

@@ -49,7 +49,7 @@ describe('an edit for a group that is queued while another phone makes the submi
         await pressButton('Save');
         await updateSubmission(author.firebase, {submission_id: post.id, visibility: 'public'});
         app.networkMonitor.setMode('online');
-        await pressButton('Choose');
+        await pressButton(/Two versions/);
     });
 
     test('reaches only the group when its author keeps it', async () => {
@@ -61,7 +61,8 @@ describe('an edit for a group that is queued while another phone makes the submi
     test('reaches nobody when its author keeps the other version', async () => {
         await keepVersion('Already posted');
 
-        await waitForTextRemoval(/two versions/);
+        await findText('Cook this');
+        await waitForTextRemoval(/Two versions/);
         await assertQueueEmpty(app, author);
         await assertCollection('submissions', [{reflection: REFLECTION, audience_ids: ['public']}]);
     });

@@ -51,17 +51,19 @@ test('a conflict with a changed submission, and with a deleted one', async ({ope
     await app.pressButton('Post options');
     await app.pressButton('Edit post');
     await app.pressButton('Remove photo 4');
-    await app.screen.getByLabel('How did it go?').fill('The sauce caught while I toasted the bread, but nobody noticed. Lower heat next time.');
+    await app.screen
+        .getByLabel('How did it go?')
+        .fill('The sauce caught while I toasted the bread, but nobody noticed. Lower heat next time.');
 
-    await reference.update({revision: 2, visibility: 'public', tags: ['eggs', 'brunch']});
+    await reference.update({revision: 2, visibility: 'public', audience_ids: ['public'], tags: ['eggs', 'brunch']});
     await expect(app.screen.getByText('Already posted')).toBeVisible();
     await captureScreen(app.page, 'submit-conflict');
 
     await app.pressHardwareBack();
-    await expect(app.screen.getByRole('button', {name: 'Choose'})).toBeVisible();
+    await expect(app.screen.getByText('Two versions')).toBeVisible();
     await captureScreen(app.page, 'submit-conflict-row');
 
-    await app.pressButton('Choose');
+    await app.pressButton(/Two versions/);
     await app.screen.getByRole('radio', {name: 'On this phone'}).click();
     const releaseRequests = await app.stallRequests('updateSubmission');
     await app.pressButton('Keep this one');
@@ -69,7 +71,7 @@ test('a conflict with a changed submission, and with a deleted one', async ({ope
     releaseRequests();
     await app.pressButton('Go back');
     await app.selectTab('Feed');
-    await app.pressButton('Choose');
+    await app.pressButton(/Two versions/);
     await app.screen.getByRole('radio', {name: 'On this phone'}).click();
     await captureScreen(app.page, 'submit-conflict-deleted');
 });

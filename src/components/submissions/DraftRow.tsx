@@ -10,6 +10,7 @@ import {selectUploadPercentage} from '../../store/drafts/uploadProgressSlice';
 import {selectGroups} from '../../store/groups/groupsSlice';
 import {writeRetried} from '../../store/writeQueue/writeQueueSlice';
 import {Button} from '../Button';
+import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import {IconLabel} from '../IconLabel';
 import {Text} from '../Text';
@@ -52,8 +53,8 @@ export function DraftRow({draft}: Props): ReactElement {
                         <Text variant="bodyBold">{draft.challenge_title}</Text>
                         <IconLabel {...getStatusLabel({draft, status, error: job?.error, uploadPercentage})} />
                     </View>
+                    {status === 'conflict' && <Icon name="chevron-right" color="mutedText" />}
                 </Touchable>
-                {status === 'conflict' && <Button label="Choose" variant="text" onPress={openForm} />}
                 {(status === 'unsaved' || status === 'queued') && (
                     <IconButton icon="trash" color="mutedText" label="Discard" onPress={confirmDiscard} />
                 )}

@@ -29,7 +29,7 @@ const REFUSAL_MESSAGES: Record<SubmissionErrorDetails['reason'], string> = {
     missing_photos: "Not posted: a photo didn't arrive. Remove it and add it again.",
     not_group_member: "Not posted: you're no longer in a group that you chose.",
     photo_already_posted: 'This was already posted with other photos.',
-    stale_revision: 'Not saved: there are two versions',
+    stale_revision: 'Two versions: choose one',
 };
 
 /** False when the server has named a reason that the same request would meet again. A daily limit is not one. */

@@ -8,12 +8,12 @@ import {DishPicture} from '../../components/submissions/DishPicture';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {type CompletedCook} from '../../entities/cook';
-import {formatCompletionDate, getHistoryStatus, type HistoryStatus, isPostable} from '../../entities/history';
+import {formatCompletionDate, getHistoryStatus, type HistoryStatus, isShareable} from '../../entities/history';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {type Route} from '../../navigation/routes';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
-import {selectDraft, selectDraftJob} from '../../store/drafts/draftsSlice';
+import {selectDraftStatus} from '../../store/drafts/draftSelectors';
 import {selectVisibleSubmission} from '../../store/submissions/submissionSelectors';
 import {type ColorName} from '../../styles/colors';
 
@@ -21,13 +21,14 @@ interface Props {
     cook: CompletedCook;
 }
 
-const STATUS_LABELS: Record<Exclude<HistoryStatus, 'unknown'>, {icon: IconName; text: string; color: ColorName}> = {
-    posted: {icon: 'circle-check', text: 'Posted', color: 'success'},
+const STATUS_LABELS: Record<HistoryStatus, {icon: IconName; text: string; color: ColorName}> = {
+    shared: {icon: 'circle-check', text: 'Posted', color: 'success'},
     private: {icon: 'lock', text: 'Saved for you', color: 'text'},
     queued: {icon: 'cloud-arrow-up', text: 'Waiting to upload', color: 'mutedText'},
     failed: {icon: 'triangle-exclamation', text: "Didn't upload", color: 'primary'},
+    conflict: {icon: 'clone', text: 'Two versions', color: 'primary'},
     draft: {icon: 'pen', text: 'Draft', color: 'primary'},
-    not_posted: {icon: 'camera', text: 'Not posted', color: 'mutedText'},
+    unsubmitted: {icon: 'camera', text: 'Not posted', color: 'mutedText'},
 };
 
 /** With large text, the labels need the whole width and the button wraps below them. */
@@ -38,14 +39,7 @@ export function HistoryCard({cook}: Props): ReactElement {
     const {router} = useDependencies();
     const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
     const challenge = useAppSelector(state => selectChallengeSummary(state, cook.challenge_id));
-    const job = useAppSelector(state => selectDraftJob(state, cook.id));
-    const status = useAppSelector(state =>
-        getHistoryStatus(submission, {
-            isSubmissionQueued: job !== undefined,
-            hasSubmissionFailed: Boolean(job?.error),
-            hasDraft: selectDraft(state, cook.id) !== undefined,
-        }),
-    );
+    const status = useAppSelector(state => getHistoryStatus(submission, selectDraftStatus(state, cook.id)));
     const title = challenge?.title ?? submission?.challenge_title ?? 'A past challenge';
     const detailRoute: Route = submission
         ? {name: 'Submission/Detail', submissionId: submission.id}
@@ -66,10 +60,18 @@ export function HistoryCard({cook}: Props): ReactElement {
                     <IconLabel {...STATUS_LABELS[status]} />
                 </View>
             </Touchable>
-            {isPostable(status) && (
+            {isShareable(status) && (
                 <Button
                     label="Post"
                     accessibilityLabel={`Post ${title}`}
+                    variant="text"
+                    onPress={() => router.push(submitRoute)}
+                />
+            )}
+            {status === 'conflict' && (
+                <Button
+                    label="Choose"
+                    accessibilityLabel={`Choose a version of ${title}`}
                     variant="text"
                     onPress={() => router.push(submitRoute)}
                 />

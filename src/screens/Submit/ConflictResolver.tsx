@@ -5,7 +5,6 @@ import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {createEditDraft, type Draft, rebaseDraft} from '../../entities/draft';
 import {type Submission} from '../../entities/submission';
-import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppDispatch} from '../../hooks/useStore';
 import {draftRemoved} from '../../store/drafts/draftsSlice';
 import {saveDraftOver} from '../../store/drafts/draftThunks';
@@ -16,6 +15,8 @@ interface Props {
     draft: Draft;
     /** The server's version. Null when it has been deleted. */
     submission: Submission | null;
+    /** Not called when the author keeps a draft that still needs the form. */
+    onResolved: () => void;
 }
 
 function getServerTitle(submission: Submission | null): string {
@@ -26,9 +27,8 @@ function getServerTitle(submission: Submission | null): string {
 }
 
 /** Shows a draft beside the version that the server holds, and keeps the one that their author chooses. */
-export function ConflictResolver({draft, submission}: Props): ReactElement {
+export function ConflictResolver({draft, submission, onResolved}: Props): ReactElement {
     const dispatch = useAppDispatch();
-    const closeScreen = useCloseScreen();
     const [choice, setChoice] = useState<{source: VersionSource; revision: number | undefined} | null>(null);
     const revision = submission?.revision;
     // A choice does not carry over to a version that arrives after it.
@@ -38,9 +38,9 @@ export function ConflictResolver({draft, submission}: Props): ReactElement {
     function keepChosenVersion(): void {
         if (source === 'server') {
             dispatch(draftRemoved(draft.cook_id));
-            closeScreen();
+            onResolved();
         } else if (dispatch(saveDraftOver(draft, submission))) {
-            closeScreen();
+            onResolved();
         }
     }
 
@@ -53,7 +53,7 @@ export function ConflictResolver({draft, submission}: Props): ReactElement {
 
     return (
         <ScrollScreen footer={footer}>
-            <Text variant="title">Which one do you want to keep?</Text>
+            <Text variant="title">Which one stays?</Text>
             <Text color="mutedText">{describeConflict(draft, submission)}</Text>
             <VersionCard
                 title="On this phone"

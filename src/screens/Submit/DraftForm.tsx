@@ -8,6 +8,7 @@ import {TextField} from '../../components/TextField';
 import {type Draft} from '../../entities/draft';
 import {MAX_REFLECTION_LENGTH} from '../../entities/submission';
 import {MAX_TAG_COUNT} from '../../entities/tag';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useUnmountEffect} from '../../hooks/useUnmountEffect';
 import {selectSuggestedTags} from '../../store/challenges/challengeSelectors';
@@ -32,6 +33,7 @@ interface Props {
 /** Every change is stored at once, so neither leaving the screen nor a kill loses any. */
 export function DraftForm({initialDraft, header}: Props): ReactElement {
     const dispatch = useAppDispatch();
+    const closeScreen = useCloseScreen();
     const cookId = initialDraft.cook_id;
     const draft = useAppSelector(state => selectDraft(state, cookId)) ?? initialDraft;
     const conflict = useAppSelector(state => selectDraftConflict(state, cookId), shallowEqual);
@@ -49,7 +51,7 @@ export function DraftForm({initialDraft, header}: Props): ReactElement {
     }
 
     if (conflict !== null) {
-        return <ConflictResolver draft={draft} submission={conflict.submission} />;
+        return <ConflictResolver draft={draft} submission={conflict.submission} onResolved={closeScreen} />;
     }
 
     const footer = (

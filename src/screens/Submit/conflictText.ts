@@ -8,12 +8,12 @@ export const REPLACEMENT_NOTICE = 'New photos make a new post. The old one goes,
 /** `submission` is null when it has been deleted. */
 export function describeConflict(draft: Draft, submission: Submission | null): string {
     if (submission === null) {
-        return 'This post was deleted on another phone before your changes were saved.';
+        return `Your post of ${draft.challenge_title} was deleted on another phone.`;
     }
     if (draft.base !== null) {
-        return 'This post changed somewhere else while you were editing it here.';
+        return `Your post of ${draft.challenge_title} has changed since you began this edit.`;
     }
-    return `You've already ${submission.visibility === 'private' ? 'saved' : 'posted'} this cook from another phone.`;
+    return `You've already ${submission.visibility === 'private' ? 'saved' : 'posted'} ${draft.challenge_title} from another phone.`;
 }
 
 /** Says what keeping the version of `source` loses. */

@@ -17,7 +17,7 @@ import {
     saveDraftOver,
     storeOwnSubmission,
 } from '../../../src/store/drafts/draftThunks';
-import {selectVisibleSubmission} from '../../../src/store/feed/feedSelectors';
+import {selectVisibleSubmission} from '../../../src/store/submissions/submissionSelectors';
 import {selectJobsOfKind} from '../../../src/store/writeQueue/writeQueueSlice';
 import {buildPhoto} from '../../support/submissionBuilders';
 import {AuthorModel} from './AuthorModel';

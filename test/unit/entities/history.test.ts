@@ -1,8 +1,6 @@
 import {formatCompletionDate, getHistoryStatus, mergeHistory} from '../../../src/entities/history';
 import {buildCompletedCook} from '../../support/builders';
 
-const NOTHING_UNSENT = {isSubmissionQueued: false, hasDraft: false};
-
 function buildCooks(times) {
     return times.map(completed_at => buildCompletedCook({id: `cook-${completed_at}`, completed_at}));
 }
@@ -17,14 +15,16 @@ test.each([
 });
 
 test.each([
-    ['posted', {visibility: 'groups'}, {}],
-    ['private', {visibility: 'private'}, {}],
-    ['queued', undefined, {isSubmissionQueued: true, hasDraft: true}],
-    ['failed', undefined, {isSubmissionQueued: true, hasSubmissionFailed: true}],
-    ['draft', undefined, {hasDraft: true}],
-    ['not_posted', undefined, {}],
-])('getHistoryStatus is %s for the submission %j and the unsent state %j', (expected, submission, unsentState) => {
-    expect(getHistoryStatus(submission, {...NOTHING_UNSENT, ...unsentState})).toBe(expected);
+    ['shared', {visibility: 'groups'}, undefined],
+    ['shared', {visibility: 'groups'}, 'unsaved'],
+    ['conflict', {visibility: 'groups'}, 'conflict'],
+    ['private', {visibility: 'private'}, undefined],
+    ['queued', undefined, 'queued'],
+    ['failed', undefined, 'failed'],
+    ['draft', undefined, 'unsaved'],
+    ['unsubmitted', undefined, undefined],
+])('getHistoryStatus is %s for the submission %j and the draft status %s', (expected, submission, draftStatus) => {
+    expect(getHistoryStatus(submission, draftStatus)).toBe(expected);
 });
 
 test('formatCompletionDate uses the zone in which the cook was finished', () => {
