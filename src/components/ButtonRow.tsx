@@ -3,13 +3,13 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 interface Props {
     children: ReactNode;
+    /** What the longest label needs at the default text size. */
+    minButtonWidth?: number;
 }
 
-const MIN_BUTTON_WIDTH = 120;
-
 /** Lays out buttons side by side at equal widths, or one above the other when large text needs the width. */
-export function ButtonRow({children}: Props): ReactElement {
-    const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+export function ButtonRow({children, minButtonWidth = 120}: Props): ReactElement {
+    const flexBasis = minButtonWidth * useWindowDimensions().fontScale;
     return (
         <View style={styles.row}>
             {Children.map(children, button => (

@@ -1,8 +1,32 @@
-import {addWeeks, getLocalReleaseMs, getLocalWeekDate, getLocalWeekStartMs} from './week';
+import {DateTime} from 'luxon';
+import {addWeeks, getLocalReleaseMs, getLocalWeekDate, type WeekDate} from './week';
 
-/** Returns the first instant after `nowMs` at which a week starts or a challenge is released, in local time. */
+/** Returns the first instant after `nowMs` at which a day starts or a challenge is released, in local time. */
 export function getNextCalendarChangeMs(nowMs: number): number {
-    const weekDate = getLocalWeekDate(nowMs);
-    const releaseMs = getLocalReleaseMs(weekDate);
-    return nowMs < releaseMs ? releaseMs : getLocalWeekStartMs(addWeeks(weekDate, 1));
+    const releaseMs = getLocalReleaseMs(getLocalWeekDate(nowMs));
+    return nowMs < releaseMs ? releaseMs : DateTime.fromMillis(nowMs).plus({days: 1}).startOf('day').toMillis();
+}
+
+/** Counts the local midnights from `nowMs` to `dateTime`. The count is negative for an earlier day. */
+function countDaysUntil(dateTime: DateTime, nowMs: number): number {
+    return Math.round(dateTime.startOf('day').diff(DateTime.fromMillis(nowMs).startOf('day'), 'days').days);
+}
+
+/** Returns when the week of `nowMs` ends. */
+export function formatWeekEnd(nowMs: number): 'tonight' | 'tomorrow' | 'Friday' {
+    const nextWeekStart = DateTime.fromISO(addWeeks(getLocalWeekDate(nowMs), 1));
+    return (['tonight', 'tomorrow'] as const)[countDaysUntil(nextWeekStart, nowMs) - 1] ?? 'Friday';
+}
+
+/** Returns "Next challenge in 2 days" for a `weekDate` whose release is after `nowMs`. */
+export function formatNextRelease(weekDate: WeekDate, nowMs: number): string {
+    const dayCount = countDaysUntil(DateTime.fromISO(weekDate), nowMs);
+    return `Next challenge ${['this morning', 'tomorrow'][dayCount] ?? `in ${dayCount} days`}`;
+}
+
+/** Returns "today", "yesterday", "on Sunday", or "on 3 January" once the weekday would be ambiguous. */
+export function formatPastDay(timeMs: number, nowMs: number): string {
+    const dateTime = DateTime.fromMillis(timeMs, {locale: 'en-US'});
+    const dayCount = Math.max(0, -countDaysUntil(dateTime, nowMs));
+    return ['today', 'yesterday'][dayCount] ?? `on ${dateTime.toFormat(dayCount < 7 ? 'cccc' : 'd MMMM')}`;
 }

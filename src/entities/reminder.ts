@@ -91,7 +91,10 @@ function buildSaturdayDrop(state: ReminderState, weekDate: WeekDate): ReminderCo
 /** Returns the alerts that the phone schedules after `nowMs`, in its local zone, earliest first. */
 export function listLocalReminders(state: ReminderState, nowMs: number): LocalReminder[] {
     const currentWeekDate = getLocalWeekDate(nowMs);
+    const challengeWeekDates = [...state.challenges.map(({week_date}) => week_date), ...state.upcoming_week_dates];
+    // Before the week of the first challenge, there is nothing to cook.
     return Array.from({length: SCHEDULED_WEEK_COUNT}, (_, index) => addWeeks(currentWeekDate, index))
+        .filter(weekDate => challengeWeekDates.some(challengeWeekDate => challengeWeekDate <= weekDate))
         .flatMap(weekDate => [buildSaturdayDrop(state, weekDate), buildFridayReminder(state.streak, weekDate)])
         .filter(content => content !== null)
         .filter(content => state.toggles[TOGGLE_BY_KIND[content.kind]])

@@ -58,3 +58,8 @@ export function getReleasedWeekDate(nowMs: number): WeekDate {
 export function formatWeekDate(weekDate: WeekDate): string {
     return parseCalendarDate(weekDate).toFormat('d MMMM', {locale: 'en-US'});
 }
+
+/** Returns "9 Jan" in every time zone. */
+export function formatShortWeekDate(weekDate: WeekDate): string {
+    return parseCalendarDate(weekDate).toFormat('d MMM', {locale: 'en-US'});
+}

@@ -1,7 +1,8 @@
 import {getReleasedWeekDate} from '../../src/entities/week';
-import {createCookingUser} from '../browser/support/backend';
+import {createCookingUser, writeDocuments} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
+import {buildCompletedCook, getDocumentFields} from '../support/builders';
 
 /** Changes the list that one app receives, because the tests share the stored challenges. */
 function transformChallengeList(app, transform) {
@@ -58,6 +59,36 @@ test('This Week offline with a challenge due', async ({openApp}) => {
     await captureScreen(app.page, 'this-week-offline');
 });
 
+test('This Week after cooking', async ({openApp}) => {
+    const user = await createCookingUser({});
+    const cook = buildCompletedCook({user_id: user.id, challenge_id: 'shakshuka-with-feta'});
+    await writeDocuments({[`cooks/${user.id}`]: getDocumentFields(cook)});
+    const app = await openApp(user);
+
+    await expect(app.screen.getByRole('button', {name: 'Post your dish'})).toBeVisible();
+    await captureScreen(app.page, 'this-week-cooked');
+});
+
+test('This Week after posting', async ({openApp}) => {
+    const app = await openApp('jo');
+
+    await expect(app.screen.getByRole('button', {name: 'See your post'})).toBeVisible();
+    await captureScreen(app.page, 'this-week-posted');
+});
+
+test('This Week without a new challenge', async ({openApp}) => {
+    const emptyWeekDate = getReleasedWeekDate(Date.now());
+    const app = await openApp('sam', {
+        beforeLaunch: phone =>
+            transformChallengeList(phone, ({challenges}) => ({
+                challenges: challenges.filter(({week_date}) => week_date !== emptyWeekDate),
+            })),
+    });
+
+    await expect(app.screen.getByText('No new challenge this week')).toBeVisible();
+    await captureScreen(app.page, 'this-week-no-new-challenge');
+});
+
 test('This Week and Recipe with cooks in progress', async ({openApp}) => {
     const app = await openApp(await createCookingUser({'shakshuka-with-feta': 3, 'rosemary-focaccia': 2}));
     await expect(app.screen.getByText('Still cooking · Step 3 of 9')).toBeVisible();
@@ -77,6 +108,18 @@ test('Recipe', async ({openApp}) => {
 
     await expect(app.screen.getByRole('checkbox', {name: 'olive oil'})).toBeChecked();
     await captureScreen(app.page, 'recipe');
+});
+
+test('Recipe for an overnight dish, in imperial, down to its swaps', async ({openApp}) => {
+    const app = await openApp('tom');
+    await app.selectTab('Archive');
+    await app.pressButton(/Rosemary focaccia/);
+    await expect(app.screen.getByText('Start the day before')).toBeVisible();
+    await captureScreen(app.page, 'recipe-overnight');
+
+    await app.screen.getByRole('heading', {name: 'Swaps'}).scrollIntoViewIfNeeded();
+
+    await captureScreen(app.page, 'recipe-swaps');
 });
 
 test('Recipe while loading, and offline', async ({openApp}) => {

@@ -32,7 +32,7 @@ export function buildCacheActions({challenges = [buildWeeklyChallenge()], cooks 
 
 /** Goes from This Week to the first step. */
 export async function startCooking() {
-    await pressButton('Start cooking');
+    await pressButton(/^(Start cooking|Cook again)$/);
     await pressButton('Start');
 }
 

@@ -69,6 +69,11 @@ async function* buildFridayPages(firestore: Firestore, timeMs: number): AsyncGen
     if (due === null) {
         return;
     }
+    // Before the week of the first challenge, there is nothing to cook.
+    const challenges = await firestore.collection('challenges').where('week_date', '<=', due.week_date).limit(1).get();
+    if (challenges.empty) {
+        return;
+    }
     for await (const recipients of readRecipientPages(firestore, 'friday_reminder', due)) {
         const profiles = await firestore.getAll(...recipients.map(({id}) => firestore.doc(`profiles/${id}`)));
         yield recipients.flatMap((prefs, index) => {

@@ -1,40 +1,44 @@
-import {type ReactElement, type ReactNode} from 'react';
+import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {formatNextRelease} from '../../entities/release';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectDisplayedStreak, selectIsCurrentWeekCounted} from '../../store/streak/streakSelectors';
+import {selectCalendarUpdatedAtMs} from '../../store/calendar/calendarSlice';
+import {selectNextChallengeWeekDate} from '../../store/challenges/challengeSelectors';
+import {selectDisplayedStreak} from '../../store/streak/streakSelectors';
 import {Card} from '../Card';
-import {IconTile} from '../IconTile';
 import {Text} from '../Text';
 import {RecentWeeks} from './RecentWeeks';
-import {formatStreakHint, formatStreakTitle} from './streakText';
+import {StreakHint} from './StreakHint';
+import {formatStreakTitle} from './streakText';
 
-interface Props {
-    /** Shown below the recent weeks. */
-    children?: ReactNode;
-}
-
-/** The signed-in user's streak. */
-export function StreakCard({children}: Props): ReactElement {
+/** The signed-in user's streak, and the time to the next challenge once one is published. */
+export function StreakCard(): ReactElement {
     const weekCount = useAppSelector(selectDisplayedStreak);
-    const isCurrentWeekCounted = useAppSelector(selectIsCurrentWeekCounted);
+    const nextWeekDate = useAppSelector(selectNextChallengeWeekDate);
+    const nowMs = useAppSelector(selectCalendarUpdatedAtMs);
     return (
         <Card>
             <View style={styles.header}>
-                <IconTile icon="fire" />
-                <View style={styles.labels}>
-                    <Text variant="bodyBold">{formatStreakTitle(weekCount)}</Text>
-                    <Text variant="caption" color="mutedText">
-                        {formatStreakHint(weekCount, isCurrentWeekCounted)}
+                <Text variant="bodyBold">{formatStreakTitle(weekCount)}</Text>
+                {nextWeekDate !== undefined && (
+                    <Text variant="caption" color="mutedText" style={styles.nextRelease}>
+                        {formatNextRelease(nextWeekDate, nowMs)}
                     </Text>
-                </View>
+                )}
             </View>
             <RecentWeeks />
-            {children}
+            <StreakHint />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    header: {flexDirection: 'row', alignItems: 'center', gap: 12},
-    labels: {flex: 1},
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 12,
+    },
+    nextRelease: {flexShrink: 1},
 });

@@ -1,23 +1,15 @@
 import {type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {RecentWeeks} from '../../components/streak/RecentWeeks';
-import {formatStreakHint} from '../../components/streak/streakText';
-import {Text} from '../../components/Text';
+import {StreakHint} from '../../components/streak/StreakHint';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCookCount} from '../../store/history/historySlice';
-import {
-    selectDisplayedStreak,
-    selectIsCurrentWeekCounted,
-    selectStreakRecord,
-} from '../../store/streak/streakSelectors';
+import {selectStreakRecord} from '../../store/streak/streakSelectors';
 import {Stat} from './Stat';
 import {StreakStats} from './StreakStats';
 
 export function OwnStatsCard(): ReactElement {
     const streak = useAppSelector(selectStreakRecord);
-    const weekCount = useAppSelector(selectDisplayedStreak);
-    const isCurrentWeekCounted = useAppSelector(selectIsCurrentWeekCounted);
     const cookCount = useAppSelector(selectCookCount);
     return (
         <Card>
@@ -30,13 +22,7 @@ export function OwnStatsCard(): ReactElement {
                 />
             </StreakStats>
             <RecentWeeks />
-            <Text variant="caption" color="mutedText" style={styles.hint}>
-                {formatStreakHint(weekCount, isCurrentWeekCounted)}
-            </Text>
+            <StreakHint />
         </Card>
     );
 }
-
-const styles = StyleSheet.create({
-    hint: {textAlign: 'center'},
-});

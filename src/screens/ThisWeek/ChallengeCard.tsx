@@ -1,55 +1,57 @@
-import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
-import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {IconLabel} from '../../components/IconLabel';
-import {Picture} from '../../components/Picture';
-import {Text} from '../../components/Text';
-import {type ChallengeSummary, DIFFICULTY_LABELS, formatCookingTimes} from '../../entities/challenge';
+import {Button} from '../../components/Button';
+import {type ChallengeSummary} from '../../entities/challenge';
+import {formatCookProgress} from '../../entities/cook';
+import {compareCompletedCooks} from '../../entities/history';
 import {formatWeekDate} from '../../entities/week';
-import {ChallengeActions} from './ChallengeActions';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCachedChallenge} from '../../store/challenges/challengeCacheSlice';
+import {selectActiveCook, selectCompletedCooks} from '../../store/cooks/cooksSlice';
+import {ChallengeCardLayout} from './ChallengeCardLayout';
+import {CookedChallengeCard} from './CookedChallengeCard';
 
 interface Props {
     challenge: ChallengeSummary;
 }
 
+/** The challenge as cooking, cooked or not started. A cook in progress takes precedence over a completed one. */
 export function ChallengeCard({challenge}: Props): ReactElement {
-    const styles = useStyles();
+    const {router} = useDependencies();
+    const cachedChallenge = useAppSelector(state => selectCachedChallenge(state, challenge.id));
+    const activeCook = useAppSelector(state => selectActiveCook(state, challenge.id));
+    const [completedCook] = useAppSelector(selectCompletedCooks)
+        .filter(cook => cook.challenge_id === challenge.id)
+        .sort(compareCompletedCooks);
+
+    function openRecipeScreen(): void {
+        router.push({name: 'Recipe/Detail', challengeId: challenge.id});
+    }
+
+    if (activeCook !== undefined) {
+        const progressText = cachedChallenge ? formatCookProgress(activeCook, cachedChallenge) : 'Still cooking';
+        return (
+            <ChallengeCardLayout
+                challenge={challenge}
+                badge={{icon: 'fire-burner', text: progressText, color: 'primary'}}
+                subtitle={challenge.summary}>
+                <Button
+                    label="Resume cooking"
+                    onPress={() => router.push({name: 'CookMode/Steps', cookId: activeCook.id})}
+                />
+                <Button label="View recipe" variant="secondary" onPress={openRecipeScreen} />
+            </ChallengeCardLayout>
+        );
+    }
+    if (completedCook !== undefined) {
+        return <CookedChallengeCard challenge={challenge} cook={completedCook} onCookAgain={openRecipeScreen} />;
+    }
     return (
-        <Card hasPadding={false}>
-            <Picture url={challenge.hero_image_url} style={styles.picture} />
-            <View style={styles.weekBadge}>
-                <Text variant="caption">Week of {formatWeekDate(challenge.week_date)}</Text>
-            </View>
-            <View style={styles.body}>
-                <View style={styles.heading}>
-                    <Text variant="title">{challenge.title}</Text>
-                    <Text color="mutedText">{challenge.summary}</Text>
-                </View>
-                <View style={styles.details}>
-                    <IconLabel icon="gauge-simple" text={DIFFICULTY_LABELS[challenge.difficulty]} />
-                    <IconLabel icon="bowl-food" text={`Serves ${challenge.servings}`} />
-                    <IconLabel icon="clock" text={formatCookingTimes(challenge)} />
-                </View>
-                <ChallengeActions challengeId={challenge.id} />
-            </View>
-        </Card>
+        <ChallengeCardLayout
+            challenge={challenge}
+            badge={{icon: 'calendar-day', text: `Week of ${formatWeekDate(challenge.week_date)}`, color: 'text'}}
+            subtitle={challenge.summary}>
+            <Button label="Start cooking" onPress={openRecipeScreen} />
+        </ChallengeCardLayout>
     );
 }
-
-const useStyles = makeStyles(({colors}) => ({
-    picture: {aspectRatio: 3 / 2},
-    weekBadge: {
-        position: 'absolute',
-        top: 12,
-        left: 12,
-        maxWidth: '90%',
-        paddingHorizontal: 12,
-        paddingVertical: 8,
-        borderRadius: 18,
-        backgroundColor: colors.surface,
-    },
-    body: {gap: 12, padding: 16},
-    heading: {gap: 4},
-    details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8},
-}));

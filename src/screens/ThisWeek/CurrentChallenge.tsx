@@ -1,17 +1,21 @@
 import {type ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
+import {formatWeekDate} from '../../entities/week';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {
     selectCanLoadChallenges,
     selectCurrentChallenge,
     selectIsChallengeDue,
+    selectIsWeekEmpty,
+    selectNextChallengeWeekDate,
 } from '../../store/challenges/challengeSelectors';
 import {selectHasChallengeList} from '../../store/challenges/challengesSlice';
 import {refreshChallenges} from '../../store/challenges/challengeThunks';
 import {ChallengeCard} from './ChallengeCard';
 import {ChallengeCardSkeleton} from './ChallengeCardSkeleton';
 import {DueChallengeNotice} from './DueChallengeNotice';
+import {EmptyWeekNotice} from './EmptyWeekNotice';
 
 /** The week's challenge, or the reason why there is none to show. */
 export function CurrentChallenge(): ReactElement {
@@ -19,6 +23,8 @@ export function CurrentChallenge(): ReactElement {
     const challenge = useAppSelector(selectCurrentChallenge);
     const hasList = useAppSelector(selectHasChallengeList);
     const isChallengeDue = useAppSelector(selectIsChallengeDue);
+    const isWeekEmpty = useAppSelector(selectIsWeekEmpty);
+    const nextWeekDate = useAppSelector(selectNextChallengeWeekDate);
     const canLoad = useAppSelector(selectCanLoadChallenges);
 
     function retryRefresh(): void {
@@ -29,6 +35,7 @@ export function CurrentChallenge(): ReactElement {
         return (
             <>
                 {isChallengeDue && !canLoad && <DueChallengeNotice onRetry={retryRefresh} />}
+                {isWeekEmpty && <EmptyWeekNotice />}
                 <ChallengeCard challenge={challenge} />
             </>
         );
@@ -39,11 +46,12 @@ export function CurrentChallenge(): ReactElement {
     if (!hasList) {
         return <ChallengeCardSkeleton />;
     }
+    const dateText = nextWeekDate === undefined ? '' : ` on ${formatWeekDate(nextWeekDate)}`;
     return (
         <EmptyState
             icon="calendar-day"
             title="First challenge arrives Saturday morning"
-            message="Come back at 8:00 for a new recipe, and bring your appetite."
+            message={`Come back at 8:00${dateText} for a new recipe, and bring your appetite.`}
         />
     );
 }

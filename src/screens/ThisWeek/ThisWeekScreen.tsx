@@ -6,7 +6,7 @@ import {StreakCard} from '../../components/streak/StreakCard';
 import {DraftList} from '../../components/submissions/DraftList';
 import {useActivityButton} from '../../hooks/useActivityButton';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {selectCurrentChallenge} from '../../store/challenges/challengeSelectors';
+import {selectCurrentChallenge, selectHasNoChallenge} from '../../store/challenges/challengeSelectors';
 import {refreshChallenges} from '../../store/challenges/challengeThunks';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {CookingNowCard} from './CookingNowCard';
@@ -16,6 +16,7 @@ import {EarlierCooks} from './EarlierCooks';
 export function ThisWeekScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const challenge = useAppSelector(selectCurrentChallenge);
+    const hasNoChallenge = useAppSelector(selectHasNoChallenge);
     const isOnline = useAppSelector(selectIsOnline);
     const {currentData: presence, error} = usePresence(challenge?.id, null);
     const [isPresenceOpen, setIsPresenceOpen] = useState(false);
@@ -31,7 +32,7 @@ export function ThisWeekScreen(): ReactElement {
                 {challenge !== undefined && isOnline && error === undefined && (
                     <CookingNowCard summary={presence} onPress={() => setIsPresenceOpen(true)} />
                 )}
-                <StreakCard />
+                {!hasNoChallenge && <StreakCard />}
             </ScrollScreen>
             {isPresenceOpen && <PresenceSheet summary={presence} onClose={() => setIsPresenceOpen(false)} />}
         </>

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {getLocalWeekDate, getReleasedWeekDate, type WeekDate} from '../../entities/week';
 
-/** The phone's clock as state, so that selectors stay pure and screens render again when the week changes. */
+/** The phone's clock as state, so that selectors stay pure and screens render again when the day changes. */
 interface CalendarState {
     updatedAtMs: number;
     currentWeekDate: WeekDate;

@@ -5,7 +5,7 @@ import {subscribeToCondition} from '../observers';
 import {type AppStore} from '../types';
 import {calendarUpdated} from './calendarSlice';
 
-/** Updates the calendar on Saturday at 00:00 and 08:00, and on foreground, since a suspended app runs no timeouts. */
+/** Updates the calendar at midnight, on Saturday at 08:00, and on foreground: a suspended app runs no timeouts. */
 export function startCalendarSync(store: AppStore): Unsubscribe {
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
 

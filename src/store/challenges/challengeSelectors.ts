@@ -2,14 +2,20 @@ import {createSelector} from '@reduxjs/toolkit';
 import {buildArchiveIndex} from '../../entities/archive';
 import {type ChallengeSummary} from '../../entities/challenge';
 import {COMMON_TAGS} from '../../entities/tagSearch';
+import {getLocalReleaseMs, type WeekDate} from '../../entities/week';
 import {selectReleasedWeekDate} from '../calendar/calendarSlice';
 import {selectIsOnline} from '../connection/connectionSlice';
 import {selectActiveCook, selectActiveCooks} from '../cooks/cooksSlice';
 import {type RootState} from '../rootReducer';
 import {selectCachedChallenge} from './challengeCacheSlice';
-import {selectHasChallengeRefreshFailed} from './challengeRefreshSlice';
+import {selectHasChallengeRefreshFailed, selectListReceivedAtMs} from './challengeRefreshSlice';
 import {selectChosenServings} from './challengeSettingsSlice';
-import {selectChallengeSummaries, selectChallengeSummary, selectUpcomingWeekDates} from './challengesSlice';
+import {
+    selectChallengeSummaries,
+    selectChallengeSummary,
+    selectHasChallengeList,
+    selectUpcomingWeekDates,
+} from './challengesSlice';
 
 /** The challenges that the server has released and whose local Saturday 08:00 has passed, newest first. */
 export const selectVisibleChallenges = createSelector(
@@ -49,6 +55,32 @@ export function selectIsChallengeDue(state: RootState): boolean {
     const releasedWeekDate = selectReleasedWeekDate(state);
     return selectUpcomingWeekDates(state).some(weekDate => weekDate > currentWeekDate && weekDate <= releasedWeekDate);
 }
+
+/** True when the list has loaded and the user has nothing to cook yet. */
+export function selectHasNoChallenge(state: RootState): boolean {
+    return selectHasChallengeList(state) && selectCurrentChallenge(state) === undefined;
+}
+
+/** True when a list that was received after this week's release time has only earlier challenges. */
+export function selectIsWeekEmpty(state: RootState): boolean {
+    const currentChallenge = selectCurrentChallenge(state);
+    const releasedWeekDate = selectReleasedWeekDate(state);
+    return (
+        currentChallenge !== undefined &&
+        currentChallenge.week_date < releasedWeekDate &&
+        !selectIsChallengeDue(state) &&
+        (selectListReceivedAtMs(state) ?? 0) >= getLocalReleaseMs(releasedWeekDate)
+    );
+}
+
+/** The week of the next challenge to appear. Undefined while none is published. */
+export const selectNextChallengeWeekDate = createSelector(
+    [selectChallengeSummaries, selectUpcomingWeekDates, selectReleasedWeekDate],
+    (summaries, upcomingWeekDates, releasedWeekDate): WeekDate | undefined =>
+        [...summaries.map(summary => summary.week_date), ...upcomingWeekDates]
+            .filter(weekDate => weekDate > releasedWeekDate)
+            .sort()[0],
+);
 
 export function selectCanLoadChallenges(state: RootState): boolean {
     return selectIsOnline(state) && !selectHasChallengeRefreshFailed(state);

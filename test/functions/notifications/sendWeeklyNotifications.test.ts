@@ -19,6 +19,7 @@ function createChallenge(overrides = {}) {
     return writeDocuments({[`challenges/${challenge.id}`]: getDocumentFields(challenge)});
 }
 
+beforeEach(() => createChallenge({id: 'soup', week_date: '2026-12-26'}));
 afterEach(() => pushSender.reset());
 
 test.each([
@@ -59,6 +60,14 @@ test.each([
     await createUser('maya');
 
     await runSchedule(SATURDAY_TIME);
+
+    expect(pushSender.messages).toEqual([]);
+});
+
+test('sendWeeklyNotifications sends no Friday reminder before the first challenge', async () => {
+    await Promise.all([firestore.doc('challenges/soup').delete(), createChallenge(), createUser('maya')]);
+
+    await runSchedule(FRIDAY_TIME);
 
     expect(pushSender.messages).toEqual([]);
 });

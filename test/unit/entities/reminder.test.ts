@@ -91,6 +91,13 @@ describe('listLocalReminders on Friday 8 January at 19:00', () => {
         ]);
     });
 
+    test.each([
+        [[], []],
+        [['2027-01-23'], ['saturday_drop_2027-01-23', 'friday_reminder_2027-01-23']],
+    ])('omits the weeks before the first challenge of %j', (upcoming_week_dates, expectedIds) => {
+        expect(listReminders({upcoming_week_dates}).map(({id}) => id)).toEqual(expectedIds);
+    });
+
     test('omits a kind whose toggle is off', () => {
         const toggles = {...DEFAULT_NOTIFICATION_TOGGLES, friday_reminder: false};
 

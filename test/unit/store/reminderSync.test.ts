@@ -11,7 +11,13 @@ import {startReminderSync} from '../../../src/store/notifications/reminderSync';
 import {startPersistence} from '../../../src/store/persistence';
 import {profileReceived} from '../../../src/store/user/userSlice';
 import {writeEnqueued} from '../../../src/store/writeQueue/writeQueueSlice';
-import {buildCompletedCook, buildCook, buildNotificationPrefs, buildProfile} from '../../support/builders';
+import {
+    buildChallenge,
+    buildCompletedCook,
+    buildCook,
+    buildNotificationPrefs,
+    buildProfile,
+} from '../../support/builders';
 import {registerCleanup} from '../../support/cleanup';
 import {installFakeClock} from '../../support/clock';
 import {buildChallengeListAction} from '../../support/cooking';
@@ -48,7 +54,7 @@ function startFirstSession(zone = 'utc', upcomingWeekDates = ['2027-01-09']) {
     return startSession(zone, [
         profileReceived(buildProfile()),
         notificationPrefsReceived(buildNotificationPrefs()),
-        buildChallengeListAction([], {upcomingWeekDates}),
+        buildChallengeListAction([buildChallenge()], {upcomingWeekDates}),
     ]);
 }
 
@@ -136,7 +142,7 @@ test('startReminderSync cancels the Friday alert once a cook counts the week', a
 test('startReminderSync cancels the Saturday alert when its challenge is withdrawn', async () => {
     await startFirstSession();
 
-    await dispatchActions(buildChallengeListAction([]));
+    await dispatchActions(buildChallengeListAction([buildChallenge()]));
 
     expect(listDeliveries()).toEqual([[FRIDAY_ID, '2027-01-08T18:00']]);
 });
