@@ -6,10 +6,13 @@ import {Text} from './Text';
 
 interface Props {
     title: string;
-    message: string;
+    message: string | null;
     /** Text buttons. */
     children?: ReactNode;
 }
+
+/** The banner does not scroll, so it must leave room for the screen. */
+const MAX_FONT_SCALE = 1.4;
 
 /** A banner above a screen's content, for a problem that does not stop the user. */
 export function Notice({title, message, children}: Props): ReactElement {
@@ -17,8 +20,14 @@ export function Notice({title, message, children}: Props): ReactElement {
     return (
         <View role="alert" style={styles.banner}>
             <View style={styles.text}>
-                <Text variant="captionBold">{title}</Text>
-                <Text variant="caption">{message}</Text>
+                <Text variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    {title}
+                </Text>
+                {message !== null && (
+                    <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                        {message}
+                    </Text>
+                )}
             </View>
             <View style={styles.actions}>{children}</View>
         </View>

@@ -12,7 +12,7 @@ export function SignInBanner(): ReactElement | null {
         return null;
     }
     return (
-        <Notice title="Sign in again to sync" message={errorMessage ?? 'Your cooking is kept on this phone.'}>
+        <Notice title="Sign in again to sync" message={errorMessage}>
             <Button label="Sign in" variant="text" isLoading={isPending} onPress={startSignIn} />
         </Notice>
     );

@@ -30,12 +30,7 @@ export function StorageBanner(): ReactElement | null {
         );
     }
     if (hasUnsavedChanges) {
-        return (
-            <Notice
-                title="This phone can't save right now"
-                message="You can keep cooking. Leave the app open, and free up some space when you can."
-            />
-        );
+        return <Notice title="This phone can't save right now" message="Keep cooking, and leave the app open." />;
     }
     return null;
 }

@@ -12,7 +12,7 @@ interface RefusalDescription {
 export function describeRefusal(write: Write, error: RequestError): RefusalDescription {
     const reason = getWriteDefinition(write).getRefusalReason?.(error) ?? null;
     const defaultReason =
-        error.code === 'unexpected' ? 'Something went wrong in the app.' : "Our server didn't accept it.";
+        error.code === 'unexpected' ? 'Something went wrong in the app.' : "Our server didn't accept this.";
     return {reason: reason ?? defaultReason, canRetry: reason === null};
 }
 
