@@ -119,6 +119,7 @@ export type Swap = z.infer<typeof swapSchema>;
 export type Technique = z.infer<typeof techniqueSchema>;
 export type Diet = 'vegan' | 'vegetarian';
 export type Step = z.infer<typeof stepSchema>;
+export type StepImage = NonNullable<Step['image']>;
 export type ChallengeSummary = z.infer<typeof challengeSummarySchema>;
 export type Challenge = z.infer<typeof challengeSchema>;
 

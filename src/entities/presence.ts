@@ -115,7 +115,7 @@ export function summarizePresence(
 
 /** Returns "4 on this step · 12 cooking", or "12 cooking now" when nobody is known to be on the viewer's step. */
 export function formatPresenceCounts({sameStepCount, totalCount}: PresenceSummary): string {
-    return sameStepCount ? `${sameStepCount} on this step · ${totalCount} cooking` : `${totalCount} cooking now`;
+    return sameStepCount ? `${sameStepCount} on this step · ${totalCount}\u00A0cooking` : `${totalCount} cooking now`;
 }
 
 /** Returns "Maya and Jo are on step 3" for the step that has the most of `people`, or null when there are none. */

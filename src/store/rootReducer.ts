@@ -8,6 +8,7 @@ import {challengeSettingsSlice} from './challenges/challengeSettingsSlice';
 import {challengesSlice} from './challenges/challengesSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {cooksSlice, remoteEndingsSlice} from './cooks/cooksSlice';
+import {getReadySlice} from './cooks/getReadySlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {uploadProgressSlice} from './drafts/uploadProgressSlice';
 import {feedCacheSlice} from './feed/feedCacheSlice';
@@ -43,6 +44,7 @@ export const rootReducer = combineSlices(
     challengeSettingsSlice,
     cooksSlice,
     remoteEndingsSlice,
+    getReadySlice,
     timersSlice,
     alertAccessSlice,
     historySlice,

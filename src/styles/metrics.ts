@@ -9,3 +9,7 @@ export const MAX_CONTENT_WIDTH = 640;
 
 export const CHIP_HEIGHT = 36;
 export const CHIP_HIT_SLOP = (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2;
+
+/** The heights of a step's started timer at any text size. An idle one is never taller. */
+export const STEP_TIMER_HEIGHT = 132;
+export const COMPACT_STEP_TIMER_HEIGHT = 62;

@@ -8,7 +8,7 @@ import {startCooking} from '../support/cooking';
 import {buildIds} from '../support/groupBuilders';
 import {writeBlock} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
+import {findButton, findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 
 let app;
 let user;
@@ -109,16 +109,16 @@ describe('in Cook Mode', () => {
 
     test("a blocked person's note disappears", async () => {
         await writeEntities(NOTES_PATH, [buildStepNote()]);
-        await findText('1 note on this step');
+        await findButton('1 note on this step');
 
         await writeBlock(user, {id: 'user-2'});
 
-        expect(await findText('Add the first note')).toBeOnTheScreen();
+        expect(await findButton('Add the first note')).toBeOnTheScreen();
     });
 
     test('a cached note shows after an offline launch', async () => {
         await writeEntities(NOTES_PATH, [buildStepNote()]);
-        await findText('1 note on this step');
+        await findButton('1 note on this step');
         app.networkMonitor.setMode('offline');
 
         await app.relaunch();

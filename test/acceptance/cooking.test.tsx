@@ -83,6 +83,7 @@ describe('with a current and a past challenge', () => {
         await pressBarButton('Archive tab');
         await pressButton(/Squash soup/);
         await pressButton('Start');
+        await pressButton('Go to step 1');
         await moveToLastStep();
 
         await pressButton('Finish');

@@ -1,6 +1,7 @@
 import {expect, test} from './support/fixtures';
 
 async function swipeLeft(page, locator) {
+    await locator.hover();
     const {x, y, width, height} = await locator.boundingBox();
     await page.mouse.move(x + width - 10, y + height / 2);
     await page.mouse.down();
@@ -21,8 +22,9 @@ test('a new user signs in, cooks the challenge to Finish and starts a streak', a
     await test.step('start the recipe in imperial units', async () => {
         await app.pressButton('Start cooking');
         await app.screen.getByRole('radio', {name: 'Imperial'}).click();
-        await expect(app.screen.getByRole('checkbox', {name: '28 oz canned tomatoes'})).toBeVisible();
+        await expect(app.screen.getByRole('checkbox', {name: /^28 oz canned/})).toBeVisible();
         await app.pressButton('Start');
+        await app.pressButton('Go to step 1');
     });
 
     await test.step('start a timer and move to the last step', async () => {

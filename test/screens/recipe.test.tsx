@@ -75,8 +75,9 @@ test('Start passes changed servings to Cook Mode', async () => {
     await selectSixServings();
 
     await pressButton('Start');
+    await pressButton('Go to step 1');
 
-    expect(getScreen().getByText('750 g flour')).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('750 g flour')).toBeOnTheScreen();
 });
 
 test('Resume passes changed servings to the cook in progress', async () => {
@@ -85,7 +86,7 @@ test('Resume passes changed servings to the cook in progress', async () => {
 
     await pressButton('Resume step 2');
 
-    expect(getScreen().getByText('30 ml olive oil')).toBeOnTheScreen();
+    expect(getScreen().getByLabelText('30 ml olive oil')).toBeOnTheScreen();
 });
 
 test.each([
@@ -129,12 +130,12 @@ test('an empty shopping list shows a message', async () => {
     expect(app.dialogs.showMessage.mock.lastCall[0].title).toBe('You have everything');
 });
 
-test('Start over opens the first step', async () => {
+test('Start over opens Get ready', async () => {
     await openRecipeAtSecondStep();
 
     await pressButton('Start over');
 
-    expect(getScreen().getByRole('progressbar', {name: 'Steps'})).toHaveAccessibilityValue({now: 1});
+    expect(getScreen().getByRole('button', {name: 'Go to step 1'})).toBeOnTheScreen();
 });
 
 test('a cancelled Start over keeps the cook', async () => {

@@ -33,11 +33,11 @@ describe('with 10 timers running in Cook Mode, a tick', () => {
     });
 
     test('renders only the countdowns', async () => {
-        expect(new Set(await listTextsRenderedByTick())).toEqual(new Set(['1:29', 'Ends at 21:01', 'Pan']));
+        expect(new Set(await listTextsRenderedByTick())).toEqual(new Set(['1:29', 'Ends at 21:01', 'Knead', 'Pan']));
     });
 
     test('renders no countdown of a covered screen', async () => {
-        expect((await listTextsRenderedByTick()).filter(text => text === '1:29')).toHaveLength(10);
+        expect((await listTextsRenderedByTick()).filter(text => text === '1:29')).toHaveLength(3);
     });
 
     test('renders nothing in the background', async () => {

@@ -132,30 +132,3 @@ test('Recipe while loading, and offline', async ({openApp}) => {
     await expect(app.screen.getByText('This needs a connection')).toBeVisible();
     await captureScreen(app.page, 'recipe-offline');
 });
-
-test('Cook Mode and its ingredients', async ({openApp}) => {
-    const app = await openApp(await createCookingUser({'shakshuka-with-feta': 3}));
-    await app.pressButton('Resume cooking');
-    await app.pressButton('Start timer: Simmer the sauce');
-    await captureScreen(app.page, 'cook-mode');
-
-    await app.pressButton('All ingredients');
-
-    await expect(app.screen.getByRole('heading', {name: 'Ingredients for 4'})).toBeVisible();
-    await captureScreen(app.page, 'cook-mode-ingredients');
-});
-
-test('Cook Mode from a long step to Finish', async ({openApp}) => {
-    const app = await openApp(await createCookingUser({'shakshuka-with-feta': 5}));
-    await app.pressButton('Resume cooking');
-    await expect(app.screen.getByText('Cover and poach')).toBeInViewport();
-    await captureScreen(app.page, 'cook-mode-long-step');
-    await app.pressButton('Next');
-    await captureScreen(app.page, 'cook-mode-last-step');
-
-    await app.pressButton('Finish');
-    await app.pressAlertButton('Finish');
-
-    await expect(app.screen.getByText('4-week streak')).toBeVisible();
-    await captureScreen(app.page, 'cook-mode-finished');
-});

@@ -13,13 +13,6 @@ async function openSimmerStep(openApp, settings) {
     return app;
 }
 
-async function startCustomTimer(app, label, minutes) {
-    await app.pressButton('Add a timer');
-    await app.screen.getByRole('textbox', {name: 'Minutes'}).fill(String(minutes));
-    await app.screen.getByRole('textbox', {name: 'Name (optional)'}).fill(label);
-    await app.pressButton('Start new timer');
-}
-
 test('a step timer from idle to ended', async ({openApp}) => {
     const app = await openSimmerStep(openApp);
     await expect(app.screen.getByRole('timer')).toContainText('10:00');
@@ -51,9 +44,12 @@ test('the new timer sheet', async ({openApp}) => {
 test('several timers in Cook Mode, on a tab and in their list', async ({openApp}) => {
     const app = await openSimmerStep(openApp);
     await app.pressButton('Start timer: Simmer the sauce');
-    await startCustomTimer(app, 'Warm the bread', 4);
-    await startCustomTimer(app, 'Soak the chickpeas for Sunday', 720);
+    await app.startCustomTimer('Warm the bread', 4);
+    await app.startCustomTimer('Soak the chickpeas for Sunday', 720);
     await captureScreen(app.page, 'timer-several');
+
+    await app.pressButton('All timers');
+    await captureScreen(app.page, 'timer-sheet');
 
     await app.pressButton('Close');
     await app.page.clock.fastForward('04:00');

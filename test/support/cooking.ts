@@ -34,6 +34,7 @@ export function buildCacheActions({challenges = [buildWeeklyChallenge()], cooks 
 export async function startCooking() {
     await pressButton(/^(Start cooking|Cook again)$/);
     await pressButton('Start');
+    await pressButton('Go to step 1');
 }
 
 /** Goes from the first step of `buildChallenge`'s challenge to the last. */

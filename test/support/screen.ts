@@ -18,6 +18,10 @@ export function findText(text) {
     return waitFor(() => getScreen().getByText(text));
 }
 
+export function findButton(name) {
+    return waitFor(() => getScreen().getByRole('button', {name}));
+}
+
 export function waitForTextRemoval(text) {
     // Compares a count, because formatting an element for a failed assertion takes seconds.
     return waitFor(() => expect(getScreen().queryAllByText(text).length).toBe(0));

@@ -25,6 +25,6 @@ export function EndedTimerBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-    banner: {flexGrow: 0, flexShrink: 0, maxHeight: '25%', marginBottom: 8},
+    banner: {flexGrow: 0, flexShrink: 0, maxHeight: '28%', marginBottom: 8},
     rows: {gap: 4, paddingHorizontal: SCREEN_MARGIN},
 });

@@ -26,7 +26,7 @@ export function EndedTimerRow({timer}: Props): ReactElement {
                 <Text variant="bodyBold" color="onAccent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                     {formatAlertTitle(timer)}
                 </Text>
-                <Text variant="caption" color="onAccent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+                <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1}>
                     {statusText}
                 </Text>
             </Touchable>
@@ -36,14 +36,14 @@ export function EndedTimerRow({timer}: Props): ReactElement {
                     accessibilityLabel={`Dismiss ${timer.label} alert`}
                     variant="bannerPrimary"
                     onPress={() => dispatch(removeTimer(timer))}
-                    style={styles.button}
+                    isCompact
                 />
                 <TimerButton
                     label="+1 min"
                     accessibilityLabel={`+1 min on ${timer.label} alert`}
                     variant="bannerSecondary"
                     onPress={() => dispatch(updateTimer(timer.id, extendTimer))}
-                    style={styles.button}
+                    isCompact
                 />
             </View>
         </View>
@@ -53,14 +53,12 @@ export function EndedTimerRow({timer}: Props): ReactElement {
 const useStyles = makeStyles(({colors}) => ({
     row: {
         flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
         gap: 4,
         padding: 8,
         borderRadius: CARD_RADIUS,
         backgroundColor: colors.accent,
     },
-    summary: {flexGrow: 1, flexBasis: 160, paddingLeft: 8, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE},
-    buttons: {flexGrow: 1, flexDirection: 'row', gap: 8},
-    button: {paddingHorizontal: 8},
+    summary: {flex: 1, paddingLeft: 8, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE},
+    buttons: {flexDirection: 'row', gap: 6},
 }));

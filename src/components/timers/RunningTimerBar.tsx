@@ -1,33 +1,26 @@
 import {type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type Timer} from '../../entities/timer';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectTimers} from '../../store/timers/timersSlice';
-import {SCREEN_MARGIN} from '../../styles/metrics';
-import {Chip} from '../Chip';
-import {TimerChipRow} from './TimerChipRow';
+import {useAppDispatch} from '../../hooks/useStore';
+import {openTimerStep} from '../../store/timers/timerThunks';
+import {TimerBar} from './TimerBar';
 
-/** Keeps the running and paused timers in view outside Cook Mode. */
-export function RunningTimerBar(): ReactElement | null {
+/** Keeps the running and paused timers in view outside Cook Mode. A step's timer leads back to its step. */
+export function RunningTimerBar(): ReactElement {
+    const dispatch = useAppDispatch();
     const {router} = useDependencies();
-    const timers = useAppSelector(selectTimers).filter(({status}) => status !== 'ended');
-    if (timers.length === 0) {
-        return null;
-    }
-    return (
-        <View style={styles.bar}>
-            <TimerChipRow timers={timers}>
-                <Chip
-                    trailingIcon="chevron-right"
-                    accessibilityLabel="All timers"
-                    onPress={() => router.push({name: 'Timers/List'})}>
-                    All
-                </Chip>
-            </TimerChipRow>
-        </View>
-    );
-}
 
-const styles = StyleSheet.create({
-    bar: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4},
-});
+    function openList(): void {
+        router.push({name: 'Timers/List'});
+    }
+
+    function openTimer(timer: Timer): void {
+        if (timer.step_id === null) {
+            openList();
+        } else {
+            dispatch(openTimerStep(timer));
+        }
+    }
+
+    return <TimerBar onTimerPress={openTimer} onShowAll={openList} />;
+}

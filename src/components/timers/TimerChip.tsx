@@ -1,10 +1,7 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
-import {View} from 'react-native';
 import {type Timer} from '../../entities/timer';
-import {useDependencies} from '../../hooks/useDependencies';
-import {useAppDispatch} from '../../hooks/useStore';
-import {openTimerStep} from '../../store/timers/timerThunks';
+import {CHIP_HEIGHT, CHIP_HIT_SLOP} from '../../styles/metrics';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -15,57 +12,54 @@ interface Props {
     timer: Timer;
     /** Omits the stopwatch icon, so that the next chip's countdown fits in the row. */
     isCondensed: boolean;
+    onPress: () => void;
 }
 
-/** Opens the controls of `timer`: its step or, for a custom timer, the list of timers. */
-export function TimerChip({timer, isCondensed}: Props): ReactElement {
+/** In a narrow row the label is truncated, and the countdown stays whole. */
+export function TimerChip({timer, isCondensed, onPress}: Props): ReactElement {
     const styles = useStyles();
-    const dispatch = useAppDispatch();
-    const {router} = useDependencies();
     const {countdownText} = useTimerReading(timer);
     const isPaused = timer.status === 'paused';
     const color = isPaused ? 'text' : 'background';
     return (
         <Touchable
             aria-label={`${timer.label} ${countdownText} ${isPaused ? 'paused' : 'left'}`}
-            onPress={() =>
-                timer.step_id === null ? router.push({name: 'Timers/List'}) : dispatch(openTimerStep(timer))
-            }
-            style={styles.touchTarget}>
-            <View style={[styles.chip, isPaused && styles.pausedChip]}>
-                {(isPaused || !isCondensed) && <Icon name={isPaused ? 'pause' : 'stopwatch'} size={13} color={color} />}
-                <Text
-                    variant="captionBold"
-                    color={color}
-                    maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-                    style={styles.countdown}>
-                    {countdownText}
-                </Text>
-                <Text
-                    variant="caption"
-                    color={color}
-                    maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-                    numberOfLines={1}
-                    style={styles.label}>
-                    {timer.label}
-                </Text>
-            </View>
+            hitSlop={CHIP_HIT_SLOP}
+            onPress={() => onPress()}
+            style={[styles.chip, isPaused && styles.pausedChip]}>
+            {(isPaused || !isCondensed) && <Icon name={isPaused ? 'pause' : 'stopwatch'} size={13} color={color} />}
+            <Text
+                variant="captionBold"
+                color={color}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                style={styles.countdown}>
+                {countdownText}
+            </Text>
+            <Text
+                variant="caption"
+                color={color}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                numberOfLines={1}
+                style={styles.label}>
+                {timer.label}
+            </Text>
         </Touchable>
     );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    touchTarget: {paddingVertical: 4},
     chip: {
+        flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 6,
-        minHeight: 36,
-        paddingHorizontal: 12,
-        borderRadius: 18,
+        gap: 5,
+        minWidth: 88,
+        minHeight: CHIP_HEIGHT,
+        paddingHorizontal: 10,
+        borderRadius: CHIP_HEIGHT / 2,
         backgroundColor: colors.text,
     },
     pausedChip: {backgroundColor: colors.border},
-    label: {maxWidth: 120},
+    label: {flexShrink: 1},
     countdown: {fontVariant: ['tabular-nums']},
 }));

@@ -8,6 +8,8 @@ import {TimerButton} from './TimerButton';
 
 interface Props {
     timer: Timer;
+    /** True replaces words with icons, so that the buttons fit beside the countdown. */
+    isCompact?: boolean;
     /** Called by Reset or Remove. */
     onRemove: (timer: Timer) => void;
 }
@@ -25,7 +27,7 @@ const PRIMARY_ACTIONS: Record<Timer['status'], PrimaryAction> = {
 };
 
 /** The buttons of a started timer. The parent lays them out in a row. */
-export function TimerControls({timer, onRemove}: Props): ReactElement {
+export function TimerControls({timer, isCompact, onRemove}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const primaryAction = PRIMARY_ACTIONS[timer.status];
     const removeLabel = timer.step_id === null ? 'Remove' : 'Reset';
@@ -33,23 +35,27 @@ export function TimerControls({timer, onRemove}: Props): ReactElement {
         <>
             {timer.status !== 'ended' && (
                 <TimerButton
-                    label={removeLabel}
+                    label={isCompact ? undefined : removeLabel}
+                    icon={isCompact ? 'rotate-left' : undefined}
                     accessibilityLabel={`${removeLabel} ${timer.label} timer`}
                     variant="secondary"
+                    isCompact={isCompact}
                     onPress={() => onRemove(timer)}
                 />
             )}
             <TimerButton
-                label={primaryAction.label}
+                label={isCompact ? undefined : primaryAction.label}
                 accessibilityLabel={`${primaryAction.label} ${timer.label} timer`}
                 variant="primary"
                 icon={primaryAction.icon}
+                isCompact={isCompact}
                 onPress={() => dispatch(primaryAction.createThunk(timer))}
             />
             <TimerButton
                 label="+1 min"
                 accessibilityLabel={`+1 min on ${timer.label} timer`}
                 variant="secondary"
+                isCompact={isCompact}
                 onPress={() => dispatch(updateTimer(timer.id, extendTimer))}
             />
         </>

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {type Timer} from '../../entities/timer';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectTimerById} from '../../store/timers/timersSlice';
 import {removeTimer, saveTimer} from '../../store/timers/timerThunks';
 
 const UNDO_TIMEOUT_MS = 15_000;
@@ -16,6 +17,9 @@ interface UndoableRemoval {
 export function useUndoableRemoval(): UndoableRemoval {
     const dispatch = useAppDispatch();
     const [removedTimer, setRemovedTimer] = useState<Timer | null>(null);
+    const isRestarted = useAppSelector(
+        state => removedTimer !== null && selectTimerById(state, removedTimer.id) !== undefined,
+    );
 
     useEffect(() => {
         if (removedTimer !== null) {
@@ -25,7 +29,7 @@ export function useUndoableRemoval(): UndoableRemoval {
     }, [removedTimer]);
 
     return {
-        removedTimer,
+        removedTimer: isRestarted ? null : removedTimer,
         removeWithUndo(timer) {
             dispatch(removeTimer(timer));
             setRemovedTimer(timer);

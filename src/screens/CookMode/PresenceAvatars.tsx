@@ -47,7 +47,7 @@ export function PresenceAvatars({summary, onPress}: Props): ReactElement {
 const useStyles = makeStyles(({colors}) => ({
     avatars: {flexGrow: 0, borderTopRightRadius: MIN_TOUCH_SIZE / 2, borderBottomRightRadius: MIN_TOUCH_SIZE / 2},
     button: {flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE},
-    counts: {flex: 1, minWidth: '58%'},
+    counts: {flex: 1, minWidth: '66%'},
     overflowBadge: {
         alignItems: 'center',
         justifyContent: 'center',

@@ -1,7 +1,8 @@
-import {type ReactElement} from 'react';
+import {type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon, type IconName} from '../../components/Icon';
+import {usePresence} from '../../components/presence/usePresence';
 import {Text} from '../../components/Text';
 import {type PresenceSummary} from '../../entities/presence';
 import {type LiveQuery} from '../../hooks/useLiveQuery';
@@ -13,12 +14,19 @@ import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {PresenceAvatars} from './PresenceAvatars';
 
 interface Props {
-    presence: LiveQuery<PresenceSummary>;
+    challengeId: string;
+    /** Null on Get ready. */
+    stepIndex: number | null;
     onPress: () => void;
+    /** Ends the row. */
+    children: ReactNode;
 }
 
 /** Returns the reason why there is nobody to show. */
-function getEmptyStatus({currentData, error}: Props['presence'], isOnline: boolean): {icon: IconName; message: string} {
+function getEmptyStatus(
+    {currentData, error}: LiveQuery<PresenceSummary>,
+    isOnline: boolean,
+): {icon: IconName; message: string} {
     if (!isOnline) {
         return {icon: 'plug-circle-xmark', message: 'Offline. Steps and timers still work.'};
     }
@@ -32,45 +40,43 @@ function getEmptyStatus({currentData, error}: Props['presence'], isOnline: boole
 }
 
 /** Has the same height in every state, so the step does not move when people join or leave. */
-export function PresenceStrip({presence, onPress}: Props): ReactElement {
+export function PresenceStrip({challengeId, stepIndex, onPress, children}: Props): ReactElement {
+    const presence = usePresence(challengeId, stepIndex);
     const isOnline = useAppSelector(selectIsOnline);
     const hasEndedTimer = useAppSelector(state => selectEndedTimers(state).length > 0);
+    const {icon, message} = getEmptyStatus(presence, isOnline);
 
     // The banner of an ended timer takes its height from the strip, not from the step.
     if (hasEndedTimer) {
         return <View style={styles.spacer} />;
     }
-    if (presence.currentData !== undefined && presence.currentData.totalCount > 0) {
-        return (
-            <View style={styles.strip}>
-                <PresenceAvatars summary={presence.currentData} onPress={onPress} />
-            </View>
-        );
-    }
-    const {icon, message} = getEmptyStatus(presence, isOnline);
     return (
         <View style={styles.strip}>
-            <Icon name={icon} size={14} color="mutedText" />
-            <Text
-                variant="caption"
-                color="mutedText"
-                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-                style={styles.message}>
-                {message}
-            </Text>
-            {presence.error !== undefined && <Button label="Retry" variant="text" onPress={presence.refetch} />}
+            {presence.currentData !== undefined && presence.currentData.totalCount > 0 ? (
+                <View style={styles.presence}>
+                    <PresenceAvatars summary={presence.currentData} onPress={onPress} />
+                </View>
+            ) : (
+                <View style={styles.presence}>
+                    <Icon name={icon} size={14} color="mutedText" />
+                    <Text
+                        variant="caption"
+                        color="mutedText"
+                        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                        style={styles.message}>
+                        {message}
+                    </Text>
+                    {presence.error !== undefined && <Button label="Retry" variant="text" onPress={presence.refetch} />}
+                </View>
+            )}
+            {children}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    strip: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        minHeight: MIN_TOUCH_SIZE,
-        marginHorizontal: SCREEN_MARGIN,
-        marginTop: 4,
-    },
-    spacer: {height: 12},
+    strip: {flexDirection: 'row', minHeight: MIN_TOUCH_SIZE, marginHorizontal: SCREEN_MARGIN, marginVertical: 4},
+    presence: {flex: 1, flexDirection: 'row', alignItems: 'center'},
+    spacer: {height: 8},
     message: {flex: 1, paddingLeft: 8},
 });

@@ -4,12 +4,14 @@ import {View} from 'react-native';
 import {SCREEN_MARGIN} from '../../styles/metrics';
 
 interface Props {
-    stepIndex: number;
+    /** Null on Get ready. */
+    stepIndex: number | null;
     stepCount: number;
 }
 
 export function StepProgressBar({stepIndex, stepCount}: Props): ReactElement {
     const styles = useStyles();
+    const reachedCount = stepIndex === null ? 0 : stepIndex + 1;
     return (
         <View
             accessible
@@ -17,10 +19,10 @@ export function StepProgressBar({stepIndex, stepCount}: Props): ReactElement {
             aria-label="Steps"
             aria-valuemin={0}
             aria-valuemax={stepCount}
-            aria-valuenow={stepIndex + 1}
+            aria-valuenow={reachedCount}
             style={styles.bar}>
             {Array.from({length: stepCount}, (_, index) => (
-                <View key={index} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
+                <View key={index} style={[styles.segment, index < reachedCount && styles.reachedSegment]} />
             ))}
         </View>
     );

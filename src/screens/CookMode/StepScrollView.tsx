@@ -3,6 +3,7 @@ import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import {STEP_GAP} from './stepLayout';
 
 interface Props {
     children: ReactNode;
@@ -12,7 +13,7 @@ interface Props {
 const MIN_HIDDEN_HEIGHT = 8;
 const INDICATOR_SIZE = 28;
 
-/** As tall as its content, until space runs out. An arrow then shows that the step continues below. */
+/** When the content overflows, an arrow shows that it continues below. */
 export function StepScrollView({children}: Props): ReactElement {
     const styles = useStyles();
     const scrollViewRef = useRef<ScrollView>(null);
@@ -24,6 +25,7 @@ export function StepScrollView({children}: Props): ReactElement {
         <View style={styles.container}>
             <ScrollView
                 ref={scrollViewRef}
+                testID="StepScrollView"
                 alwaysBounceVertical={false}
                 scrollEventThrottle={100}
                 onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
@@ -46,8 +48,8 @@ export function StepScrollView({children}: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    container: {flexShrink: 1},
-    content: {gap: 12},
+    container: {flex: 1},
+    content: {gap: STEP_GAP},
     indicator: {
         position: 'absolute',
         right: 0,

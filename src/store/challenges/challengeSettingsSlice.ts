@@ -6,6 +6,8 @@ interface ChallengeSettings {
     challenge_id: string;
     servings?: number;
     checked_ingredient_ids?: string[];
+    /** What is ticked on Get ready. It holds for one cook. */
+    preparation?: {cook_id: string; item_ids: string[]};
 }
 
 /** Most recently changed first. */
@@ -18,6 +20,15 @@ function findSettings(state: ChallengeSettings[], challengeId: string): Challeng
 
 function getCheckedIngredientIds(state: ChallengeSettings[], challengeId: string): string[] {
     return findSettings(state, challengeId)?.checked_ingredient_ids ?? NO_IDS;
+}
+
+function getPreparedItemIds(state: ChallengeSettings[], challengeId: string, cookId: string): string[] {
+    const preparation = findSettings(state, challengeId)?.preparation;
+    return preparation?.cook_id === cookId ? preparation.item_ids : NO_IDS;
+}
+
+function toggleId(ids: string[], toggledId: string): string[] {
+    return ids.includes(toggledId) ? ids.filter(id => id !== toggledId) : [...ids, toggledId];
 }
 
 function mergeSettings(state: ChallengeSettings[], changes: ChallengeSettings): ChallengeSettings[] {
@@ -38,10 +49,13 @@ export const challengeSettingsSlice = createSlice({
             const checkedIds = getCheckedIngredientIds(state, challengeId);
             return mergeSettings(state, {
                 challenge_id: challengeId,
-                checked_ingredient_ids: checkedIds.includes(ingredientId)
-                    ? checkedIds.filter(id => id !== ingredientId)
-                    : [...checkedIds, ingredientId],
+                checked_ingredient_ids: toggleId(checkedIds, ingredientId),
             });
+        },
+        preparationItemToggled(state, {payload}: PayloadAction<{challengeId: string; cookId: string; itemId: string}>) {
+            const {challengeId, cookId, itemId} = payload;
+            const itemIds = toggleId(getPreparedItemIds(state, challengeId, cookId), itemId);
+            return mergeSettings(state, {challenge_id: challengeId, preparation: {cook_id: cookId, item_ids: itemIds}});
         },
         checklistCleared(state, {payload: challengeId}: PayloadAction<string>) {
             return mergeSettings(state, {challenge_id: challengeId, checked_ingredient_ids: []});
@@ -49,9 +63,12 @@ export const challengeSettingsSlice = createSlice({
     },
     selectors: {
         selectCheckedIngredientIds: getCheckedIngredientIds,
+        selectPreparedItemIds: getPreparedItemIds,
         selectChosenServings: (state, challengeId: string) => findSettings(state, challengeId)?.servings,
     },
 });
 
-export const {checklistCleared, ingredientToggled, servingsSelected} = challengeSettingsSlice.actions;
-export const {selectCheckedIngredientIds, selectChosenServings} = challengeSettingsSlice.selectors;
+export const {checklistCleared, ingredientToggled, preparationItemToggled, servingsSelected} =
+    challengeSettingsSlice.actions;
+export const {selectCheckedIngredientIds, selectChosenServings, selectPreparedItemIds} =
+    challengeSettingsSlice.selectors;

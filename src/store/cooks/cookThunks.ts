@@ -16,6 +16,7 @@ import {cookTimersRemoved} from '../timers/timersSlice';
 import {type AppThunk} from '../types';
 import {writeEnqueued} from '../writeQueue/writeQueueSlice';
 import {selectActiveCook, selectActiveCooks, selectCookById, selectCooks} from './cooksSlice';
+import {getReadyClosed, getReadyOpened} from './getReadySlice';
 
 /** Returns the phone's time, corrected by its last known offset from the server's clock. */
 export function getServerNowMs(state: RootState): number {
@@ -41,12 +42,13 @@ export function recordTimerActivity(cookId: string): AppThunk {
     };
 }
 
-/** Ignores the step that the cook is on, which would otherwise count as newer than another phone's step change. */
+/** Does not store the step that the cook is on, which would count as newer than another phone's step change. */
 export function moveCookToStep(cookId: string, stepIndex: number): AppThunk {
     return (dispatch, getState) => {
         if (selectCookById(getState(), cookId)?.current_step !== stepIndex) {
             dispatch(updateCook(cookId, (cook, nowMs) => recordActivity(cook, nowMs, {current_step: stepIndex})));
         }
+        dispatch(getReadyClosed(cookId));
     };
 }
 
@@ -71,6 +73,7 @@ export function startCook(challengeId: string, servings: number): AppThunk<strin
             utc_offset_minutes: null,
         };
         dispatch(writeEnqueued({kind: 'cook', cook}));
+        dispatch(getReadyOpened(cook.id));
         return cook.id;
     };
 }
@@ -86,9 +89,10 @@ export function changeServings(challengeId: string, servings: number): AppThunk 
     };
 }
 
-export function finishCook({id, challenge_id}: Cook): AppThunk {
+/** `completedAtMs` is by the server's clock, and defaults to now. */
+export function finishCook({id, challenge_id}: Cook, completedAtMs?: number): AppThunk {
     return dispatch => {
-        dispatch(updateCook(id, markCookCompleted));
+        dispatch(updateCook(id, (cook, nowMs) => markCookCompleted(cook, completedAtMs ?? nowMs)));
         dispatch(cookTimersRemoved(id));
         dispatch(checklistCleared(challenge_id));
     };

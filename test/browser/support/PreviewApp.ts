@@ -45,6 +45,14 @@ export class PreviewApp {
         ).setFiles(challengeIds.map(id => join(PROJECT_DIRECTORY, `content/challenges/${id}.jpg`)));
     }
 
+    /** Needs Cook Mode, with at most one timer in its bar. */
+    async startCustomTimer(label, minutes) {
+        await this.pressButton('Add a timer');
+        await this.screen.getByRole('textbox', {name: 'Minutes'}).fill(String(minutes));
+        await this.screen.getByRole('textbox', {name: 'Name (optional)'}).fill(label);
+        await this.pressButton('Start new timer');
+    }
+
     updateSettings(changes) {
         return this.page.evaluate(settings => window.device.updateSettings(settings), changes);
     }

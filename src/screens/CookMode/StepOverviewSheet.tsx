@@ -1,0 +1,78 @@
+import {type ReactElement, useRef} from 'react';
+import {type LayoutChangeEvent, ScrollView, StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {type Challenge} from '../../entities/challenge';
+import {formatIngredientLine, getStepIngredientLines} from '../../entities/ingredientLine';
+import {useProfile} from '../../hooks/useProfile';
+import {StepOverviewRow} from './StepOverviewRow';
+
+interface Props {
+    challenge: Challenge;
+    servings: number;
+    /** Null on Get ready. */
+    currentStepIndex: number | null;
+    onStepChange: (stepIndex: number | null) => void;
+    onStop: () => void;
+    onClose: () => void;
+}
+
+/** How much of the previous row shows above the current one, as a hint that the list scrolls. */
+const PREVIOUS_ROW_VISIBLE_HEIGHT = 56;
+
+/** Every step in full, to read ahead or to jump to. It opens at the current one. */
+export function StepOverviewSheet({
+    challenge,
+    servings,
+    currentStepIndex,
+    onStepChange,
+    onStop,
+    onClose,
+}: Props): ReactElement {
+    const [{units}] = useProfile();
+    const scrollViewRef = useRef<ScrollView>(null);
+
+    function scrollToRow({nativeEvent: {layout}}: LayoutChangeEvent): void {
+        scrollViewRef.current?.scrollTo({y: Math.max(0, layout.y - PREVIOUS_ROW_VISIBLE_HEIGHT), animated: false});
+    }
+
+    function selectStep(stepIndex: number | null): void {
+        onStepChange(stepIndex);
+        onClose();
+    }
+
+    return (
+        <Sheet title="All steps" onClose={onClose}>
+            <ScrollView ref={scrollViewRef} style={styles.list}>
+                <StepOverviewRow
+                    stepIndex={null}
+                    text="Get ready"
+                    amounts={[]}
+                    timerSeconds={null}
+                    isCurrent={currentStepIndex === null}
+                    onPress={() => selectStep(null)}
+                />
+                {challenge.steps.map((step, stepIndex) => (
+                    <StepOverviewRow
+                        key={step.id}
+                        stepIndex={stepIndex}
+                        text={step.text}
+                        amounts={getStepIngredientLines(challenge, step, {servings, units}).map(line =>
+                            formatIngredientLine(line),
+                        )}
+                        timerSeconds={step.timer_seconds}
+                        isCurrent={stepIndex === currentStepIndex}
+                        onLayout={stepIndex === currentStepIndex ? scrollToRow : undefined}
+                        onPress={() => selectStep(stepIndex)}
+                    />
+                ))}
+            </ScrollView>
+            <Button label="Stop cooking" variant="text" onPress={onStop} />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The rows have their own horizontal padding.
+    list: {marginHorizontal: -8},
+});
