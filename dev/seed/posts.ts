@@ -39,7 +39,7 @@ async function seedComments(context: SeedContext, post: SeedPost, audienceId: st
     }
 }
 
-/** Posts to the group `groupId`, or publicly when it is undefined. */
+/** Shares with the group `groupId`, or publicly when it is undefined. */
 export async function seedPost(context: SeedContext, post: SeedPost, groupId: string | undefined): Promise<void> {
     const {authorId, challengeId, photoCount = 1, reflection} = post;
     const cookId = getCookId(authorId, challengeId);

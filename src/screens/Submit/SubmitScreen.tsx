@@ -10,7 +10,7 @@ interface Props {
     challengeId: string;
 }
 
-/** Posts a cook from the history, or continues its draft. It needs no more of the challenge than its summary. */
+/** Submits a cook from the history, or continues its draft. It needs no more of the challenge than its summary. */
 export function SubmitScreen({cookId, challengeId}: Props): ReactElement {
     const summary = useAppSelector(state => selectChallengeSummary(state, challengeId));
 

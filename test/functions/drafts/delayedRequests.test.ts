@@ -3,7 +3,7 @@ import {createDraft, createEditDraft, parseDraft} from '../../../src/entities/dr
 import {NetworkError} from '../../../src/services/errors';
 import {selectDraftStatus} from '../../../src/store/drafts/draftSelectors';
 import {draftRemoved, selectDraft} from '../../../src/store/drafts/draftsSlice';
-import {discardDraft, saveDraft} from '../../../src/store/drafts/draftThunks';
+import {changeDraft, discardDraft, saveDraft} from '../../../src/store/drafts/draftThunks';
 import {buildSubmission} from '../../support/submissionBuilders';
 import {setUpPhoneContext} from './phoneContext';
 
@@ -99,4 +99,14 @@ test('an edit of a submission that another phone has deleted is still a conflict
     phone.relaunch();
 
     expect(selectDraftStatus(phone.store.getState(), 'cook-1')).toBe('conflict');
+});
+
+test('a change to a draft that was sent while the photo picker was open starts from the sent version', async () => {
+    saveForm({...NEW_DRAFT, reflection: 'Sent', visibility: 'private'});
+    const shownDraft = selectDraft(phone.store.getState(), 'cook-1');
+    await deliverAllRequests([phone]);
+
+    phone.store.dispatch(changeDraft(shownDraft, () => ({photos: PRIVATE_ENTRY_DRAFT.photos})));
+
+    expect(selectDraft(phone.store.getState(), 'cook-1')).toMatchObject({id: null, base: {revision: 1}});
 });

@@ -137,7 +137,7 @@ describe('at the repost limit', () => {
         expect(await phone.createSubmission(audience)).toMatchObject(audience);
     });
 
-    test('createSubmission refuses to post a deleted post to a group again', async () => {
+    test('createSubmission refuses to share a deleted post with a group again', async () => {
         await storeSubmission(audience);
         await createDraftClient(undefined).deleteSubmission();
 
