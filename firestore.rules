@@ -259,7 +259,7 @@ service cloud.firestore {
                         && matchesProfile(data);
                 }
 
-                // A comment keeps the audience that it was written for when the post's audience grows.
+                // A comment keeps the audience that it was written for when the submission's audience grows.
                 function canReadComment() {
                     return isUser(getSubmission(submissionId).user_id)
                         || (isInAudience(getSubmission(submissionId)) && isInAudience(resource.data));
@@ -286,7 +286,7 @@ service cloud.firestore {
                     && data.created_at == request.time;
             }
 
-            // The id is predictable: without its check, "missing" or "denied" would reveal who reported a post.
+            // The id is predictable: without its check, "missing" or "denied" would reveal who made a report.
             allow get: if isOwnOrMissing('reporter_id') && reportId.matches('.+_' + request.auth.uid);
             allow list: if isUser(resource.data.reporter_id);
             allow create: if isActiveUser(request.resource.data.reporter_id) && isValidReport(request.resource.data)

@@ -9,7 +9,7 @@ import {
 } from '../../src/entities/photo';
 import {type FirebaseClient} from '../../src/services/firebase';
 import {LOGIN_IDS} from '../testLogins/testLogins';
-import {type SeedPost} from './data/posts';
+import {type SeedSubmission} from './data/submissions';
 import {callSeedFunction, getCookId, type SeedContext} from './seedContext';
 
 const PHOTO_SIZE = {width: 1200, height: 900};
@@ -50,7 +50,7 @@ async function uploadObject(client: FirebaseClient, objectKey: string, bytes: Bu
 /** Uploads a crop of the challenge's picture, and its thumbnail. */
 export async function seedPhoto(
     context: SeedContext,
-    {authorId, challengeId}: SeedPost,
+    {authorId, challengeId}: SeedSubmission,
     photoIndex: number,
 ): Promise<Photo> {
     const objectKey = getPhotoKey({

@@ -6,12 +6,12 @@ import {type BackendPorts} from '../backend';
 import {LOGIN_IDS} from '../testLogins/testLogins';
 import {publishSeedChallenges, readSeedChallenges} from './challenges';
 import {type GroupKey, GROUPS} from './data/groups';
-import {POSTS} from './data/posts';
+import {SUBMISSIONS} from './data/submissions';
 import {seedGroup} from './groups';
 import {importAuthUsers, seedHistory, seedProfile} from './people';
-import {seedPost} from './posts';
 import {createSignedInClient, type SeedContext} from './seedContext';
 import {seedStepNotes} from './stepNotes';
+import {seedSubmission} from './submissions';
 
 async function buildRecord<Key extends string, Value>(
     keys: Key[],
@@ -35,7 +35,11 @@ export async function seedBackend(adminApp: App, ports: BackendPorts): Promise<v
     await Promise.all(LOGIN_IDS.map(loginId => seedProfile(context, loginId)));
     const groupIds = await buildRecord(Object.keys(GROUPS) as GroupKey[], key => seedGroup(context, GROUPS[key]));
     await Promise.all(LOGIN_IDS.map(loginId => seedHistory(context, loginId)));
-    await Promise.all(POSTS.map(post => seedPost(context, post, post.groupKey && groupIds[post.groupKey])));
+    await Promise.all(
+        SUBMISSIONS.map(submission =>
+            seedSubmission(context, submission, submission.groupKey && groupIds[submission.groupKey]),
+        ),
+    );
     await seedStepNotes(context);
     await Promise.all(Object.values(context.clients).map(client => deleteApp(client.auth.app)));
 }

@@ -35,7 +35,7 @@ export function getLoginAuthor(loginId: LoginId): Author {
     return {user_id: loginId, display_name: TEST_LOGINS[loginId].name, avatar_url: null};
 }
 
-/** A cook's id is also the id of its post. */
+/** A cook's id is also the id of its submission. */
 export function getCookId(loginId: LoginId, challengeId: ChallengeId): string {
     return `${loginId}-${challengeId}`;
 }

@@ -2,7 +2,7 @@ import {canRecipientRead} from '../../functions/src/notifications/deleteUnreadab
 import {getCommentAudienceIds} from '../../src/entities/comment';
 import {type MigrationStep} from './runMigration';
 
-/** Version 1 gave a comment its post's whole audience, and kept it when the writer left a group. */
+/** Version 1 gave a comment its submission's whole audience, and kept it when the writer left a group. */
 export const commentAudienceStep: MigrationStep = {
     description: "Limit comments to their writers' groups",
     buildQuery: firestore => firestore.collectionGroup('comments'),
@@ -14,7 +14,7 @@ export const commentAudienceStep: MigrationStep = {
     },
 };
 
-/** Version 1 kept the entry about a group post when the post or the recipient left the group. */
+/** Version 1 kept the entry about a group submission when the submission or the recipient left the group. */
 export const inboxEntryStep: MigrationStep = {
     description: 'Delete Activity entries about unreadable posts',
     buildQuery: firestore => firestore.collectionGroup('notifications').orderBy('group_id'),

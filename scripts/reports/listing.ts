@@ -26,7 +26,7 @@ async function readSubmission(firestore: Firestore, submissionId: string): Promi
     return snapshot.exists ? parseDocument(submissionSchema, snapshot) : null;
 }
 
-/** Describes each post that has open reports, starting with the one that was reported first. */
+/** Describes each submission that has open reports, starting with the one that was reported first. */
 export async function listOpenReports(firestore: Firestore): Promise<string> {
     const {docs} = await firestore.collection('reports').where('status', '==', 'open').get();
     const reports = docs

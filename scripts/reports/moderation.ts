@@ -10,7 +10,7 @@ function queryReports(firestore: Firestore, submissionId: string, status: Report
 }
 
 /**
- * Hides a post and upholds its open reports, or restores it and dismisses its upheld ones. Returns the number of
+ * Hides a submission and upholds its open reports, or restores it and dismisses its upheld ones. Returns the number of
  * reports changed.
  */
 export function setSubmissionHidden(firestore: Firestore, submissionId: string, hidden: boolean): Promise<number> {
@@ -33,7 +33,7 @@ export function setSubmissionHidden(firestore: Firestore, submissionId: string, 
     });
 }
 
-/** Dismisses the open reports of a post, which may have been deleted. Returns their number. */
+/** Dismisses the open reports of a submission, which may have been deleted. Returns their number. */
 export function dismissReports(firestore: Firestore, submissionId: string): Promise<number> {
     return firestore.runTransaction(async transaction => {
         const reports = await transaction.get(queryReports(firestore, submissionId, 'open'));

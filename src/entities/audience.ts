@@ -17,7 +17,7 @@ export const groupIdListSchema = z
 
 export type Visibility = z.infer<typeof visibilitySchema>;
 
-/** The author's choice of who can read a post. `group_ids` applies only when `visibility` is `groups`. */
+/** The author's choice of who can read a submission. `group_ids` applies only when `visibility` is `groups`. */
 export interface Audience {
     visibility: Visibility;
     group_ids: string[];
@@ -33,21 +33,23 @@ export type Reader = Pick<Account, 'id' | 'group_ids'>;
 
 type ModeratedAudience = Omit<AudienceFields, 'audience_ids'>;
 
-/** Includes `visibility`, so that restoring a hidden post gives it no audience. */
+/** Includes `visibility`, so that restoring a hidden submission gives it no audience. */
 export const PRIVATE_AUDIENCE: Omit<AudienceFields, 'hidden'> = {
     visibility: 'private',
     group_ids: [],
     audience_ids: [],
 };
 
-/** Derives `audience_ids`. A hidden post keeps its author's choice, which applies again when staff restore it. */
+/** Derives `audience_ids`. A hidden submission keeps its author's choice, which applies again when staff restore it. */
 export function getAudienceFields({visibility, group_ids, hidden}: ModeratedAudience): AudienceFields {
     const groupIds = visibility === 'groups' ? group_ids : [];
     const audienceIds = visibility === 'public' ? [PUBLIC_AUDIENCE_ID] : groupIds;
     return {visibility, group_ids: groupIds, hidden, audience_ids: hidden ? [] : audienceIds};
 }
 
-/** Returns the fields of a post once it has left `groupId`. A group post with no group left becomes private. */
+/**
+ * Returns the fields of a submission once it has left `groupId`. A group submission with no group left becomes private.
+ */
 export function removeGroupFromAudience(audience: ModeratedAudience, groupId: string): AudienceFields {
     const groupIds = audience.group_ids.filter(id => id !== groupId);
     const visibility = audience.visibility === 'groups' && groupIds.length === 0 ? 'private' : audience.visibility;
@@ -59,7 +61,7 @@ export function getReaderAudienceIds(groupIds: string[]): string[] {
     return [PUBLIC_AUDIENCE_ID, ...groupIds];
 }
 
-/** The read rule of a post, which firestore.rules repeats. */
+/** The read rule of a submission, which firestore.rules repeats. */
 export function canReadSubmission(submission: {user_id: string; audience_ids: string[]}, reader: Reader): boolean {
     return (
         submission.user_id === reader.id ||
@@ -67,7 +69,7 @@ export function canReadSubmission(submission: {user_id: string; audience_ids: st
     );
 }
 
-/** Returns who can see a post. A group that is not among the reader's `groups` is counted, but never named. */
+/** Returns who can see a submission. A group that is not among the reader's `groups` is counted, but never named. */
 export function formatAudience({visibility, group_ids, hidden}: ModeratedAudience, groups: Group[]): string {
     if (hidden) {
         return 'Hidden by our team';

@@ -17,7 +17,7 @@ export const commentSchema = z.object({
     id: idSchema,
     ...authorSchema.shape,
     body: storedTextSchema,
-    /** From `getCommentAudienceIds`. It never grows, so widening the post does not expose the comment. */
+    /** From `getCommentAudienceIds`. It never grows, so widening the submission does not expose the comment. */
     audience_ids: z.array(idSchema),
     created_at: timestampSchema,
 });
@@ -26,12 +26,12 @@ export type Comment = z.infer<typeof commentSchema>;
 
 /**
  * A comment in the write queue. It takes its author when it is sent, and `created_at` is the phone's time until then.
- * It reaches nobody beyond `audience_ids`, whatever the post's audience is by then.
+ * It reaches nobody beyond `audience_ids`, whatever the submission's audience is by then.
  */
 export type UnsentComment = Pick<Comment, 'id' | 'body' | 'audience_ids' | 'created_at'>;
 
 /**
- * Returns the elements of `audienceIds`, a post's, that a comment by a member of `writerGroupIds` reaches.
+ * Returns the elements of `audienceIds`, a submission's, that a comment by a member of `writerGroupIds` reaches.
  * firestore.rules accepts a non-empty subset of the result, and nothing else.
  */
 export function getCommentAudienceIds(audienceIds: string[], writerGroupIds: string[]): string[] {
@@ -39,7 +39,9 @@ export function getCommentAudienceIds(audienceIds: string[], writerGroupIds: str
     return audienceIds.filter(audienceId => writerAudienceIds.includes(audienceId));
 }
 
-/** Returns the audience of `comment` on a post whose audience has become `audienceIds`. It reaches no new reader. */
+/**
+ * Returns the audience of `comment` on a submission whose audience has become `audienceIds`. It reaches no new reader.
+ */
 export function narrowCommentAudience(
     comment: UnsentComment,
     audienceIds: string[],

@@ -23,7 +23,7 @@ export const DAILY_LIMITS: Record<UsageKind, number> = {
     /** A photo and its thumbnail are two uploads. */
     upload: 500,
     submission: 250,
-    /** A change after a post's first revision that adds a group, and so notifies its members. */
+    /** A change after a submission's first revision that adds a group, and so notifies its members. */
     repost: 50,
     comment: 300,
     step_note: 300,

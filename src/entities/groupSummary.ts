@@ -4,14 +4,14 @@ import {photoSchema} from './photo';
 import {type Submission} from './submission';
 import {type WeekDate, weekDateSchema} from './week';
 
-/** Twice what a group's card shows, so that the reader can omit blocked authors and reported posts. */
+/** Twice what a group's card shows, so that the reader can omit blocked authors and reported submissions. */
 export const SUMMARY_SUBMISSION_COUNT = 6;
 
 const submissionPreviewSchema = z.object({
     id: idSchema,
     user_id: idSchema,
     challenge_title: z.string(),
-    /** The post's cover. */
+    /** The submission's cover. */
     photo: photoSchema,
     created_at: timestampSchema,
 });

@@ -19,11 +19,11 @@ const submissionFieldsSchema = actorFieldsSchema.extend({submission_id: idSchema
 const commentFieldsSchema = submissionFieldsSchema.extend({comment_id: idSchema, comment_body: z.string()});
 const groupFieldsSchema = actorFieldsSchema.extend({group_id: idSchema, group_name: z.string()});
 
-/** An entry with a `group_id` is deleted when its recipient, or its post or comment, leaves that group. */
+/** An entry with a `group_id` is deleted when its recipient, or its submission or comment, leaves that group. */
 export const notificationContentSchema = z.discriminatedUnion('kind', [
     submissionFieldsSchema.extend({kind: z.literal('reaction'), reaction_kind: reactionKindSchema}),
     commentFieldsSchema.extend({kind: z.literal('comment')}),
-    /** A comment that follows the recipient's, on someone else's post. `group_id` is null when it is public. */
+    /** A comment that follows the recipient's, on someone else's submission. `group_id` is null when it is public. */
     commentFieldsSchema.extend({kind: z.literal('reply'), group_id: idSchema.nullable()}),
     submissionFieldsSchema.extend({kind: z.literal('group_post'), ...groupFieldsSchema.shape}),
     groupFieldsSchema.extend({kind: z.literal(['member_joined', 'join_request', 'join_approved'])}),

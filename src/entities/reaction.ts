@@ -6,7 +6,9 @@ export const REACTION_KINDS = ['like', 'fire', 'yum', 'clap'] as const;
 export const reactionKindSchema = z.enum(REACTION_KINDS);
 export const reactionCountsSchema = z.record(reactionKindSchema, z.int().nonnegative());
 
-/** `submissions/{submission_id}/reactions/{user_id}_{kind}`: read only by its owner. The counts are on the post. */
+/**
+ * `submissions/{submission_id}/reactions/{user_id}_{kind}`: read only by its owner. The counts are on the submission.
+ */
 export const reactionSchema = z.object({
     id: idSchema,
     user_id: idSchema,
@@ -22,7 +24,7 @@ export type Reaction = z.infer<typeof reactionSchema>;
 export const REACTION_EMOJI: Record<ReactionKind, string> = {like: '👍', fire: '🔥', yum: '😋', clap: '👏'};
 export const EMPTY_REACTION_COUNTS: ReactionCounts = {like: 0, fire: 0, yum: 0, clap: 0};
 
-/** The id is deterministic, which limits a user to one reaction of each kind on a post. */
+/** The id is deterministic, which limits a user to one reaction of each kind on a submission. */
 export function getReactionId(userId: string, kind: ReactionKind): string {
     return `${userId}_${kind}`;
 }

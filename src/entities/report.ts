@@ -10,7 +10,7 @@ export const reportReasonSchema = buildTextSchema({
     message: `A reason has 1–${MAX_REPORT_REASON_LENGTH} characters`,
 });
 
-/** `reports/{submission_id}_{reporter_id}`. It hides the post from the reporter, whatever its status. */
+/** `reports/{submission_id}_{reporter_id}`. It hides the submission from the reporter, whatever its status. */
 export const reportSchema = z.object({
     id: z.string(),
     submission_id: idSchema,

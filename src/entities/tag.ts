@@ -4,7 +4,7 @@ import {MAX_RAW_TEXT_LENGTH, normalizeText} from './text';
 export const TAG_PATTERN = /^[a-z0-9-]{2,24}$/;
 export const TAG_RULE_MESSAGE = 'A tag has 2–24 characters: letters a–z, numbers and hyphens';
 
-/** The limit for a post, a group and a challenge. */
+/** The limit for a submission, a group and a challenge. */
 export const MAX_TAG_COUNT = 5;
 
 /** Latin letters that Unicode decomposition does not reduce to a–z. */

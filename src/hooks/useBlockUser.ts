@@ -14,7 +14,7 @@ export function useBlockUser(): BlockActions {
     const dispatch = useAppDispatch();
     const {dialogs} = useDependencies();
 
-    // The argument can be a whole post or comment, of which only the author's fields are stored.
+    // The argument can be a whole submission or comment, of which only the author's fields are stored.
     function enqueueBlock({user_id, display_name, avatar_url}: Author, isBlocked: boolean): void {
         dispatch(writeEnqueued({kind: 'block', user: {user_id, display_name, avatar_url}, is_blocked: isBlocked}));
     }

@@ -10,7 +10,7 @@ const COMMENT_PAGE_SIZE = 30;
 
 export interface CommentFilter {
     submissionId: string;
-    /** The reader's audience ids. Null for the post's author, who can read every comment. */
+    /** The reader's audience ids. Null for the submission's author, who can read every comment. */
     audienceIds: string[] | null;
 }
 

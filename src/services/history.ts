@@ -9,7 +9,7 @@ import {fetchCount, fetchDocument, fetchDocuments} from './firestoreRequests';
 
 const HISTORY_PAGE_SIZE = 20;
 
-/** More than one is read, because a private entry can have no reflection, and an older cook can be posted later. */
+/** More than one is read, because a private entry can have no reflection, and an older cook can be saved later. */
 const REFLECTION_SEARCH_LIMIT = 5;
 
 function buildCookList({firestore}: FirebaseClient, userId: string): ListSource<Cook> {

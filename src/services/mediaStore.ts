@@ -23,9 +23,9 @@ type UploadedObject = Pick<Photo, 'object_key' | 'width' | 'height'>;
 
 export interface MediaStore {
     upload(file: MediaFile, key: string, onProgress?: (sentByteCount: number) => void): Promise<UploadedObject>;
-    /** Resolves to null unless a post that the user can read lists `key`. Calls in one tick share a request. */
+    /** Resolves to null unless a submission that the user can read lists `key`. Calls in one tick share a request. */
     urlFor(key: string): Promise<DownloadUrl | null>;
-    /** Deletes an upload that no post lists. */
+    /** Deletes an upload that no submission lists. */
     remove(key: string): Promise<void>;
 }
 

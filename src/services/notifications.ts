@@ -53,7 +53,7 @@ export function buildInboxList({firestore}: FirebaseClient, userId: string): Lis
     };
 }
 
-/** Not a batch, which would fail as a whole when one entry has been deleted along with its post or comment. */
+/** Not a batch, which would fail as a whole when one entry has been deleted along with its submission or comment. */
 export async function markInboxEntriesRead(
     {firestore}: FirebaseClient,
     userId: string,

@@ -15,7 +15,7 @@ export function saveReaction(
         : awaitRequest(firestore, deleteDoc(reference));
 }
 
-/** Fetches the user's reactions to 1–30 posts with one query. */
+/** Fetches the user's reactions to 1–30 submissions with one query. */
 export function fetchOwnReactions(
     {firestore}: FirebaseClient,
     userId: string,

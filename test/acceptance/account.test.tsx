@@ -4,14 +4,14 @@ import {launchApp} from '../support/app';
 import {assertCollection} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
 import {cookChallenge, startCooking} from '../support/cooking';
-import {fillSubmitForm, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton, typeText} from '../support/screen';
 import {openSettings} from '../support/settingsScreens';
+import {fillSubmitForm, writeSubmission} from '../support/submissions';
 
 beforeEach(resetSharedContent);
 
-describe('after a user with a timer and an unsent post signs out, and another signs in', () => {
+describe('after a user with a timer and an unsent submission signs out, and another signs in', () => {
     let app;
     let firstUser;
 
@@ -45,23 +45,23 @@ describe('after a user with a timer and an unsent post signs out, and another si
         expect(JSON.stringify(contents)).not.toContain(firstUser.id);
     });
 
-    test('the unsent post is not sent', async () => {
+    test('the unsent submission is not sent', async () => {
         await pressBarButton('Feed tab');
         await findText('No dishes yet');
 
         expect(await readCollection('submissions')).toEqual([]);
     });
 
-    test('the sign-out has warned of the unsent post', () => {
+    test('the sign-out has warned of the unsent submission', () => {
         expect(app.dialogs.requestConfirmation).toHaveBeenLastCalledWith(
             expect.objectContaining({message: expect.stringContaining('1 post waiting to upload')}),
         );
     });
 });
 
-test("a new name reaches the user's earlier posts", async () => {
+test("a new name reaches the user's earlier submissions", async () => {
     const user = await createUser();
-    await writePost(user);
+    await writeSubmission(user);
     await launchApp(user);
     await openSettings();
     await pressButton(/Change your name/);

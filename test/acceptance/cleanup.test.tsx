@@ -7,9 +7,9 @@ import {registerCleanup} from '../support/cleanup';
 import {writePresence} from '../support/cookAlong';
 import {buildIds} from '../support/groupBuilders';
 import {createGroup} from '../support/groups';
-import {REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton} from '../support/screen';
+import {REFLECTION, writeSubmission} from '../support/submissions';
 
 const mockListeners = new Set();
 
@@ -69,7 +69,7 @@ test.each([
     await resetSharedContent();
     await writePresence(buildIds('cook', 30));
     const {owner} = await createGroup();
-    await writePost(owner);
+    await writeSubmission(owner);
     const timerIds = trackTimers();
     const app = await launchApp(owner);
     await findText('30 cooking now');

@@ -2,9 +2,9 @@ import {launchApp} from '../support/app';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, writeEntities} from '../support/backend';
 import {buildCompletedCook, buildCook} from '../support/builders';
-import {fillSubmitForm, keepVersion, REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
+import {fillSubmitForm, keepVersion, REFLECTION, writeSubmission} from '../support/submissions';
 
 const OTHER_REFLECTION = 'From the other phone';
 
@@ -23,7 +23,7 @@ function finishOnOtherPhone() {
 }
 
 function saveOnOtherPhone(visibility) {
-    return writePost(user, {id: cookFields.id, reflection: OTHER_REFLECTION, visibility});
+    return writeSubmission(user, {id: cookFields.id, reflection: OTHER_REFLECTION, visibility});
 }
 
 test("an empty save after Finish keeps another phone's private entry", async () => {

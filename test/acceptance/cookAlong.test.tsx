@@ -6,9 +6,9 @@ import {buildStepNote} from '../support/builders';
 import {addNote, NOTES_PATH, PRESENCE_PATH, writePresence} from '../support/cookAlong';
 import {startCooking} from '../support/cooking';
 import {buildIds} from '../support/groupBuilders';
-import {writeBlock} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findButton, findText, getScreen, pressBarButton, pressButton} from '../support/screen';
+import {writeBlock} from '../support/submissions';
 
 let app;
 let user;

@@ -1,31 +1,31 @@
 import {updateSubmission} from '../../src/services/submissionWrites';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createGroup} from '../support/groups';
-import {
-    choosePostAction,
-    discardAfterSending,
-    keepVersion,
-    launchPost,
-    REFLECTION,
-    writePost,
-} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton, typeText, waitForTextRemoval} from '../support/screen';
+import {
+    chooseSubmissionAction,
+    discardAfterSending,
+    keepVersion,
+    launchSubmission,
+    REFLECTION,
+    writeSubmission,
+} from '../support/submissions';
 
 let app;
 let author;
 let groupId;
-let post;
+let submission;
 
 beforeEach(async () => {
     await resetSharedContent();
     ({groupId, owner: author} = await createGroup());
-    post = await writePost(author, {group_ids: [groupId]});
-    app = await launchPost(author);
-    await choosePostAction('Edit post');
+    submission = await writeSubmission(author, {group_ids: [groupId]});
+    app = await launchSubmission(author);
+    await chooseSubmissionAction('Edit post');
 });
 
-test("the author's edit shows on the post", async () => {
+test("the author's edit shows on the submission", async () => {
     await typeText('How did it go?', 'Even better cold.');
 
     await pressButton('Save');
@@ -36,7 +36,7 @@ test("the author's edit shows on the post", async () => {
 test('an unsaved edit for a group becomes a conflict when another phone makes the submission public', async () => {
     await typeText('How did it go?', 'Just between us.');
 
-    await updateSubmission(author.firebase, {submission_id: post.id, visibility: 'public'});
+    await updateSubmission(author.firebase, {submission_id: submission.id, visibility: 'public'});
 
     await findText('Visible to: Everyone');
     expect(getScreen().getByText('Visible to: Saturday Bakers')).toBeOnTheScreen();
@@ -47,7 +47,7 @@ describe('an edit for a group that is queued while another phone makes the submi
         app.networkMonitor.setMode('offline');
         await typeText('How did it go?', 'Just between us.');
         await pressButton('Save');
-        await updateSubmission(author.firebase, {submission_id: post.id, visibility: 'public'});
+        await updateSubmission(author.firebase, {submission_id: submission.id, visibility: 'public'});
         app.networkMonitor.setMode('online');
         await pressButton(/Two versions/);
     });
@@ -95,8 +95,8 @@ test('an edit that is sent while the Discard dialog is open is undone', async ()
 test("a queued deletion keeps another phone's edit, and says so", async () => {
     await pressBarButton('Back');
     app.networkMonitor.setMode('offline');
-    await choosePostAction('Delete post');
-    await updateSubmission(author.firebase, {submission_id: post.id, reflection: 'Even better cold.'});
+    await chooseSubmissionAction('Delete post');
+    await updateSubmission(author.firebase, {submission_id: submission.id, reflection: 'Even better cold.'});
 
     app.networkMonitor.setMode('online');
 
@@ -105,7 +105,7 @@ test("a queued deletion keeps another phone's edit, and says so", async () => {
     expect(app.dialogs.showMessage.mock.calls).toMatchObject([[{title: "Your post wasn't deleted"}]]);
 });
 
-test('discarding a change to Everyone whose reply was lost returns the post to its group', async () => {
+test('discarding a change to Everyone whose reply was lost returns the submission to its group', async () => {
     await pressButton('Everyone', 'radio');
     app.networkMonitor.setMode('dropping_replies');
     await pressButton('Save');

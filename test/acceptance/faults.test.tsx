@@ -8,13 +8,13 @@ import {createUserWithStreak, deleteCollection, readCollection} from '../support
 import {addNote, NOTES_PATH} from '../support/cookAlong';
 import {moveToLastStep, startCooking} from '../support/cooking';
 import {buildIds} from '../support/groupBuilders';
-import {fillSubmitForm, setMediaFailure} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {pressBarButton, pressButton, typeText} from '../support/screen';
+import {fillSubmitForm, setMediaFailure} from '../support/submissions';
 
 const COOK_COUNT = 4;
 
-/** Each cook takes four faults: before its start, its note, its Finish and its post. */
+/** Each cook takes four faults: before its start, its note, its Finish and its submission. */
 const FAULTS_PER_COOK = 4;
 
 const FAULTS = {

@@ -4,9 +4,16 @@ import {fetchFeedPage} from '../../src/services/submissionQueries';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser} from '../support/backend';
 import {buildIds} from '../support/groupBuilders';
-import {choosePostAction, launchFeed, launchPost, listReflections, REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton, scrollToEnd} from '../support/screen';
+import {
+    chooseSubmissionAction,
+    launchFeed,
+    launchSubmission,
+    listReflections,
+    REFLECTION,
+    writeSubmission,
+} from '../support/submissions';
 
 let author;
 let reader;
@@ -17,9 +24,9 @@ beforeEach(async () => {
     reader = await createUser({profile: {display_name: 'Tom'}});
 });
 
-test('selecting #bread lists only the posts that have that tag', async () => {
-    await writePost(author, {reflection: 'Loaf', tags: ['first-try', 'bread']});
-    await writePost(author, {reflection: 'Broth', tags: ['soup']});
+test('selecting #bread lists only the submissions that have that tag', async () => {
+    await writeSubmission(author, {reflection: 'Loaf', tags: ['first-try', 'bread']});
+    await writeSubmission(author, {reflection: 'Broth', tags: ['soup']});
     await launchFeed(reader);
     await findText('Broth');
 
@@ -29,9 +36,9 @@ test('selecting #bread lists only the posts that have that tag', async () => {
     expect(listReflections()).toEqual(['Loaf']);
 });
 
-test("a tag filter merges a full page of public posts with those of the reader's 25th group", async () => {
-    await Promise.all(buildIds('post', 24).map(reflection => writePost(author, {reflection, tags: ['bread']})));
-    await writePost(author, {reflection: 'Loaf', tags: ['bread'], group_ids: ['group-25']});
+test("a tag filter merges a full page of public submissions with those of the reader's 25th group", async () => {
+    await Promise.all(buildIds('post', 24).map(reflection => writeSubmission(author, {reflection, tags: ['bread']})));
+    await writeSubmission(author, {reflection: 'Loaf', tags: ['bread'], group_ids: ['group-25']});
     const member = await createUser({account: {group_ids: buildIds('group', 25)}});
     const feedQuery = {tag: 'bread', reader: {id: member.id, group_ids: buildIds('group', 25)}};
 
@@ -40,12 +47,12 @@ test("a tag filter merges a full page of public posts with those of the reader's
     expect([items[0].reflection, items.length]).toEqual(['Loaf', 24]);
 });
 
-describe('a post that arrives while the Feed is open', () => {
+describe('a submission that arrives while the Feed is open', () => {
     beforeEach(async () => {
-        await writePost(author, {reflection: 'First'});
+        await writeSubmission(author, {reflection: 'First'});
         await launchFeed(reader);
         await findText('First');
-        await writePost(author, {reflection: 'Second'});
+        await writeSubmission(author, {reflection: 'Second'});
         await findText('1 new post');
     });
 
@@ -60,10 +67,10 @@ describe('a post that arrives while the Feed is open', () => {
     });
 });
 
-test('paging lists each of 30 posts with the same created_at once', async () => {
+test('paging lists each of 30 submissions with the same created_at once', async () => {
     const reflections = buildIds('post', 30);
     const created_at = Date.now();
-    await Promise.all(reflections.map(reflection => writePost(author, {reflection, created_at})));
+    await Promise.all(reflections.map(reflection => writeSubmission(author, {reflection, created_at})));
     await launchFeed(reader);
     await waitFor(() => expect(listReflections()).toHaveLength(24));
 
@@ -73,7 +80,7 @@ test('paging lists each of 30 posts with the same created_at once', async () => 
 });
 
 test('the Feed shows its stored copy after an offline launch', async () => {
-    await writePost(author);
+    await writeSubmission(author);
     const app = await launchFeed(reader);
     await findText(REFLECTION);
     app.networkMonitor.setMode('offline');
@@ -85,10 +92,10 @@ test('the Feed shows its stored copy after an offline launch', async () => {
     expect(listReflections()).toEqual([REFLECTION]);
 });
 
-test("a reported post is hidden on the reporter's other phone", async () => {
-    await writePost(author);
-    const app = await launchPost(reader);
-    await choosePostAction('Report post');
+test("a reported submission is hidden on the reporter's other phone", async () => {
+    await writeSubmission(author);
+    const app = await launchSubmission(reader);
+    await chooseSubmissionAction('Report post');
     await pressButton('Spam or an ad', 'radio');
     await pressButton('Send report');
     await assertQueueEmpty(app, reader);
@@ -99,30 +106,30 @@ test("a reported post is hidden on the reporter's other phone", async () => {
     expect(await findText('No dishes yet')).toBeOnTheScreen();
 });
 
-test("blocking a post's author removes their posts from the Feed", async () => {
-    await writePost(author);
-    await launchPost(reader);
+test("blocking a submission's author removes their submissions from the Feed", async () => {
+    await writeSubmission(author);
+    await launchSubmission(reader);
 
-    await choosePostAction('Block Maya');
+    await chooseSubmissionAction('Block Maya');
 
     expect(await findText('No dishes yet')).toBeOnTheScreen();
     await assertCollection(`accounts/${reader.id}/blocked_users`, [{id: author.id}]);
 });
 
-test('the author deletes a post', async () => {
-    await writePost(author);
-    await launchPost(author);
+test('the author deletes a submission', async () => {
+    await writeSubmission(author);
+    await launchSubmission(author);
 
-    await choosePostAction('Delete post');
+    await chooseSubmissionAction('Delete post');
 
     await assertCollection('submissions', []);
 });
 
-test('an open post says so when it is deleted', async () => {
-    const post = await writePost(author);
-    await launchPost(reader);
+test('an open submission says so when it is deleted', async () => {
+    const submission = await writeSubmission(author);
+    await launchSubmission(reader);
 
-    await callFunction(author.firebase, 'deleteSubmission', {submission_id: post.id});
+    await callFunction(author.firebase, 'deleteSubmission', {submission_id: submission.id});
 
     expect(await findText("This post isn't available")).toBeOnTheScreen();
 });

@@ -10,7 +10,6 @@ import {registerCleanup} from '../support/cleanup';
 import {buildIds} from '../support/groupBuilders';
 import {createGroup} from '../support/groups';
 import {buildInboxEntry} from '../support/notificationBuilders';
-import {launchFeed, launchPost, listReflections, REFLECTION, writeBlock, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {
     findText,
@@ -23,6 +22,14 @@ import {
     typeText,
 } from '../support/screen';
 import {buildComment} from '../support/submissionBuilders';
+import {
+    launchFeed,
+    launchSubmission,
+    listReflections,
+    REFLECTION,
+    writeBlock,
+    writeSubmission,
+} from '../support/submissions';
 
 let app;
 let author;
@@ -41,7 +48,7 @@ function spyOnExport(module, name) {
 }
 
 function writeSubmissions(user, count) {
-    return Promise.all(buildIds('submission', count).map(reflection => writePost(user, {reflection})));
+    return Promise.all(buildIds('submission', count).map(reflection => writeSubmission(user, {reflection})));
 }
 
 function waitForItemCount(expected) {
@@ -77,7 +84,7 @@ describe('a submission below the newest 24', () => {
     let submission;
 
     beforeEach(async () => {
-        submission = await writePost(author, {created_at: Date.now() - 1000});
+        submission = await writeSubmission(author, {created_at: Date.now() - 1000});
         await writeSubmissions(author, 24);
         app = await launchFeed(reader);
         await waitForItemCount(24);
@@ -110,7 +117,7 @@ describe('a submission below the newest 24', () => {
 });
 
 test("a deleted submission is gone from a tag's list after a tab switch", async () => {
-    const submission = await writePost(author, {tags: ['bread']});
+    const submission = await writeSubmission(author, {tags: ['bread']});
     await launchFeed(reader);
     await pressButton('#bread', 'checkbox');
     await findText(REFLECTION);
@@ -122,7 +129,7 @@ test("a deleted submission is gone from a tag's list after a tab switch", async 
 });
 
 test("the Feed lists everyone else's submissions when a blocked author wrote the newest 50", async () => {
-    await writePost(await createUser(), {created_at: Date.now() - 1000});
+    await writeSubmission(await createUser(), {created_at: Date.now() - 1000});
     await writeSubmissions(author, 50);
     await writeBlock(reader, author);
 
@@ -132,7 +139,7 @@ test("the Feed lists everyone else's submissions when a blocked author wrote the
 });
 
 test("a read succeeds although the connection restarts during it, as a deleted submission's refusal makes it do", async () => {
-    const submission = await writePost(author);
+    const submission = await writeSubmission(author);
     const request = fetchFeedPage(reader.firebase, {reader: {id: reader.id, group_ids: []}}, null);
 
     firestoreRequests.restartConnection(reader.firebase.firestore);
@@ -142,7 +149,7 @@ test("a read succeeds although the connection restarts during it, as a deleted s
 
 test("a group's submissions show after an offline launch", async () => {
     const {groupId, owner} = await createGroup();
-    await writePost(owner, {group_ids: [groupId]});
+    await writeSubmission(owner, {group_ids: [groupId]});
     app = await launchApp(owner);
     await pressBarButton('Groups tab');
     await pressButton(/Saturday Bakers/);
@@ -162,8 +169,8 @@ describe('a document that does not parse', () => {
     });
 
     test('is left out of the Feed', async () => {
-        await writePost(author);
-        const {id} = await writePost(author, {reflection: 'Invalid'});
+        await writeSubmission(author);
+        const {id} = await writeSubmission(author, {reflection: 'Invalid'});
         await writeDocuments({[`submissions/${id}`]: {edited_at: deleteField()}});
 
         await launchFeed(reader);
@@ -212,12 +219,12 @@ describe('paging to the end of 100 items', () => {
     });
 
     test('fetches the 70 comments beyond the live page once', async () => {
-        const submission = await writePost(author);
+        const submission = await writeSubmission(author);
         await writeEntities(
             `submissions/${submission.id}/comments`,
             ids.map(id => buildComment({id, body: id, user_id: author.id})),
         );
-        await launchPost(reader);
+        await launchSubmission(reader);
 
         for (let pageCount = 1; pageCount < 4; pageCount += 1) {
             fireEvent.press(await findText('Show earlier comments'));
@@ -230,9 +237,9 @@ describe('paging to the end of 100 items', () => {
 });
 
 test('a keystroke in the comment field renders no comment', async () => {
-    const submission = await writePost(author, {comment_count: 1});
+    const submission = await writeSubmission(author, {comment_count: 1});
     await writeEntities(`submissions/${submission.id}/comments`, [buildComment({user_id: author.id})]);
-    await launchPost(reader);
+    await launchSubmission(reader);
     await findText('Lovely colour.');
     const formatRelativeTime = spyOnExport(relativeTime, 'formatRelativeTime');
 

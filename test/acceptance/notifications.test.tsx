@@ -3,25 +3,25 @@ import {getUtcOffsetMinutes} from '../../src/entities/time';
 import {launchApp} from '../support/app';
 import {assertDocument, assertStoredState} from '../support/assertions';
 import {createUser, writeDocuments, writeEntities} from '../support/backend';
-import {REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText} from '../support/screen';
 import {openSettings, setSwitch} from '../support/settingsScreens';
 import {buildComment} from '../support/submissionBuilders';
+import {REFLECTION, writeSubmission} from '../support/submissions';
 
 let author;
-let post;
+let submission;
 
 beforeEach(async () => {
     await resetSharedContent();
     author = await createUser();
-    post = await writePost(author);
+    submission = await writeSubmission(author);
 });
 
 async function receiveCommentAlert(app) {
     const commenter = await createUser({profile: {display_name: '<b>Jo</b>'}});
     await assertStoredState(app, author, {notifications: {inbox: []}});
-    await writeEntities(`submissions/${post.id}/comments`, [
+    await writeEntities(`submissions/${submission.id}/comments`, [
         buildComment({user_id: commenter.id, created_at: Date.now()}),
     ]);
     await waitFor(() => expect(app.pushService.getDisplayed('social')).toHaveLength(1));
@@ -34,7 +34,7 @@ test("a comment raises an alert with its author's name as typed", async () => {
     expect(alert).toMatchObject({title: '<b>Jo</b> commented on your post', body: 'Lovely colour.'});
 });
 
-test('a tap on an alert opens its post from a cold start', async () => {
+test('a tap on an alert opens its submission from a cold start', async () => {
     const app = await launchApp(author);
     app.pushService.setLaunchNotification(await receiveCommentAlert(app));
 

@@ -6,9 +6,9 @@ import {assertCollection, assertDocument} from '../support/assertions';
 import {createUser, writeEntities} from '../support/backend';
 import {buildCompletedCook} from '../support/builders';
 import {createGroup} from '../support/groups';
-import {fillSubmitForm, launchFeed, REFLECTION, writeBlock, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+import {fillSubmitForm, launchFeed, REFLECTION, writeBlock, writeSubmission} from '../support/submissions';
 
 beforeEach(resetSharedContent);
 
@@ -24,15 +24,15 @@ function listTileLabels() {
         .map(tile => tile.props.accessibilityLabel);
 }
 
-describe('of a public, a group and a private post', () => {
+describe('of a public, a group and a private submission', () => {
     let author;
 
     beforeEach(async () => {
         const {groupId, owner} = await createGroup();
         author = owner;
-        await writePost(author);
-        await writePost(author, {group_ids: [groupId]});
-        await writePost(author, {visibility: 'private', reflection: 'Less salt next time.'});
+        await writeSubmission(author);
+        await writeSubmission(author, {group_ids: [groupId]});
+        await writeSubmission(author, {visibility: 'private', reflection: 'Less salt next time.'});
     });
 
     test("the author's own grid shows all", async () => {
@@ -68,12 +68,12 @@ describe('after an older cook was posted later than a newer one', () => {
 
     beforeEach(async () => {
         const user = await createUser();
-        await writePost(user, {
+        await writeSubmission(user, {
             id: (await writeCook(user, 40 * DAY_MS)).id,
             reflection: 'Newer',
             visibility: 'private',
         });
-        await writePost(user, {id: (await writeCook(user, 50 * DAY_MS)).id, reflection: 'Older'});
+        await writeSubmission(user, {id: (await writeCook(user, 50 * DAY_MS)).id, reflection: 'Older'});
         app = await launchApp(user);
         await pressButton('Start cooking');
     });
@@ -109,7 +109,7 @@ describe('the history after an offline launch', () => {
     beforeEach(async () => {
         const user = await createUser();
         await writeCook(user, 0);
-        await writePost(user, {id: (await writeCook(user, DAY_MS)).id});
+        await writeSubmission(user, {id: (await writeCook(user, DAY_MS)).id});
         const app = await launchProfile(user);
         await pressButton('Cooking history');
         await findText('Posted');

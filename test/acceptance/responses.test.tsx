@@ -1,27 +1,27 @@
 import {waitFor} from '@testing-library/react-native';
 import {assertCollection, assertDocument, assertQueueEmpty} from '../support/assertions';
 import {createUser, deleteCollection, readCollection, writeDocuments, writeEntities} from '../support/backend';
-import {launchFeed, launchPost, writeBlock, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressButton, typeText} from '../support/screen';
 import {buildComment} from '../support/submissionBuilders';
+import {launchFeed, launchSubmission, writeBlock, writeSubmission} from '../support/submissions';
 
 let app;
 let author;
-let postPath;
+let submissionPath;
 let reader;
 
 async function launchReader(authorPrefs) {
     await resetSharedContent();
     author = await createUser({prefs: authorPrefs});
     reader = await createUser({profile: {display_name: 'Tom'}});
-    postPath = `submissions/${(await writePost(author)).id}`;
-    app = await launchPost(reader);
+    submissionPath = `submissions/${(await writeSubmission(author)).id}`;
+    app = await launchSubmission(reader);
 }
 
 async function toggleFire(expectedCount) {
     await pressButton(/^Fire/, 'checkbox');
-    await assertDocument(postPath, {reaction_counts: {fire: expectedCount}});
+    await assertDocument(submissionPath, {reaction_counts: {fire: expectedCount}});
 }
 
 async function sendComment(text) {
@@ -49,7 +49,7 @@ test.each([
     },
 );
 
-describe('on an open post', () => {
+describe('on an open submission', () => {
     beforeEach(() => launchReader());
 
     test('tapping fire twice returns its count to 0', async () => {
@@ -81,7 +81,7 @@ describe('on an open post', () => {
 
         await sendComment(body);
 
-        await assertCollection(`${postPath}/comments`, [{body, display_name: 'Tom'}]);
+        await assertCollection(`${submissionPath}/comments`, [{body, display_name: 'Tom'}]);
     });
 
     test('a comment that an emoji takes over the limit is refused at its field', async () => {
@@ -93,7 +93,7 @@ describe('on an open post', () => {
     test("another person's comment appears live", async () => {
         await findText('No comments yet.');
 
-        await writeEntities(`${postPath}/comments`, [buildComment({user_id: author.id})]);
+        await writeEntities(`${submissionPath}/comments`, [buildComment({user_id: author.id})]);
 
         expect(await findText('Lovely colour.')).toBeOnTheScreen();
     });
@@ -104,7 +104,7 @@ describe('on an open post', () => {
 
         await pressButton('Delete comment');
 
-        await assertCollection(`${postPath}/comments`, []);
+        await assertCollection(`${submissionPath}/comments`, []);
     });
 });
 
@@ -112,25 +112,25 @@ describe('a comment that is written offline', () => {
     async function commentOffline(audience_ids) {
         await resetSharedContent();
         reader = await createUser({account: {group_ids: ['family']}});
-        postPath = `submissions/${(await writePost(await createUser(), {audience_ids})).id}`;
-        app = await launchPost(reader);
+        submissionPath = `submissions/${(await writeSubmission(await createUser(), {audience_ids})).id}`;
+        app = await launchSubmission(reader);
         await findText('No comments yet.');
         app.networkMonitor.setMode('offline');
         await sendComment('Lovely.');
     }
 
-    test('reaches the group to which a public post has been narrowed', async () => {
+    test('reaches the group to which a public submission has been narrowed', async () => {
         await commentOffline(['public']);
-        await writeDocuments({[postPath]: {audience_ids: ['family', 'runners']}});
+        await writeDocuments({[submissionPath]: {audience_ids: ['family', 'runners']}});
 
         app.networkMonitor.setMode('online');
 
-        await assertCollection(`${postPath}/comments`, [{body: 'Lovely.', audience_ids: ['family']}]);
+        await assertCollection(`${submissionPath}/comments`, [{body: 'Lovely.', audience_ids: ['family']}]);
     });
 
-    test('is refused with the reason and no Retry once its group post is public', async () => {
+    test('is refused with the reason and no Retry once its group submission is public', async () => {
         await commentOffline(['family']);
-        await writeDocuments({[postPath]: {audience_ids: ['public']}});
+        await writeDocuments({[submissionPath]: {audience_ids: ['public']}});
 
         app.networkMonitor.setMode('online');
 
@@ -138,7 +138,7 @@ describe('a comment that is written offline', () => {
         expect(getScreen().queryAllByText('Retry').length).toBe(0);
     });
 
-    test('is refused with the reason and no Retry once its post is deleted', async () => {
+    test('is refused with the reason and no Retry once its submission is deleted', async () => {
         await commentOffline(['public']);
         await deleteCollection('submissions');
 

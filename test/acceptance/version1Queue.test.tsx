@@ -4,13 +4,13 @@ import {createUser, readDocument, replaceChallenges, writeEntities} from '../sup
 import {buildCook, buildStepNote} from '../support/builders';
 import {buildWeeklyChallenge} from '../support/cooking';
 import {createPhone} from '../support/phone';
-import {writePost} from '../support/posting';
 import {buildComment} from '../support/submissionBuilders';
+import {writeSubmission} from '../support/submissions';
 import version1Queue from './version1Queue.json';
 
 /** Writes the documents that the jobs change or delete. */
 async function writeEarlierDocuments({id: user_id}, author) {
-    const post = await writePost(author, {id: `post-${author.id}`, audience_ids: ['family', 'runners']});
+    const submission = await writeSubmission(author, {id: `post-${author.id}`, audience_ids: ['family', 'runners']});
     const {started_at} = version1Queue.state.jobs.find(job => job.write.cook).write.cook;
     const cooks = ['abandoned', 'started'].map(name =>
         buildCook({id: `${name}-${user_id}`, user_id, started_at, updated_at: started_at}),
@@ -18,7 +18,7 @@ async function writeEarlierDocuments({id: user_id}, author) {
     await replaceChallenges([buildWeeklyChallenge()]);
     await writeEntities('cooks', cooks);
     await writeEntities('challenges/flatbread/step_notes', [buildStepNote({id: `deleted-${user_id}`, user_id})]);
-    await writeEntities(`submissions/${post.id}/comments`, [buildComment({id: `deleted-${user_id}`, user_id})]);
+    await writeEntities(`submissions/${submission.id}/comments`, [buildComment({id: `deleted-${user_id}`, user_id})]);
 }
 
 test('the jobs that version 1 queued reach the server', async () => {
@@ -31,7 +31,7 @@ test('the jobs that version 1 queued reach the server', async () => {
 
     await assertQueueEmpty(await launchApp(user, phone), user);
 
-    const postPath = `submissions/post-${author.id}`;
+    const submissionPath = `submissions/post-${author.id}`;
     const expectedDocuments = {
         [`profiles/${user.id}`]: {units: 'imperial', followed_tags: ['bread']},
         [`notification_prefs/${user.id}`]: {comments: false},
@@ -40,9 +40,9 @@ test('the jobs that version 1 queued reach the server', async () => {
         [`cooks/started-${user.id}`]: {status: 'in_progress', current_step: 1},
         [`challenges/flatbread/step_notes/added-${user.id}`]: {body: 'Oil your hands.'},
         [`challenges/flatbread/step_notes/deleted-${user.id}`]: undefined,
-        [`${postPath}/comments/added-${user.id}`]: {body: 'Lovely.', audience_ids: ['family']},
-        [`${postPath}/comments/deleted-${user.id}`]: undefined,
-        [`${postPath}/reactions/${user.id}_fire`]: {kind: 'fire'},
+        [`${submissionPath}/comments/added-${user.id}`]: {body: 'Lovely.', audience_ids: ['family']},
+        [`${submissionPath}/comments/deleted-${user.id}`]: undefined,
+        [`${submissionPath}/reactions/${user.id}_fire`]: {kind: 'fire'},
         [`reports/post-${author.id}_${user.id}`]: {reason: 'Spam'},
         [`accounts/${user.id}/blocked_users/${author.id}`]: {user_id: author.id},
     };

@@ -3,7 +3,7 @@ import {getInvitationUrl} from '../../dev/backend';
 import {createCookingUser, createUser, PORTS} from './support/backend';
 import {expect, test} from './support/fixtures';
 
-test('two people share a week: invite, cook, post to the group, respond offline, and delete an account', async ({
+test('two people share a week: invite, cook, submission to the group, respond offline, and delete an account', async ({
     openApp,
     page,
 }) => {
@@ -25,7 +25,7 @@ test('two people share a week: invite, cook, post to the group, respond offline,
         await expect(memberApp.screen.getByText('No posts yet')).toBeVisible();
     });
 
-    await test.step('post to the group', async () => {
+    await test.step('submission to the group', async () => {
         await ownerApp.pressButton('Resume cooking');
         await ownerApp.pressButton('Finish');
         await ownerApp.pressAlertButton('Finish');

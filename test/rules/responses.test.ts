@@ -9,10 +9,10 @@ import {buildEmojiText, OMAR, OUTSIDER, setUpRulesContext} from './rulesContext'
 
 const {deleteDocument, getClient, markAccountDeleted, updateDocument, writeDocuments} = setUpRulesContext();
 
-const POST_PATH = 'submissions/post-1';
-const COMMENTS_PATH = `${POST_PATH}/comments`;
+const SUBMISSION_PATH = 'submissions/post-1';
+const COMMENTS_PATH = `${SUBMISSION_PATH}/comments`;
 const COMMENT_PATH = `${COMMENTS_PATH}/comment-1`;
-const REACTION_PATH = `${POST_PATH}/reactions/omar_fire`;
+const REACTION_PATH = `${SUBMISSION_PATH}/reactions/omar_fire`;
 const REPORT_PATH = 'reports/post-1_omar';
 
 const created_at = serverTimestamp();
@@ -22,20 +22,20 @@ const report = {submission_id: 'post-1', reporter_id: 'omar', reason: 'Spam', st
 
 const leaveGroup = userId => updateDocument(`accounts/${userId}`, {group_ids: []});
 
-beforeEach(() => writeDocuments({[POST_PATH]: {user_id: 'maya', audience_ids: ['family']}}));
+beforeEach(() => writeDocuments({[SUBMISSION_PATH]: {user_id: 'maya', audience_ids: ['family']}}));
 
 describe.each([
     ['comment', COMMENT_PATH, comment],
     ['reaction', REACTION_PATH, reaction],
     ['report', REPORT_PATH, report],
 ])('writing a %s', (_, path, fields) => {
-    test('is allowed for a reader of the post', () => assertSucceeds(getClient('omar').set(path, fields)));
+    test('is allowed for a reader of the submission', () => assertSucceeds(getClient('omar').set(path, fields)));
 
     test.each([null, 'maya'])('is denied for user %s', userId => assertFails(getClient(userId).set(path, fields)));
 
     test.each([
         ['after leaving the group', () => leaveGroup('omar')],
-        ['after the post became private', () => updateDocument(POST_PATH, {audience_ids: []})],
+        ['after the post became private', () => updateDocument(SUBMISSION_PATH, {audience_ids: []})],
         ['for a deleted account', () => markAccountDeleted('omar')],
         ['over an existing one', () => getClient('omar').set(path, fields)],
     ])('is denied %s', async (__, setUp) => {
@@ -44,8 +44,8 @@ describe.each([
         await assertFails(getClient('omar').set(path, fields));
     });
 
-    test('is denied for a missing post', async () => {
-        await deleteDocument(POST_PATH);
+    test('is denied for a missing submission', async () => {
+        await deleteDocument(SUBMISSION_PATH);
 
         await assertFails(getClient('omar').set(path, fields));
     });
@@ -61,7 +61,7 @@ describe.each([
     ['comment', COMMENT_PATH, comment],
     ['reaction', REACTION_PATH, reaction],
 ])('a %s', (_, path, fields) => {
-    test("is not created by a user whom the post's author has blocked", async () => {
+    test("is not created by a user whom the submission's author has blocked", async () => {
         await writeDocuments({'accounts/maya/blocked_users/omar': OMAR});
 
         await assertFails(getClient('omar').set(path, fields));
@@ -108,8 +108,8 @@ describe('comments', () => {
     test('an outsider cannot comment', () =>
         assertFails(getClient('outsider').set(COMMENT_PATH, {...comment, ...OUTSIDER})));
 
-    describe('on a post in two groups, by a member of one', () => {
-        beforeEach(() => updateDocument(POST_PATH, {audience_ids: ['family', 'runners']}));
+    describe('on a submission in two groups, by a member of one', () => {
+        beforeEach(() => updateDocument(SUBMISSION_PATH, {audience_ids: ['family', 'runners']}));
 
         test.each([[['family', 'runners']], [['runners']]])('are denied the audience %j', audience_ids =>
             assertFails(getClient('omar').set(COMMENT_PATH, {...comment, audience_ids})),
@@ -132,7 +132,7 @@ describe('comments', () => {
     test('are written and listed by a user in 25 groups', async () => {
         const groupIds = buildIds('group', MAX_GROUP_COUNT);
         await updateDocument('accounts/omar', {group_ids: groupIds});
-        await updateDocument(POST_PATH, {audience_ids: groupIds});
+        await updateDocument(SUBMISSION_PATH, {audience_ids: groupIds});
 
         await getClient('omar').set(COMMENT_PATH, {...comment, audience_ids: groupIds});
 
@@ -146,7 +146,7 @@ describe('comments', () => {
             expect((await listComments('omar', 'public', 'family')).size).toBe(1);
         });
 
-        test("are listed by the post's author after they leave the group", async () => {
+        test("are listed by the submission's author after they leave the group", async () => {
             await leaveGroup('maya');
 
             expect((await getClient('maya').list(COMMENTS_PATH)).size).toBe(1);
@@ -164,14 +164,14 @@ describe('comments', () => {
             await assertFails(listComments('omar', 'family'));
         });
 
-        test('are not listed by a member once the post is private', async () => {
-            await updateDocument(POST_PATH, {audience_ids: []});
+        test('are not listed by a member once the submission is private', async () => {
+            await updateDocument(SUBMISSION_PATH, {audience_ids: []});
 
             await assertFails(listComments('omar', 'family'));
         });
 
-        describe('once the post is public', () => {
-            beforeEach(() => updateDocument(POST_PATH, {audience_ids: ['public']}));
+        describe('once the submission is public', () => {
+            beforeEach(() => updateDocument(SUBMISSION_PATH, {audience_ids: ['public']}));
 
             test('are still listed by a member', async () => {
                 expect((await listComments('omar', 'public', 'family')).size).toBe(1);
@@ -194,7 +194,7 @@ describe('reactions', () => {
     const ownerFilters = [where('user_id', '==', 'omar'), where('submission_id', 'in', ['post-1', 'post-2'])];
 
     test.each(REACTION_KINDS)('the kind %s is allowed', kind =>
-        assertSucceeds(getClient('omar').set(`${POST_PATH}/reactions/omar_${kind}`, {...reaction, kind})),
+        assertSucceeds(getClient('omar').set(`${SUBMISSION_PATH}/reactions/omar_${kind}`, {...reaction, kind})),
     );
 
     test.each([
@@ -203,10 +203,10 @@ describe('reactions', () => {
         ['maya_fire', {user_id: 'omar'}],
         ['omar_fire', {submission_id: 'post-2'}],
     ])('the id %s with %j is denied', (id, overrides) =>
-        assertFails(getClient('omar').set(`${POST_PATH}/reactions/${id}`, {...reaction, ...overrides})),
+        assertFails(getClient('omar').set(`${SUBMISSION_PATH}/reactions/${id}`, {...reaction, ...overrides})),
     );
 
-    test('the owner lists their reactions across posts', async () => {
+    test('the owner lists their reactions across submissions', async () => {
         await getClient('omar').set(REACTION_PATH, reaction);
 
         expect((await getClient('omar').listGroup('reactions', ...ownerFilters)).size).toBe(1);
@@ -216,8 +216,8 @@ describe('reactions', () => {
         assertFails(getClient(userId).listGroup('reactions', ...ownerFilters)),
     );
 
-    test.each(['maya', 'omar', 'outsider'])("user %s cannot list a post's reactions", userId =>
-        assertFails(getClient(userId).list(`${POST_PATH}/reactions`)),
+    test.each(['maya', 'omar', 'outsider'])("user %s cannot list a submission's reactions", userId =>
+        assertFails(getClient(userId).list(`${SUBMISSION_PATH}/reactions`)),
     );
 
     test("a delete does not reveal that another's reaction is missing", () =>
@@ -246,7 +246,7 @@ describe('reports', () => {
         assertFails(getClient(userId).list('reports', reporterFilter)),
     );
 
-    test("the post's author cannot list its reports", () =>
+    test("the submission's author cannot list its reports", () =>
         assertFails(getClient('maya').list('reports', where('submission_id', '==', 'post-1'))));
 
     test('the reporter cannot delete a report', async () => {

@@ -30,13 +30,13 @@ test.each([
     ['outsider', 'public'],
     ['omar', 'group'],
     ['maya', 'private'],
-])('user %s reads a %s post', (userId, id) => assertSucceeds(getClient(userId).get(`submissions/${id}`)));
+])('user %s reads a %s submission', (userId, id) => assertSucceeds(getClient(userId).get(`submissions/${id}`)));
 
 test.each([
     [null, 'public'],
     ['outsider', 'group'],
     ['omar', 'private'],
-])('user %s cannot read a %s post', (userId, id) => assertFails(getClient(userId).get(`submissions/${id}`)));
+])('user %s cannot read a %s submission', (userId, id) => assertFails(getClient(userId).get(`submissions/${id}`)));
 
 test.each([
     ['the Feed', 'omar', buildAudienceFilter('public', 'family'), ['public', 'group']],
@@ -45,7 +45,7 @@ test.each([
     ["a group's posts", 'omar', where('audience_ids', 'array-contains', 'family'), ['group']],
     ["another's posts", 'outsider', and(authorFilter, buildAudienceFilter('public', 'runners')), ['public']],
     ['their own posts', 'maya', authorFilter, ['public', 'group', 'private']],
-])('a query for %s gives %s only the posts for them', async (_, userId, filter, expectedIds) => {
+])('a query for %s gives %s only the submissions for them', async (_, userId, filter, expectedIds) => {
     expect(await listIds(userId, filter)).toEqual(expectedIds);
 });
 
@@ -69,9 +69,9 @@ describe.each([
 ])('%s', (_, userId) => {
     beforeEach(() => updateDocument('accounts/omar', {group_ids: []}));
 
-    test('cannot read a group post', () => assertFails(getClient(userId).get('submissions/group')));
+    test('cannot read a group submission', () => assertFails(getClient(userId).get('submissions/group')));
 
-    test("cannot count a group's posts", () =>
+    test("cannot count a group's submissions", () =>
         assertFails(getClient(userId).count('submissions', buildAudienceFilter('family'))));
 
     test.each([
@@ -83,7 +83,7 @@ describe.each([
         ['the audience', buildAudienceFilter('family')],
         ['the audience together with public', buildAudienceFilter('public', 'family')],
         ['public or author', or(buildAudienceFilter('public'), authorFilter)],
-    ])('cannot query a group post by %s', (__, constraint) =>
+    ])('cannot query a group submission by %s', (__, constraint) =>
         assertFails(getClient(userId).list('submissions', constraint)),
     );
 });

@@ -2,9 +2,9 @@ import {writeEnqueued} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp, launchCachedApp} from '../support/app';
 import {buildCompletedCook} from '../support/builders';
 import {buildCacheActions, cookChallenge} from '../support/cooking';
-import {fillSubmitForm} from '../support/posting';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 import {openSettings} from '../support/settingsScreens';
+import {fillSubmitForm} from '../support/submissions';
 
 test('a cancelled sign-in shows no message', async () => {
     const app = await launchApp(null);
@@ -49,7 +49,7 @@ async function listSignOutLosses(app) {
     return app.dialogs.requestConfirmation.mock.lastCall[0].message.match(/(?<=• ).+/g);
 }
 
-test("signing out after an unsent Finish and post names the week's streak, the cook and the post", async () => {
+test("signing out after an unsent Finish and submission names the week's streak, the cook and the submission", async () => {
     const app = await launchCachedApp(buildCacheActions());
     await cookChallenge();
     await fillSubmitForm(app);

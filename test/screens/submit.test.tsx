@@ -2,8 +2,8 @@ import {loadStoredState} from '../../src/store/persistence';
 import {launchCachedApp} from '../support/app';
 import {buildCook} from '../support/builders';
 import {buildCacheActions, cookChallenge} from '../support/cooking';
-import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION} from '../support/posting';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION} from '../support/submissions';
 
 let app;
 
@@ -98,7 +98,7 @@ test('a draft opens from This Week after a kill', async () => {
     expect(countPhotos()).toBe(2);
 });
 
-test('the next post preselects the last audience', async () => {
+test('the next submission preselects the last audience', async () => {
     await fillSubmitForm(app);
     await pressButton('Post');
     await pressBarButton('This Week tab');

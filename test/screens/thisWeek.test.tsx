@@ -144,7 +144,7 @@ test.each([
     expect(getScreen().getAllByText(/^(Easy|Serves 4|Active 25 min · Total 1 h 10 min)$/)).toHaveLength(3);
 });
 
-test('This Week does not offer to post a dish that may have been posted', async () => {
+test('This Week does not offer to share a dish that may have been posted', async () => {
     const cook = buildCompletedCook({completed_at: Date.parse('2027-01-03T19:00-08:00')});
     await launchCachedApp(buildCacheActions({challenges: [flatbread], cooks: [cook]}));
 
@@ -186,7 +186,7 @@ describe('once the server has reported on the cook, This Week', () => {
         expect(getScreen().getByRole('button', {name})).toBeOnTheScreen();
     });
 
-    test('opens the post', async () => {
+    test('opens the submission', async () => {
         await launchWithSubmission(buildSubmission());
 
         await pressButton('See your post');

@@ -33,7 +33,7 @@ test('Feed, its tag search and its offline copy', async ({openApp}) => {
     await captureScreen(app.page, 'feed-offline');
 });
 
-test('a post with its comments, and its report', async ({openApp}) => {
+test('a submission with its comments, and its report', async ({openApp}) => {
     const app = await openFeed(openApp, 'alexandra');
     await app.pressButton(/Took it off the heat/);
     await expect(app.screen.getByText('Those yolks!')).toBeAttached();
@@ -54,7 +54,7 @@ test('a post with its comments, and its report', async ({openApp}) => {
     await captureScreen(app.page, 'post-reported');
 });
 
-test('a group with posts', async ({openApp}) => {
+test('a group with submissions', async ({openApp}) => {
     const app = await openApp('maya');
     await app.selectTab('Groups');
     await app.pressButton(/Sunday Supper Club/);

@@ -2,7 +2,7 @@ import {adminFirestore, createCookingUser} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
 
-test('Submit, from its errors to a queued post', async ({openApp}) => {
+test('Submit, from its errors to a queued submission', async ({openApp}) => {
     const app = await openApp(await createCookingUser({'shakshuka-with-feta': 6}), {settings: {camera: 'blocked'}});
     await app.pressButton('Resume cooking');
     await app.pressButton('Finish');
@@ -24,7 +24,7 @@ test('Submit, from its errors to a queued post', async ({openApp}) => {
     await captureScreen(app.page, 'feed-queued-post');
 });
 
-test('the edit of a post', async ({openApp}) => {
+test('the edit of a submission', async ({openApp}) => {
     const app = await openApp('jo');
     await app.selectTab('Profile');
     await app.pressButton(/^Shakshuka with feta/);

@@ -1,6 +1,6 @@
 import {getDocumentFields} from './builders';
 
-/** Builds an unread inbox entry: Tom's fire reaction to the post of `buildSubmission()`. */
+/** Builds an unread inbox entry: Tom's fire reaction to the submission of `buildSubmission()`. */
 export function buildInboxEntry(overrides = {}) {
     return {
         id: 'entry-1',

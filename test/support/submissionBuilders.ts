@@ -12,8 +12,8 @@ export function buildPhoto({user_id = 'user-1', cook_id = 'cook-1', photo_id = '
 }
 
 /**
- * Builds a public post, or a group post when `group_ids` is not empty. Unless overridden, `audience_ids`, the tag
- * fields, the photo's keys and `shared_at` follow from the other fields.
+ * Builds a public submission, or a group submission when `group_ids` is not empty. Unless overridden, `audience_ids`,
+ * the tag fields, the photo's keys and `shared_at` follow from the other fields.
  */
 export function buildSubmission(overrides = {}) {
     const fields = {

@@ -44,7 +44,7 @@ async function createSubmission({firestore, mediaClient, pushSender}, {user_id},
     });
 }
 
-/** Makes `author` comment on, react to and report a post. */
+/** Makes `author` comment on, react to and report a submission. */
 async function createResponses({firestore, pushSender}, author, submission_id) {
     const params = {submission_id, comment_id: 'comment-1'};
     const reaction = buildReaction({user_id: author.user_id, submission_id});

@@ -19,7 +19,7 @@ const PURGE_DELAY_MS = DAY_MS;
 async function purgeSubmissions(firestore: Firestore, mediaClient: MediaClient, userId: string): Promise<void> {
     for await (const snapshots of readPages(firestore.collection('submissions').where('user_id', '==', userId))) {
         for (const snapshot of snapshots) {
-            // A report's reason can name the post's author.
+            // A report's reason can name the submission's author.
             await deleteQueryResults(firestore.collection('reports').where('submission_id', '==', snapshot.id));
             await deleteSubmissionData(firestore, mediaClient, parseDocument(submissionSchema, snapshot));
         }

@@ -4,7 +4,9 @@ import {type Callable, defineCallable} from '../common/callable';
 import {unlinkSubmission} from './cleanupJobs';
 import {readOwnedGroup, runCallerTransaction} from './transaction';
 
-/** Takes a post out of the caller's group. It succeeds without a change when the post is not in that group. */
+/**
+ * Takes a submission out of the caller's group. It succeeds without a change when the submission is not in that group.
+ */
 export function defineRemoveGroupSubmission(firestore: Firestore): Callable<void> {
     return defineCallable(firestore, groupSubmissionRequestSchema, (caller, {group_id, submission_id}) =>
         runCallerTransaction(firestore, caller.id, async context => {

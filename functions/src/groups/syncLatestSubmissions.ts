@@ -8,7 +8,7 @@ import {readGroup, type TransactionContext} from './transaction';
 
 const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}', retry: true} as const;
 
-/** The other fields of a `SubmissionPreview` are constant once the post has been shared. */
+/** The other fields of a `SubmissionPreview` are constant once the submission has been shared. */
 const OBSERVED_FIELDS = ['audience_ids', 'created_at'];
 
 async function updateLatestSubmissions(context: TransactionContext, groupId: string): Promise<void> {
@@ -18,7 +18,10 @@ async function updateLatestSubmissions(context: TransactionContext, groupId: str
     }
 }
 
-/** Queries the latest posts of each group that a post enters or leaves, so the order of events does not matter. */
+/**
+ * Queries the latest submissions of each group that a submission enters or leaves, so the order of events does not
+ * matter.
+ */
 export function defineSyncLatestSubmissions(
     firestore: Firestore,
 ): ReturnType<typeof onDocumentWritten<typeof TRIGGER_OPTIONS.document>> {
@@ -26,7 +29,9 @@ export function defineSyncLatestSubmissions(
         if (OBSERVED_FIELDS.every(field => isDeepStrictEqual(data?.before.get(field), data?.after.get(field)))) {
             return;
         }
-        const groupIds = new Set<string>([data?.before, data?.after].flatMap(post => post?.get('audience_ids') ?? []));
+        const groupIds = new Set<string>(
+            [data?.before, data?.after].flatMap(submission => submission?.get('audience_ids') ?? []),
+        );
         groupIds.delete(PUBLIC_AUDIENCE_ID);
         for (const groupId of groupIds) {
             await firestore.runTransaction(transaction => updateLatestSubmissions({firestore, transaction}, groupId));

@@ -10,7 +10,7 @@ import {type Callable, defineCallable} from '../common/callable';
 import {type MediaClient} from './MediaClient';
 import {readSubmissionsByKey} from './objectAccess';
 
-/** Signs those of `object_keys` that a post lists and the caller can read. The others do not fail the batch. */
+/** Signs those of `object_keys` that a submission lists and the caller can read. The others do not fail the batch. */
 export function defineCreateDownloadUrls(
     firestore: Firestore,
     mediaClient: MediaClient,

@@ -12,8 +12,8 @@ const DELETION_LEASE_MS = 30 * SECOND_MS;
 const LATE_UPLOAD_WINDOW_MS = HOUR_MS;
 
 /**
- * Deletes `objectKey` under a lease on its record, because the object store takes no part in a transaction. Resolves
- * to false, and deletes nothing, if a post lists the key, if another deletion holds the lease, or if the record has
+ * Deletes `objectKey` under a lease on its record, because the object store takes no part in a transaction. Resolves to
+ * false, and deletes nothing, if a submission lists the key, if another deletion holds the lease, or if the record has
  * changed since `expectedUpdateTime`.
  */
 async function deleteUnderLease(
@@ -46,7 +46,9 @@ async function deleteUnderLease(
     return hasLease;
 }
 
-/** Deletes those of `objectKeys` that no post lists. A failure is only logged: `deleteOrphanedPhotos` retries it. */
+/**
+ * Deletes those of `objectKeys` that no submission lists. A failure is only logged: `deleteOrphanedPhotos` retries it.
+ */
 export async function deleteUnlistedObjects(
     firestore: Firestore,
     mediaClient: MediaClient,

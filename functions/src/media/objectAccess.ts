@@ -4,7 +4,7 @@ import {getObjectKeys, parseObjectKey, type PhotoLocation} from '../../../src/en
 import {type Submission} from '../../../src/entities/submission';
 import {createPreconditionError, parseSubmission} from '../submissions/preconditions';
 
-/** Maps each of `objectKeys` that a post lists to that post, with one read for each post. */
+/** Maps each of `objectKeys` that a submission lists to that submission, with one read for each submission. */
 export async function readSubmissionsByKey(
     firestore: Firestore,
     objectKeys: string[],
@@ -29,7 +29,7 @@ export async function isObjectListed(
     return (await readSubmissionsByKey(firestore, [objectKey], transaction)).has(objectKey);
 }
 
-/** Returns the location of `objectKey` if `userId` may upload or delete it: it is theirs and no post lists it. */
+/** Returns the location of `objectKey` if `userId` may upload or delete it: it is theirs and no submission lists it. */
 export async function requireWritableKey(
     firestore: Firestore,
     userId: string,

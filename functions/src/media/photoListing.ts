@@ -4,7 +4,7 @@ import {createPreconditionError} from '../submissions/preconditions';
 import {type MediaClient} from './MediaClient';
 import {getRecordReference, isBeingDeleted, recordUnlistedKeys} from './unlistedRecords';
 
-/** A post's photos before and after a transaction. */
+/** A submission's photos before and after a transaction. */
 interface PhotoChange {
     before: Photo[];
     after: Photo[];

@@ -12,12 +12,12 @@ import {DAY_MS} from '../../../src/entities/time';
 const COLLECTION_ID = 'unlisted_objects';
 
 /**
- * How long an upload waits for its post, and how long a discarded edit can restore the photos that it removed. A post
- * that is queued for longer loses nothing: the phone keeps its files and uploads the missing ones again.
+ * How long an upload waits for its submission, and how long a discarded edit can restore the photos that it removed. A
+ * submission that is queued for longer loses nothing: the phone keeps its files and uploads the missing ones again.
  */
 const UNLISTED_RETENTION_MS = 30 * DAY_MS;
 
-/** States that no post lists an object. The schedule deletes only objects that have such a record. */
+/** States that no submission lists an object. The schedule deletes only objects that have such a record. */
 interface UnlistedRecord {
     object_key: string;
     delete_after: Timestamp;
@@ -48,7 +48,7 @@ export function buildRecord(objectKey: string, retentionMs: number): UnlistedRec
     return {object_key: objectKey, delete_after: Timestamp.fromMillis(Date.now() + retentionMs), deleting_until: null};
 }
 
-/** Makes the schedule delete `objectKeys` after `retentionMs`, unless a post lists them by then. */
+/** Makes the schedule delete `objectKeys` after `retentionMs`, unless a submission lists them by then. */
 export function recordUnlistedKeys(
     firestore: Firestore,
     transaction: Transaction,

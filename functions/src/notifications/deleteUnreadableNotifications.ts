@@ -3,13 +3,16 @@ import {PUBLIC_AUDIENCE_ID} from '../../../src/entities/audience';
 import {readPages} from '../common/paging';
 import {deleteQueryResults} from '../common/queryWrites';
 
-/** What an inbox entry announces: a post or, with `comment_id`, one of its comments. */
+/** What an inbox entry announces: a submission or, with `comment_id`, one of its comments. */
 interface Subject {
     submission_id: string;
     comment_id?: string;
 }
 
-/** An entry without `group_id` belongs to the post's author, who can read the post and its comments in any audience. */
+/**
+ * An entry without `group_id` belongs to the submission's author, who can read the submission and its comments in any
+ * audience.
+ */
 export function canRecipientRead(entry: DocumentSnapshot, audienceIds: string[]): boolean {
     const groupId: string | null | undefined = entry.get('group_id');
     return groupId === undefined || audienceIds.some(id => id === PUBLIC_AUDIENCE_ID || id === groupId);

@@ -10,7 +10,7 @@ import {buildSocialMessages, readSubmissionContext} from './socialMessages';
 
 const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}/reactions/{reaction_id}', retry: true} as const;
 
-/** Notifies a post's author of a person's first reaction. The entry outlives it, so no later one sends more. */
+/** Notifies a submission's author of a person's first reaction. The entry outlives it, so no later one sends more. */
 export function defineSendReactionNotification(
     firestore: Firestore,
     pushSender: PushSender,

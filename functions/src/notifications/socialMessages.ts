@@ -55,8 +55,8 @@ export async function readActorFields(firestore: Firestore, actorId: string): Pr
 }
 
 /**
- * Reads the current post and actor, because an event can be delivered late. Resolves to null when the post is deleted
- * or hidden, or the account of `actorId` is deleted.
+ * Reads the current submission and actor, because an event can be delivered late. Resolves to null when the submission
+ * is deleted or hidden, or the account of `actorId` is deleted.
  */
 export async function readSubmissionContext(
     firestore: Firestore,

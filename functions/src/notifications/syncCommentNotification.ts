@@ -17,11 +17,11 @@ const EARLIER_COMMENT_COUNT = 50;
 
 interface ReplyRecipient {
     userId: string;
-    /** An audience through which the user reads both the post and the comment. */
+    /** An audience through which the user reads both the submission and the comment. */
     audienceId: string;
 }
 
-/** Lists the earlier commenters who can read `comment`, other than its writer and the post's author. */
+/** Lists the earlier commenters who can read `comment`, other than its writer and the submission's author. */
 async function listReplyRecipients(
     firestore: Firestore,
     submission: Submission,
@@ -71,8 +71,8 @@ async function buildCommentMessages(
 }
 
 /**
- * Notifies a post's author and its earlier commenters of a new comment. Deletes the entries of those who can no longer
- * read a comment when it is deleted or its audience narrows.
+ * Notifies a submission's author and its earlier commenters of a new comment. Deletes the entries of those who can no
+ * longer read a comment when it is deleted or its audience narrows.
  */
 export function defineSyncCommentNotification(
     firestore: Firestore,

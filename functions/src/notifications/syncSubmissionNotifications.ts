@@ -12,7 +12,7 @@ import {buildSocialMessages, readSubmissionContext} from './socialMessages';
 const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}', retry: true} as const;
 
 /** Yields one page a group. A member of several of `groupIds` gets one message, which names the first of them. */
-async function* buildGroupPostPages(
+async function* buildGroupSubmissionPages(
     firestore: Firestore,
     groupIds: string[],
     fields: SubmissionFields,
@@ -49,8 +49,9 @@ async function countRepost(firestore: Firestore, snapshot: DocumentSnapshot, act
 }
 
 /**
- * Notifies the members of each group that a write adds to a post, whether it creates, first shares or edits the post.
- * Deletes the entries of those who can no longer read a post when it is deleted or its audience narrows.
+ * Notifies the members of each group that a write adds to a submission, whether it creates, first shares or edits the
+ * submission. Deletes the entries of those who can no longer read a submission when it is deleted or its audience
+ * narrows.
  */
 export function defineSyncSubmissionNotifications(
     firestore: Firestore,
@@ -62,7 +63,7 @@ export function defineSyncSubmissionNotifications(
         if (data === undefined || isDeepStrictEqual(previousAudienceIds, audienceIds)) {
             return;
         }
-        // A hidden post keeps its `group_ids`, so restoring it adds no group.
+        // A hidden submission keeps its `group_ids`, so restoring it adds no group.
         const previousGroupIds: string[] = data.before.get('group_ids') ?? [];
         const nextGroupIds: string[] = data.after.get('group_ids') ?? [];
         const addedGroupIds = nextGroupIds.filter(groupId => !previousGroupIds.includes(groupId));
@@ -72,7 +73,10 @@ export function defineSyncSubmissionNotifications(
                 : null;
         if (context !== null) {
             const groupIds = addedGroupIds.filter(groupId => context.submission.audience_ids.includes(groupId));
-            await sendMessages(pushSender, buildGroupPostPages(firestore, groupIds, context.fields, Date.parse(time)));
+            await sendMessages(
+                pushSender,
+                buildGroupSubmissionPages(firestore, groupIds, context.fields, Date.parse(time)),
+            );
         }
         await deleteUnreadableNotifications(firestore, params, [...(previousAudienceIds ?? []), ...addedGroupIds]);
     });

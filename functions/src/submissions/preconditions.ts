@@ -35,7 +35,9 @@ export function parseOwnCompletedCook(snapshot: DocumentSnapshot, userId: string
     return cook;
 }
 
-/** Read `account` in the transaction that writes the post, so that a concurrent leave cannot miss that post. */
+/**
+ * Read `account` in the transaction that writes the submission, so that a concurrent leave cannot miss that submission.
+ */
 export function assertGroupMember(account: Account, groupIds: string[]): void {
     const refusedGroupIds = groupIds.filter(groupId => !account.group_ids.includes(groupId));
     if (refusedGroupIds.length > 0) {

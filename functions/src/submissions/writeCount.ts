@@ -25,7 +25,7 @@ async function updateIfUnchanged(
 }
 
 /**
- * Sets `fieldPath` of a post to the size of `query` with at most one write, unless the post has been deleted.
+ * Sets `fieldPath` of a submission to the size of `query` with at most one write, unless the submission has been deleted.
  *
  * An increment drifts when an event is delivered twice, and a transaction aborts under contention. A conditional write
  * keeps an older count from replacing a newer one. `counted_at` holds the time of each count, so an invocation that

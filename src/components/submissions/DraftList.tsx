@@ -4,7 +4,7 @@ import {selectDrafts} from '../../store/drafts/draftsSlice';
 import {ListCard} from '../ListCard';
 import {DraftRow} from './DraftRow';
 
-/** The user's posts that the server does not hold yet: unfinished, queued or failed. */
+/** The user's submissions that the server does not hold yet: unfinished, queued or failed. */
 export function DraftList(): ReactElement | null {
     const drafts = useAppSelector(selectDrafts);
     if (drafts.length === 0) {

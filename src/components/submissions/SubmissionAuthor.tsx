@@ -15,7 +15,7 @@ interface Props {
     submission: Submission;
 }
 
-/** Who posted, for whom, and when. It opens the author's profile. */
+/** The author, the audience and the age. It opens the author's profile. */
 export function SubmissionAuthor({submission}: Props): ReactElement {
     const openProfile = useOpenProfile();
     const audience = useAppSelector(state => formatAudience(submission, selectGroups(state)));

@@ -9,7 +9,7 @@ interface Props {
     tags: string[];
 }
 
-/** Each tag opens the feed of its posts. */
+/** Each tag opens the feed of its submissions. */
 export function TagLinks({tags}: Props): ReactElement {
     const {router} = useDependencies();
     return (

@@ -4,7 +4,7 @@ import {TimerBar} from '../../components/timers/TimerBar';
 import {TimersSheet} from '../../components/timers/TimersSheet';
 import {type Challenge} from '../../entities/challenge';
 import {useTopBar} from '../../hooks/useTopBar';
-import {NewPostForm} from '../Submit/NewPostForm';
+import {NewSubmissionForm} from '../Submit/NewSubmissionForm';
 
 interface Props {
     cookId: string;
@@ -18,7 +18,7 @@ export function FinishedCook({cookId, challenge}: Props): ReactElement {
     return (
         <>
             <TimerBar onTimerPress={() => setIsSheetOpen(true)} onShowAll={() => setIsSheetOpen(true)} />
-            <NewPostForm cookId={cookId} challenge={challenge} header={<StreakCelebration />} />
+            <NewSubmissionForm cookId={cookId} challenge={challenge} header={<StreakCelebration />} />
             {isSheetOpen && <TimersSheet onClose={() => setIsSheetOpen(false)} />}
         </>
     );

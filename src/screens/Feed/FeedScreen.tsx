@@ -17,7 +17,7 @@ import {EmptyFeed} from './EmptyFeed';
 
 const MIN_CHIP_COUNT = 10;
 
-function selectLastQueuedPostId(state: RootState): string | undefined {
+function selectLastQueuedSubmissionId(state: RootState): string | undefined {
     return selectDrafts(state).find(draft => isFirstShare(draft) && selectDraftJob(state, draft.cook_id))?.cook_id;
 }
 
@@ -29,8 +29,8 @@ export function FeedScreen(): ReactElement {
     const [tag, setTag] = useState<string | null>(null);
     const [searchedTags, setSearchedTags] = useState<string[]>([]);
     const [isSearching, setIsSearching] = useState(false);
-    const queuedPostId = useAppSelector(selectLastQueuedPostId);
-    const [listKey, setListKey] = useState(queuedPostId);
+    const queuedSubmissionId = useAppSelector(selectLastQueuedSubmissionId);
+    const [listKey, setListKey] = useState(queuedSubmissionId);
     const knownTags = [
         ...new Set([...searchedTags, ...followed_tags, ...(currentChallenge?.tags ?? []), ...suggestedTags]),
     ];
@@ -38,9 +38,9 @@ export function FeedScreen(): ReactElement {
 
     useTopBar({button: {icon: 'search', label: 'Search tags', onPress: () => setIsSearching(true)}});
 
-    // A new post resets the filter and the scroll position, so that its author sees it upload.
-    if (queuedPostId !== undefined && queuedPostId !== listKey) {
-        setListKey(queuedPostId);
+    // A new submission resets the filter and the scroll position, so that its author sees it upload.
+    if (queuedSubmissionId !== undefined && queuedSubmissionId !== listKey) {
+        setListKey(queuedSubmissionId);
         setTag(null);
     }
 

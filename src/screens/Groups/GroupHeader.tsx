@@ -20,7 +20,7 @@ import {useIsGroupOwner} from './useIsGroupOwner';
 
 interface Props {
     entry: GroupEntry;
-    /** Undefined until the group's posts have loaded. */
+    /** Undefined until the group's submissions have loaded. */
     feed: VisibleFeed | undefined;
 }
 

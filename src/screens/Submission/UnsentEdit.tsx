@@ -8,7 +8,7 @@ interface Props {
     submissionId: string;
 }
 
-/** Explains why the post does not show its author's last edit yet. */
+/** Explains why the submission does not show its author's last edit yet. */
 export function UnsentEdit({submissionId}: Props): ReactElement | null {
     const draft = useAppSelector(state => selectDraft(state, submissionId));
     if (draft === undefined) {

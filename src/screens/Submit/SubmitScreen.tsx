@@ -3,7 +3,7 @@ import {ChallengeLoader} from '../../components/challenges/ChallengeLoader';
 import {type ChallengeSummary} from '../../entities/challenge';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
-import {NewPostForm} from './NewPostForm';
+import {NewSubmissionForm} from './NewSubmissionForm';
 
 interface Props {
     cookId: string;
@@ -15,7 +15,7 @@ export function SubmitScreen({cookId, challengeId}: Props): ReactElement {
     const summary = useAppSelector(state => selectChallengeSummary(state, challengeId));
 
     function renderForm(challenge: ChallengeSummary): ReactElement {
-        return <NewPostForm cookId={cookId} challenge={challenge} />;
+        return <NewSubmissionForm cookId={cookId} challenge={challenge} />;
     }
 
     return summary ? renderForm(summary) : <ChallengeLoader challengeId={challengeId}>{renderForm}</ChallengeLoader>;

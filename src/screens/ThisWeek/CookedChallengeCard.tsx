@@ -49,7 +49,7 @@ function useNextAction({id, challenge_id}: CompletedCook): NextAction {
             route: {name: 'Submission/Detail', submissionId: id},
         };
     }
-    // Until the server replies, a cook that it holds may have been posted.
+    // Until the server replies, a cook that it holds may have a submission.
     const isSubmissionKnown = submission !== undefined || query.currentData !== undefined || isCookQueued || hasDraft;
     if (isDraftQueued || !isSubmissionKnown) {
         return {subtitle: 'Nicely done.', label: 'Your history', route: {name: 'Profile/History'}};

@@ -78,8 +78,8 @@ export const selectInboxPage = createSelector([selectInbox], inbox =>
 );
 
 /**
- * Returns a predicate that omits the entries of blocked people, and those about the posts of a group that the user has
- * left. The server deletes the latter too, but an older page has no listener.
+ * Returns a predicate that omits the entries of blocked people, and those about the submissions of a group that the
+ * user has left. The server deletes the latter too, but an older page has no listener.
  */
 export const selectInboxFilter = createSelector(
     [selectBlockedUserIds, selectReader],

@@ -22,7 +22,7 @@ test('parseInput reports 5,000 invalid tags in under 1,000 characters', () => {
     expect(() => parseContent({tags: Array(5000).fill('!')})).toThrow(/^.{1,999}$/s);
 });
 
-test('parseInput refuses 26 group_ids on a public post', () => {
+test('parseInput refuses 26 group_ids on a public submission', () => {
     const group_ids = Array.from({length: 26}, (_, index) => `group-${index}`);
 
     expect(() => parseContent({group_ids})).toThrow('Choose up to 25 groups');

@@ -14,7 +14,7 @@ test.each([
     [['bakers', 'family'], {visibility: 'groups', audience_ids: ['family']}],
     [['family'], {visibility: 'groups', audience_ids: ['family']}],
     [[], {visibility: 'public', audience_ids: ['public']}],
-])('removeGroupSubmission leaves a post in the groups %j with %j', async (group_ids, expectedFields) => {
+])('removeGroupSubmission leaves a submission in the groups %j with %j', async (group_ids, expectedFields) => {
     await seedSubmissions(['soup'], {user_id: 'tom', group_ids});
 
     await removeSubmission();
@@ -31,6 +31,6 @@ test('removeGroupSubmission increments the revision once when repeated', async (
     expect(await readDocument('submissions/soup')).toMatchObject({revision: 5});
 });
 
-test('removeGroupSubmission succeeds for a deleted post', async () => {
+test('removeGroupSubmission succeeds for a deleted submission', async () => {
     await expect(removeSubmission()).resolves.toBeUndefined();
 });

@@ -27,7 +27,7 @@ function writeStreak(streak) {
     return captureWriteEvent(firestore.doc('profiles/tom'), getDocumentFields(buildProfile(streak)), {user_id: 'tom'});
 }
 
-/** Writes Tom's post, or deletes it when `overrides` is null. Returns the event without delivering it. */
+/** Writes Tom's submission, or deletes it when `overrides` is null. Returns the event without delivering it. */
 function writeSubmission(id, overrides) {
     const fields =
         overrides && getDocumentFields(buildSubmission({id, user_id: 'tom', group_ids: ['bakers'], ...overrides}));
@@ -73,7 +73,7 @@ test('syncMemberStreaks does not restore a member who has left', async () => {
     expect(await readWeeks()).toEqual({maya: null});
 });
 
-test('syncLatestSubmissions lists the six latest posts, newest first', async () => {
+test('syncLatestSubmissions lists the six latest submissions, newest first', async () => {
     const events = await Promise.all(buildIds('post', 7).map((id, index) => writeSubmission(id, {created_at: index})));
 
     await syncLatestSubmissions.run(events[0]);
@@ -86,7 +86,7 @@ test.each([
     ['hidden', {hidden: true}],
     ['made private', {visibility: 'private', group_ids: []}],
     ['moved to another group', {group_ids: ['family']}],
-])('syncLatestSubmissions drops a post that is %s', async (_, overrides) => {
+])('syncLatestSubmissions drops a submission that is %s', async (_, overrides) => {
     await writeSubmission('soup', {});
     await syncLatestSubmissions.run(await writeSubmission('tart', {}));
 

@@ -114,7 +114,7 @@ test('createUploadUrl signs the 500th key of a day and refuses the 501st', async
 describe('at the submission limit', () => {
     const reachLimit = () => accountReference.update('limited_until.submission', new Date(DAY_END_MS));
 
-    test('createSubmission refuses a new post', async () => {
+    test('createSubmission refuses a new submission', async () => {
         await reachLimit();
 
         await expect(phone.createSubmission()).rejects.toMatchObject(buildLimitError('submission'));
@@ -133,11 +133,11 @@ describe('at the repost limit', () => {
 
     beforeEach(() => accountReference.update('limited_until.repost', new Date(DAY_END_MS)));
 
-    test('createSubmission accepts a first post to a group', async () => {
+    test('createSubmission accepts a first submission to a group', async () => {
         expect(await phone.createSubmission(audience)).toMatchObject(audience);
     });
 
-    test('createSubmission refuses to share a deleted post with a group again', async () => {
+    test('createSubmission refuses to share a deleted submission with a group again', async () => {
         await storeSubmission(audience);
         await createDraftClient(undefined).deleteSubmission();
 

@@ -35,7 +35,7 @@ test.each([
     expect(await getSignedKeys(userId)).toEqual([]);
 });
 
-test('createDownloadUrls signs no key of a group post for a former member', async () => {
+test('createDownloadUrls signs no key of a group submission for a former member', async () => {
     await storeSubmission({group_ids: ['family']});
     await getSignedKeys('member');
 
@@ -44,7 +44,7 @@ test('createDownloadUrls signs no key of a group post for a former member', asyn
     expect(await getSignedKeys('member')).toEqual([]);
 });
 
-test('createDownloadUrls leaves out the keys that no post lists', async () => {
+test('createDownloadUrls leaves out the keys that no submission lists', async () => {
     const unlistedKeys = [
         'users/user-1/cook-1/photo-2.jpg',
         'users/user-1/cook-2/photo-1.jpg',
@@ -56,7 +56,7 @@ test('createDownloadUrls leaves out the keys that no post lists', async () => {
     expect(await getSignedKeys('user-2', [...unlistedKeys, THUMBNAIL_KEY])).toEqual([THUMBNAIL_KEY]);
 });
 
-test('createDownloadUrls reads a post once for all its keys', async () => {
+test('createDownloadUrls reads a submission once for all its keys', async () => {
     await storeSubmission();
     const getAll = jest.spyOn(firestore, 'getAll');
 

@@ -59,13 +59,13 @@ describe('an upload', () => {
         expect(await mediaClient.hasObject(PHOTO_KEY)).toBe(true);
     });
 
-    test('has no record once a post lists it', async () => {
+    test('has no record once a submission lists it', async () => {
         await phone.createSubmission();
 
         expect(await countRecords()).toBe(0);
     });
 
-    test('is kept if a post lists it although its record remains', async () => {
+    test('is kept if a submission lists it although its record remains', async () => {
         await storeSubmission();
 
         await runSchedule(31);

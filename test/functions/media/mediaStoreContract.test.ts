@@ -22,7 +22,7 @@ let mediaClient;
 let mediaStore;
 let objectKey;
 let objectStore;
-let post;
+let submission;
 
 beforeAll(async () => {
     objectStore = await openContractObjectStore();
@@ -41,26 +41,26 @@ beforeAll(async () => {
 afterAll(() => objectStore.close());
 
 beforeEach(async () => {
-    post = buildSubmission({id: randomUUID()});
-    objectKey = post.photos[0].object_key;
+    submission = buildSubmission({id: randomUUID()});
+    objectKey = submission.photos[0].object_key;
     await createUser('user-1');
-    await writeDocuments({[`cooks/${post.id}`]: getDocumentFields(buildCompletedCook())});
+    await writeDocuments({[`cooks/${submission.id}`]: getDocumentFields(buildCompletedCook())});
 });
 
 test('upload resolves to the key and the size', async () => {
     expect(await mediaStore.upload(FILE, objectKey)).toEqual({object_key: objectKey, width: 40, height: 30});
 });
 
-test('urlFor resolves to a URL of the uploaded bytes once a post lists the key', async () => {
+test('urlFor resolves to a URL of the uploaded bytes once a submission lists the key', async () => {
     await mediaStore.upload(FILE, objectKey);
-    await writeDocuments({[`submissions/${post.id}`]: getDocumentFields(post)});
+    await writeDocuments({[`submissions/${submission.id}`]: getDocumentFields(submission)});
 
     const {url} = await mediaStore.urlFor(objectKey);
 
     expect(Buffer.from(await (await fetch(url)).arrayBuffer())).toEqual(CONTENT);
 });
 
-test('urlFor resolves to null for an upload that no post lists', async () => {
+test('urlFor resolves to null for an upload that no submission lists', async () => {
     await mediaStore.upload(FILE, objectKey);
 
     expect(await mediaStore.urlFor(objectKey)).toBeNull();

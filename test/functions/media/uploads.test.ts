@@ -40,7 +40,7 @@ describe.each(Object.entries({createUploadUrl, deleteMediaObject}))('%s', (_name
     });
 });
 
-test('deleteMediaObject deletes an upload that no post lists', async () => {
+test('deleteMediaObject deletes an upload that no submission lists', async () => {
     mediaClient.addObjects([UNLISTED_KEY]);
 
     await invokeCallable(deleteMediaObject, 'user-1', {object_key: UNLISTED_KEY});

@@ -45,14 +45,17 @@ test('runMigration completes a summary that the new functions have started', asy
 test.each([
     [['bakers', 'family'], ['tom']],
     [[], []],
-])('runMigration keeps the entries about a post with the audience %j for %j', async (audience_ids, expectedIds) => {
-    await firestore.doc('submissions/soup').update({audience_ids});
+])(
+    'runMigration keeps the entries about a submission with the audience %j for %j',
+    async (audience_ids, expectedIds) => {
+        await firestore.doc('submissions/soup').update({audience_ids});
 
-    await runSteps();
+        await runSteps();
 
-    const {docs} = await firestore.collectionGroup('notifications').get();
-    expect(docs.map(entry => entry.ref.parent.parent.id)).toEqual(expectedIds);
-});
+        const {docs} = await firestore.collectionGroup('notifications').get();
+        expect(docs.map(entry => entry.ref.parent.parent.id)).toEqual(expectedIds);
+    },
+);
 
 test('runMigration changes nothing when repeated', async () => {
     await runSteps();

@@ -15,8 +15,8 @@ const inboxEntry = {
 };
 
 /**
- * Documents in the form that version 1 wrote, so no builder is used. Maya shared a post with `bakers` and `family`. Tom is
- * only in `bakers`, and Ana has left `family`.
+ * Documents in the form that version 1 wrote, so no builder is used. Maya shared a submission with `bakers` and
+ * `family`. Tom is only in `bakers`, and Ana has left `family`.
  */
 export const VERSION_1_DOCUMENTS = {
     'profiles/maya': {

@@ -20,7 +20,7 @@ const syncCommentNotification = defineSyncCommentNotification(firestore, inboxSe
 const syncSubmissionNotifications = defineSyncSubmissionNotifications(firestore, inboxSender);
 const submissionReference = firestore.doc('submissions/cook-1');
 
-/** Writes Maya's post, or deletes it when `overrides` is null. Returns the event without delivering it. */
+/** Writes Maya's submission, or deletes it when `overrides` is null. Returns the event without delivering it. */
 function writeSubmission(overrides = {}) {
     const fields = overrides && getDocumentFields(buildSubmission({user_id: 'maya', ...overrides}));
     return captureWriteEvent(submissionReference, fields, {submission_id: 'cook-1'});
@@ -44,7 +44,7 @@ async function addComment(user_id, commentId) {
     await syncCommentNotification.run(await writeComment({user_id}, commentId));
 }
 
-async function postToGroups(group_ids, overrides) {
+async function shareWithGroups(group_ids, overrides) {
     await syncSubmissionNotifications.run(await writeSubmission({group_ids, ...overrides}));
 }
 
@@ -82,7 +82,7 @@ afterEach(() => {
 describe.each([
     ['reactions', 'tom', 'maya', () => addReaction('tom'), {actor_name: 'Tom', reaction_kind: 'fire'}],
     ['comments', 'tom', 'maya', () => addComment('tom'), {actor_name: 'Tom', comment_body: 'Lovely colour.'}],
-    ['group_posts', 'maya', 'tom', () => postToGroups(['family']), {actor_name: 'Maya', group_name: 'The Lins'}],
+    ['group_posts', 'maya', 'tom', () => shareWithGroups(['family']), {actor_name: 'Maya', group_name: 'The Lins'}],
 ])('the trigger for %s', (toggle, actorId, recipientId, performAction, expectedFields) => {
     test('sends one message with the push token, to the recipient alone', async () => {
         await performAction();
@@ -108,7 +108,7 @@ describe.each([
         expect(await readInboxEntries()).toEqual([]);
     });
 
-    test('leaves no entry once the post is deleted', async () => {
+    test('leaves no entry once the submission is deleted', async () => {
         await performAction();
 
         await syncSubmissionNotifications.run(await writeSubmission(null));
@@ -116,7 +116,7 @@ describe.each([
         expect(await readInboxEntries()).toEqual([]);
     });
 
-    test('leaves no entry when the post is deleted during the send', async () => {
+    test('leaves no entry when the submission is deleted during the send', async () => {
         runBeforeNextSend(() => firestore.recursiveDelete(submissionReference));
 
         await performAction();
@@ -135,7 +135,7 @@ describe.each([
         expect(deviceSender.messages).toEqual([]);
     });
 
-    test('sends nothing for a hidden post', async () => {
+    test('sends nothing for a hidden submission', async () => {
         await writeSubmission({hidden: true});
 
         await addResponse('tom');
@@ -201,7 +201,7 @@ describe("after Ana's comment", () => {
         expect(deviceSender.getRecipientIds()).toEqual(expectedIds);
     });
 
-    test("a public answer by the post's author notifies Ana", async () => {
+    test("a public answer by the submission's author notifies Ana", async () => {
         await writeSubmission();
 
         await addComment('maya', 'reply');
@@ -218,7 +218,7 @@ describe("after Ana's comment", () => {
     });
 
     test.each([
-        ['the post becomes private', () => postToGroups([], {visibility: 'private'})],
+        ['the post becomes private', () => shareWithGroups([], {visibility: 'private'})],
         ["the reply leaves Ana's group", () => addReply(['family'])],
     ])("only the author's entry about a reply remains when %s", async (_, changeAudience) => {
         await addReply(['family', 'bakers']);
@@ -235,13 +235,16 @@ describe('syncSubmissionNotifications', () => {
         ['made private', [], {visibility: 'private'}, []],
         ['narrowed', ['family'], {}, ['family']],
         ['made public', [], {}, ['bakers', 'family']],
-    ])('keeps only the entries of those who can read a post that is %s', async (_, groupIds, fields, expectedIds) => {
-        await postToGroups(['family', 'bakers']);
+    ])(
+        'keeps only the entries of those who can read a submission that is %s',
+        async (_, groupIds, fields, expectedIds) => {
+            await shareWithGroups(['family', 'bakers']);
 
-        await postToGroups(groupIds, fields);
+            await shareWithGroups(groupIds, fields);
 
-        expect((await readInboxEntries()).map(entry => entry.group_id)).toEqual(expectedIds);
-    });
+            expect((await readInboxEntries()).map(entry => entry.group_id)).toEqual(expectedIds);
+        },
+    );
 
     test.each([
         ['a new post', 1, 50, ['family']],
@@ -250,32 +253,32 @@ describe('syncSubmissionNotifications', () => {
     ])('decides by the repost limit whether %s notifies', async (_, revision, repostCount, expectedIds) => {
         await storeUsage(firestore, 'maya', 'repost', repostCount);
 
-        await postToGroups(['family'], {revision});
+        await shareWithGroups(['family'], {revision});
 
         expect((await readInboxEntries()).map(entry => entry.group_id)).toEqual(expectedIds);
     });
 
-    test('leaves no entry when the post becomes private during the send', async () => {
-        runBeforeNextSend(() => postToGroups([], {visibility: 'private'}));
+    test('leaves no entry when the submission becomes private during the send', async () => {
+        runBeforeNextSend(() => shareWithGroups([], {visibility: 'private'}));
 
-        await postToGroups(['family']);
+        await shareWithGroups(['family']);
 
         expect(await readInboxEntries()).toEqual([]);
     });
 
-    test('notifies a member of two groups once for a new post', async () => {
+    test('notifies a member of two groups once for a new submission', async () => {
         await submissionReference.delete();
 
-        await postToGroups(['family', 'bakers']);
+        await shareWithGroups(['family', 'bakers']);
 
         expect(deviceSender.getRecipientIds()).toEqual(['ana', 'tom']);
     });
 
     test('notifies only the new readers when an edit adds a group', async () => {
-        await postToGroups(['family']);
+        await shareWithGroups(['family']);
         deviceSender.reset();
 
-        await postToGroups(['family', 'bakers']);
+        await shareWithGroups(['family', 'bakers']);
 
         expect(deviceSender.getRecipientIds()).toEqual(['ana']);
     });
@@ -287,12 +290,12 @@ describe('syncSubmissionNotifications', () => {
     ])('sends nothing when %s', async (_, previousFields, nextFields) => {
         await writeSubmission(previousFields);
 
-        await postToGroups(['family'], nextFields);
+        await shareWithGroups(['family'], nextFields);
 
         expect(deviceSender.messages).toEqual([]);
     });
 
-    test('skips a group that the post left before the event was delivered', async () => {
+    test('skips a group that the submission left before the event was delivered', async () => {
         const event = await writeSubmission({group_ids: ['family', 'bakers']});
         await writeSubmission({group_ids: ['family']});
 

@@ -17,7 +17,7 @@ function storeReport(overrides) {
 
 beforeEach(() => Promise.all([storeSubmission({group_ids: ['family'], tags: ['bread']}), storeReport()]));
 
-test('list groups the open reports by post, oldest first', async () => {
+test('list groups the open reports by submission, oldest first', async () => {
     await storeReport({reporter_id: 'user-3', reason: 'Rude', created_at: Date.UTC(2027, 0, 3)});
     await storeReport({reporter_id: 'user-4', status: 'dismissed'});
     await storeReport({submission_id: 'cook-2', created_at: Date.UTC(2027, 0, 1)});
@@ -47,7 +47,7 @@ test.each([
     [['hide'], {hidden: true, audience_ids: [], revision: 2}, 'upheld'],
     [['hide', 'restore'], {hidden: false, audience_ids: ['family'], revision: 3}, 'dismissed'],
     [['dismiss'], {hidden: false, audience_ids: ['family'], revision: 1}, 'dismissed'],
-])('%j leaves the post with %j and its report %s', async (commandNames, expectedFields, expectedStatus) => {
+])('%j leaves the submission with %j and its report %s', async (commandNames, expectedFields, expectedStatus) => {
     for (const commandName of commandNames) {
         await runCommand(commandName, 'cook-1');
     }
@@ -56,13 +56,13 @@ test.each([
     expect((await readDocument('reports/cook-1_user-2')).status).toBe(expectedStatus);
 });
 
-test('list-hidden names a hidden post', async () => {
+test('list-hidden names a hidden submission', async () => {
     await runCommand('hide', 'cook-1');
 
     expect(await runCommand('list-hidden')).toContain('cook-1 (hidden)');
 });
 
-test('restore refuses the post of a deleted account', async () => {
+test('restore refuses the submission of a deleted account', async () => {
     await runCommand('hide', 'cook-1');
     await createUser('user-1', {account: {deleted_at: Date.now()}});
 

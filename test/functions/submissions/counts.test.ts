@@ -9,7 +9,10 @@ const {firestore, readSubmission, storeSubmission} = setUpSubmissionContext();
 const updateReactionCounts = defineUpdateReactionCounts(firestore);
 const updateCommentCount = defineUpdateCommentCount(firestore);
 
-/** Stores `entity` at `path` below the post, or deletes the document if it is null, and returns the trigger's event. */
+/**
+ * Stores `entity` at `path` below the submission, or deletes the document if it is null, and returns the trigger's
+ * event.
+ */
 async function writeChild(path, entity) {
     const reference = firestore.doc(`submissions/cook-1/${path}`);
     const before = await reference.get();
@@ -47,7 +50,7 @@ test('updateReactionCounts counts 1 for an event that is delivered twice', async
     expect((await readSubmission()).reaction_counts.fire).toBe(1);
 });
 
-test('updateReactionCounts does not recreate a deleted post', async () => {
+test('updateReactionCounts does not recreate a deleted submission', async () => {
     const event = await addReaction('user-2', 'fire');
     await firestore.doc('submissions/cook-1').delete();
 
@@ -84,7 +87,7 @@ describe('when another invocation writes a newer count first', () => {
     });
 });
 
-test('writeCount counts again when an edit of the post overtakes its write', async () => {
+test('writeCount counts again when an edit of the submission overtakes its write', async () => {
     const reference = firestore.doc('submissions/cook-1');
     await writeChild('comments/comment-1', buildComment());
     jest.spyOn(reference, 'update').mockImplementationOnce(async (...args) => {

@@ -46,7 +46,7 @@ test('createSubmission stores everything that a Feed card shows', async () => {
     });
 });
 
-test('createSubmission limits a group post to the chosen groups', async () => {
+test('createSubmission limits a group submission to the chosen groups', async () => {
     await createSubmission({visibility: 'groups', group_ids: ['family']});
 
     expect((await readSubmission()).audience_ids).toEqual(['family']);
@@ -58,13 +58,13 @@ test('createSubmission saves a private entry with no photo and no reflection', a
     expect(await readSubmission()).toMatchObject({visibility: 'private', audience_ids: [], shared_at: null});
 });
 
-test('createSubmission gives two concurrent calls the same post', async () => {
+test('createSubmission gives two concurrent calls the same submission', async () => {
     const [firstResult, secondResult] = await Promise.all([createSubmission(), createSubmission()]);
 
     expect(secondResult).toEqual(firstResult);
 });
 
-test('createSubmission deletes the comments and reactions that remain from an earlier post', async () => {
+test('createSubmission deletes the comments and reactions that remain from an earlier submission', async () => {
     await context.storeCommentAndReaction();
 
     await createSubmission();
@@ -130,7 +130,7 @@ test('createSubmission refuses a group that the author leaves just before the tr
     });
 });
 
-test('createSubmission refuses a public post with no photo', async () => {
+test('createSubmission refuses a public submission with no photo', async () => {
     await expect(createSubmission({photos: []})).rejects.toMatchObject({code: 'invalid-argument'});
 });
 

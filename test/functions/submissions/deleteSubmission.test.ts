@@ -24,7 +24,7 @@ async function readRemainingData() {
 
 beforeEach(() => Promise.all([context.storeSubmission(), context.storeCommentAndReaction()]));
 
-test('deleteSubmission deletes the post with its comments, reactions and photos', async () => {
+test('deleteSubmission deletes the submission with its comments, reactions and photos', async () => {
     await deleteSubmission();
 
     expect(await readRemainingData()).toEqual({submission: undefined, childCount: 0, objectKeys: []});
@@ -40,7 +40,7 @@ test('deleteSubmission refuses a user who is not the author', async () => {
     await expect(deleteSubmission('user-2')).rejects.toMatchObject({code: 'permission-denied'});
 });
 
-test('deleteSubmission deletes the post while the object store is failing', async () => {
+test('deleteSubmission deletes the submission while the object store is failing', async () => {
     jest.spyOn(mediaClient, 'deleteObject').mockRejectedValue(new Error('Status 503'));
 
     await deleteSubmission();
@@ -68,7 +68,7 @@ describe('an interrupted call', () => {
 test.each([
     [true, []],
     [false, ['public']],
-])('deleteSubmission passes hidden = %s on to the next post of the cook', async (hidden, expectedAudienceIds) => {
+])('deleteSubmission passes hidden = %s on to the next submission of the cook', async (hidden, expectedAudienceIds) => {
     const request = buildCreateSubmissionRequest();
     await context.storeSubmission({hidden});
 

@@ -32,7 +32,7 @@ describe('a new submission', () => {
         await expect(phoneA.createSubmission()).rejects.toMatchObject(STALE_ERROR);
     });
 
-    test('discardDraft lets a later draft post the cook', async () => {
+    test('discardDraft lets a later draft submission the cook', async () => {
         await phoneA.discardDraft();
 
         expect(await phoneB.createSubmission()).toMatchObject({visibility: 'public'});

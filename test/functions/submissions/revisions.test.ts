@@ -57,7 +57,7 @@ describe('a deleted submission', () => {
         expect(await readSubmission()).toBeUndefined();
     });
 
-    test('a new draft posts the cook again, with a revision that was never used', async () => {
+    test('a new draft submissions the cook again, with a revision that was never used', async () => {
         expect(await createDraftClient('draft-c').createSubmission()).toMatchObject({revision: 3});
     });
 

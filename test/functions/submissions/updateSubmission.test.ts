@@ -14,7 +14,7 @@ function updateSubmission(changes, userId = 'user-1') {
 
 beforeEach(() => mediaClient.addObjects(getObjectKeys(newPhotos)));
 
-describe('a shared post', () => {
+describe('a shared submission', () => {
     beforeEach(() => storeSubmission({group_ids: ['family'], tags: ['bread', 'vegan'], created_at: 1000}));
 
     test('updateSubmission changes only the given fields', async () => {
@@ -77,14 +77,14 @@ describe('a private entry', () => {
 
     beforeEach(() => storeSubmission({visibility: 'private', reflection: '', created_at: 1000}));
 
-    test('updateSubmission dates the post from its first share', async () => {
+    test('updateSubmission dates the submission from its first share', async () => {
         const submission = await updateSubmission(shareChanges);
 
         expect(submission.created_at).toBeGreaterThan(1000);
         expect(submission).toMatchObject({shared_at: submission.created_at, edited_at: null});
     });
 
-    test('updateSubmission returns the same post for a repeated share', async () => {
+    test('updateSubmission returns the same submission for a repeated share', async () => {
         const firstResult = await updateSubmission(shareChanges);
 
         expect(await updateSubmission(shareChanges)).toEqual(firstResult);
@@ -106,7 +106,7 @@ describe('a private entry', () => {
     });
 });
 
-test("updateSubmission keeps a hidden post hidden, whatever its author's edit", async () => {
+test("updateSubmission keeps a hidden submission hidden, whatever its author's edit", async () => {
     await storeSubmission({group_ids: ['family'], hidden: true});
 
     await updateSubmission({visibility: 'public', hidden: false});

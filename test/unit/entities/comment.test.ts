@@ -14,6 +14,9 @@ test.each([
     [['family'], ['family', 'bakers'], ['family']],
     [['family'], ['bakers'], []],
     [['family'], ['public'], []],
-])('narrowCommentAudience of %j on a post that now has %j returns %j', (audience_ids, audienceIds, expectedIds) => {
-    expect(narrowCommentAudience({audience_ids}, audienceIds, ['family', 'bakers'])).toEqual(expectedIds);
-});
+])(
+    'narrowCommentAudience of %j on a submission that now has %j returns %j',
+    (audience_ids, audienceIds, expectedIds) => {
+        expect(narrowCommentAudience({audience_ids}, audienceIds, ['family', 'bakers'])).toEqual(expectedIds);
+    },
+);

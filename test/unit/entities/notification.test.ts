@@ -16,7 +16,7 @@ const socialFields = {
 };
 const reaction = {...socialFields, kind: 'reaction', reaction_kind: 'fire'};
 const comment = {...socialFields, kind: 'comment', comment_id: 'comment-1', comment_body: 'Lovely!\n\nWhich flour?'};
-const groupPost = {...socialFields, kind: 'group_post', group_id: 'family', group_name: 'The Lins'};
+const groupSubmission = {...socialFields, kind: 'group_post', group_id: 'family', group_name: 'The Lins'};
 const reply = {...comment, kind: 'reply', group_id: 'family'};
 const groupFields = {
     actor_id: 'jo',
@@ -32,8 +32,8 @@ const fridayReminder = {kind: 'friday_reminder', week_date: '2027-01-02', curren
 test.each([
     ['Jo reacted 🔥 to your post', 'Skillet flatbread', reaction],
     ['Jo commented on your post', 'Lovely! Which flour?', comment],
-    ['Jo posted in The Lins', 'Skillet flatbread', groupPost],
-    ['<b>Jo</b> posted in The Lins', 'Skillet flatbread', {...groupPost, actor_name: '<b>Jo</b>'}],
+    ['Jo posted in The Lins', 'Skillet flatbread', groupSubmission],
+    ['<b>Jo</b> posted in The Lins', 'Skillet flatbread', {...groupSubmission, actor_name: '<b>Jo</b>'}],
     ['Jo also commented on Skillet flatbread', 'Lovely! Which flour?', reply],
     ['Jo joined The Lins', 'They used your invitation.', {...groupFields, kind: 'member_joined'}],
     ['Jo asked to join The Lins', 'They found it by its tags.', {...groupFields, kind: 'join_request'}],
@@ -68,7 +68,7 @@ test('formatNotification formats a cook time for a 12-hour clock', () => {
 test.each([
     ['a reaction', reaction, {type: 'submission', submission_id: 'cook-1'}],
     ['a comment', comment, {type: 'submission', submission_id: 'cook-1'}],
-    ['a group post', groupPost, {type: 'submission', submission_id: 'cook-1'}],
+    ['a group post', groupSubmission, {type: 'submission', submission_id: 'cook-1'}],
     ['a reply', reply, {type: 'submission', submission_id: 'cook-1'}],
     ['a cook time', cookTime, {type: 'group', group_id: 'family'}],
     ['a Saturday drop', saturdayDrop, {type: 'challenge', challenge_id: 'dal'}],

@@ -9,6 +9,8 @@ import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
 import {cookChallenge, moveToLastStep, startCooking} from '../support/cooking';
 import {createGroup} from '../support/groups';
+import {resetSharedContent} from '../support/resetSharedContent';
+import {findText, pressBarButton, pressButton} from '../support/screen';
 import {
     choosePhotos,
     createJpeg,
@@ -16,11 +18,9 @@ import {
     fillSubmitForm,
     REFLECTION,
     setMediaFailure,
-} from '../support/posting';
-import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, pressBarButton, pressButton} from '../support/screen';
+} from '../support/submissions';
 
-const POST_WITH_TWO_PHOTOS = {reflection: REFLECTION, photos: [{width: 40}, {width: 30}]};
+const SUBMISSION_WITH_TWO_PHOTOS = {reflection: REFLECTION, photos: [{width: 40}, {width: 30}]};
 /** Outlasts three attempts. */
 const OUTAGE_DURATION_MS = 5000;
 
@@ -36,8 +36,8 @@ async function launchSubmit(author) {
     await assertQueueEmpty(app, user);
 }
 
-/** Makes the server carry out the request that creates the post, and loses its reply. */
-async function postWithLostReply() {
+/** Makes the server carry out the request that creates the submission, and loses its reply. */
+async function submitWithLostReply() {
     const uploadFile = app.fileStore.uploadFile.getMockImplementation();
     app.fileStore.uploadFile.mockImplementation(async (...args) => {
         const status = await uploadFile(...args);
@@ -47,7 +47,7 @@ async function postWithLostReply() {
         return status;
     });
     await pressButton('Post');
-    await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+    await assertCollection('submissions', [SUBMISSION_WITH_TWO_PHOTOS]);
     app.networkMonitor.setMode('offline');
 }
 
@@ -76,7 +76,7 @@ describe('a cook that is finished and posted offline', () => {
 
         app.networkMonitor.setMode('online');
 
-        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+        await assertCollection('submissions', [SUBMISSION_WITH_TWO_PHOTOS]);
     });
 
     test('uploads after the app is killed with its form open', async () => {
@@ -85,7 +85,7 @@ describe('a cook that is finished and posted offline', () => {
         await app.relaunch();
         app.networkMonitor.setMode('online');
 
-        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+        await assertCollection('submissions', [SUBMISSION_WITH_TWO_PHOTOS]);
     });
 
     test('leaves no file on the phone once it has uploaded', async () => {
@@ -103,7 +103,7 @@ describe('a filled form', () => {
 
     afterEach(() => setMediaFailure(false));
 
-    test('becomes one post with two photos when the app is killed between the photos', async () => {
+    test('becomes one submission with two photos when the app is killed between the photos', async () => {
         const uploadFile = app.fileStore.uploadFile.getMockImplementation();
         app.fileStore.uploadFile
             .mockImplementationOnce(uploadFile)
@@ -114,7 +114,7 @@ describe('a filled form', () => {
 
         await app.relaunch();
 
-        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+        await assertCollection('submissions', [SUBMISSION_WITH_TWO_PHOTOS]);
     });
 
     test('is posted without a tap once the media store has recovered', async () => {
@@ -124,7 +124,7 @@ describe('a filled form', () => {
 
         await setMediaFailure(false);
 
-        await assertCollection('submissions', [POST_WITH_TWO_PHOTOS]);
+        await assertCollection('submissions', [SUBMISSION_WITH_TWO_PHOTOS]);
     });
 
     test('leaves no submission when its upload ends while the Discard dialog is open', async () => {
@@ -136,8 +136,8 @@ describe('a filled form', () => {
         await assertCollection('submissions', []);
     });
 
-    test('leaves no post when it is discarded after a lost reply', async () => {
-        await postWithLostReply();
+    test('leaves no submission when it is discarded after a lost reply', async () => {
+        await submitWithLostReply();
 
         await pressButton('Discard');
         app.networkMonitor.setMode('online');
@@ -146,7 +146,7 @@ describe('a filled form', () => {
     });
 
     test("keeps another phone's edit when it is discarded after a lost reply, and says so", async () => {
-        await postWithLostReply();
+        await submitWithLostReply();
         const [{id}] = await readCollection('submissions');
         await updateSubmission(user.firebase, {submission_id: id, reflection: 'From the other phone'});
 
@@ -159,7 +159,7 @@ describe('a filled form', () => {
     });
 
     test('is posted without the photo that was removed after a lost reply', async () => {
-        await postWithLostReply();
+        await submitWithLostReply();
 
         await pressButton(/Waiting to upload/);
         await pressButton('Remove photo 1');
@@ -172,7 +172,7 @@ describe('a filled form', () => {
     test('is kept for its author alone by "Save without posting"', async () => {
         await pressButton('Save without posting');
 
-        await assertCollection('submissions', [{...POST_WITH_TWO_PHOTOS, audience_ids: []}]);
+        await assertCollection('submissions', [{...SUBMISSION_WITH_TWO_PHOTOS, audience_ids: []}]);
     });
 
     test('that was saved without posting is posted later from the history', async () => {
@@ -185,7 +185,7 @@ describe('a filled form', () => {
         await pressButton('Everyone', 'radio');
         await pressButton('Post');
 
-        await assertCollection('submissions', [{...POST_WITH_TWO_PHOTOS, audience_ids: ['public']}]);
+        await assertCollection('submissions', [{...SUBMISSION_WITH_TWO_PHOTOS, audience_ids: ['public']}]);
     });
 });
 
@@ -206,7 +206,7 @@ test('a portrait photo that is stored sideways with a location uploads upright, 
     expect({width, height, exif}).toEqual({width: 1536, height: 2048, exif: undefined});
 });
 
-test('a queued post for a group that its author has left stays, and says why', async () => {
+test('a queued submission for a group that its author has left stays, and says why', async () => {
     const {
         groupId,
         members: [member],

@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Opens empty at once, and shows the cook's submission instead if another phone turns out to have saved one. */
-export function NewPostForm({cookId, challenge, header}: Props): ReactElement {
+export function NewSubmissionForm({cookId, challenge, header}: Props): ReactElement {
     const lastAudience = useAppSelector(selectLastAudience);
     const {submission} = useSubmission(cookId);
     const cook = {cook_id: cookId, challenge_id: challenge.id, challenge_title: challenge.title};

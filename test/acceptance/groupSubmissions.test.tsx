@@ -3,24 +3,24 @@ import {launchApp} from '../support/app';
 import {createUser, writeEntities} from '../support/backend';
 import {createGroup} from '../support/groups';
 import {openGroup, submitInviteCode} from '../support/groupScreens';
-import {launchFeed, launchPost, REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, waitForTextRemoval} from '../support/screen';
 import {buildComment} from '../support/submissionBuilders';
+import {launchFeed, launchSubmission, REFLECTION, writeSubmission} from '../support/submissions';
 
 let group;
 let member;
-let post;
+let submission;
 
 beforeEach(async () => {
     await resetSharedContent();
     group = await createGroup({memberNames: ['Jo']});
     [member] = group.members;
-    post = await writePost(group.owner, {group_ids: [group.groupId]});
-    await writePost(group.owner, {reflection: 'For everyone'});
+    submission = await writeSubmission(group.owner, {group_ids: [group.groupId]});
+    await writeSubmission(group.owner, {reflection: 'For everyone'});
 });
 
-test("an outsider's Feed omits a group post", async () => {
+test("an outsider's Feed omits a group submission", async () => {
     await launchFeed(await createUser());
 
     await findText('For everyone');
@@ -28,7 +28,7 @@ test("an outsider's Feed omits a group post", async () => {
     expect(getScreen().queryByText(REFLECTION)).toBeNull();
 });
 
-test('the Feed lists an older group post after its reader has joined with the code', async () => {
+test('the Feed lists an older group submission after its reader has joined with the code', async () => {
     await launchFeed(await createUser());
     await findText('For everyone');
 
@@ -41,8 +41,8 @@ test('the Feed lists an older group post after its reader has joined with the co
 });
 
 test('Group Detail counts the members who posted this week', async () => {
-    await writePost(group.owner, {group_ids: [group.groupId]});
-    await writePost(member, {group_ids: [group.groupId]});
+    await writeSubmission(group.owner, {group_ids: [group.groupId]});
+    await writeSubmission(member, {group_ids: [group.groupId]});
     await launchApp(member);
 
     await openGroup();
@@ -60,24 +60,24 @@ describe('when a member is removed while their Feed is open', () => {
         await waitForTextRemoval(REFLECTION);
     });
 
-    test("the group's post leaves their storage", () => {
+    test("the group's submission leaves their storage", () => {
         expect([...app.storage.items.values()].join()).not.toContain(REFLECTION);
     });
 
-    test('their Feed still receives public posts', async () => {
-        await writePost(group.owner, {reflection: 'Later'});
+    test('their Feed still receives public submissions', async () => {
+        await writeSubmission(group.owner, {reflection: 'Later'});
 
         expect(await findText(/^(Later|1 new post)$/)).toBeOnTheScreen();
     });
 });
 
-test("an outsider sees a group post that was made public, without the group's comments", async () => {
-    await writeEntities(`submissions/${post.id}/comments`, [
+test("an outsider sees a group submission that was made public, without the group's comments", async () => {
+    await writeEntities(`submissions/${submission.id}/comments`, [
         buildComment({user_id: member.id, audience_ids: [group.groupId]}),
     ]);
-    await callFunction(group.owner.firebase, 'updateSubmission', {submission_id: post.id, visibility: 'public'});
+    await callFunction(group.owner.firebase, 'updateSubmission', {submission_id: submission.id, visibility: 'public'});
 
-    await launchPost(await createUser());
+    await launchSubmission(await createUser());
 
     await findText('Some comments are private to a group.');
     expect(getScreen().queryByText('Lovely colour.')).toBeNull();

@@ -3,10 +3,10 @@ import {type LoginId} from '../../testLogins/testLogins';
 import {type ChallengeId} from '../challenges';
 import {type GroupKey} from './groups';
 
-export interface SeedPost {
+export interface SeedSubmission {
     authorId: LoginId;
     challengeId: ChallengeId;
-    /** Undefined for a public post. */
+    /** Undefined for a public submission. */
     groupKey?: GroupKey;
     /** Defaults to 1. */
     photoCount?: number;
@@ -15,7 +15,7 @@ export interface SeedPost {
     comments?: [authorId: LoginId, body: string][];
 }
 
-export const POSTS: SeedPost[] = [
+export const SUBMISSIONS: SeedSubmission[] = [
     {
         authorId: 'jo',
         challengeId: 'shakshuka-with-feta',

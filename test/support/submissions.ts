@@ -17,11 +17,11 @@ export function createJpeg(width = 40, height = 30) {
         .toBuffer();
 }
 
-/** Stores a post of `author` as the server would, and resolves to it. */
-export async function writePost(author, overrides = {}) {
-    const post = buildSubmission({id: randomUUID(), user_id: author.id, created_at: Date.now(), ...overrides});
-    await writeEntities('submissions', [post]);
-    return post;
+/** Stores a submission of `author` as the server would, and resolves to it. */
+export async function writeSubmission(author, overrides = {}) {
+    const submission = buildSubmission({id: randomUUID(), user_id: author.id, created_at: Date.now(), ...overrides});
+    await writeEntities('submissions', [submission]);
+    return submission;
 }
 
 export async function launchFeed(user) {
@@ -30,8 +30,8 @@ export async function launchFeed(user) {
     return app;
 }
 
-/** Launches the app and opens the post whose reflection is `REFLECTION`. */
-export async function launchPost(user) {
+/** Launches the app and opens the submission whose reflection is `REFLECTION`. */
+export async function launchSubmission(user) {
     const app = await launchFeed(user);
     await pressButton(new RegExp(REFLECTION));
     return app;
@@ -41,7 +41,7 @@ export function listReflections() {
     return (getList().props.data ?? []).map(submission => submission.reflection);
 }
 
-export async function choosePostAction(label) {
+export async function chooseSubmissionAction(label) {
     await pressBarButton('Post options');
     await chooseMenuAction(label);
 }

@@ -2,14 +2,17 @@ import {addDoc, collection, doc, serverTimestamp, setDoc} from 'firebase/firesto
 import {PUBLIC_AUDIENCE_ID} from '../../src/entities/audience';
 import {getReactionId, REACTION_KINDS} from '../../src/entities/reaction';
 import {MINUTE_MS} from '../../src/entities/time';
-import {type SeedPost} from './data/posts';
+import {type SeedSubmission} from './data/submissions';
 import {getCompletionMs} from './people';
 import {seedPhoto} from './photos';
 import {backdateDocument, callSeedFunction, getCookId, getLoginAuthor, type SeedContext} from './seedContext';
 
 const COMMENT_INTERVAL_MS = 20 * MINUTE_MS;
 
-async function seedReactions({clients}: SeedContext, {authorId, challengeId, reactions}: SeedPost): Promise<void> {
+async function seedReactions(
+    {clients}: SeedContext,
+    {authorId, challengeId, reactions}: SeedSubmission,
+): Promise<void> {
     const submissionId = getCookId(authorId, challengeId);
     for (const kind of REACTION_KINDS) {
         for (const userId of reactions?.[kind] ?? []) {
@@ -24,10 +27,10 @@ async function seedReactions({clients}: SeedContext, {authorId, challengeId, rea
     }
 }
 
-async function seedComments(context: SeedContext, post: SeedPost, audienceId: string): Promise<void> {
-    const collectionPath = `submissions/${getCookId(post.authorId, post.challengeId)}/comments`;
-    let createdAtMs = getCompletionMs(context, post.authorId, post.challengeId);
-    for (const [authorId, body] of post.comments ?? []) {
+async function seedComments(context: SeedContext, submission: SeedSubmission, audienceId: string): Promise<void> {
+    const collectionPath = `submissions/${getCookId(submission.authorId, submission.challengeId)}/comments`;
+    let createdAtMs = getCompletionMs(context, submission.authorId, submission.challengeId);
+    for (const [authorId, body] of submission.comments ?? []) {
         const {path} = await addDoc(collection(context.clients[authorId].firestore, collectionPath), {
             ...getLoginAuthor(authorId),
             body,
@@ -40,8 +43,12 @@ async function seedComments(context: SeedContext, post: SeedPost, audienceId: st
 }
 
 /** Shares with the group `groupId`, or publicly when it is undefined. */
-export async function seedPost(context: SeedContext, post: SeedPost, groupId: string | undefined): Promise<void> {
-    const {authorId, challengeId, photoCount = 1, reflection} = post;
+export async function seedSubmission(
+    context: SeedContext,
+    submission: SeedSubmission,
+    groupId: string | undefined,
+): Promise<void> {
+    const {authorId, challengeId, photoCount = 1, reflection} = submission;
     const cookId = getCookId(authorId, challengeId);
     await callSeedFunction(context.clients[authorId], 'createSubmission', {
         cook_id: cookId,
@@ -49,9 +56,11 @@ export async function seedPost(context: SeedContext, post: SeedPost, groupId: st
         tags: context.challengeFiles[challengeId].content.tags,
         visibility: groupId === undefined ? 'public' : 'groups',
         group_ids: groupId === undefined ? [] : [groupId],
-        photos: await Promise.all(Array.from({length: photoCount}, (_, index) => seedPhoto(context, post, index))),
+        photos: await Promise.all(
+            Array.from({length: photoCount}, (_, index) => seedPhoto(context, submission, index)),
+        ),
     });
     await backdateDocument(context, `submissions/${cookId}`, getCompletionMs(context, authorId, challengeId));
-    await seedReactions(context, post);
-    await seedComments(context, post, groupId ?? PUBLIC_AUDIENCE_ID);
+    await seedReactions(context, submission);
+    await seedComments(context, submission, groupId ?? PUBLIC_AUDIENCE_ID);
 }
