@@ -30,6 +30,7 @@ import {defineSyncLatestSubmissions} from './groups/syncLatestSubmissions';
 import {defineSyncMemberStreaks} from './groups/syncMemberStreaks';
 import {defineTransferOwnership} from './groups/transferOwnership';
 import {defineUpdateGroup} from './groups/updateGroup';
+import {defineCountUsage} from './limits/countUsage';
 import {defineCreateDownloadUrls} from './media/createDownloadUrls';
 import {defineCreateUploadUrl} from './media/createUploadUrl';
 import {defineDeleteMediaObject} from './media/deleteMediaObject';
@@ -115,3 +116,8 @@ export const sendJoinNotification = defineSendJoinNotification(firestore, pushSe
 export const sendJoinRequestNotification = defineSendJoinRequestNotification(firestore, pushSender);
 export const syncCookTimeNotifications = defineSyncCookTimeNotifications(firestore, pushSender);
 export const sendWeeklyNotifications = defineSendWeeklyNotifications(firestore, pushSender);
+
+export const countSubmissionUsage = defineCountUsage(firestore, 'submission');
+export const countCommentUsage = defineCountUsage(firestore, 'comment');
+export const countStepNoteUsage = defineCountUsage(firestore, 'step_note');
+export const countReportUsage = defineCountUsage(firestore, 'report');

@@ -5,7 +5,7 @@ import {type Unsubscribe} from '../platform/subscription';
 import {callFunction} from './callable';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocument, watchSyncState} from './firestoreListeners';
-import {awaitRequest} from './firestoreRequests';
+import {awaitRequest, fetchDocument} from './firestoreRequests';
 
 export function createProfile(firebase: FirebaseClient, request: CreateProfileRequest): Promise<void> {
     return callFunction(firebase, 'createProfile', request);
@@ -36,6 +36,10 @@ export function watchProfile(
     observer: Observer<Profile | null>,
 ): Unsubscribe {
     return watchDocument(doc(firestore, `profiles/${userId}`), profileSchema, observer);
+}
+
+export function fetchAccount({firestore}: FirebaseClient, userId: string): Promise<Account | null> {
+    return fetchDocument(doc(firestore, `accounts/${userId}`), accountSchema);
 }
 
 export function watchAccount(

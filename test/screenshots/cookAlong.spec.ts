@@ -1,4 +1,5 @@
-import {createCookingUser} from '../browser/support/backend';
+import {HOUR_MS} from '../../src/entities/time';
+import {adminFirestore, createCookingUser} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
 
@@ -15,4 +16,21 @@ test('the people and the notes in Cook Mode', async ({openApp}) => {
     await app.pressButton('Send note');
     await expect(app.screen.getByText('Waiting to upload')).toBeVisible();
     await captureScreen(app.page, 'cook-mode-notes');
+});
+
+test('notes at the daily limit', async ({openApp}) => {
+    const user = await createCookingUser({'shakshuka-with-feta': 3});
+    const app = await openApp(user);
+    await app.pressButton('Resume cooking');
+    await app.pressButton(/\d notes? on this step/);
+    await app.setOffline(true);
+    await app.screen.getByLabel('Add a note').fill('Mine needed two more minutes.');
+    await app.pressButton('Send note');
+    await adminFirestore
+        .doc(`accounts/${user.id}`)
+        .update('limited_until.step_note', new Date(Date.now() + 12 * HOUR_MS));
+    await app.setOffline(false);
+    await expect(app.screen.getByText('Not sent')).toBeVisible();
+    await app.screen.getByLabel('Add a note').fill('A lid helps.');
+    await captureScreen(app.page, 'cook-mode-notes-limit');
 });

@@ -67,6 +67,7 @@ export const commentWrite: WriteDefinition<'comment'> = {
     getOrderingKey: write => `comments/${write.submission_id}`,
     sendWrite: sendComment,
     selectIsDeferred: selectIsRenameQueued,
+    getUsageKind: () => 'comment',
     refusalPolicy: 'skip',
     failureMessage: "Your comment wasn't sent",
     isShownInline: (write, error, route) =>

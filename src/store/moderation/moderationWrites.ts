@@ -21,6 +21,7 @@ export const reportWrite: WriteDefinition<'report'> = {
         write =>
         (_dispatch, _getState, {firebase, userId}) =>
             createReport(firebase, userId, write.report),
+    getUsageKind: () => 'report',
     refusalPolicy: 'block',
     failureMessage: "Your report wasn't sent",
     getRefusalReason: error =>

@@ -42,6 +42,7 @@ export const stepNoteWrite: WriteDefinition<'step_note'> = {
     getOrderingKey,
     sendWrite: sendStepNote,
     selectIsDeferred: selectIsRenameQueued,
+    getUsageKind: () => 'step_note',
     refusalPolicy: 'skip',
     failureMessage: "Your step note wasn't added",
     isShownInline: (write, _error, route) => route.name === 'CookMode/Steps' && route.cookId === write.note.cook_id,

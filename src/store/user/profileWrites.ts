@@ -31,6 +31,7 @@ export const profileWrite: WriteDefinition<'profile'> = {
         write =>
         (_dispatch, _getState, {firebase, userId}) =>
             saveProfile(firebase, userId, write.changes),
+    getUsageKind: write => ('display_name' in write.changes ? 'rename' : null),
     refusalPolicy: 'block',
     failureMessage: "Your profile changes weren't saved",
     describeUnsent: writes =>

@@ -5,6 +5,7 @@ import {type RequestError, toRequestError} from '../../services/errors';
 import {selectIsForeground, selectIsNetworkConnected, selectIsOnline} from '../connection/connectionSlice';
 import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore} from '../types';
+import {explainRefusal} from './explainRefusal';
 import {selectSendableJobs} from './jobOrder';
 import {getOrderingKey, getWriteDefinition} from './writeDefinitions';
 import {selectJobs, writeCompleted, writeDiscarded, writeFailed, type WriteJob} from './writeQueueSlice';
@@ -42,7 +43,11 @@ export function startQueueProcessor(store: AppStore): Unsubscribe {
         inFlightKeys.add(orderingKey);
         const error = await store
             .dispatch(getWriteDefinition(job.write).sendWrite(job.write))
-            .then(() => null, toRequestError);
+            .then(
+                () => null,
+                cause => store.dispatch(explainRefusal(job.write, toRequestError(cause))),
+            )
+            .catch(toRequestError);
         if (isStopped) {
             return;
         }

@@ -1,3 +1,4 @@
+import {type UsageKind} from '../../entities/dailyLimit';
 import {type Route} from '../../navigation/routes';
 import {type RequestError} from '../../services/errors';
 import {type CommentDeletionWrite, type CommentWrite} from '../comments/commentWrites';
@@ -50,6 +51,8 @@ export interface WriteDefinition<Kind extends WriteKind> {
     sendWrite(write: WriteOfKind<Kind>): AppThunk<Promise<void>>;
     /** While this returns true, `write` is not sent. It may depend only on the queue's jobs. */
     selectIsDeferred?(state: RootState, write: WriteOfKind<Kind>): boolean;
+    /** Returns the daily limit that the rules apply to `write`, or null. */
+    getUsageKind?(write: WriteOfKind<Kind>): UsageKind | null;
     refusalPolicy: RefusalPolicy;
     /** What the banner says after a refusal. Null when the refusal is shown only beside the write's content. */
     failureMessage: string | null;

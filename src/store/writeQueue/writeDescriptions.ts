@@ -1,3 +1,4 @@
+import {formatReachedLimit, parseReachedLimit} from '../../entities/dailyLimit';
 import {type RequestError} from '../../services/errors';
 import {type RootState} from '../rootReducer';
 import {type Write} from './write';
@@ -10,6 +11,10 @@ interface RefusalDescription {
 }
 
 export function describeRefusal(write: Write, error: RequestError): RefusalDescription {
+    const reachedLimit = parseReachedLimit(error.details);
+    if (reachedLimit !== null) {
+        return {reason: formatReachedLimit(reachedLimit, Date.now()), canRetry: true};
+    }
     const reason = getWriteDefinition(write).getRefusalReason?.(error) ?? null;
     const defaultReason =
         error.code === 'unexpected' ? 'Something went wrong in the app.' : "Our server didn't accept this.";

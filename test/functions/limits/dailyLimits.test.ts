@@ -6,13 +6,14 @@ import {defineSyncAuthorName} from '../../../functions/src/profiles/syncAuthorNa
 import {DAILY_LIMITS} from '../../../src/entities/dailyLimit';
 import {buildProfile, getDocumentFields} from '../../support/builders';
 import {invokeCallable} from '../../support/serverContext';
-import {storeUsage} from '../../support/usage';
+import {buildUsageDocuments} from '../../support/usage';
 import {captureWriteEvent} from '../../support/writeEvent';
 import {setUpSubmissionContext} from '../submissions/submissionContext';
 
 const DAY_END_MS = Date.parse('2099-01-02T00:00Z');
 
-const {firestore, mediaClient, createDraftClient, readDocument, storeSubmission} = setUpSubmissionContext();
+const {firestore, mediaClient, createDraftClient, readDocument, storeSubmission, writeDocuments} =
+    setUpSubmissionContext();
 const phone = createDraftClient('draft-1');
 const accountReference = firestore.doc('accounts/user-1');
 
@@ -23,7 +24,7 @@ function countComments(actionIds) {
 }
 
 function storeRemainingCount(usageKind, remainingCount) {
-    return storeUsage(firestore, 'user-1', usageKind, DAILY_LIMITS[usageKind] - remainingCount);
+    return writeDocuments(buildUsageDocuments('user-1', usageKind, DAILY_LIMITS[usageKind] - remainingCount));
 }
 
 async function readLimitedUntilMs(usageKind) {
@@ -105,7 +106,7 @@ test('createUploadUrl signs the 500th key of a day and refuses the 501st', async
             object_key: `users/user-1/cook-1/${photoId}.jpg`,
             content_length: 1,
         });
-    await storeUsage(firestore, 'user-1', 'upload', 499);
+    await writeDocuments(buildUsageDocuments('user-1', 'upload', 499));
 
     await expect(signUpload('photo-1')).resolves.toHaveProperty('upload_url');
     await expect(signUpload('photo-2')).rejects.toMatchObject(buildLimitError('upload'));

@@ -9,7 +9,7 @@ import {getDocumentFields} from '../../support/builders';
 import {buildGroupDocuments} from '../../support/groupBuilders';
 import {setUpServerContext} from '../../support/serverContext';
 import {buildBlockedUser, buildComment, buildReaction, buildSubmission} from '../../support/submissionBuilders';
-import {storeUsage} from '../../support/usage';
+import {buildUsageDocuments} from '../../support/usage';
 import {captureWriteEvent} from '../../support/writeEvent';
 
 const {firestore, createUser, writeDocuments} = setUpServerContext();
@@ -251,7 +251,7 @@ describe('syncSubmissionNotifications', () => {
         ['the 50th repost of a day', 2, 49, ['family']],
         ['the 51st repost of a day', 2, 50, []],
     ])('decides by the repost limit whether %s notifies', async (_, revision, repostCount, expectedIds) => {
-        await storeUsage(firestore, 'maya', 'repost', repostCount);
+        await writeDocuments(buildUsageDocuments('maya', 'repost', repostCount));
 
         await shareWithGroups(['family'], {revision});
 
