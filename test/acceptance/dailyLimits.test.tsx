@@ -4,9 +4,9 @@ import {launchApp} from '../support/app';
 import {assertCollection} from '../support/assertions';
 import {createUser, writeDocuments} from '../support/backend';
 import {cookChallenge} from '../support/cooking';
-import {fillSubmitForm, launchPost, REFLECTION, writePost} from '../support/posting';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressButton, typeText} from '../support/screen';
+import {fillSubmitForm, launchSubmission, REFLECTION, writeSubmission} from '../support/submissions';
 import {buildUsageDocuments} from '../support/usage';
 
 const COMMENT_LIMIT_MESSAGE = /^You can write 300 comments a day\. Try again in \d+ hours?\.$/;
@@ -29,8 +29,8 @@ beforeEach(async () => {
 
 test("after a day's last comment, the field names the limit and does not send", async () => {
     await writeDocuments(buildUsageDocuments(user.id, 'comment', DAILY_LIMITS.comment - 1));
-    await writePost(user);
-    await launchPost(user);
+    await writeSubmission(user);
+    await launchSubmission(user);
     await sendComment('Lovely.');
 
     await typeText('Add a comment', 'One more');
@@ -40,8 +40,8 @@ test("after a day's last comment, the field names the limit and does not send", 
 });
 
 test('a queued comment over the limit names it, and Retry sends it once the limit has ended', async () => {
-    const post = await writePost(user);
-    const app = await launchPost(user);
+    const post = await writeSubmission(user);
+    const app = await launchSubmission(user);
     app.networkMonitor.setMode('offline');
     await sendComment('Lovely.');
     await setLimitedUntil('comment', Date.now() + DAY_MS);
