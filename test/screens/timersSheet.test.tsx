@@ -30,6 +30,16 @@ test('"All timers" reaches a third timer', async () => {
     expect(getScreen().getByText('51:00')).toBeOnTheScreen();
 });
 
+test('the sheet lists the first timer to end first, and keeps its position when it is extended', async () => {
+    await pressButton('All timers');
+
+    await pressButton('+1 min on Knead timer');
+
+    const countdowns = getScreen().getAllByRole('timer');
+    expect(countdowns[0]).toHaveTextContent(/2:30/);
+    expect(countdowns[2]).toHaveTextContent(/50:00/);
+});
+
 test("the sheet opens a timer's step", async () => {
     await pressButton('All timers');
 

@@ -10,7 +10,7 @@ import {useTimerReading} from './useTimerReading';
 
 interface Props {
     timer: Timer;
-    /** Omits the stopwatch icon, so that the next chip's countdown fits in the row. */
+    /** Omits the stopwatch icon, and shares the row's width equally with another chip. */
     isCondensed: boolean;
     onPress: () => void;
 }
@@ -26,7 +26,7 @@ export function TimerChip({timer, isCondensed, onPress}: Props): ReactElement {
             aria-label={`${timer.label} ${countdownText} ${isPaused ? 'paused' : 'left'}`}
             hitSlop={CHIP_HIT_SLOP}
             onPress={() => onPress()}
-            style={[styles.chip, isPaused && styles.pausedChip]}>
+            style={[styles.chip, isCondensed && styles.condensedChip, isPaused && styles.pausedChip]}>
             {(isPaused || !isCondensed) && <Icon name={isPaused ? 'pause' : 'stopwatch'} size={13} color={color} />}
             <Text
                 variant="captionBold"
@@ -53,12 +53,12 @@ const useStyles = makeStyles(({colors}) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 5,
-        minWidth: 88,
         minHeight: CHIP_HEIGHT,
         paddingHorizontal: 10,
         borderRadius: CHIP_HEIGHT / 2,
         backgroundColor: colors.text,
     },
+    condensedChip: {flex: 1, maxWidth: 200},
     pausedChip: {backgroundColor: colors.border},
     label: {flexShrink: 1},
     countdown: {fontVariant: ['tabular-nums']},

@@ -1,4 +1,4 @@
-import {type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {type Timer} from '../../entities/timer';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectTimers} from '../../store/timers/timersSlice';
@@ -18,9 +18,11 @@ interface Props {
 export function TimerList({onOpenStep}: Props): ReactElement {
     const timers = useAppSelector(selectTimers);
     const {removedTimer, removeWithUndo, restoreTimer} = useUndoableRemoval();
-    // The store orders timers by end time, which would move a card from under the finger that pauses or extends it.
+    // The store's order changes with each end time, which would move a card from under the finger that extends it.
+    const [initialIds] = useState(timers.map(({id}) => id));
     const listedTimers = [...timers, ...(removedTimer === null ? [] : [removedTimer])].sort(
-        (first, second) => first.step_index - second.step_index || first.id.localeCompare(second.id),
+        (first, second) =>
+            initialIds.indexOf(first.id) - initialIds.indexOf(second.id) || first.id.localeCompare(second.id),
     );
     return (
         <>
