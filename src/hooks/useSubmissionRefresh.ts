@@ -20,16 +20,16 @@ export function useSubmissionRefresh(isExcluded: (submissionId: string) => boole
     const [viewableIds, setViewableIds] = useState<string[]>([]);
     const submissionIds = viewableIds.filter(id => !isExcluded(id));
 
+    useEffect(() => {
+        if (isActive) {
+            dispatch(submissionsExpired());
+        }
+    }, [dispatch, isActive]);
+
     useRefreshExpiredSubmissionsQuery(submissionIds, {
         skip: !isActive || submissionIds.length === 0,
         refetchOnMountOrArgChange: true,
     });
-
-    useEffect(() => {
-        if (!isActive) {
-            dispatch(submissionsExpired());
-        }
-    }, [dispatch, isActive]);
 
     return useCallback(({viewableItems}) => setViewableIds(viewableItems.map(({key}) => key)), []);
 }

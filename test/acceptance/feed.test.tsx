@@ -5,7 +5,7 @@ import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser} from '../support/backend';
 import {buildIds} from '../support/groupBuilders';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, pressBarButton, pressButton, scrollToEnd} from '../support/screen';
+import {findText, getList, pressBarButton, pressButton, pullToRefresh, scrollToEnd} from '../support/screen';
 import {
     chooseSubmissionAction,
     launchFeed,
@@ -58,6 +58,13 @@ describe('a submission that arrives while the Feed is open', () => {
 
     test('moves nothing', () => {
         expect(listReflections()).toEqual(['First']);
+    });
+
+    test('is listed first once a pull to refresh has ended', async () => {
+        await pullToRefresh();
+        await waitFor(() => expect(getList().props.refreshControl.props.refreshing).toBe(false));
+
+        expect(listReflections()).toEqual(['Second', 'First']);
     });
 
     test('is listed first after a tap on "1 new post"', async () => {

@@ -146,6 +146,19 @@ test('the history that was opened offline loads after a reconnect', async () => 
     expect(await findText('Not posted')).toBeOnTheScreen();
 });
 
+test('a profile that was opened offline loads after a reconnect', async () => {
+    await writeSubmission(await createUser());
+    const app = await launchFeed(await createUser());
+    await findText(REFLECTION);
+    app.networkMonitor.setMode('offline');
+    await pressButton(/Maya/, 'link');
+    await findText('This needs a connection');
+
+    app.networkMonitor.setMode('online');
+
+    await waitFor(() => expect(listTileLabels()).toEqual(['Skillet flatbread, Everyone']));
+});
+
 test('a cook that another phone finished is posted from the history', async () => {
     const user = await createUser();
     const cook = buildCompletedCook({id: randomUUID(), user_id: user.id});

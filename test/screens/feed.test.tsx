@@ -9,7 +9,10 @@ import {getScreen, pressBarButton} from '../support/screen';
 import {buildSubmission} from '../support/submissionBuilders';
 
 // The app then stays online, although its network is stalled.
-jest.mock('../../src/store/connection/connectionMonitor', () => ({startConnectionMonitor: () => () => {}}));
+jest.mock('../../src/services/users', () => ({
+    ...jest.requireActual('../../src/services/users'),
+    watchServerReachability: () => () => {},
+}));
 
 const PHOTO_URL = 'https://media.example/photo-1.jpg';
 

@@ -1,5 +1,9 @@
+import {randomUUID} from 'node:crypto';
+import {createCookingUser, writeDocuments} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
+import {getDocumentFields} from '../support/builders';
+import {buildSubmission} from '../support/submissionBuilders';
 
 async function openFeed(openApp, user = 'maya', options = {}) {
     const app = await openApp(user, options);
@@ -31,6 +35,26 @@ test('Feed, its tag search and its offline copy', async ({openApp}) => {
     await app.setOffline(true);
     await app.screen.getByRole('checkbox', {name: 'All'}).click();
     await captureScreen(app.page, 'feed-offline');
+});
+
+test('Feed with a draft and a new submission', async ({openApp}) => {
+    const user = await createCookingUser({'shakshuka-with-feta': 6});
+    const group_ids = [randomUUID()];
+    await writeDocuments({[`accounts/${user.id}`]: {group_ids}});
+    const app = await openApp(user);
+    await app.pressButton('Resume cooking');
+    await app.pressButton('Finish');
+    await app.pressAlertButton('Finish');
+    await app.screen.getByLabel('How did it go?').fill('More cumin next time.');
+    await app.pressButton('Close');
+    await app.selectTab('Feed');
+    await waitForPhoto(app);
+
+    await writeDocuments({
+        [`submissions/${randomUUID()}`]: getDocumentFields(buildSubmission({group_ids, created_at: Date.now()})),
+    });
+    await expect(app.screen.getByText('1 new post')).toBeVisible();
+    await captureScreen(app.page, 'feed-new-post');
 });
 
 test('a submission with its comments, and its report', async ({openApp}) => {

@@ -4,7 +4,7 @@ import {watchServerReachability} from '../../services/users';
 import {api} from '../api';
 import {subscribeToCondition} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
-import {connectionChanged, selectIsForeground, selectIsOnline} from './connectionSlice';
+import {connectionChanged, selectIsForeground} from './connectionSlice';
 
 /** Firestore is briefly out of sync whenever it reconnects. A shorter interruption than this is not reported. */
 const UNREACHABLE_DELAY_MS = 2000;
@@ -31,7 +31,6 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
     return combineUnsubscribes(
         appLifecycle.subscribeToForeground(handleForegroundChange),
         networkMonitor.subscribeToNetwork(handleNetworkChange),
-        subscribeToCondition(store, selectIsOnline, () => store.dispatch(api.internalActions.onOnline())),
         subscribeToCondition(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),
     );
 }

@@ -84,9 +84,11 @@ export const selectInboxPage = createSelector([selectInbox], inbox =>
 export const selectInboxFilter = createSelector(
     [selectBlockedUserIds, selectReader],
     (blockedUserIds, reader) =>
-        (entry: Notification): boolean =>
-            omitBlockedActors([entry], blockedUserIds).length > 0 &&
-            (entry.kind !== 'group_post' || reader === null || reader.group_ids.includes(entry.group_id)),
+        (entry: Notification): boolean => {
+            const groupId = 'submission_id' in entry && 'group_id' in entry ? entry.group_id : null;
+            const hasLeftGroup = groupId !== null && reader !== null && !reader.group_ids.includes(groupId);
+            return !hasLeftGroup && omitBlockedActors([entry], blockedUserIds).length > 0;
+        },
 );
 
 export const selectUnreadEntries = createSelector([selectInbox, selectInboxFilter], (inbox, isEntryVisible) =>
