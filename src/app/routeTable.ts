@@ -6,13 +6,16 @@ import {ArchiveScreen} from '../screens/Archive/ArchiveScreen';
 import {CookModeScreen} from '../screens/CookMode/CookModeScreen';
 import {FeedScreen} from '../screens/Feed/FeedScreen';
 import {TagFeedScreen} from '../screens/Feed/TagFeedScreen';
+import {CookTimeScreen} from '../screens/Groups/CookTimeScreen';
 import {CreateGroupScreen} from '../screens/Groups/CreateGroupScreen';
 import {EditGroupScreen} from '../screens/Groups/EditGroupScreen';
 import {GroupDetailScreen} from '../screens/Groups/GroupDetailScreen';
 import {GroupSearchScreen} from '../screens/Groups/GroupSearchScreen';
 import {GroupsScreen} from '../screens/Groups/GroupsScreen';
 import {InvitationScreen} from '../screens/Groups/InvitationScreen';
+import {InviteScreen} from '../screens/Groups/InviteScreen';
 import {JoinGroupScreen} from '../screens/Groups/JoinGroupScreen';
+import {JoinRequestsScreen} from '../screens/Groups/JoinRequestsScreen';
 import {MembersScreen} from '../screens/Groups/MembersScreen';
 import {TransferScreen} from '../screens/Groups/TransferScreen';
 import {FollowedTagsScreen} from '../screens/Profile/FollowedTagsScreen';
@@ -52,7 +55,10 @@ export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Nam
     'Groups/Join': {title: 'Join with code', getComponent: () => JoinGroupScreen},
     'Groups/Invitation': {title: 'Invitation', getComponent: () => InvitationScreen},
     'Groups/Search': {title: 'Find groups', getComponent: () => GroupSearchScreen},
-    'Groups/Detail': {title: 'Group', getComponent: () => GroupDetailScreen},
+    'Groups/Detail': {title: '', getComponent: () => GroupDetailScreen},
+    'Groups/CookTime': {title: 'Cook together', getComponent: () => CookTimeScreen},
+    'Groups/Invite': {title: 'Invite', getComponent: () => InviteScreen},
+    'Groups/JoinRequests': {title: 'Asking to join', getComponent: () => JoinRequestsScreen},
     'Groups/Edit': {title: 'Edit group', getComponent: () => EditGroupScreen},
     'Groups/Members': {title: 'Members', getComponent: () => MembersScreen},
     'Groups/Transfer': {title: 'Transfer ownership', getComponent: () => TransferScreen},

@@ -1,3 +1,4 @@
+import {useTheme} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {Image, StyleSheet, Text, View} from 'react-native';
 import {getInitials} from '../entities/initials';
@@ -7,6 +8,8 @@ import {AVATAR_COLORS, AVATAR_TEXT_COLOR} from '../styles/colors';
 interface Props {
     person: Author;
     size?: number;
+    /** Replaces the person's colour with a neutral one, and fades their picture. */
+    isMuted?: boolean;
 }
 
 function getBackgroundColor(userId: string): string | undefined {
@@ -15,19 +18,26 @@ function getBackgroundColor(userId: string): string | undefined {
 }
 
 /** The picture covers the initials, so they also show while it loads and when it fails. */
-export function Avatar({person, size = 36}: Props): ReactElement {
+export function Avatar({person, size = 36, isMuted}: Props): ReactElement {
+    const {colors} = useTheme().theme;
+    const backgroundColor = isMuted ? colors.border : getBackgroundColor(person.user_id);
+    const color = isMuted ? colors.mutedText : AVATAR_TEXT_COLOR;
     const shape = {width: size, height: size, borderRadius: size / 2};
     return (
-        <View aria-hidden style={[styles.circle, shape, {backgroundColor: getBackgroundColor(person.user_id)}]}>
-            <Text allowFontScaling={false} style={[styles.initials, {fontSize: size * 0.37}]}>
+        <View aria-hidden style={[styles.circle, shape, {backgroundColor}]}>
+            <Text allowFontScaling={false} style={[styles.initials, {color, fontSize: size * 0.37}]}>
                 {getInitials(person.display_name)}
             </Text>
             {person.avatar_url !== null && <Image source={{uri: person.avatar_url}} style={StyleSheet.absoluteFill} />}
+            {person.avatar_url !== null && isMuted && (
+                <View style={[StyleSheet.absoluteFill, styles.overlay, {backgroundColor}]} />
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     circle: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
-    initials: {color: AVATAR_TEXT_COLOR, fontWeight: '600'},
+    initials: {fontWeight: '600'},
+    overlay: {opacity: 0.6},
 });

@@ -83,3 +83,15 @@ export function formatAudience({visibility, group_ids, hidden}: ModeratedAudienc
     }
     return group_ids.length === 1 ? namedGroup.name : `${namedGroup.name} + ${group_ids.length - 1} more`;
 }
+
+/** Returns who can read a comment that has `audienceIds`. `groups` are those of its writer. */
+export function formatCommentAudience(audienceIds: string[], groups: Group[]): string {
+    if (audienceIds.includes(PUBLIC_AUDIENCE_ID)) {
+        return 'Everyone can read this';
+    }
+    const [firstName = 'your group', ...otherNames] = groups
+        .filter(({id}) => audienceIds.includes(id))
+        .map(({name}) => name);
+    const otherText = otherNames.length > 1 ? [`${otherNames.length} more of your groups`] : otherNames;
+    return `Only ${[firstName, ...otherText].join(' and ')} can read this`;
+}

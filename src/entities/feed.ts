@@ -11,12 +11,6 @@ export interface FeedFilter {
     challengeId?: string;
 }
 
-/** The loaded part of a feed, as the user sees it. */
-export interface VisibleFeed {
-    entries: Submission[];
-    hasMore: boolean;
-}
-
 export const MAIN_FEED_KEY = 'main';
 
 /** Returns the key under which the top of a feed is stored for offline use, or null for a feed that is not stored. */
@@ -35,12 +29,4 @@ export function isInFeed(submission: Submission, {tag, groupId, authorId}: FeedF
         (tag === undefined || tags.includes(tag)) &&
         (groupId === undefined || audience_ids.includes(groupId))
     );
-}
-
-/** Returns "4 posted this week", "20+ posted this week" while a later page may hold more, or null for nobody. */
-export function formatWeeklyAuthorCount({entries, hasMore}: VisibleFeed, weekStartMs: number): string | null {
-    const weekSubmissions = entries.filter(submission => submission.created_at >= weekStartMs);
-    const authorCount = new Set(weekSubmissions.map(submission => submission.user_id)).size;
-    const suffix = hasMore && weekSubmissions.length === entries.length ? '+' : '';
-    return authorCount === 0 ? null : `${authorCount}${suffix} posted this week`;
 }

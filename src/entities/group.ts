@@ -109,11 +109,12 @@ export function hasReachedGroupLimit(groupIds: string[]): boolean {
     return groupIds.length >= MAX_GROUP_COUNT;
 }
 
-/** Returns a copy of `members` with the owner first and the others by name. */
+/** Returns a copy of `members` with the owner first, then the most recent cooks, and otherwise by name. */
 export function sortMembers(members: Member[]): Member[] {
     return [...members].sort(
         (first, second) =>
             Number(second.role === 'owner') - Number(first.role === 'owner') ||
+            (second.last_streak_week ?? '').localeCompare(first.last_streak_week ?? '') ||
             first.display_name.localeCompare(second.display_name),
     );
 }

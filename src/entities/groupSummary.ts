@@ -31,6 +31,8 @@ export const groupSummarySchema = z.object({
 export type SubmissionPreview = z.infer<typeof submissionPreviewSchema>;
 export type GroupSummary = z.infer<typeof groupSummarySchema>;
 
+export const EMPTY_GROUP_SUMMARY: GroupSummary = groupSummarySchema.parse({});
+
 export function buildSubmissionPreviews(submissions: Submission[]): SubmissionPreview[] {
     return submissions.flatMap(({id, user_id, challenge_title, photos: [photo], created_at}) =>
         photo === undefined ? [] : [{id, user_id, challenge_title, photo, created_at}],
@@ -56,4 +58,29 @@ export function listMemberIds(summary: GroupSummary): string[] {
                 (secondWeek ?? '').localeCompare(firstWeek ?? '') || firstId.localeCompare(secondId),
         )
         .map(([userId]) => userId);
+}
+
+/** Returns at most `maxCount` of `memberIds`, those of `cookedIds` first. `readerId` is always one of them. */
+export function listFeaturedMemberIds(
+    memberIds: string[],
+    cookedIds: string[],
+    readerId: string,
+    maxCount: number,
+): string[] {
+    function sortByCooked(userIds: string[]): string[] {
+        return userIds.sort((first, second) => Number(cookedIds.includes(second)) - Number(cookedIds.includes(first)));
+    }
+
+    const otherIds = sortByCooked(memberIds.filter(userId => userId !== readerId));
+    return sortByCooked([...otherIds.slice(0, maxCount - 1), readerId]);
+}
+
+export function formatCookedCount(cookedCount: number, memberCount: number): string {
+    if (cookedCount === 0) {
+        return 'Be the first to cook this week';
+    }
+    if (cookedCount >= memberCount) {
+        return memberCount === 1 ? "You've cooked this week" : 'Everyone has cooked this week';
+    }
+    return `${cookedCount} of ${memberCount} ${cookedCount === 1 ? 'has' : 'have'} cooked this week`;
 }

@@ -54,6 +54,7 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
     z.object({type: z.literal('submission'), submission_id: idSchema}),
     z.object({type: z.literal('challenge'), challenge_id: idSchema}),
     z.object({type: z.literal('group'), group_id: idSchema}),
+    z.object({type: z.literal('join_requests'), group_id: idSchema}),
     z.object({type: z.literal('this_week')}),
 ]);
 
@@ -157,7 +158,7 @@ export function getNotificationTarget(content: NotificationContent): Notificatio
         return {type: 'submission', submission_id: content.submission_id};
     }
     if ('group_id' in content) {
-        return {type: 'group', group_id: content.group_id};
+        return {type: content.kind === 'join_request' ? 'join_requests' : 'group', group_id: content.group_id};
     }
     if (content.kind === 'saturday_drop' && content.challenge !== null) {
         return {type: 'challenge', challenge_id: content.challenge.id};

@@ -53,3 +53,7 @@ export type ProfileChanges = Partial<Pick<Profile, 'display_name' | 'units' | 'f
 export function getAuthor(profile: Profile): Author {
     return {user_id: profile.id, display_name: profile.display_name, avatar_url: profile.avatar_url};
 }
+
+export function getFirstName({display_name}: Author): string {
+    return display_name.replace(/ .*/, '');
+}

@@ -10,6 +10,8 @@ export interface Router {
      * is visible (at a cold start, or before sign-in), the route is kept and opened once one is.
      */
     push(route: Route): void;
+    /** Pops the visible screen, which must not be a tab's root, and opens `route` on the screen below it. */
+    replace(route: Route): void;
     /** Pops the selected tab to its root, then opens `route` if one is given. */
     resetStack(route?: Route): Promise<void>;
     /** Pops the selected tab and `tabName` to their roots, selects `tabName`, and opens `route` there if one is given. */
@@ -18,6 +20,9 @@ export interface Router {
     getStackRoutes(): Route[];
     getVisibleScreen(): ScreenInstance | null;
     subscribeToVisibleScreen(listener: () => void): Unsubscribe;
+    /** Returns the route that opens when a screen of a tab next appears. */
+    getPendingRoute(): Route | null;
+    subscribeToPendingRoute(listener: () => void): Unsubscribe;
     dispose(): void;
 }
 
@@ -26,18 +31,24 @@ const MAX_PUSH_DURATION_MS = 2000;
 
 export function createRouter(navigator: Navigator): Router {
     const visibleScreenChanges = createEmitter();
+    const pendingRouteChanges = createEmitter();
     const stacksByTabName = new Map<TabName | null, ScreenInstance[]>();
     let visibleScreen: ScreenInstance | null = null;
     let selectedTabName: TabName | null = null;
     let lastPush: {route: Route; timeMs: number} | null = null;
     let pendingRoute: Route | null = null;
 
+    function setPendingRoute(route: Route | null): void {
+        pendingRoute = route;
+        pendingRouteChanges.emit();
+    }
+
     function pushRoute(route: Route): void {
         if (visibleScreen === null || visibleScreen.tabName === null) {
-            pendingRoute = route;
+            setPendingRoute(route);
             return;
         }
-        pendingRoute = null;
+        setPendingRoute(null);
         const topRoute =
             lastPush !== null && Date.now() - lastPush.timeMs < MAX_PUSH_DURATION_MS
                 ? lastPush.route
@@ -45,6 +56,15 @@ export function createRouter(navigator: Navigator): Router {
         if (!shallowEqual(route, topRoute)) {
             lastPush = {route, timeMs: Date.now()};
             navigator.push(visibleScreen.tabName, route);
+        }
+    }
+
+    function replaceRoute(route: Route): void {
+        // A second call before the pop has ended must not pop another screen.
+        const isPopping = pendingRoute !== null;
+        setPendingRoute(route);
+        if (visibleScreen !== null && !isPopping) {
+            navigator.pop(visibleScreen.componentId);
         }
     }
 
@@ -89,11 +109,14 @@ export function createRouter(navigator: Navigator): Router {
 
     return {
         push: pushRoute,
+        replace: replaceRoute,
         resetStack,
         openTab,
         getStackRoutes: () => stacksByTabName.get(selectedTabName)?.map(screen => screen.route) ?? [],
         getVisibleScreen: () => visibleScreen,
         subscribeToVisibleScreen: visibleScreenChanges.subscribe,
+        getPendingRoute: () => pendingRoute,
+        subscribeToPendingRoute: pendingRouteChanges.subscribe,
         dispose: combineUnsubscribes(
             navigator.subscribeToScreenAppear(handleScreenAppear),
             navigator.subscribeToScreenDisappear(handleScreenDisappear),

@@ -14,6 +14,9 @@ export interface RouteParams {
     'Groups/Invitation': {inviteCode: string | null};
     'Groups/Search': NoParams;
     'Groups/Detail': {groupId: string};
+    'Groups/CookTime': {groupId: string};
+    'Groups/Invite': {groupId: string};
+    'Groups/JoinRequests': {groupId: string};
     'Groups/Edit': {groupId: string};
     'Groups/Members': {groupId: string};
     'Groups/Transfer': {groupId: string; isLeaving: boolean};

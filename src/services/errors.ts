@@ -26,16 +26,21 @@ export interface RequestError {
     details: unknown;
 }
 
-/** Every other Firebase code is transient. A callable that gets no reply rejects with `internal`, for example. */
+/** Every other Firebase code is transient. */
 const REFUSAL_CODES = ['already-exists', 'failed-precondition', 'invalid-argument', 'not-found', 'permission-denied'];
 
+/** The Functions SDK reports both a lost reply and HTTP 500 as `internal`. Its message ends with the HTTP status. */
+function isCallableWithoutReply(error: unknown): boolean {
+    return error instanceof FirebaseError && error.code === 'functions/internal' && error.message.endsWith('[0]');
+}
+
 export function toRequestError(error: unknown): RequestError {
-    if (error instanceof FirebaseError) {
+    if (error instanceof FirebaseError && !isCallableWithoutReply(error)) {
         const code = error.code.replace('functions/', '');
         const details = 'details' in error ? error.details : null;
         return {code, isTransient: !REFUSAL_CODES.includes(code), details: details ?? null};
     }
-    if (error instanceof NetworkError) {
+    if (error instanceof NetworkError || isCallableWithoutReply(error)) {
         return {code: 'network', isTransient: true, details: null};
     }
     if (error instanceof InvalidDocumentError) {

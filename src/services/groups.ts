@@ -1,4 +1,4 @@
-import {collection, doc, limit, orderBy, query, where} from 'firebase/firestore';
+import {collection, collectionGroup, doc, documentId, limit, orderBy, query, where} from 'firebase/firestore';
 import {
     type Group,
     type GroupInvite,
@@ -7,6 +7,13 @@ import {
     type Member,
     memberSchema,
 } from '../entities/group';
+import {
+    type JoinRequest,
+    joinRequestSchema,
+    type PendingJoinRequest,
+    pendingJoinRequestSchema,
+} from '../entities/groupJoinRequest';
+import {type GroupSummary, groupSummarySchema} from '../entities/groupSummary';
 import {type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocument, watchDocuments} from './firestoreListeners';
@@ -22,15 +29,48 @@ export function watchGroup(
     return watchDocument(doc(firestore, `groups/${groupId}`), groupSchema, observer);
 }
 
-/** Watches the first `maxMemberCount` members, in order of joining. */
+export function watchGroupSummary(
+    {firestore}: FirebaseClient,
+    groupId: string,
+    observer: Observer<GroupSummary | null>,
+): Unsubscribe {
+    return watchDocument(doc(firestore, `groups/${groupId}/private/summary`), groupSummarySchema, observer);
+}
+
+/** `userIds` has 1–30 elements. */
 export function watchMembers(
     {firestore}: FirebaseClient,
     groupId: string,
-    maxMemberCount: number,
+    userIds: string[],
     observer: Observer<Member[]>,
 ): Unsubscribe {
     const members = collection(firestore, `groups/${groupId}/members`);
-    return watchDocuments(query(members, orderBy('joined_at'), limit(maxMemberCount)), memberSchema, observer);
+    return watchDocuments(query(members, where(documentId(), 'in', userIds)), memberSchema, observer);
+}
+
+/** Watches the `maxCount` oldest pending requests. Only the group's owner may. */
+export function watchPendingJoinRequests(
+    {firestore}: FirebaseClient,
+    groupId: string,
+    maxCount: number,
+    observer: Observer<PendingJoinRequest[]>,
+): Unsubscribe {
+    const requestsQuery = query(
+        collection(firestore, `groups/${groupId}/join_requests`),
+        where('status', '==', 'pending'),
+        orderBy('created_at'),
+        limit(maxCount),
+    );
+    return watchDocuments(requestsQuery, pendingJoinRequestSchema, observer);
+}
+
+export function watchOwnJoinRequests(
+    {firestore}: FirebaseClient,
+    userId: string,
+    observer: Observer<JoinRequest[]>,
+): Unsubscribe {
+    const requestsQuery = query(collectionGroup(firestore, 'join_requests'), where('user_id', '==', userId));
+    return watchDocuments(requestsQuery, joinRequestSchema, observer);
 }
 
 export function watchGroupInvite(

@@ -4,8 +4,9 @@ import {callFunction} from '../../src/services/callable';
 import {launchApp} from '../support/app';
 import {assertDocument} from '../support/assertions';
 import {createUser, readDocument} from '../support/backend';
+import {registerCleanup} from '../support/cleanup';
 import {createGroup} from '../support/groups';
-import {openGroup, submitInviteCode, typeGroupName} from '../support/groupScreens';
+import {chooseGroupAction, openGroup, submitInviteCode, typeGroupName} from '../support/groupScreens';
 import {
     chooseMenuAction,
     findText,
@@ -40,11 +41,6 @@ async function launchInGroup(role) {
     return {...group, app};
 }
 
-async function chooseGroupAction(label) {
-    await pressBarButton('Group options');
-    await chooseMenuAction(label);
-}
-
 test('a double tap on Create group creates one group and shows its code', async () => {
     const user = await createUser();
     await launchApp(user);
@@ -76,6 +72,7 @@ test('Create group, repeated with another name after a lost reply, leaves one gr
 
 test('a double tap on Regenerate asks once', async () => {
     const {app, inviteCode} = await launchInGroup('owner');
+    await pressButton('Invite');
     await findText(formatInviteCode(inviteCode));
 
     pressTwice('Regenerate');
@@ -93,7 +90,7 @@ test('Save shows the new name and tag on Group Detail', async () => {
     await pressButton('Save');
 
     expect(await findText('Sunday Bakers')).toBeOnTheScreen();
-    expect(await findText('#creme-brulee')).toBeOnTheScreen();
+    expect(await findText('2 members · #creme-brulee')).toBeOnTheScreen();
 });
 
 test('removing a member shows the owner a new code', async () => {
@@ -135,7 +132,7 @@ test.each([
 
 test('a member who leaves and rejoins sees the group with 2 members', async () => {
     const {inviteCode} = await launchInGroup('member');
-    await pressButton('Leave');
+    await chooseGroupAction('Leave group');
     await findText(EMPTY_LIST_TITLE);
 
     await submitInviteCode(inviteCode);
@@ -149,7 +146,8 @@ test('an owner who transfers the group sees it as a member', async () => {
 
     await pressButton(/Jo/);
 
-    expect(await findText('To invite someone, ask Jo for the code')).toBeOnTheScreen();
+    await findText('2 members');
+    expect(getScreen().queryByText('Invite')).toBeNull();
 });
 
 test('an owner who leaves through a transfer leaves the group to the new owner', async () => {
@@ -160,6 +158,33 @@ test('an owner who leaves through a transfer leaves the group to the new owner',
 
     await findText(EMPTY_LIST_TITLE);
     expect(await readDocument(`groups/${groupId}`)).toMatchObject({owner_name: 'Jo', member_count: 1});
+});
+
+test('Transfer and leave does both when its reply is lost', async () => {
+    const {app, groupId} = await launchInGroup('owner');
+    await chooseGroupAction('Leave group');
+    await findText('Jo');
+    app.networkMonitor.setMode('dropping_replies');
+
+    await pressButton(/Jo/);
+
+    await assertDocument(`groups/${groupId}`, {owner_name: 'Jo', member_count: 1});
+});
+
+test('Create group blames the server, not the connection, for HTTP 500', async () => {
+    const sendRequest = global.fetch;
+    const fetchSpy = jest
+        .spyOn(global, 'fetch')
+        .mockImplementation(async (url, options) =>
+            url.endsWith('/createGroup') ? new Response('', {status: 500}) : sendRequest(url, options),
+        );
+    registerCleanup(() => fetchSpy.mockRestore());
+    await launchApp(await createUser());
+    await typeGroupName('Flat 4');
+
+    await pressButton('Create group');
+
+    expect(await findText('Something went wrong on our side. Try again in a moment.')).toBeOnTheScreen();
 });
 
 test('the form for a new group is empty again once a request whose reply was lost has created it', async () => {

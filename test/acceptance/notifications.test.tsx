@@ -7,7 +7,7 @@ import {resetSharedContent} from '../support/resetSharedContent';
 import {findText} from '../support/screen';
 import {openSettings, setSwitch} from '../support/settingsScreens';
 import {buildComment} from '../support/submissionBuilders';
-import {REFLECTION, writeSubmission} from '../support/submissions';
+import {launchSubmission, REFLECTION, writeSubmission} from '../support/submissions';
 
 let author;
 let submission;
@@ -32,6 +32,19 @@ test("a comment raises an alert with its author's name as typed", async () => {
     const alert = await receiveCommentAlert(await launchApp(author));
 
     expect(alert).toMatchObject({title: '<b>Jo</b> commented on your post', body: 'Lovely colour.'});
+});
+
+test('a comment on the submission that is open raises no alert', async () => {
+    const commenter = await createUser();
+    const app = await launchSubmission(author);
+    await assertStoredState(app, author, {notifications: {inbox: []}});
+
+    await writeEntities(`submissions/${submission.id}/comments`, [
+        buildComment({user_id: commenter.id, created_at: Date.now()}),
+    ]);
+
+    await assertStoredState(app, author, {notifications: {inbox: [{kind: 'comment'}]}});
+    expect(app.pushService.getDeliveries('social')).toEqual([]);
 });
 
 test('a tap on an alert opens its submission from a cold start', async () => {

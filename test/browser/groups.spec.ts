@@ -7,7 +7,8 @@ test('a relative joins a new group by pasting its invitation, and the owner sees
     await ownerApp.pressButton('Create a group');
     await ownerApp.screen.getByLabel('Group name').fill('Saturday Bakers');
     await ownerApp.pressButton('Create group');
-    await ownerApp.pressButton('Share');
+    await ownerApp.pressButton('Invite');
+    await ownerApp.pressButton('Share the invitation');
     const invitation = await ownerApp.shareSheet.getByText(/showInvitation#/).innerText();
     await ownerApp.shareSheet.getByRole('button', {name: 'Close'}).click();
 
@@ -19,4 +20,17 @@ test('a relative joins a new group by pasting its invitation, and the owner sees
 
     await expect(relativeApp.screen.getByRole('heading', {name: 'Saturday Bakers'})).toBeVisible();
     await expect(ownerApp.screen.getByText('2 members')).toBeVisible();
+});
+
+test('the message for a wrong code is in view at 320 × 568 with large text', async ({openApp}) => {
+    const app = await openApp(await createUser());
+    await app.page.setViewportSize({width: 320, height: 568});
+    await app.page.evaluate(() => window.device.updateSettings({hasLargeText: true}));
+    await app.selectTab('Groups');
+    await app.pressButton('Join with code');
+    await app.screen.getByLabel('Invite code').fill('WMWM 2345');
+
+    await app.pressButton('Join group');
+
+    await expect(app.screen.getByText("That code doesn't match a group")).toBeInViewport({ratio: 1});
 });

@@ -13,6 +13,12 @@ async function captureText(app, text, name) {
     await captureScreen(app.page, name);
 }
 
+async function chooseGroupAction(app, label) {
+    await app.pressButton('Group options');
+    await expect(app.page.getByRole('button', {name: 'Cancel'})).toBeInViewport({ratio: 1});
+    await app.pressButton(label);
+}
+
 /** Resolves to the group's invite code. */
 async function createLongNamedGroup() {
     const groupId = randomUUID();
@@ -30,19 +36,52 @@ async function createLongNamedGroup() {
 
 test('Groups as an owner', async ({openApp}) => {
     const app = await openApp('maya');
+    await app.screen.getByText('Sunday Supper Club').scrollIntoViewIfNeeded();
+    await captureScreen(app.page, 'groups-this-week');
     await app.selectTab('Groups');
-    await captureText(app, 'Sunday Supper Club', 'groups-list');
+    await expect(app.screen.getByRole('button', {name: /Sunday Supper Club/}).locator('img')).toHaveCount(3);
+    await captureText(app, /of 6 have cooked/, 'groups-list');
+    await app.screen.getByText('Withdraw').scrollIntoViewIfNeeded();
+    await captureScreen(app.page, 'groups-list-request');
     await app.pressButton(/Sunday Supper Club/);
-    await captureText(app, 'Copy', 'groups-detail-owner');
+    await captureText(app, 'Review', 'groups-detail-owner');
+    for (const [buttonName, text, name] of [
+        ['Invite', 'Copy', 'groups-invite'],
+        [/Review/, 'Approve', 'groups-join-requests'],
+        [/Cooking together/, 'Start time', 'groups-cook-time'],
+    ]) {
+        await app.pressButton(buttonName);
+        await captureText(app, text, name);
+        await app.pressButton('Back');
+    }
+});
+
+test('Groups as a member', async ({openApp}) => {
+    const app = await openApp('maya');
+    await app.selectTab('Groups');
+    await app.pressButton(/Bread Heads/);
+    await captureText(app, 'Kenji', 'groups-detail-cook-time');
+    await app.screen
+        .getByRole('button', {name: /comment/})
+        .first()
+        .click();
+    await captureText(app, /can read this/, 'groups-comment-field');
+});
+
+test('Group administration', async ({openApp}) => {
+    const app = await openApp('maya');
+    await app.selectTab('Groups');
+    await app.pressButton(/Sunday Supper Club/);
     await app.pressButton(/6 members/);
-    await captureText(app, 'Owner · You', 'groups-members');
+    await captureText(app, /Priya/, 'groups-members');
     await app.pressButton('Back');
-    await app.pressButton('Group options');
-    await expect(app.page.getByRole('button', {name: 'Cancel'})).toBeInViewport({ratio: 1});
-    await app.pressButton('Leave group');
+    await chooseGroupAction(app, 'Leave group');
     await captureText(app, 'Who takes over?', 'groups-owner-leaving');
     await app.pressButton('Back');
-    await app.pressButton('Edit tags');
+    await chooseGroupAction(app, 'Rename or edit tags');
+    await app.screen.getByLabel('Group name').fill('Monday Supper Club');
+    await app.pressButton('Back');
+    await chooseGroupAction(app, 'Rename or edit tags');
     await app.setOffline(true);
     await app.pressButton('Save');
     await captureText(app, /This needs a connection/, 'groups-edit-offline');
@@ -61,7 +100,7 @@ test('Groups with no group', async ({openApp}) => {
     await captureText(app, 'Group name', 'groups-create');
     await app.screen.getByLabel('Group name').fill(LONG_GROUP_NAME);
     await app.pressButton('Create group');
-    await captureText(app, 'Copy', 'groups-detail-new');
+    await captureText(app, 'No posts yet', 'groups-detail-new');
 });
 
 test('Groups through a link, with long names', async ({openApp}) => {
@@ -69,7 +108,7 @@ test('Groups through a link, with long names', async ({openApp}) => {
     const app = await openApp(await createUser(), {link: buildJoinLink(inviteCode)});
     await captureText(app, LONG_GROUP_NAME, 'groups-invitation');
     await app.pressButton('Join group');
-    await captureText(app, "You're a member", 'groups-detail-member');
+    await captureText(app, 'No posts yet', 'groups-detail-member');
     await app.pressButton('Back');
     await app.selectTab('Groups');
     await app.setOffline(true);
@@ -84,7 +123,7 @@ test('Groups after a removal', async ({openApp}) => {
     const user = await createUser();
     const app = await openApp(user, {link: buildJoinLink(await createLongNamedGroup())});
     await app.pressButton('Join group');
-    await expect(app.screen.getByText("You're a member")).toBeVisible();
+    await expect(app.screen.getByText('2 members')).toBeVisible();
     await writeDocuments({[`accounts/${user.id}`]: {group_ids: []}});
     await expect(app.alert).toContainText("You're no longer in");
     await captureScreen(app.page, 'groups-removed');
@@ -95,6 +134,19 @@ test('Groups while loading', async ({openApp}) => {
     await app.selectTab('Groups');
     await expect(app.screen.getByRole('progressbar')).toBeVisible();
     await captureScreen(app.page, 'groups-loading');
+});
+
+test('Welcome with an invitation', async ({openApp}) => {
+    const app = await openApp(null, {link: buildJoinLink('K7QM4XWD')});
+    await captureText(app, 'Sign in to open your invitation.', 'welcome-invitation');
+});
+
+test('Group search with a pending request', async ({openApp}) => {
+    const app = await openApp('maya');
+    await app.selectTab('Groups');
+    await app.pressButton('Find groups by tag');
+    await app.pressButton('#vegetarian');
+    await captureText(app, 'Waiting for the owner', 'groups-search-pending');
 });
 
 test('Group search', async ({openApp}) => {

@@ -1,6 +1,6 @@
 import {memo, type ReactElement, useRef, useState} from 'react';
 import {Animated, type FlatList, StyleSheet, View} from 'react-native';
-import {type FeedFilter, type VisibleFeed} from '../../entities/feed';
+import {type FeedFilter} from '../../entities/feed';
 import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
 import {useFeed} from '../../hooks/useFeed';
@@ -14,8 +14,8 @@ import {SubmissionSkeleton} from './SubmissionSkeleton';
 
 interface Props {
     filter: FeedFilter;
-    /** Scrolls with the cards, above them. `feed` is undefined until it has loaded. */
-    renderHeader?: (feed: VisibleFeed | undefined) => ReactElement | null;
+    /** Scrolls with the cards, above them. */
+    header?: ReactElement | null;
     emptyState: ReactElement;
 }
 
@@ -24,12 +24,11 @@ const MAX_TOP_OFFSET = 40;
 /** FlatList renders every cell whenever its props change, but only a card whose submission has changed needs to. */
 const MemoizedCard = memo(SubmissionCard);
 
-export function FeedList({filter, renderHeader, emptyState}: Props): ReactElement {
+export function FeedList({filter, header, emptyState}: Props): ReactElement {
     const listRef = useRef<FlatList<Submission>>(null);
     const {isAtTop, handleScroll, scrollOffset} = useScrollPosition(MAX_TOP_OFFSET);
     const {query, newSubmissionCount, showNewSubmissions, onViewableItemsChanged} = useFeed(filter, isAtTop);
     const [headerHeight, setHeaderHeight] = useState(0);
-    const header = renderHeader?.(query.currentData && {entries: query.currentData, hasMore: query.nextPage !== null});
     // The button floats below the header until that has scrolled out of view.
     const headerBottom = header ? SCREEN_MARGIN + headerHeight : 0;
     const translateY = scrollOffset.interpolate({

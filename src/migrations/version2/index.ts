@@ -2,6 +2,7 @@ import {type Migration} from '../storedState';
 import {migrateChallengeCache, migrateChallenges} from './challenges';
 import {migrateDrafts} from './drafts';
 import {migrateFeedCache} from './feedCache';
+import {migrateGroups} from './groups';
 import {migrateHistory} from './history';
 import {migrateWriteQueue} from './writeQueue';
 
@@ -13,5 +14,6 @@ export const VERSION_2_MIGRATION: Migration = {
     drafts: migrateDrafts,
     feedCache: migrateFeedCache,
     history: migrateHistory,
+    groups: migrateGroups,
     writeQueue: migrateWriteQueue,
 };

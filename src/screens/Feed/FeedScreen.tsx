@@ -66,7 +66,7 @@ export function FeedScreen(): ReactElement {
             <FeedList
                 key={`${listKey}/${tag}`}
                 filter={{tag: tag ?? undefined}}
-                renderHeader={() => (hasDrafts ? <DraftList /> : null)}
+                header={hasDrafts ? <DraftList /> : null}
                 emptyState={<EmptyFeed tag={tag} />}
             />
             {isSearching && (

@@ -35,7 +35,9 @@ export function CopyableInviteCode({inviteCode}: Props): ReactElement {
 
     return (
         <Touchable aria-label={accessibilityLabel} onPress={copyCode}>
-            <Text style={styles.code}>{formatInviteCode(inviteCode)}</Text>
+            <Text maxFontSizeMultiplier={1.1} style={styles.code}>
+                {formatInviteCode(inviteCode)}
+            </Text>
             <View style={styles.label}>
                 <Icon name={isCopied ? 'check' : 'copy'} size={13} color={labelColor} />
                 <Text variant="captionBold" color={labelColor}>

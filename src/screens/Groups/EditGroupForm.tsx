@@ -1,7 +1,10 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
 import {type GroupDetails} from '../../entities/group';
-import {buildGroupDraft} from '../../entities/groupDraft';
+import {buildGroupDraft, type GroupDraft} from '../../entities/groupDraft';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useUpdateGroupMutation} from '../../store/groups/groupsApi';
@@ -13,23 +16,30 @@ interface Props {
     entry: GroupEntry;
 }
 
+/** Starts from the saved group. The draft of an earlier visit applies only once the user restores it. */
 export function EditGroupForm({entry}: Props): ReactElement {
     const {group} = entry;
     const dispatch = useAppDispatch();
     const closeScreen = useCloseScreen();
-    const [draft, setDraft] = useState(entry.draft);
+    const [draft, setDraft] = useState<GroupDraft | null>(null);
+    const [earlierDraft, setEarlierDraft] = useState(entry.draft);
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
     const {isPending, sendRequest} = useGroupRequest(setErrorMessage);
     const [sendUpdate, {isSuccess}] = useUpdateGroupMutation();
     useEffect(() => {
-        dispatch(groupEntryChanged({groupId: group.id, draft: isSuccess ? null : draft}));
-    }, [dispatch, group.id, isSuccess, draft]);
+        dispatch(groupEntryChanged({groupId: group.id, draft: isSuccess ? null : (draft ?? earlierDraft)}));
+    }, [dispatch, group.id, isSuccess, draft, earlierDraft]);
 
     useEffect(() => {
         if (isSuccess) {
             closeScreen();
         }
     }, [isSuccess, closeScreen]);
+
+    function restoreDraft(): void {
+        setDraft(earlierDraft);
+        setEarlierDraft(null);
+    }
 
     function submitDetails(details: GroupDetails): void {
         setErrorMessage(null);
@@ -44,7 +54,15 @@ export function EditGroupForm({entry}: Props): ReactElement {
             onSubmit={submitDetails}
             isPending={isPending || isSuccess}
             errorMessage={errorMessage}>
-            {draft !== null && <Button label="Discard changes" variant="text" onPress={() => setDraft(null)} />}
+            {earlierDraft !== null && (
+                <Card>
+                    <Text>Last time, you left without saving your changes.</Text>
+                    <ButtonRow>
+                        <Button label="Restore them" variant="secondary" onPress={restoreDraft} />
+                        <Button label="Discard them" variant="secondary" onPress={() => setEarlierDraft(null)} />
+                    </ButtonRow>
+                </Card>
+            )}
         </GroupForm>
     );
 }

@@ -7,5 +7,9 @@ interface Props {
 }
 
 export function EditGroupScreen({groupId}: Props): ReactElement {
-    return <GroupLoader groupId={groupId}>{entry => <EditGroupForm entry={entry} />}</GroupLoader>;
+    return (
+        <GroupLoader groupId={groupId} isOwnerOnly>
+            {entry => <EditGroupForm entry={entry} />}
+        </GroupLoader>
+    );
 }

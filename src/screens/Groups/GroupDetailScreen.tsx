@@ -21,13 +21,7 @@ export function GroupDetailScreen({groupId}: Props): ReactElement {
 
     return (
         <GroupLoader groupId={groupId}>
-            {entry => (
-                <FeedList
-                    filter={{groupId}}
-                    renderHeader={feed => <GroupHeader entry={entry} feed={feed} />}
-                    emptyState={emptyState}
-                />
-            )}
+            {entry => <FeedList filter={{groupId}} header={<GroupHeader entry={entry} />} emptyState={emptyState} />}
         </GroupLoader>
     );
 }

@@ -6,8 +6,9 @@ import {QueryFallback} from '../../components/QueryFallback';
 import {Skeleton} from '../../components/Skeleton';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useProfile} from '../../hooks/useProfile';
 import {useTopBar} from '../../hooks/useTopBar';
-import {getFirstMembers} from '../../store/groups/groupsApi';
+import {getMembers} from '../../store/groups/groupsApi';
 import {CARD_RADIUS} from '../../styles/metrics';
 
 interface Props {
@@ -20,7 +21,8 @@ interface Props {
  */
 export function GroupFallback({groupId}: Props): ReactElement {
     const {router} = useDependencies();
-    const query = useLiveQuery(getFirstMembers, {groupId, maxCount: 1});
+    const [profile] = useProfile();
+    const query = useLiveQuery(getMembers, {groupId, userIds: [profile.id]});
     useTopBar({button: undefined});
 
     if (query.error?.code === 'permission-denied') {
@@ -33,7 +35,7 @@ export function GroupFallback({groupId}: Props): ReactElement {
     const skeleton = (
         <>
             <Skeleton width="70%" height={34} />
-            <Skeleton width="45%" height={36} radius={18} />
+            <Skeleton width="45%" height={20} />
             <Skeleton height={180} radius={CARD_RADIUS} />
             <ListSkeleton rowCount={1} />
         </>

@@ -18,7 +18,7 @@ interface Props {
     onSubmit: (details: GroupDetails) => void;
     isPending: boolean;
     errorMessage: string | null;
-    /** Rendered below the fields. */
+    /** Rendered above the fields. */
     children?: ReactNode;
 }
 
@@ -50,6 +50,7 @@ export function GroupForm({
 
     return (
         <ScrollScreen footer={footer}>
+            {children}
             <TextField
                 label="Group name"
                 placeholder="Sunday Supper Club"
@@ -64,14 +65,13 @@ export function GroupForm({
             />
             <TagField
                 label="Tags (optional)"
-                hint="With tags, anyone can find the group and see its name, owner and size. They still need your code to get in."
+                hint="With tags, anyone can find the group, see its name, owner and size, and ask to join. You decide who gets in."
                 value={draft.tag_input}
                 onChange={tagInput => onChange({...draft, tag_input: tagInput})}
                 maxTagCount={MAX_TAG_COUNT}
                 suggestedTags={COMMON_TAGS}
                 isSubmitted={isSubmitted}
             />
-            {children}
         </ScrollScreen>
     );
 }

@@ -7,6 +7,7 @@ import {formatCount} from '../../entities/text';
 import {type MenuAction, useActionMenu} from '../../hooks/useActionMenu';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
+import {InviteButton} from './InviteButton';
 import {MemberList} from './MemberList';
 import {MemberRow} from './MemberRow';
 import {PendingNotice} from './PendingNotice';
@@ -39,6 +40,7 @@ export function GroupMembers({entry}: Props): ReactElement {
         );
         return (
             <MemberRow
+                groupId={group.id}
                 member={member}
                 trailing={isOwner && member.user_id !== group.owner_id && menuButton}
                 onPress={() => openProfile(member.user_id)}
@@ -47,11 +49,16 @@ export function GroupMembers({entry}: Props): ReactElement {
     }
 
     return (
-        <ScrollScreen footer={isPending && <PendingNotice />}>
+        <ScrollScreen footer={isPending ? <PendingNotice /> : isOwner && <InviteButton groupId={group.id} />}>
             <Text color="mutedText">
                 {group.name} · {formatCount(group.member_count, 'member')}
             </Text>
-            <MemberList entry={entry} renderMember={renderMember} />
+            <MemberList groupId={group.id} renderMember={renderMember} />
+            {!isOwner && (
+                <Text variant="caption" color="mutedText">
+                    To bring someone in, ask {group.owner_name} to invite them.
+                </Text>
+            )}
         </ScrollScreen>
     );
 }

@@ -1,21 +1,19 @@
 import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
 import {type Group} from '../../entities/group';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useOpenProfile} from '../../hooks/useOpenProfile';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {MAX_GROUP_RESULT_COUNT} from '../../services/groups';
-import {useGetDiscoverableGroupsQuery} from '../../store/groups/groupsApi';
+import {getOwnJoinRequests, useGetDiscoverableGroupsQuery} from '../../store/groups/groupsApi';
 import {selectGroupEntries} from '../../store/groups/groupsSlice';
 import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
+import {FoundGroupCard} from './FoundGroupCard';
 import {GroupCard} from './GroupCard';
-import {GroupSummary} from './GroupSummary';
 
 interface Props {
     tag: string;
@@ -23,7 +21,7 @@ interface Props {
 
 export function GroupSearchResults({tag}: Props): ReactElement {
     const {router} = useDependencies();
-    const openProfile = useOpenProfile();
+    const ownRequests = useLiveQuery(getOwnJoinRequests, null).currentData;
     const ownEntries = useAppSelector(selectGroupEntries);
     const query = useGetDiscoverableGroupsQuery(tag, {refetchOnMountOrArgChange: true});
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
@@ -32,24 +30,11 @@ export function GroupSearchResults({tag}: Props): ReactElement {
     );
 
     function renderGroup(group: Group): ReactElement {
-        if (ownEntries[group.id] !== undefined) {
+        if (group.id in ownEntries) {
             return <GroupCard key={group.id} group={group} />;
         }
-        return (
-            <Card key={group.id}>
-                <GroupSummary group={group} />
-                <Touchable role="link" hitSlop={12} onPress={() => openProfile(group.owner_id)}>
-                    <Text color="mutedText">
-                        Ask{' '}
-                        <Text variant="bodyBold" color="primary">
-                            {group.owner_name}
-                        </Text>{' '}
-                        for the invite code.
-                    </Text>
-                </Touchable>
-                <Button label="Join with code" variant="secondary" onPress={() => router.push({name: 'Groups/Join'})} />
-            </Card>
-        );
+        const request = ownRequests?.find(({group_id}) => group_id === group.id);
+        return <FoundGroupCard key={group.id} group={group} requestStatus={request?.status} />;
     }
 
     if (!groups?.length) {

@@ -17,7 +17,7 @@ export function GroupSearchScreen(): ReactElement {
                 <EmptyState
                     icon="hashtag"
                     title="Find your kind of cooks"
-                    message="Pick a tag to see the groups that use it, and whom to ask for a code."
+                    message="Pick a tag to see the groups that use it, and ask to join one."
                 />
             ) : (
                 <GroupSearchResults tag={tag} />

@@ -50,7 +50,7 @@ export function InvitationPreview({inviteCode, preview, refusalMessage}: Props):
                     {formatCount(preview.member_count, 'member')} · Run by {preview.owner_name}
                 </Text>
                 <Text variant="caption" color="mutedText" style={styles.text}>
-                    Members will see your name, and whatever you choose to post to the group.
+                    Members will see your name, your streak, and whatever you choose to post to the group.
                 </Text>
             </View>
         </ScrollScreen>

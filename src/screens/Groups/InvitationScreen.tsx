@@ -22,9 +22,7 @@ export function InvitationScreen({inviteCode}: Props): ReactElement {
     const {router} = useDependencies();
     const closeScreen = useCloseScreen();
 
-    const query = useGetGroupPreviewQuery(inviteCode === null ? skipToken : {invite_code: inviteCode}, {
-        refetchOnFocus: true,
-    });
+    const query = useGetGroupPreviewQuery(inviteCode === null ? skipToken : {invite_code: inviteCode});
     const result: GroupPreviewResult | undefined = inviteCode === null ? {status: 'invalid_code'} : query.data;
     useOpenGroup(result?.status === 'already_member' ? result.group_id : undefined);
 
@@ -35,7 +33,7 @@ export function InvitationScreen({inviteCode}: Props): ReactElement {
                     icon="link-slash"
                     title={formatJoinRefusal(result)}
                     message="The code may have changed. Ask whoever invited you for a new one.">
-                    <Button label="Join with code" onPress={() => router.resetStack({name: 'Groups/Join'})} />
+                    <Button label="Join with code" onPress={() => router.replace({name: 'Groups/Join'})} />
                 </EmptyState>
             );
         }

@@ -1,27 +1,21 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {ErrorMessage} from '../../components/ErrorMessage';
+import {InviteCodeField} from '../../components/groups/InviteCodeField';
 import {ScrollScreen} from '../../components/ScrollScreen';
-import {Text} from '../../components/Text';
-import {TextField} from '../../components/TextField';
-import {
-    formatInviteCode,
-    INVITE_CODE_LENGTH,
-    INVITE_CODE_RULE_MESSAGE,
-    parseInviteCode,
-} from '../../entities/inviteCode';
+import {INVITE_CODE_RULE_MESSAGE, parseInviteCode} from '../../entities/inviteCode';
+import {useDependencies} from '../../hooks/useDependencies';
 import {useJoinGroup} from './useJoinGroup';
 
 export function JoinGroupScreen(): ReactElement {
+    const {router} = useDependencies();
     const [codeText, setCodeText] = useState('');
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
     const {isPending, joinGroup} = useJoinGroup(setErrorMessage);
 
-    /** Reduces pasted text to its code. Typed text is left as it is, so that the cursor never jumps. */
     function handleTextChange(text: string): void {
-        const isPasted = text.length - codeText.length >= INVITE_CODE_LENGTH;
-        const pastedCode = isPasted ? parseInviteCode(text) : null;
-        setCodeText(pastedCode === null ? text : formatInviteCode(pastedCode));
+        setCodeText(text);
         setErrorMessage(null);
     }
 
@@ -34,18 +28,19 @@ export function JoinGroupScreen(): ReactElement {
         }
     }
 
+    // On a small screen with large text, only the footer is sure to be in view above the keyboard.
+    const footer = (
+        <>
+            {errorMessage !== null && <ErrorMessage text={errorMessage} />}
+            <Button label="Join group" isLoading={isPending} onPress={submitCode} />
+        </>
+    );
+
     return (
-        <ScrollScreen footer={<Button label="Join group" isLoading={isPending} onPress={submitCode} />}>
-            <Text variant="title">Pull up a chair</Text>
-            <Text color="mutedText">Groups are private, so you need a code from the owner.</Text>
-            <TextField
+        <ScrollScreen footer={footer}>
+            <InviteCodeField
                 label="Invite code"
-                hint="Type the code, or paste the whole invitation"
-                errorMessage={errorMessage}
-                placeholder="ABCD 2345"
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
+                hint="Type the code from the group's owner, or paste the whole invitation"
                 autoFocus
                 returnKeyType="go"
                 maxFontSizeMultiplier={1.3}
@@ -54,6 +49,7 @@ export function JoinGroupScreen(): ReactElement {
                 onSubmitEditing={submitCode}
                 style={styles.input}
             />
+            <Button label="No code? Find a group" variant="text" onPress={() => router.push({name: 'Groups/Search'})} />
         </ScrollScreen>
     );
 }

@@ -1,25 +1,41 @@
 import {type ReactElement, type ReactNode} from 'react';
-import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
-import {type Member, type Role} from '../../entities/group';
+import {formatStreakTitle} from '../../components/streak/streakText';
+import {type Member} from '../../entities/group';
+import {getDisplayedStreak} from '../../entities/streak';
 import {useProfile} from '../../hooks/useProfile';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectCurrentWeekDate} from '../../store/calendar/calendarSlice';
+import {selectCookedMemberIds} from '../../store/groups/groupSelectors';
+import {selectDisplayedStreak} from '../../store/streak/streakSelectors';
+import {MemberAvatar} from './MemberAvatar';
 
 interface Props {
+    groupId: string;
     member: Member;
     trailing?: ReactNode;
     onPress?: () => void;
 }
 
-const ROLE_LABELS: Record<Role, string> = {owner: 'Owner', member: 'Member'};
-
-export function MemberRow({member, trailing, onPress}: Props): ReactElement {
+export function MemberRow({groupId, member, trailing, onPress}: Props): ReactElement {
     const [profile] = useProfile();
-    const roleLabel = ROLE_LABELS[member.role];
+    const isUser = member.user_id === profile.id;
+    const hasCooked = useAppSelector(state => selectCookedMemberIds(state, groupId).includes(member.user_id));
+    // The user's own streak includes a cook that is still queued.
+    const weekCount = useAppSelector(state =>
+        isUser ? selectDisplayedStreak(state) : getDisplayedStreak(member, selectCurrentWeekDate(state)),
+    );
+    const labels = [
+        member.role === 'owner' && 'Owner',
+        isUser && 'You',
+        weekCount > 0 ? formatStreakTitle(weekCount) : 'No streak',
+        hasCooked && 'Cooked',
+    ];
     return (
         <ListRow
             title={member.display_name}
-            subtitle={member.user_id === profile.id ? `${roleLabel} · You` : roleLabel}
-            leading={<Avatar person={member} size={40} />}
+            subtitle={labels.filter(Boolean).join(' · ')}
+            leading={<MemberAvatar member={member} hasCooked={hasCooked} />}
             trailing={trailing}
             onPress={onPress}
         />

@@ -37,7 +37,13 @@ export function OwnerPicker({entry, isLeaving}: Props): ReactElement {
 
     function renderMember(member: Member): ReactElement {
         const isSelectable = member.user_id !== group.owner_id;
-        return <MemberRow member={member} onPress={isSelectable ? () => selectOwner(member) : undefined} />;
+        return (
+            <MemberRow
+                groupId={group.id}
+                member={member}
+                onPress={isSelectable ? () => selectOwner(member) : undefined}
+            />
+        );
     }
 
     if (group.member_count === 1) {
@@ -59,7 +65,7 @@ export function OwnerPicker({entry, isLeaving}: Props): ReactElement {
                     ? 'A group needs an owner. To leave, transfer it to another member or delete it.'
                     : "The new owner looks after the invite code and the members. You'll stay as a member."}
             </Text>
-            <MemberList entry={entry} renderMember={renderMember} />
+            <MemberList groupId={group.id} renderMember={renderMember} />
         </ScrollScreen>
     );
 }

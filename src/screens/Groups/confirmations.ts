@@ -1,14 +1,24 @@
 import {type Group, type Member} from '../../entities/group';
+import {type Author} from '../../entities/profile';
 import {type ConfirmationDialog} from '../../platform/dialogs';
 
 const DIALOG_DEFAULTS = {cancelLabel: 'Cancel', isDestructive: true};
-const LEAVE_WARNING = "Your posts leave the group with you, and you'll need an invite code to come back.";
+const LEAVE_WARNING = 'Your posts leave with you, and the group can no longer read your comments. Nothing is deleted.';
+const NEW_CODE_WARNING = "The code changes, so invitations you've already sent stop working.";
 
 export const REGENERATE_CONFIRMATION: ConfirmationDialog = {
     ...DIALOG_DEFAULTS,
     title: 'Make a new code?',
     message: "Invitations you've already sent will stop working. Everyone in the group stays in it.",
     confirmLabel: 'Regenerate',
+};
+
+export const CANCEL_COOK_TIME_CONFIRMATION: ConfirmationDialog = {
+    ...DIALOG_DEFAULTS,
+    title: 'Call it off?',
+    message: "We'll tell the group, and nobody will be reminded.",
+    confirmLabel: 'Call it off',
+    cancelLabel: 'Keep it',
 };
 
 export function buildLeaveConfirmation(group: Group): ConfirmationDialog {
@@ -28,7 +38,7 @@ export function buildRemoveConfirmation(member: Member): ConfirmationDialog {
     return {
         ...DIALOG_DEFAULTS,
         title: `Remove ${member.display_name}?`,
-        message: "Their posts leave the group too. The code changes, so invitations you've already sent stop working.",
+        message: `Their posts leave too, and the group can no longer read their comments. Nothing is deleted. ${NEW_CODE_WARNING}`,
         confirmLabel: 'Remove',
     };
 }
@@ -37,7 +47,7 @@ export function buildTransferConfirmation(member: Member): ConfirmationDialog {
     return {
         ...DIALOG_DEFAULTS,
         title: `Make ${member.display_name} the owner?`,
-        message: "You'll stay as a member. Only they will be able to see the code, remove people or delete the group.",
+        message: `You'll stay as a member. Only they will be able to invite or remove people, or delete the group. ${NEW_CODE_WARNING}`,
         confirmLabel: 'Make owner',
     };
 }
@@ -46,7 +56,25 @@ export function buildTransferAndLeaveConfirmation(member: Member): ConfirmationD
     return {
         ...DIALOG_DEFAULTS,
         title: `Make ${member.display_name} the owner and leave?`,
-        message: LEAVE_WARNING,
+        message: `${LEAVE_WARNING} ${NEW_CODE_WARNING}`,
         confirmLabel: 'Transfer and leave',
+    };
+}
+
+export function buildDeclineConfirmation(requester: Author): ConfirmationDialog {
+    return {
+        ...DIALOG_DEFAULTS,
+        title: `Decline ${requester.display_name}?`,
+        message: "They won't be able to ask again, but they can still join if you invite them.",
+        confirmLabel: 'Decline',
+    };
+}
+
+export function buildSubmissionRemovalConfirmation(group: Group, author: Author): ConfirmationDialog {
+    return {
+        ...DIALOG_DEFAULTS,
+        title: `Take this post out of “${group.name}”?`,
+        message: `The group will no longer see it. ${author.display_name} keeps the post and stays a member.`,
+        confirmLabel: 'Take it out',
     };
 }

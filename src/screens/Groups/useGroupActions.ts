@@ -41,9 +41,9 @@ export function useGroupActions(group: Group): GroupActions {
     const [sendDelete] = useDeleteGroupMutation();
     const request: GroupRequest = {group_id: group.id};
 
-    function sendExit(mutate: (request: GroupRequest) => Promise<MutationResult<null>>): Promise<MutationResult<null>> {
+    function sendExit(mutate: () => Promise<MutationResult<null>>): Promise<MutationResult<null>> {
         dispatch(groupEntryChanged({groupId: group.id, exit_requested_at_ms: Date.now()}));
-        return mutate(request);
+        return mutate();
     }
 
     /** A request without a reply may have replaced the code, so its failure also removes the cached one. */
@@ -77,22 +77,21 @@ export function useGroupActions(group: Group): GroupActions {
             });
         },
         async transferAndLeave(member) {
-            await sendRequest(
-                async () => {
-                    const result = await sendTransfer({...request, user_id: member.user_id});
-                    return result.error === undefined ? sendExit(sendLeave) : result;
-                },
-                {confirmation: buildTransferAndLeaveConfirmation(member), preconditionMessage: FORMER_MEMBER_MESSAGE},
-            );
+            await sendRequest(() => sendExit(() => sendLeave({...request, new_owner_id: member.user_id})), {
+                confirmation: buildTransferAndLeaveConfirmation(member),
+                preconditionMessage: FORMER_MEMBER_MESSAGE,
+            });
         },
         async leaveGroup() {
-            await sendRequest(() => sendExit(sendLeave), {
+            await sendRequest(() => sendExit(() => sendLeave(request)), {
                 confirmation: buildLeaveConfirmation(group),
                 preconditionMessage: "You're now this group's owner. Transfer or delete it to leave.",
             });
         },
         async deleteGroup() {
-            await sendRequest(() => sendExit(sendDelete), {confirmation: buildDeleteConfirmation(group)});
+            await sendRequest(() => sendExit(() => sendDelete(request)), {
+                confirmation: buildDeleteConfirmation(group),
+            });
         },
     };
 }

@@ -11,26 +11,39 @@ export interface MutationResult<Data> {
     error?: RequestError | SerializedError;
 }
 
-interface RequestOptions {
+interface RequestOptions<Data> {
     /** Shown first. Cancelling it sends nothing. */
     confirmation?: ConfirmationDialog;
     /** Shown when the server refuses with `failed-precondition`. */
     preconditionMessage?: string;
+    /** Returns the message for a result that is a refusal, and undefined for any other. */
+    getRefusalMessage?: (data: Data) => string | undefined;
 }
 
 interface GroupRequestSender {
     isPending: boolean;
-    /** Resolves to undefined when the request was not sent or has failed. */
-    sendRequest<Data>(mutate: () => Promise<MutationResult<Data>>, options?: RequestOptions): Promise<Data | undefined>;
+    /** Resolves to undefined when the request was not sent, has failed or was refused. */
+    sendRequest<Data>(
+        mutate: () => Promise<MutationResult<Data>>,
+        options?: RequestOptions<Data>,
+    ): Promise<Data | undefined>;
 }
 
-function getErrorMessage(code: string | undefined, preconditionMessage: string | undefined): string {
-    if (code === 'failed-precondition' && preconditionMessage !== undefined) {
-        return preconditionMessage;
+const SERVER_ERROR_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
+
+function getErrorMessage(code: string | undefined, preconditionMessage = SERVER_ERROR_MESSAGE): string {
+    switch (code) {
+        case 'network':
+            return "We didn't hear back. Check your connection and try again.";
+        case 'failed-precondition':
+            return preconditionMessage;
+        case 'permission-denied':
+            return "Only the group's owner can do that";
+        case 'not-found':
+            return 'This group has been deleted';
+        default:
+            return SERVER_ERROR_MESSAGE;
     }
-    return code === 'permission-denied'
-        ? "Only the group's owner can do that"
-        : "We didn't hear back. Check your connection and try again.";
 }
 
 /** Sends one request at a time, and none while offline. A failure goes to `onError`, or else to a dialog. */
@@ -40,11 +53,19 @@ export function useGroupRequest(onError?: (message: string) => void): GroupReque
     const [isPending, setIsPending] = useState(false);
     // The second press of a double tap can precede the render that disables the button.
     const isLockedRef = useRef(false);
-    const reportError = onError ?? (message => dialogs.showMessage({title: "That didn't work", message}));
+
+    function reportError(message: string, code?: string): void {
+        if (onError !== undefined) {
+            onError(message);
+        } else {
+            // The server may have carried out a request whose reply was lost.
+            dialogs.showMessage({title: code === 'network' ? 'That may not have worked' : "That didn't work", message});
+        }
+    }
 
     async function sendRequest<Data>(
         mutate: () => Promise<MutationResult<Data>>,
-        {confirmation, preconditionMessage}: RequestOptions = {},
+        {confirmation, preconditionMessage, getRefusalMessage}: RequestOptions<Data> = {},
     ): Promise<Data | undefined> {
         if (isLockedRef.current) {
             return undefined;
@@ -61,7 +82,12 @@ export function useGroupRequest(onError?: (message: string) => void): GroupReque
             setIsPending(true);
             const {data, error} = await mutate();
             if (error !== undefined) {
-                reportError(getErrorMessage(error.code, preconditionMessage));
+                reportError(getErrorMessage(error.code, preconditionMessage), error.code);
+            }
+            const refusalMessage = data === undefined ? undefined : getRefusalMessage?.(data);
+            if (refusalMessage !== undefined) {
+                reportError(refusalMessage);
+                return undefined;
             }
             return data;
         } finally {

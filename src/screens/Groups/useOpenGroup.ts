@@ -11,7 +11,7 @@ export function useOpenGroup(groupId: string | undefined): void {
     useEffect(() => {
         if (groupId !== undefined && isVisible && !hasOpenedRef.current) {
             hasOpenedRef.current = true;
-            router.openTab('Groups', {name: 'Groups/Detail', groupId});
+            router.replace({name: 'Groups/Detail', groupId});
         }
     }, [router, groupId, isVisible]);
 }

@@ -14,8 +14,8 @@ const TOGGLES: {field: keyof NotificationToggles; title: string; subtitle: strin
     {field: 'saturday_drop', title: 'Saturday drop', subtitle: 'The new challenge, at 8 am'},
     {field: 'friday_reminder', title: 'Friday reminder', subtitle: "At 6 pm, if you haven't cooked yet"},
     {field: 'reactions', title: 'Reactions', subtitle: 'Someone reacts to your post'},
-    {field: 'comments', title: 'Comments', subtitle: 'Someone comments on your post'},
-    {field: 'group_posts', title: 'Group posts', subtitle: 'Someone posts in your group'},
+    {field: 'comments', title: 'Comments', subtitle: 'On your post, or after yours'},
+    {field: 'group_posts', title: 'Group posts', subtitle: 'Also joins and times to cook together'},
 ];
 
 export function NotificationToggleList(): ReactElement {

@@ -2,27 +2,39 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ErrorMessage} from '../../components/ErrorMessage';
+import {InviteCodeField} from '../../components/groups/InviteCodeField';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {UnitsToggle} from '../../components/UnitsToggle';
+import {INVITE_CODE_RULE_MESSAGE, parseInviteCode} from '../../entities/inviteCode';
 import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH, type Units} from '../../entities/profile';
 import {getValidationMessage} from '../../entities/text';
 import {getUtcOffsetMinutes} from '../../entities/time';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useCreateProfileMutation} from '../../store/user/userApi';
+import {InvitationNotice} from './InvitationNotice';
+import {useIsInvitationPending} from './useIsInvitationPending';
 
 export function ProfileForm(): ReactElement {
-    const {firebase, signOut} = useDependencies();
+    const {firebase, router, signOut} = useDependencies();
     const [displayName, setDisplayName] = useState(firebase.auth.currentUser?.displayName ?? '');
     const [units, setUnits] = useState<Units>('metric');
+    const [codeText, setCodeText] = useState('');
+    const isInvitationPending = useIsInvitationPending();
     const [isSubmitted, setIsSubmitted] = useState(false);
     const [createProfile, {isError, isLoading}] = useCreateProfileMutation();
     const nameErrorMessage = getValidationMessage(displayNameSchema, displayName);
+    const hasCodeText = !isInvitationPending && codeText.trim() !== '';
+    const inviteCode = hasCodeText ? parseInviteCode(codeText) : null;
+    const codeErrorMessage = hasCodeText && inviteCode === null ? INVITE_CODE_RULE_MESSAGE : null;
 
     function submitForm(): void {
         setIsSubmitted(true);
-        if (nameErrorMessage === null) {
+        if (nameErrorMessage === null && codeErrorMessage === null) {
+            if (inviteCode !== null) {
+                router.push({name: 'Groups/Invitation', inviteCode});
+            }
             createProfile({display_name: displayName, units, utc_offset_minutes: getUtcOffsetMinutes(Date.now())});
         }
     }
@@ -38,7 +50,7 @@ export function ProfileForm(): ReactElement {
         <ScrollScreen footer={footer}>
             <View style={styles.group}>
                 <Text variant="title">Before we start</Text>
-                <Text color="mutedText">You can change both of these later in Settings.</Text>
+                <Text color="mutedText">You can change your name and units later in Settings.</Text>
             </View>
             <View style={styles.group}>
                 <TextField
@@ -59,6 +71,20 @@ export function ProfileForm(): ReactElement {
                 <Text variant="caption" color="mutedText">
                     {units === 'metric' ? 'Grams and millilitres' : 'Ounces, pounds and cups'}
                 </Text>
+            </View>
+            <View style={styles.group}>
+                {isInvitationPending ? (
+                    <InvitationNotice text="Your invitation opens next." />
+                ) : (
+                    <InviteCodeField
+                        label="Have an invite code?"
+                        hint="If a friend invited you to their group. Otherwise, leave it empty"
+                        errorMessage={isSubmitted ? codeErrorMessage : null}
+                        returnKeyType="done"
+                        value={codeText}
+                        onChangeText={setCodeText}
+                    />
+                )}
             </View>
             <Button label="Use another account" variant="text" onPress={signOut} style={styles.signOutButton} />
         </ScrollScreen>

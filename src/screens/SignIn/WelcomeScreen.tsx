@@ -6,13 +6,17 @@ import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {useSignIn} from '../../hooks/useSignIn';
 import {DishMosaic} from './DishMosaic';
+import {InvitationNotice} from './InvitationNotice';
+import {useIsInvitationPending} from './useIsInvitationPending';
 
 export function WelcomeScreen(): ReactElement {
     const {startSignIn, isPending, errorMessage} = useSignIn();
+    const isInvitationPending = useIsInvitationPending();
 
     const footer = (
         <>
             {errorMessage !== null && <ErrorMessage text={errorMessage} />}
+            {isInvitationPending && <InvitationNotice text="Sign in to open your invitation." />}
             <Button label="Continue with Google" isLoading={isPending} onPress={startSignIn} />
         </>
     );

@@ -1,4 +1,4 @@
-import {type ReactElement, useRef} from 'react';
+import {type ReactElement, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {v4 as generateUuid} from 'uuid';
@@ -9,10 +9,13 @@ import {ReactionBar} from '../../components/submissions/ReactionBar';
 import {SubmissionAuthor} from '../../components/submissions/SubmissionAuthor';
 import {TagLinks} from '../../components/submissions/TagLinks';
 import {Text} from '../../components/Text';
+import {formatCommentAudience} from '../../entities/audience';
 import {commentBodySchema, getCommentAudienceIds, MAX_COMMENT_LENGTH} from '../../entities/comment';
 import {type Submission} from '../../entities/submission';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectGroups} from '../../store/groups/groupsSlice';
+import {markSubmissionSeen} from '../../store/groups/groupThunks';
 import {selectReader} from '../../store/user/userSlice';
 import {writeEnqueued} from '../../store/writeQueue/writeQueueSlice';
 import {CommentSection} from './CommentSection';
@@ -31,7 +34,9 @@ export function SubmissionDetail({submission}: Props): ReactElement {
     const {id, audience_ids, challenge_id, photos, reflection} = submission;
     const reader = useAppSelector(selectReader);
     const commentAudienceIds = getCommentAudienceIds(audience_ids, reader?.group_ids ?? []);
+    const groups = useAppSelector(selectGroups);
     const wasShared = submission.shared_at !== null;
+    useEffect(() => dispatch(markSubmissionSeen(id)), [dispatch, id]);
 
     function addComment(body: string): void {
         const comment = {id: generateUuid(), body, audience_ids: commentAudienceIds, created_at: Date.now()};
@@ -49,6 +54,7 @@ export function SubmissionDetail({submission}: Props): ReactElement {
         <MessageComposer
             label="Add a comment"
             sendLabel="Send comment"
+            hint={formatCommentAudience(commentAudienceIds, groups)}
             draftKey={draftKey}
             onSend={addComment}
             bodySchema={commentBodySchema}

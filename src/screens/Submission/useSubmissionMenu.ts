@@ -8,8 +8,9 @@ import {useProfile} from '../../hooks/useProfile';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
 import {enqueueSubmissionDeletion} from '../../store/drafts/draftThunks';
+import {useGroupRemovalActions} from '../Groups/useGroupRemovalActions';
 
-/** Offers Edit and Delete to the author, and Report and Block to everyone else. */
+/** Offers Edit and Delete to the author, and Report and Block to everyone else. A group's owner can also remove it. */
 export function useSubmissionMenu(submission: Submission | undefined): void {
     const dispatch = useAppDispatch();
     const {dialogs, router} = useDependencies();
@@ -17,6 +18,7 @@ export function useSubmissionMenu(submission: Submission | undefined): void {
     const closeScreen = useCloseScreen();
     const showMenu = useActionMenu();
     const {blockUser} = useBlockUser();
+    const groupRemovalActions = useGroupRemovalActions(submission);
 
     async function confirmDeletion(ownSubmission: Submission): Promise<void> {
         const isConfirmed = await dialogs.requestConfirmation({
@@ -47,6 +49,7 @@ export function useSubmissionMenu(submission: Submission | undefined): void {
             ];
         }
         return [
+            ...groupRemovalActions,
             {label: 'Report post', onPress: () => router.push({name: 'Submission/Report', submissionId})},
             {label: `Block ${display_name}`, isDestructive: true, onPress: () => blockAuthor(loadedSubmission)},
         ];

@@ -10,6 +10,7 @@ import {selectCurrentChallenge, selectHasNoChallenge} from '../../store/challeng
 import {refreshChallenges} from '../../store/challenges/challengeThunks';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {CookingNowCard} from './CookingNowCard';
+import {CookTimeList} from './CookTimeList';
 import {CurrentChallenge} from './CurrentChallenge';
 import {EarlierCooks} from './EarlierCooks';
 
@@ -29,6 +30,7 @@ export function ThisWeekScreen(): ReactElement {
                 <DraftList />
                 <EarlierCooks />
                 <CurrentChallenge />
+                <CookTimeList />
                 {challenge !== undefined && isOnline && error === undefined && (
                     <CookingNowCard summary={presence} onPress={() => setIsPresenceOpen(true)} />
                 )}

@@ -3,6 +3,7 @@ import {type ListedNotification, type LocalNotification} from '../../platform/pu
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {createTaskQueue} from '../../platform/taskQueue';
 import {selectIsForeground} from '../connection/connectionSlice';
+import {cookTimeNotificationSource} from '../groups/cookTimeNotifications';
 import {socialNotificationSource} from '../notifications/inboxSync';
 import {reminderNotificationSource} from '../notifications/reminderSync';
 import {isSameJson, subscribeToCondition, subscribeToState} from '../observers';
@@ -16,6 +17,7 @@ import {type ExpectedNotification, type NotificationSource} from './notification
 const NOTIFICATION_SOURCES: NotificationSource<unknown>[] = [
     timerNotificationSource,
     reminderNotificationSource,
+    cookTimeNotificationSource,
     socialNotificationSource,
 ];
 

@@ -4,19 +4,33 @@ import {
     type Group,
     type GroupInvite,
     type GroupRequest,
-    MAX_MEMBER_COUNT,
-    type Member,
+    type GroupSubmissionRequest,
+    type LeaveGroupRequest,
     type MemberRequest,
     type RemoveMemberResult,
     type UpdateGroupRequest,
 } from '../../entities/group';
+import {type CookTimeRequest, type CookTimeResult} from '../../entities/groupCookTime';
 import {type GroupPreviewResult, type InviteCodeRequest, type JoinGroupResult} from '../../entities/groupJoin';
+import {
+    type JoinAnswer,
+    type JoinAnswerResult,
+    type JoinRequest,
+    type JoinRequestResult,
+    type PendingJoinRequest,
+} from '../../entities/groupJoinRequest';
 import {callFunction} from '../../services/callable';
-import {fetchDiscoverableGroups, watchGroupInvite, watchMembers} from '../../services/groups';
+import {
+    fetchDiscoverableGroups,
+    watchGroupInvite,
+    watchMembers,
+    watchOwnJoinRequests,
+    watchPendingJoinRequests,
+} from '../../services/groups';
 import {api} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
 import {type SessionContext} from '../types';
-import {groupEntryChanged} from './groupsSlice';
+import {groupEntryChanged, membersReceived} from './groupsSlice';
 
 function buildCallableQuery(name: string): (request: object) => (context: SessionContext) => Promise<unknown> {
     return request => context => callFunction(context.firebase, name, request);
@@ -24,21 +38,28 @@ function buildCallableQuery(name: string): (request: object) => (context: Sessio
 
 const groupsApi = api.injectEndpoints({
     endpoints: build => ({
-        getFirstMembers: build.query(
-            defineLiveQuery<Member[], {groupId: string; maxCount: number}>(
-                ({groupId, maxCount}, observer, {firebase}) => watchMembers(firebase, groupId, maxCount, observer),
+        /** Keeps the members in `groupsSlice`, so its own result is null. */
+        getMembers: build.query(
+            defineLiveQuery<null, {groupId: string; userIds: string[]}>(
+                ({groupId, userIds}, {onData, onError}, {dispatch, firebase}) =>
+                    watchMembers(firebase, groupId, userIds, {
+                        onData(members) {
+                            dispatch(membersReceived({groupId, userIds, members}));
+                            onData(null);
+                        },
+                        onError,
+                    }),
             ),
         ),
-        /** Stores the members for offline use. */
-        getAllMembers: build.query(
-            defineLiveQuery<Member[], string>((groupId, {onData, onError}, {dispatch, firebase}) =>
-                watchMembers(firebase, groupId, MAX_MEMBER_COUNT, {
-                    onData(members) {
-                        dispatch(groupEntryChanged({groupId, members}));
-                        onData(members);
-                    },
-                    onError,
-                }),
+        getPendingJoinRequests: build.query(
+            defineLiveQuery<PendingJoinRequest[], {groupId: string; maxCount: number}>(
+                ({groupId, maxCount}, observer, {firebase}) =>
+                    watchPendingJoinRequests(firebase, groupId, maxCount, observer),
+            ),
+        ),
+        getOwnJoinRequests: build.query(
+            defineLiveQuery<JoinRequest[], null>((_argument, observer, {firebase, userId}) =>
+                watchOwnJoinRequests(firebase, userId, observer),
             ),
         ),
         /** Stores the code for offline use. */
@@ -68,13 +89,27 @@ const groupsApi = api.injectEndpoints({
         }),
         removeMember: build.mutation<RemoveMemberResult, MemberRequest>({query: buildCallableQuery('removeMember')}),
         transferOwnership: build.mutation<null, MemberRequest>({query: buildCallableQuery('transferOwnership')}),
-        leaveGroup: build.mutation<null, GroupRequest>({query: buildCallableQuery('leaveGroup')}),
+        leaveGroup: build.mutation<null, LeaveGroupRequest>({query: buildCallableQuery('leaveGroup')}),
         deleteGroup: build.mutation<null, GroupRequest>({query: buildCallableQuery('deleteGroup')}),
+        setGroupCookTime: build.mutation<CookTimeResult, CookTimeRequest>({
+            query: buildCallableQuery('setGroupCookTime'),
+        }),
+        requestToJoinGroup: build.mutation<JoinRequestResult, GroupRequest>({
+            query: buildCallableQuery('requestToJoinGroup'),
+        }),
+        withdrawJoinRequest: build.mutation<null, GroupRequest>({query: buildCallableQuery('withdrawJoinRequest')}),
+        answerJoinRequest: build.mutation<JoinAnswerResult, JoinAnswer>({
+            query: buildCallableQuery('answerJoinRequest'),
+        }),
+        removeGroupSubmission: build.mutation<null, GroupSubmissionRequest>({
+            query: buildCallableQuery('removeGroupSubmission'),
+        }),
     }),
 });
 
-export const {getAllMembers, getFirstMembers, getGroupInvite} = groupsApi.endpoints;
+export const {getGroupInvite, getMembers, getOwnJoinRequests, getPendingJoinRequests} = groupsApi.endpoints;
 export const {
+    useAnswerJoinRequestMutation,
     useCreateGroupMutation,
     useDeleteGroupMutation,
     useGetDiscoverableGroupsQuery,
@@ -82,7 +117,11 @@ export const {
     useJoinGroupMutation,
     useLeaveGroupMutation,
     useRegenerateInviteCodeMutation,
+    useRemoveGroupSubmissionMutation,
     useRemoveMemberMutation,
+    useRequestToJoinGroupMutation,
+    useSetGroupCookTimeMutation,
     useTransferOwnershipMutation,
     useUpdateGroupMutation,
+    useWithdrawJoinRequestMutation,
 } = groupsApi;

@@ -1,12 +1,19 @@
-import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSelector, createSlice, lruMemoize, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {type Group, type Member} from '../../entities/group';
 import {EMPTY_GROUP_DRAFT, type GroupDraft} from '../../entities/groupDraft';
+import {type GroupSummary} from '../../entities/groupSummary';
+import {isSameJson} from '../observers';
 import {accountReceived, selectAccount} from '../user/userSlice';
 
 export interface GroupEntry {
     group: Group;
-    /** Null until the user has opened the list of members. */
-    members: Member[] | null;
+    /** Null until the server has sent it. */
+    summary: GroupSummary | null;
+    /** The members that a screen has shown, and that `summary` still lists. */
+    members: Member[];
+    /** The `created_at` up to which the user has seen the group's submissions. */
+    seen_until_ms: number;
     /** Null unless the user owns the group and has opened it. */
     invite_code: string | null;
     /** The unsaved changes of the edit form. */
@@ -29,6 +36,22 @@ interface GroupsState {
 
 type GroupEntryChanges = {groupId: string} & Partial<Omit<GroupEntry, 'group'>>;
 
+interface MemberResult {
+    groupId: string;
+    /** The requested ids. One that `members` lacks is no longer a member. */
+    userIds: string[];
+    members: Member[];
+}
+
+const EMPTY_ENTRY_FIELDS: Omit<GroupEntry, 'group'> = {
+    summary: null,
+    members: [],
+    seen_until_ms: 0,
+    invite_code: null,
+    draft: null,
+    exit_requested_at_ms: 0,
+};
+
 export const EMPTY_GROUP_CREATION: GroupCreation = {draft: EMPTY_GROUP_DRAFT, request_id: null};
 
 const initialState: GroupsState = {entries_by_id: {}, creation: EMPTY_GROUP_CREATION};
@@ -39,13 +62,28 @@ export const groupsSlice = createSlice({
     reducers: {
         groupReceived(state, {payload: group}: PayloadAction<Group>) {
             const entry = state.entries_by_id[group.id];
-            state.entries_by_id[group.id] = {
-                group,
-                members: entry?.members ?? null,
-                invite_code: entry?.group.owner_id === group.owner_id ? entry.invite_code : null,
-                draft: entry?.draft ?? null,
-                exit_requested_at_ms: entry?.exit_requested_at_ms ?? 0,
-            };
+            const invite_code = entry?.group.owner_id === group.owner_id ? entry.invite_code : null;
+            state.entries_by_id[group.id] = {...EMPTY_ENTRY_FIELDS, ...entry, group, invite_code};
+        },
+        groupSummaryReceived(
+            state,
+            {payload: {groupId, summary}}: PayloadAction<{groupId: string; summary: GroupSummary}>,
+        ) {
+            const entry = state.entries_by_id[groupId];
+            if (entry !== undefined && !isSameJson(entry.summary, summary)) {
+                entry.summary = summary;
+                entry.members = entry.members.filter(({user_id}) => user_id in summary.last_streak_weeks_by_user_id);
+            }
+        },
+        membersReceived(state, {payload: {groupId, userIds, members}}: PayloadAction<MemberResult>) {
+            const entry = state.entries_by_id[groupId];
+            if (entry !== undefined) {
+                const otherMembers = entry.members.filter(({user_id}) => !userIds.includes(user_id));
+                // With a fixed order, an unchanged result costs no storage write.
+                entry.members = [...otherMembers, ...members].sort((first, second) =>
+                    first.id.localeCompare(second.id),
+                );
+            }
         },
         groupEntryChanged(state, {payload: {groupId, ...changes}}: PayloadAction<GroupEntryChanges>) {
             const entry = state.entries_by_id[groupId];
@@ -71,17 +109,22 @@ export const groupsSlice = createSlice({
                 : creation,
         selectGroupEntries: state => state.entries_by_id,
         selectGroupEntry: (state, groupId: string): GroupEntry | undefined => state.entries_by_id[groupId],
+        selectHasGroupSummary: (state, groupId: string) => Boolean(state.entries_by_id[groupId]?.summary),
     },
 });
 
-export const {groupCreationChanged, groupEntryChanged, groupReceived} = groupsSlice.actions;
-export const {selectGroupCreation, selectGroupEntries, selectGroupEntry} = groupsSlice.selectors;
+export const {groupCreationChanged, groupEntryChanged, groupReceived, groupSummaryReceived, membersReceived} =
+    groupsSlice.actions;
+export const {selectGroupCreation, selectGroupEntries, selectGroupEntry, selectHasGroupSummary} = groupsSlice.selectors;
 
-/** The cached groups that the account lists, sorted by name. */
-export const selectGroups = createSelector([selectAccount, selectGroupEntries], (account, entries): Group[] =>
-    (account?.group_ids ?? [])
-        .flatMap(groupId => entries[groupId]?.group ?? [])
-        .sort((first, second) => first.name.localeCompare(second.name)),
+/** The cached groups that the account lists, sorted by name. A change to another field of an entry keeps the result. */
+export const selectGroups = createSelector(
+    [selectAccount, selectGroupEntries],
+    (account, entries): Group[] =>
+        (account?.group_ids ?? [])
+            .flatMap(groupId => entries[groupId]?.group ?? [])
+            .sort((first, second) => first.name.localeCompare(second.name)),
+    {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 /** False until the account and each of its groups have been received. */

@@ -1,25 +1,38 @@
+import {type Group} from '../../entities/group';
+import {EMPTY_GROUP_SUMMARY, type GroupSummary} from '../../entities/groupSummary';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
-import {watchGroup} from '../../services/groups';
+import {watchGroup, watchGroupSummary} from '../../services/groups';
 import {subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {selectAccount} from '../user/userSlice';
-import {groupReceived} from './groupsSlice';
+import {groupReceived, groupSummaryReceived} from './groupsSlice';
 
-/** Keeps one listener for each of the account's `group_ids`. */
+/** Listens to the group and the summary of each of the account's `group_ids`. */
 export function startGroupsSync(store: AppStore, {firebase}: SessionContext): Unsubscribe {
     const unsubscribesByGroupId = new Map<string, Unsubscribe>();
 
     function startListener(groupId: string): void {
-        const unsubscribe = watchGroup(firebase, groupId, {
-            onData(group) {
-                if (group !== null) {
-                    store.dispatch(groupReceived(group));
-                }
-            },
-            // When a membership ends, the rules can refuse this listener before the account's snapshot arrives.
-            onError: () => stopListener(groupId),
-        });
-        unsubscribesByGroupId.set(groupId, unsubscribe);
+        let unsubscribeFromSummary: Unsubscribe | undefined;
+        // When a membership ends, the rules can refuse a listener before the account's snapshot arrives.
+        const onError = (): void => stopListener(groupId);
+
+        function storeSummary(summary: GroupSummary | null): void {
+            store.dispatch(groupSummaryReceived({groupId, summary: summary ?? EMPTY_GROUP_SUMMARY}));
+        }
+
+        function storeGroup(group: Group | null): void {
+            if (group !== null) {
+                store.dispatch(groupReceived(group));
+                // The summary is stored in the entry that the group creates.
+                unsubscribeFromSummary ??= watchGroupSummary(firebase, groupId, {onData: storeSummary, onError});
+            }
+        }
+
+        const unsubscribeFromGroup = watchGroup(firebase, groupId, {onData: storeGroup, onError});
+        unsubscribesByGroupId.set(
+            groupId,
+            combineUnsubscribes(unsubscribeFromGroup, () => unsubscribeFromSummary?.()),
+        );
     }
 
     function stopListener(groupId: string): void {

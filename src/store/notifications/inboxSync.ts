@@ -12,6 +12,7 @@ import {watchFirstPage} from '../../services/firestorePages';
 import {buildInboxList} from '../../services/notifications';
 import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
 import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
+import {selectIsForeground} from '../connection/connectionSlice';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
 import {inboxReceived, selectNotificationPrefs, selectUnreadEntries} from './notificationsSlice';
@@ -44,10 +45,22 @@ export const socialNotificationSource: NotificationSource<Notification[]> = {
         entries.map(entry => ({...buildSocialAlert(entry, is24HourClock), isRaisedBySource: true})),
 };
 
-/** Stores the inbox's first page, and raises an alert for each social entry that arrives after the first snapshot. */
+/**
+ * Stores the inbox's first page, and raises an alert for each social entry that arrives after the first snapshot,
+ * unless the user is looking at its submission.
+ */
 export function startInboxSync(store: AppStore, context: SessionContext): Unsubscribe {
-    const {clockSettings, firebase, pushService, userId} = context;
+    const {clockSettings, firebase, pushService, router, userId} = context;
     let previousPage: Notification[] | null = null;
+
+    function isSubmissionVisible(entry: Notification): boolean {
+        const route = selectIsForeground(store.getState()) ? router.getVisibleScreen()?.route : undefined;
+        return (
+            route?.name === 'Submission/Detail' &&
+            'submission_id' in entry &&
+            entry.submission_id === route.submissionId
+        );
+    }
 
     function raiseAlert(entry: Notification): void {
         pushService
@@ -60,7 +73,9 @@ export function startInboxSync(store: AppStore, context: SessionContext): Unsubs
         if (previousPage !== null) {
             const cutoffMs = Date.now() + selectServerClockOffsetMs(store.getState()) - MAX_ALERT_AGE_MS;
             const recentEntries = selectAlertableEntries(store.getState()).filter(entry => entry.created_at > cutoffMs);
-            listArrivedEntries(previousPage, recentEntries).forEach(raiseAlert);
+            listArrivedEntries(previousPage, recentEntries)
+                .filter(entry => !isSubmissionVisible(entry))
+                .forEach(raiseAlert);
         }
         previousPage = page;
     }

@@ -17,6 +17,9 @@ export function openNotificationTarget(router: Router, target: NotificationTarge
         case 'group':
             router.push({name: 'Groups/Detail', groupId: target.group_id});
             break;
+        case 'join_requests':
+            router.push({name: 'Groups/JoinRequests', groupId: target.group_id});
+            break;
         case 'this_week':
             router.openTab('ThisWeek');
             break;

@@ -20,7 +20,7 @@ describe.each([[1, version1]])('the stored state of version %d', (_, {saved_at, 
         ['the units and the servings', 'This Week', ['View recipe'], '22 oz'],
         ['a cached and a queued note', 'This Week', ['Resume cooking'], '2 notes'],
         ['the Feed', 'Feed', [], 'Crisp at the edges.'],
-        ["a group's members", 'Groups', [/Saturday Bakers/, '2 members'], 'Jo'],
+        ["a group's members", 'Groups', [/Saturday Bakers/, /2 members/], 'Jo'],
     ])('shows %s', async (_name, tabLabel, buttonNames, expected) => {
         await pressBarButton(`${tabLabel} tab`);
         for (const name of buttonNames) {

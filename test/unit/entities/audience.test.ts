@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
     canReadSubmission,
     formatAudience,
+    formatCommentAudience,
     getAudienceFields,
     removeGroupFromAudience,
 } from '../../../src/entities/audience';
@@ -60,4 +61,15 @@ test.each([
     [{visibility: 'public', hidden: true}, 'Hidden by our team'],
 ])('formatAudience of %j is "%s"', (audience, expected) => {
     expect(formatAudience(audience, [{id: 'group-1', name: 'Saturday Bakers'}])).toBe(expected);
+});
+
+test.each([
+    [['public'], 'Everyone can read this'],
+    [['bakers'], 'Only bakers can read this'],
+    [['family', 'club'], 'Only family and club can read this'],
+    [GROUP_IDS, 'Only family and 2 more of your groups can read this'],
+])('formatCommentAudience of %j is "%s"', (audienceIds, expectedText) => {
+    const groups = GROUP_IDS.map(id => ({id, name: id}));
+
+    expect(formatCommentAudience(audienceIds, groups)).toBe(expectedText);
 });

@@ -11,6 +11,7 @@ function setUpRouter() {
     const disappearances = createEmitter();
     const navigator = {
         push: jest.fn(),
+        pop: jest.fn(),
         subscribeToScreenAppear: appearances.subscribe,
         subscribeToScreenDisappear: disappearances.subscribe,
     };
@@ -53,4 +54,16 @@ test('getVisibleScreen ignores a disappear event that follows the next appear ev
     hideScreen('profile');
 
     expect(router.getVisibleScreen().componentId).toBe('recipe');
+});
+
+test('replace, called twice, pops one screen and then opens the route once', () => {
+    const {router, navigator, showScreen} = setUpRouter();
+    showScreen(RECIPE_SCREEN);
+
+    router.replace({name: 'Groups/Join'});
+    router.replace({name: 'Groups/Join'});
+    showScreen(PROFILE_SCREEN);
+
+    expect(navigator.pop.mock.calls).toEqual([['recipe']]);
+    expect(navigator.push.mock.calls).toEqual([['Profile', {name: 'Groups/Join'}]]);
 });

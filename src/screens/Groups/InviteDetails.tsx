@@ -1,0 +1,86 @@
+import {type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {QueryFallback} from '../../components/QueryFallback';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {Skeleton} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import {buildInvitationLink, formatInvitation} from '../../entities/inviteCode';
+import {useDependencies} from '../../hooks/useDependencies';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {getGroupInvite} from '../../store/groups/groupsApi';
+import {type GroupEntry} from '../../store/groups/groupsSlice';
+import {CARD_RADIUS} from '../../styles/metrics';
+import {CopyableInviteCode} from './CopyableInviteCode';
+import {QrCode} from './QrCode';
+import {useGroupActions} from './useGroupActions';
+
+interface Props {
+    entry: GroupEntry;
+}
+
+export function InviteDetails({entry: {group, invite_code: inviteCode}}: Props): ReactElement {
+    const {config, sharing} = useDependencies();
+    const {invitationUrl} = config;
+    const {isPending, regenerateInviteCode} = useGroupActions(group);
+    const query = useLiveQuery(getGroupInvite, group.id);
+
+    function shareInvitation(): void {
+        if (inviteCode !== null) {
+            sharing.shareText(formatInvitation({groupName: group.name, inviteCode, invitationUrl}));
+        }
+    }
+
+    async function replaceCode(): Promise<void> {
+        await regenerateInviteCode();
+        // A failed request clears the stored code, and the listener reports no snapshot if the code is unchanged.
+        query.refetch();
+    }
+
+    const footer = (
+        <Button
+            label="Share the invitation"
+            icon="arrow-up-from-bracket"
+            isDisabled={inviteCode === null || isPending}
+            onPress={shareInvitation}
+        />
+    );
+
+    return (
+        <ScrollScreen footer={footer}>
+            <View style={styles.heading}>
+                <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.centeredText}>
+                    {group.name}
+                </Text>
+                <Text color="mutedText" style={styles.centeredText}>
+                    Anyone with this code can join.
+                </Text>
+            </View>
+            {inviteCode === null ? (
+                <QueryFallback
+                    query={{error: query.error, refetch: query.refetch}}
+                    subject="the code"
+                    skeleton={<Skeleton height={360} radius={CARD_RADIUS} />}
+                />
+            ) : (
+                <Card>
+                    <QrCode
+                        text={buildInvitationLink(invitationUrl, inviteCode)}
+                        accessibilityLabel="QR code of the invitation"
+                    />
+                    <Text variant="caption" color="mutedText" style={styles.centeredText}>
+                        Point a phone's camera here, or type the code
+                    </Text>
+                    <CopyableInviteCode key={inviteCode} inviteCode={inviteCode} />
+                </Card>
+            )}
+            <Button label="Regenerate" variant="secondary" isLoading={isPending} onPress={replaceCode} />
+        </ScrollScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: {gap: 4},
+    centeredText: {textAlign: 'center'},
+});

@@ -1,0 +1,94 @@
+import {randomUUID} from 'node:crypto';
+import {waitFor} from '@testing-library/react-native';
+import {startReadCountingProxy} from '../../bench/backend/readCountingProxy';
+import {TEST_PORTS} from '../../dev/backend';
+import {SUBMISSION_PAGE_SIZE} from '../../src/entities/feed';
+import {DAY_MS, HOUR_MS} from '../../src/entities/time';
+import {callFunction} from '../../src/services/callable';
+import {launchApp} from '../support/app';
+import {assertDocument} from '../support/assertions';
+import {createUser, writeDocuments, writeEntities} from '../support/backend';
+import {registerCleanup} from '../support/cleanup';
+import {buildGroupDocuments, buildIds, buildJoinRequest} from '../support/groupBuilders';
+import {createGroup} from '../support/groups';
+import {openGroup} from '../support/groupScreens';
+import {createPhone} from '../support/phone';
+import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+import {buildSubmission} from '../support/submissionBuilders';
+
+const COOK_AT_MS = Math.round(Date.now() / HOUR_MS) * HOUR_MS + 2 * DAY_MS;
+
+test('the owner sets a time to cook together, and calls it off', async () => {
+    const {groupId, owner} = await createGroup();
+    await launchApp(owner);
+    await openGroup();
+    await pressButton(/Set a time/);
+    await pressButton(/^Start time/);
+    await typeText('Date and time', new Date(COOK_AT_MS).toISOString());
+
+    await pressButton('Tell the group');
+    await assertDocument(`groups/${groupId}/private/summary`, {cook_at_ms: COOK_AT_MS});
+    await pressButton(/Change/);
+    await pressButton('Call it off');
+
+    expect(await findText('Set a time')).toBeOnTheScreen();
+});
+
+test("a member's reminder follows a change and a cancellation", async () => {
+    const {groupId, owner, members} = await createGroup({memberNames: ['Jo']});
+    const app = await launchApp(members[0]);
+
+    for (const [cook_at_ms, expectedTimesMs] of [
+        [COOK_AT_MS, [COOK_AT_MS - HOUR_MS]],
+        [COOK_AT_MS + HOUR_MS, [COOK_AT_MS]],
+        [null, []],
+    ]) {
+        await callFunction(owner.firebase, 'setGroupCookTime', {group_id: groupId, cook_at_ms});
+
+        await waitFor(() => {
+            const reminders = app.pushService.getScheduled('reminders').filter(({data}) => data.type === 'group');
+            expect(reminders.map(reminder => reminder.firesAtMs)).toEqual(expectedTimesMs);
+        });
+    }
+});
+
+test("a group of 100 opens within 75 reads, and within 105 with its members' first page", async () => {
+    // `createDownloadUrls` reads the caller's account and each submission, on the server.
+    const serverReadCount = 1 + SUBMISSION_PAGE_SIZE;
+    const groupId = randomUUID();
+    const owner = await createUser({account: {group_ids: [groupId]}});
+    const memberIds = [owner.id, ...buildIds(groupId, 99)];
+    const submissionFields = {user_id: memberIds[1], group_ids: [groupId], reflection: 'Crisp', shared_at: null};
+    await writeEntities(
+        'submissions',
+        buildIds(groupId, SUBMISSION_PAGE_SIZE + 1).map(id => buildSubmission({id, ...submissionFields})),
+    );
+    await writeDocuments(buildGroupDocuments(groupId, memberIds));
+    await writeEntities(
+        `groups/${groupId}/join_requests`,
+        buildIds('requester', 4).map(id => ({id, ...buildJoinRequest({user_id: id, group_id: groupId})})),
+    );
+    const proxy = await startReadCountingProxy(0);
+    registerCleanup(proxy.close);
+    const phone = createPhone();
+    const startProxy = phone.networkMonitor.startProxy.bind(phone.networkMonitor);
+    phone.networkMonitor.startProxy = port => startProxy(port === TEST_PORTS.firestore ? proxy.port : port);
+    await launchApp(owner, phone);
+    await pressBarButton('Groups tab');
+    await findText('Be the first to cook this week');
+    const earlierReadCount = proxy.getReadCount();
+
+    await pressButton(/Saturday Bakers/);
+    await findText(/and others ask to join/);
+    await findText('+95');
+    await findText('K7QM 4XWD');
+    await waitFor(() => getScreen().getAllByText('Crisp'));
+    const pageReadCount = proxy.getReadCount() - earlierReadCount + serverReadCount;
+    await pressButton(/100 members/);
+    await waitFor(() => expect(getScreen().getAllByText(/No streak/).length).toBe(25));
+    const totalReadCount = proxy.getReadCount() - earlierReadCount + serverReadCount;
+
+    expect(pageReadCount).toBeGreaterThan(SUBMISSION_PAGE_SIZE + serverReadCount);
+    expect(pageReadCount).toBeLessThanOrEqual(75);
+    expect(totalReadCount).toBeLessThanOrEqual(105);
+});
