@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {type ChallengeSummary} from '../../entities/challenge';
@@ -6,12 +7,14 @@ import {formatPastDay} from '../../entities/release';
 import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
-import {useSubmission} from '../../hooks/useSubmission';
 import {type Route} from '../../navigation/routes';
 import {selectCalendarUpdatedAtMs} from '../../store/calendar/calendarSlice';
 import {selectDraft, selectDraftJob} from '../../store/drafts/draftsSlice';
 import {selectQueuedCookIds} from '../../store/history/historySlice';
+import {getSubmission} from '../../store/submissions/submissionsApi';
+import {selectVisibleSubmission} from '../../store/submissions/submissionSelectors';
 import {ChallengeCardLayout} from './ChallengeCardLayout';
 
 interface Props {
@@ -37,10 +40,12 @@ function formatResponses({reaction_counts, comment_count}: Submission): string {
 }
 
 function useNextAction({id, challenge_id}: CompletedCook): NextAction {
-    const {submission, query} = useSubmission(id);
+    const submission = useAppSelector(state => selectVisibleSubmission(state, id));
     const hasDraft = useAppSelector(state => selectDraft(state, id) !== undefined);
     const isDraftQueued = useAppSelector(state => selectDraftJob(state, id)?.error === null);
     const isCookQueued = useAppSelector(state => selectQueuedCookIds(state).includes(id));
+    // The rules end a listener on a missing submission, so it starts once the queued one has been sent.
+    const query = useLiveQuery(getSubmission, isDraftQueued ? skipToken : id);
 
     if (submission !== undefined && submission.visibility !== 'private') {
         return {
