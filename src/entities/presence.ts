@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {timestampSchema} from './document';
-import {authorSchema} from './profile';
+import {authorSchema, getFirstName} from './profile';
 import {SECOND_MS} from './time';
 
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
@@ -8,6 +8,7 @@ export const PRESENCE_TIMEOUT_MS = 60 * SECOND_MS;
 export const MAX_LISTED_PERSON_COUNT = 20;
 /** One of the entries may be the viewer's. */
 export const PRESENCE_PAGE_SIZE = MAX_LISTED_PERSON_COUNT + 1;
+const MAX_NAMED_MEMBER_COUNT = 2;
 
 /** `challenges/{challenge_id}/presence/{user_id}`. */
 export const presenceSchema = z.object({
@@ -61,8 +62,10 @@ export interface PresenceSnapshot {
 }
 
 export interface PresenceSummary {
-    /** At most `MAX_LISTED_PERSON_COUNT` people, with those on the viewer's step first. */
+    /** At most `MAX_LISTED_PERSON_COUNT` people: group members first, then those on the viewer's step. */
     people: Presence[];
+    /** The number of people with whom the viewer's groups are cooking together. */
+    groupMemberCount: number;
     /** The number of people beyond `people`. */
     unlistedCount: number;
     totalCount: number;
@@ -92,20 +95,39 @@ export function getOverflow({entries, overflow_counts}: PresencePage, viewer: Pr
     };
 }
 
+/** Adds `newerEntries` to `snapshot`, which either holds an older entry of each person or counts them as overflow. */
+export function mergeEntries({entries, overflow}: PresenceSnapshot, newerEntries: Presence[]): PresenceSnapshot {
+    const addedEntries = newerEntries.filter(({user_id}) => !entries.some(entry => entry.user_id === user_id));
+    const otherEntries = entries.filter(({user_id}) => !newerEntries.some(entry => entry.user_id === user_id));
+    return {
+        entries: [...newerEntries, ...otherEntries],
+        overflow: {
+            totalCount: Math.max(0, overflow.totalCount - addedEntries.length),
+            countsByStepIndex: overflow.countsByStepIndex.map((count, stepIndex) =>
+                Math.max(0, count - addedEntries.filter(({step}) => step === stepIndex).length),
+            ),
+        },
+    };
+}
+
 /** `stepIndex` is the viewer's step, or null outside Cook Mode. */
 export function summarizePresence(
     {entries, overflow}: PresenceSnapshot,
     stepIndex: number | null,
     blockedUserIds: string[],
+    groupMemberIds: string[] = [],
 ): PresenceSummary {
     const knownPeople = entries.filter(({user_id}) => !blockedUserIds.includes(user_id));
     const sameStepPeople = knownPeople.filter(({step}) => step === stepIndex);
     const otherStepPeople = knownPeople.filter(({step}) => step !== stepIndex);
-    const people = [...sameStepPeople, ...otherStepPeople].slice(0, MAX_LISTED_PERSON_COUNT);
+    const peopleByStep = [...sameStepPeople, ...otherStepPeople];
+    const groupMembers = peopleByStep.filter(({user_id}) => groupMemberIds.includes(user_id));
+    const people = [...new Set([...groupMembers, ...peopleByStep])].slice(0, MAX_LISTED_PERSON_COUNT);
     const totalCount = knownPeople.length + overflow.totalCount;
     const sameStepOverflowCount = stepIndex === null ? 0 : (overflow.countsByStepIndex[stepIndex] ?? 0);
     return {
         people,
+        groupMemberCount: groupMembers.length,
         unlistedCount: totalCount - people.length,
         totalCount,
         // The server may have counted the viewer on their previous step.
@@ -132,6 +154,12 @@ export function formatBusiestStep(people: Presence[]): string | null {
     return `${subject} on step ${firstPerson.step + 1}`;
 }
 
-function getFirstName({display_name}: Presence): string {
-    return display_name.replace(/ .*/, '');
+/** Returns "Elena and Kenji" or "Elena, Kenji +3", or null when nobody from the viewer's groups is cooking. */
+export function formatGroupMemberNames({people, groupMemberCount}: PresenceSummary): string | null {
+    const names = people.slice(0, Math.min(groupMemberCount, MAX_NAMED_MEMBER_COUNT)).map(getFirstName);
+    const unnamedCount = groupMemberCount - names.length;
+    if (names.length === 0) {
+        return null;
+    }
+    return unnamedCount === 0 ? names.join(' and ') : `${names.join(', ')} +${unnamedCount}`;
 }

@@ -3,6 +3,7 @@ import {
     type CollectionReference,
     deleteDoc,
     doc,
+    documentId,
     limit,
     orderBy,
     query,
@@ -73,6 +74,17 @@ export function watchNewestEntries(
         limit(PRESENCE_PAGE_SIZE),
     );
     return watchDocuments(newestEntries, presenceSchema, observer);
+}
+
+/** Listens to the entries of 1–30 `userIds`, expired ones included. */
+export function watchUserEntries(
+    firebase: FirebaseClient,
+    challengeId: string,
+    userIds: string[],
+    observer: Observer<Presence[]>,
+): Unsubscribe {
+    const userEntries = query(getPresenceCollection(firebase, challengeId), where(documentId(), 'in', userIds));
+    return watchDocuments(userEntries, presenceSchema, observer);
 }
 
 export function fetchPresencePage(firebase: FirebaseClient, challengeId: string): Promise<PresencePage> {

@@ -10,10 +10,51 @@ import {
     type PresenceSnapshot,
     type PresenceViewer,
 } from '../entities/presence';
-import {type Unsubscribe} from '../platform/subscription';
+import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchRequest} from './firestoreListeners';
-import {fetchPresencePage, watchNewestEntries} from './presence';
+import {fetchPresencePage, watchNewestEntries, watchUserEntries} from './presence';
+
+interface ExpiryFilter {
+    setEntries(entries: Presence[]): void;
+    dispose(): void;
+}
+
+/** Calls `onChange` with the live ones of the entries that were last set, and again whenever one of them expires. */
+function createExpiryFilter(
+    getViewer: () => PresenceViewer,
+    onChange: (liveEntries: Presence[]) => void,
+): ExpiryFilter {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    function setEntries(entries: Presence[]): void {
+        const viewer = getViewer();
+        const liveEntries = getLiveEntries(entries, viewer, Date.now());
+        clearTimeout(timeoutId);
+        if (liveEntries.length > 0) {
+            // A killed app leaves its entry unchanged, so no listener reports the expiry.
+            const delayMs = Math.min(...liveEntries.map(getExpiryMs)) - Date.now() - viewer.serverClockOffsetMs;
+            timeoutId = setTimeout(() => setEntries(entries), delayMs);
+        }
+        onChange(liveEntries);
+    }
+
+    return {setEntries, dispose: () => clearTimeout(timeoutId)};
+}
+
+/** Reports which of 1–30 `userIds` are cooking a challenge. */
+export function watchUserPresence(
+    firebase: FirebaseClient,
+    {challengeId, userIds}: {challengeId: string; userIds: string[]},
+    getViewer: () => PresenceViewer,
+    {onData, onError}: Observer<Presence[]>,
+): Unsubscribe {
+    const {setEntries, dispose} = createExpiryFilter(getViewer, onData);
+    return combineUnsubscribes(
+        watchUserEntries(firebase, challengeId, userIds, {onData: setEntries, onError}),
+        dispose,
+    );
+}
 
 /**
  * Reports who else is cooking a challenge, at a cost that does not grow with their number. It listens to one page of
@@ -26,25 +67,14 @@ export function watchPresence(
     getViewer: () => PresenceViewer,
     {onData, onError}: Observer<PresenceSnapshot>,
 ): Unsubscribe {
-    let entries: Presence[] = [];
     let overflow = NO_OVERFLOW;
     let pollTimeoutId: ReturnType<typeof setTimeout> | undefined;
-    let expiryTimeoutId: ReturnType<typeof setTimeout> | undefined;
     /** Stops the listener or the request, whichever is running. */
     let stopSource: Unsubscribe;
+    const expiryFilter = createExpiryFilter(getViewer, entries => onData({entries, overflow}));
 
     function getServerNowMs(): number {
         return Date.now() + getViewer().serverClockOffsetMs;
-    }
-
-    function emitSnapshot(): void {
-        const liveEntries = getLiveEntries(entries, getViewer(), Date.now());
-        clearTimeout(expiryTimeoutId);
-        if (liveEntries.length > 0) {
-            // A killed app leaves its entry unchanged, so no listener reports the expiry.
-            expiryTimeoutId = setTimeout(emitSnapshot, Math.min(...liveEntries.map(getExpiryMs)) - getServerNowMs());
-        }
-        onData({entries: liveEntries, overflow});
     }
 
     function startListener(): void {
@@ -55,8 +85,7 @@ export function watchPresence(
         stopSource = watchRequest(() => fetchPresencePage(firebase, challengeId), {onData: handlePage, onError});
     }
 
-    function handleEntries(newestEntries: Presence[]): void {
-        entries = newestEntries;
+    function handleEntries(entries: Presence[]): void {
         if (entries.length < PRESENCE_PAGE_SIZE) {
             overflow = NO_OVERFLOW;
         } else if (entries.some(entry => getExpiryMs(entry) < getServerNowMs())) {
@@ -67,22 +96,21 @@ export function watchPresence(
             stopSource();
             requestPage();
         }
-        emitSnapshot();
+        expiryFilter.setEntries(entries);
     }
 
     function handlePage(page: PresencePage): void {
-        entries = page.entries;
         overflow = getOverflow(page, getViewer());
         // The listener waits too: the cached page may be older than the full one that the listener has just reported.
-        const isFull = entries.length === PRESENCE_PAGE_SIZE;
+        const isFull = page.entries.length === PRESENCE_PAGE_SIZE;
         pollTimeoutId = setTimeout(isFull ? requestPage : startListener, HEARTBEAT_INTERVAL_MS);
-        emitSnapshot();
+        expiryFilter.setEntries(page.entries);
     }
 
     startListener();
     return () => {
         clearTimeout(pollTimeoutId);
-        clearTimeout(expiryTimeoutId);
+        expiryFilter.dispose();
         stopSource();
     };
 }

@@ -5,8 +5,8 @@ import {launchApp} from '../support/app';
 import {createUser, readDocument, writeDocuments} from '../support/backend';
 import {createGroup} from '../support/groups';
 import {openGroup} from '../support/groupScreens';
-import {writeBlock} from '../support/posting';
 import {findText, getScreen, pressBarButton, pressButton, typeText, waitForTextRemoval} from '../support/screen';
+import {writeBlock} from '../support/submissions';
 
 const DECLINED_MESSAGE = "Your request wasn't accepted. You can still join with a code from the owner";
 

@@ -39,7 +39,7 @@ test('the Feed lists an older group submission after its reader has joined with 
     await findText('For everyone');
 
     await submitInviteCode(group.inviteCode);
-    await findText('2 members');
+    await findText('3 members');
     await pressBarButton('Back');
     await pressBarButton('Feed tab');
 

@@ -7,8 +7,9 @@ import {DAY_MS, HOUR_MS} from '../../src/entities/time';
 import {callFunction} from '../../src/services/callable';
 import {launchApp} from '../support/app';
 import {assertDocument} from '../support/assertions';
-import {createUser, writeDocuments, writeEntities} from '../support/backend';
+import {createUser, replaceChallenges, writeDocuments, writeEntities} from '../support/backend';
 import {registerCleanup} from '../support/cleanup';
+import {buildWeeklyChallenge, startCooking} from '../support/cooking';
 import {buildGroupDocuments, buildIds, buildJoinRequest} from '../support/groupBuilders';
 import {createGroup} from '../support/groups';
 import {openGroup} from '../support/groupScreens';
@@ -52,13 +53,40 @@ test("a member's reminder follows a change and a cancellation", async () => {
     }
 });
 
+test('around the cook time, Cook Mode names a member who joined before 25 strangers', async () => {
+    // The server caches a page of presence by challenge id.
+    const challengeId = randomUUID();
+    await replaceChallenges([buildWeeklyChallenge({id: challengeId})]);
+    const {groupId, owner, members} = await createGroup({memberNames: ['Elena']});
+    await callFunction(owner.firebase, 'setGroupCookTime', {group_id: groupId, cook_at_ms: Date.now() + HOUR_MS / 2});
+    await writeEntities(
+        `challenges/${challengeId}/presence`,
+        [members[0].id, ...buildIds('stranger', 25)].map((id, index) => ({
+            id,
+            user_id: id,
+            display_name: index === 0 ? 'Elena' : 'Stranger',
+            avatar_url: null,
+            step: 0,
+            joined_at: index,
+            lastBeat: new Date(),
+        })),
+    );
+    await launchApp(owner);
+
+    await startCooking();
+
+    expect(await findText('Elena')).toBeOnTheScreen();
+});
+
 test("a group of 100 opens within 75 reads, and within 105 with its members' first page", async () => {
     // `createDownloadUrls` reads the caller's account and each submission, on the server.
     const serverReadCount = 1 + SUBMISSION_PAGE_SIZE;
     const groupId = randomUUID();
-    const owner = await createUser({account: {group_ids: [groupId]}});
+    // With the toggle off, the set-up's triggers write no inbox entry for the app to read.
+    const owner = await createUser({account: {group_ids: [groupId]}, prefs: {group_posts: false}});
     const memberIds = [owner.id, ...buildIds(groupId, 99)];
-    const submissionFields = {user_id: memberIds[1], group_ids: [groupId], reflection: 'Crisp', shared_at: null};
+    // Without `group_ids`, no trigger notifies 99 members of each submission.
+    const submissionFields = {user_id: memberIds[1], audience_ids: [groupId], reflection: 'Crisp'};
     await writeEntities(
         'submissions',
         buildIds(groupId, SUBMISSION_PAGE_SIZE + 1).map(id => buildSubmission({id, ...submissionFields})),

@@ -1,6 +1,6 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {buildJoinLink, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH} from '../../src/entities/inviteCode';
-import {createUser, writeDocuments} from '../browser/support/backend';
+import {createCookingUser, createUser, writeDocuments} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
 import {buildGroupDocuments} from '../support/groupBuilders';
@@ -19,13 +19,17 @@ async function chooseGroupAction(app, label) {
     await app.pressButton(label);
 }
 
-/** Resolves to the group's invite code. */
-async function createLongNamedGroup() {
-    const groupId = randomUUID();
-    const inviteCode = Array.from(
+function generateInviteCode() {
+    return Array.from(
         {length: INVITE_CODE_LENGTH},
         () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
     ).join('');
+}
+
+/** Resolves to the group's invite code. */
+async function createLongNamedGroup() {
+    const groupId = randomUUID();
+    const inviteCode = generateInviteCode();
     const owner = await createUser({profile: {display_name: LONG_DISPLAY_NAME}, account: {group_ids: [groupId]}});
     await writeDocuments(
         buildGroupDocuments(groupId, [owner.id], {inviteCode, name: LONG_GROUP_NAME, owner_name: LONG_DISPLAY_NAME}),
@@ -66,6 +70,21 @@ test('Groups as a member', async ({openApp}) => {
         .first()
         .click();
     await captureText(app, /can read this/, 'groups-comment-field');
+});
+
+test('Cook Mode around a cook time', async ({openApp}) => {
+    const groupId = randomUUID();
+    const user = await createCookingUser({'shakshuka-with-feta': 1});
+    const memberIds = [user.id, 'elena', 'kenji', 'tom'];
+    await writeDocuments(buildGroupDocuments(groupId, memberIds, {inviteCode: generateInviteCode()}));
+    await writeDocuments({
+        [`accounts/${user.id}`]: {group_ids: [groupId]},
+        [`groups/${groupId}/private/summary`]: {cook_at_ms: Date.now()},
+    });
+    const app = await openApp(user);
+    await app.pressButton('Resume cooking');
+    await expect(app.screen.getByRole('button', {name: 'Next', exact: true})).toBeVisible();
+    await captureText(app, /^(Elena|Kenji|Tom)(,| and) /, 'groups-cook-mode');
 });
 
 test('Group administration', async ({openApp}) => {

@@ -73,6 +73,18 @@ export const SUBMISSIONS: SeedSubmission[] = [
     },
     {
         authorId: 'kenji',
+        challengeId: 'mushroom-potstickers',
+        groupKey: 'breadHeads',
+        reflection: 'Not bread, but it is a dough. Resting it made all the difference to the rolling.',
+    },
+    {
+        authorId: 'elena',
+        challengeId: 'cacio-e-pepe',
+        groupKey: 'breadHeads',
+        reflection: 'Supper while the loaf proved. Not one lump.',
+    },
+    {
+        authorId: 'kenji',
         challengeId: 'pea-and-mint-risotto',
         reflection: 'I finally understand what it means for a risotto to ripple. One more ladle than felt sensible.',
         reactions: {like: ['priya', 'maya']},

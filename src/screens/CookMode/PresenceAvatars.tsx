@@ -4,7 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {AVATAR_OVERLAP, AvatarStack, STACKED_AVATAR_SIZE} from '../../components/AvatarStack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {formatPresenceCounts, type PresenceSummary} from '../../entities/presence';
+import {formatGroupMemberNames, formatPresenceCounts, type PresenceSummary} from '../../entities/presence';
 import {MIN_TOUCH_SIZE} from '../../styles/metrics';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
@@ -16,6 +16,7 @@ interface Props {
 /** The parent lays these out in a row. The avatars scroll when they do not fit, so that the counts stay in view. */
 export function PresenceAvatars({summary, onPress}: Props): ReactElement {
     const styles = useStyles();
+    const memberNames = formatGroupMemberNames(summary);
     return (
         <>
             <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false} style={styles.avatars}>
@@ -31,14 +32,20 @@ export function PresenceAvatars({summary, onPress}: Props): ReactElement {
                         </Text>
                     </View>
                 )}
-                <Text
-                    variant="caption"
-                    color="mutedText"
-                    maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-                    numberOfLines={2}
-                    style={styles.label}>
-                    {formatPresenceCounts(summary)}
-                </Text>
+                <View style={styles.labels}>
+                    {memberNames !== null && (
+                        <Text variant="captionBold" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={1}>
+                            {memberNames}
+                        </Text>
+                    )}
+                    <Text
+                        variant="caption"
+                        color="mutedText"
+                        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                        numberOfLines={memberNames === null ? 2 : 1}>
+                        {formatPresenceCounts(summary)}
+                    </Text>
+                </View>
             </Touchable>
         </>
     );
@@ -60,5 +67,5 @@ const useStyles = makeStyles(({colors}) => ({
         borderColor: colors.background,
         backgroundColor: colors.border,
     },
-    label: {flex: 1, paddingLeft: 6},
+    labels: {flex: 1, paddingLeft: 6},
 }));

@@ -6,13 +6,14 @@ import {ScrollScreen} from '../../components/ScrollScreen';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
-import {selectAreGroupsLoaded, selectGroups} from '../../store/groups/groupsSlice';
+import {selectGroupsByActivity} from '../../store/groups/groupSelectors';
+import {selectAreGroupsLoaded} from '../../store/groups/groupsSlice';
 import {GroupList} from './GroupList';
 import {OwnRequestList} from './OwnRequestList';
 
 export function GroupsScreen(): ReactElement {
     const {router} = useDependencies();
-    const groups = useAppSelector(selectGroups);
+    const groups = useAppSelector(selectGroupsByActivity);
     const isLoaded = useAppSelector(selectAreGroupsLoaded);
 
     function openSearch(): void {

@@ -3,18 +3,18 @@ import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {formatInviteCode} from '../../entities/inviteCode';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {getGroupInvite} from '../../store/groups/groupsApi';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {ActionRow} from './ActionRow';
 import {InviteButton} from './InviteButton';
+import {useInviteQuery} from './useInviteQuery';
 
 interface Props {
     entry: GroupEntry;
 }
 
-export function InviteCard({entry: {group, invite_code: inviteCode}}: Props): ReactElement {
-    useLiveQuery(getGroupInvite, group.id);
+export function InviteCard({entry}: Props): ReactElement {
+    const {group, invite_code: inviteCode} = entry;
+    useInviteQuery(entry);
     return (
         <Card style={styles.card}>
             <ActionRow action={<InviteButton groupId={group.id} />}>

@@ -8,34 +8,28 @@ import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {buildInvitationLink, formatInvitation} from '../../entities/inviteCode';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {getGroupInvite} from '../../store/groups/groupsApi';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
 import {CARD_RADIUS} from '../../styles/metrics';
 import {CopyableInviteCode} from './CopyableInviteCode';
 import {QrCode} from './QrCode';
 import {useGroupActions} from './useGroupActions';
+import {useInviteQuery} from './useInviteQuery';
 
 interface Props {
     entry: GroupEntry;
 }
 
-export function InviteDetails({entry: {group, invite_code: inviteCode}}: Props): ReactElement {
+export function InviteDetails({entry}: Props): ReactElement {
+    const {group, invite_code: inviteCode} = entry;
     const {config, sharing} = useDependencies();
     const {invitationUrl} = config;
     const {isPending, regenerateInviteCode} = useGroupActions(group);
-    const query = useLiveQuery(getGroupInvite, group.id);
+    const query = useInviteQuery(entry);
 
     function shareInvitation(): void {
         if (inviteCode !== null) {
             sharing.shareText(formatInvitation({groupName: group.name, inviteCode, invitationUrl}));
         }
-    }
-
-    async function replaceCode(): Promise<void> {
-        await regenerateInviteCode();
-        // A failed request clears the stored code, and the listener reports no snapshot if the code is unchanged.
-        query.refetch();
     }
 
     const footer = (
@@ -59,7 +53,7 @@ export function InviteDetails({entry: {group, invite_code: inviteCode}}: Props):
             </View>
             {inviteCode === null ? (
                 <QueryFallback
-                    query={{error: query.error, refetch: query.refetch}}
+                    query={query}
                     subject="the code"
                     skeleton={<Skeleton height={360} radius={CARD_RADIUS} />}
                 />
@@ -75,7 +69,7 @@ export function InviteDetails({entry: {group, invite_code: inviteCode}}: Props):
                     <CopyableInviteCode key={inviteCode} inviteCode={inviteCode} />
                 </Card>
             )}
-            <Button label="Regenerate" variant="secondary" isLoading={isPending} onPress={replaceCode} />
+            <Button label="Regenerate" variant="secondary" isLoading={isPending} onPress={regenerateInviteCode} />
         </ScrollScreen>
     );
 }

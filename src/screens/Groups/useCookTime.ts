@@ -1,9 +1,6 @@
-import {formatCookTime, getActiveCookTimeMs} from '../../entities/groupCookTime';
-import {MINUTE_MS} from '../../entities/time';
+import {useActiveCookTimes} from '../../components/groups/useActiveCookTimes';
+import {formatCookTime} from '../../entities/groupCookTime';
 import {useIs24HourClock} from '../../hooks/useIs24HourClock';
-import {useNow} from '../../hooks/useNow';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectGroupEntry} from '../../store/groups/groupsSlice';
 
 interface ActiveCookTime {
     text: string;
@@ -14,10 +11,9 @@ interface ActiveCookTime {
 /** Returns null when the group has no time to cook together, or that cook is over. */
 export function useCookTime(groupId: string): ActiveCookTime | null {
     const is24HourClock = useIs24HourClock();
-    const storedTimeMs = useAppSelector(state => selectGroupEntry(state, groupId)?.summary?.cook_at_ms ?? null);
-    const nowMs = useNow(storedTimeMs, MINUTE_MS);
-    const cookAtMs = getActiveCookTimeMs(storedTimeMs, nowMs);
-    return cookAtMs === null
+    const {cookTimes, nowMs} = useActiveCookTimes();
+    const cookAtMs = cookTimes.find(({group_id}) => group_id === groupId)?.cook_at_ms;
+    return cookAtMs === undefined
         ? null
         : {text: formatCookTime(cookAtMs, nowMs, is24HourClock), remainingMs: cookAtMs - nowMs};
 }

@@ -33,7 +33,9 @@ export function CookingNowCard({summary, onPress}: Props): ReactElement {
             </ListCard>
         );
     }
-    const busiestStepText = formatBusiestStep(summary.people);
+    const busiestStepText = formatBusiestStep(
+        summary.groupMemberCount > 0 ? summary.people.slice(0, summary.groupMemberCount) : summary.people,
+    );
     return (
         <Card hasPadding={false}>
             <Touchable onPress={() => onPress()} style={styles.row}>

@@ -1,4 +1,5 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {type Group} from '../../entities/group';
 import {type CookTime, isAroundCookTime} from '../../entities/groupCookTime';
 import {
     EMPTY_GROUP_SUMMARY,
@@ -13,12 +14,18 @@ import {type RootState} from '../rootReducer';
 import {selectIsCurrentWeekCounted} from '../streak/streakSelectors';
 import {selectProfile} from '../user/userSlice';
 import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
-import {selectGroupEntries, selectGroupEntry} from './groupsSlice';
+import {selectGroupEntries, selectGroupEntry, selectGroups} from './groupsSlice';
 
 /** The most values that a Firestore `in` filter accepts. */
 const MAX_WATCHED_MEMBER_COUNT = 30;
 
 const selectSummary = createSelector([selectGroupEntry], entry => entry?.summary ?? EMPTY_GROUP_SUMMARY);
+
+/** The user's groups, the one with the newest submission first. Those with none follow by name. */
+export const selectGroupsByActivity = createSelector([selectGroups, selectGroupEntries], (groups, entries): Group[] => {
+    const getActivityMs = ({id}: Group): number => entries[id]?.summary?.latest_submissions[0]?.created_at ?? 0;
+    return [...groups].sort((first, second) => getActivityMs(second) - getActivityMs(first));
+});
 
 /** The owner, then those who cooked most recently. Until the summary has arrived, the stored members follow. */
 export const selectMemberIds = createSelector([selectGroupEntry, selectSummary], (entry, summary): string[] =>

@@ -1,5 +1,5 @@
-import {type PresenceSnapshot} from '../../entities/presence';
-import {watchPresence} from '../../services/presenceWatcher';
+import {type Presence, type PresenceSnapshot} from '../../entities/presence';
+import {watchPresence, watchUserPresence} from '../../services/presenceWatcher';
 import {api} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
 import {selectPresenceViewer} from './presenceSelectors';
@@ -12,7 +12,13 @@ const presenceApi = api.injectEndpoints({
                 watchPresence(firebase, challengeId, () => selectPresenceViewer(getState(), userId), observer),
             ),
         ),
+        getUserPresence: build.query(
+            defineLiveQuery<Presence[], {challengeId: string; userIds: string[]}>(
+                (filter, observer, {firebase, getState, userId}) =>
+                    watchUserPresence(firebase, filter, () => selectPresenceViewer(getState(), userId), observer),
+            ),
+        ),
     }),
 });
 
-export const {getPresence} = presenceApi.endpoints;
+export const {getPresence, getUserPresence} = presenceApi.endpoints;

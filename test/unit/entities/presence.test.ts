@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import {
     formatBusiestStep,
+    formatGroupMemberNames,
     getLiveEntries,
     getOverflow,
+    mergeEntries,
     NO_OVERFLOW,
     summarizePresence,
 } from '../../../src/entities/presence';
@@ -62,4 +64,28 @@ test.each([
     [[0, 2, 2], 'Cook1 and Cook2 are on step 3'],
 ])('formatBusiestStep of the steps %j is %j', (stepIndexes, expected) => {
     expect(formatBusiestStep(buildEntries(stepIndexes))).toBe(expected);
+});
+
+test("summarizePresence lists a group member before a stranger on the viewer's step", () => {
+    const {people} = summarizePresence({entries: buildEntries([0, 3, 1]), overflow: NO_OVERFLOW}, 3, [], ['user-2']);
+
+    expect(people.map(({user_id}) => user_id)).toEqual(['user-2', 'user-1', 'user-0']);
+});
+
+test('mergeEntries counts nobody twice', () => {
+    const snapshot = {entries: buildEntries([0]), overflow: {totalCount: 12, countsByStepIndex: [5, 7]}};
+
+    expect(mergeEntries(snapshot, buildEntries([1, 1]))).toEqual({
+        entries: buildEntries([1, 1]),
+        overflow: {totalCount: 11, countsByStepIndex: [5, 6]},
+    });
+});
+
+test.each([
+    [0, null],
+    [1, 'Cook0'],
+    [2, 'Cook0 and Cook1'],
+    [3, 'Cook0, Cook1 +1'],
+])('formatGroupMemberNames of %i members is %j', (groupMemberCount, expected) => {
+    expect(formatGroupMemberNames({people: buildEntries([0, 0, 0, 0]), groupMemberCount})).toBe(expected);
 });

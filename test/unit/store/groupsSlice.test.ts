@@ -1,14 +1,19 @@
+import {HOUR_MS} from '../../../src/entities/time';
+import {migrateGroups} from '../../../src/migrations/version2/groups';
+import {selectCookTogetherMemberIds, selectGroupsByActivity} from '../../../src/store/groups/groupSelectors';
 import {
     groupEntryChanged,
     groupReceived,
+    groupSummaryReceived,
+    membersReceived,
     selectAreGroupsLoaded,
     selectGroupEntry,
     selectGroups,
 } from '../../../src/store/groups/groupsSlice';
 import {rootReducer} from '../../../src/store/rootReducer';
-import {accountReceived} from '../../../src/store/user/userSlice';
-import {buildAccount} from '../../support/builders';
-import {buildGroup} from '../../support/groupBuilders';
+import {accountReceived, profileReceived} from '../../../src/store/user/userSlice';
+import {buildAccount, buildProfile} from '../../support/builders';
+import {buildGroup, buildGroupSummary, buildIds, buildMember} from '../../support/groupBuilders';
 
 function buildState(...actions) {
     return [
@@ -40,4 +45,46 @@ test.each([
     const state = buildState(groupReceived(buildGroup(changes)));
 
     expect(selectGroupEntry(state, 'group-1').invite_code).toBe(expectedCode);
+});
+
+test('selectGroupsByActivity lists a group with a submission before one with none', () => {
+    const state = buildState(
+        groupReceived(buildGroup({id: 'group-2', name: 'Flat 4'})),
+        groupSummaryReceived({groupId: 'group-1', summary: buildGroupSummary({latest_submissions: [{created_at: 1}]})}),
+    );
+
+    expect(selectGroupsByActivity(state).map(group => group.name)).toEqual(['Saturday Bakers', 'Flat 4']);
+});
+
+test('membersReceived drops a requested member whom the server did not return, and keeps the others', () => {
+    const members = buildIds('user', 3).map(user_id => buildMember({user_id}));
+    const state = buildState(
+        groupEntryChanged({groupId: 'group-1', members}),
+        membersReceived({groupId: 'group-1', userIds: ['user-1', 'user-2'], members: [members[0]]}),
+    );
+
+    expect(selectGroupEntry(state, 'group-1').members.map(({id}) => id)).toEqual(['user-1', 'user-3']);
+});
+
+test.each([
+    [2, 1, 1],
+    [100, 1, 30],
+    [100, 2, 0],
+])(
+    'selectCookTogetherMemberIds of %i members, %i h before the cook time, has %i ids',
+    (memberCount, hourCount, expected) => {
+        const summary = buildGroupSummary({
+            last_streak_weeks_by_user_id: Object.fromEntries(buildIds('user', memberCount).map(id => [id, null])),
+            cook_at_ms: hourCount * HOUR_MS,
+        });
+        const state = buildState(profileReceived(buildProfile()), groupSummaryReceived({groupId: 'group-1', summary}));
+
+        expect(selectCookTogetherMemberIds(state, 0)).toHaveLength(expected);
+    },
+);
+
+test('migrateGroups drops two stored members of a group that has one', () => {
+    const entry = {group: buildGroup({member_count: 1}), members: [buildMember(), buildMember({user_id: 'user-2'})]};
+
+    expect(migrateGroups({entries_by_id: {'group-1': entry}}).entries_by_id['group-1'].members).toEqual([]);
 });
