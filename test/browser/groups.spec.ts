@@ -11,6 +11,7 @@ test('a relative joins a new group by pasting its invitation, and the owner sees
     await ownerApp.pressButton('Share the invitation');
     const invitation = await ownerApp.shareSheet.getByText(/showInvitation#/).innerText();
     await ownerApp.shareSheet.getByRole('button', {name: 'Close'}).click();
+    await ownerApp.pressButton('Back');
 
     const relativeApp = await openApp(await createUser({profile: {display_name: 'Jo'}}));
     await relativeApp.selectTab('Groups');

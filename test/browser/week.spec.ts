@@ -15,7 +15,8 @@ test('two people share a week: invite, cook, submission to the group, respond of
         await ownerApp.pressButton('Create a group');
         await ownerApp.screen.getByLabel('Group name').fill('The Cousins');
         await ownerApp.pressButton('Create group');
-        await ownerApp.pressButton('Share');
+        await ownerApp.pressButton('Invite');
+        await ownerApp.pressButton('Share the invitation');
         const [invitationLink] = (await ownerApp.shareSheet.innerText()).match(/http\S+/);
         await page.goto(invitationLink.replace(DEV_APP_SETTINGS.invitationUrl, getInvitationUrl(PORTS)));
         const link = await page.getByRole('link', {name: 'Open in Sautéday'}).getAttribute('href');
@@ -56,6 +57,6 @@ test('two people share a week: invite, cook, submission to the group, respond of
         await ownerApp.pressButton('Delete my account');
         await ownerApp.pressAlertButton('Delete');
         await memberApp.pressButton('Go back');
-        await expect(memberApp.screen.getByText('Invite code · only you can see this')).toBeVisible();
+        await expect(memberApp.screen.getByRole('button', {name: 'Invite'})).toBeVisible();
     });
 });

@@ -83,6 +83,6 @@ test('a group with submissions', async ({openApp}) => {
     await app.selectTab('Groups');
     await app.pressButton(/Sunday Supper Club/);
     await waitForPhoto(app);
-    await expect(app.screen.getByText(/posted this week/)).toBeVisible();
+    await expect(app.screen.getByRole('button', {name: /comment/}).first()).toBeVisible();
     await captureScreen(app.page, 'group-posts');
 });
