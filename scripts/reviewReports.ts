@@ -1,9 +1,13 @@
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
 import {readMediaSettings} from '../functions/src/media/mediaSettings';
 import {S3MediaClient} from '../functions/src/media/S3MediaClient';
-import {connectToFirestore, runStaffCommand} from './common/runStaffCommand';
-import {parseReviewCommand, runReviewCommand} from './reports/runReviewCommand';
+import {createStaffApp, runStaffCommand} from './common/runStaffCommand';
+import {parseReviewCommand} from './reports/parseReviewCommand';
 
 runStaffCommand(async () => {
-    const command = parseReviewCommand(process.argv.slice(2));
-    console.log(await runReviewCommand(connectToFirestore(), new S3MediaClient(readMediaSettings), command));
+    const runCommand = parseReviewCommand(process.argv.slice(2));
+    const app = createStaffApp();
+    const mediaClient = new S3MediaClient(readMediaSettings);
+    console.log(await runCommand({firestore: getFirestore(app), auth: getAuth(app), mediaClient}));
 });

@@ -49,6 +49,7 @@ import {defineSyncCommentNotification} from './notifications/syncCommentNotifica
 import {defineSyncSubmissionNotifications} from './notifications/syncSubmissionNotifications';
 import {defineCreateProfile} from './profiles/createProfile';
 import {defineSyncAuthorName} from './profiles/syncAuthorName';
+import {defineRemoveComment} from './reports/removeComment';
 import {defineCreateSubmission} from './submissions/createSubmission';
 import {defineDeleteSubmission} from './submissions/deleteSubmission';
 import {defineDiscardDraft} from './submissions/discardDraft';
@@ -106,6 +107,7 @@ export const createSubmission = defineCreateSubmission(firestore, mediaClient);
 export const updateSubmission = defineUpdateSubmission(firestore, mediaClient);
 export const deleteSubmission = defineDeleteSubmission(firestore, mediaClient);
 export const discardDraft = defineDiscardDraft(firestore, mediaClient);
+export const removeComment = defineRemoveComment(firestore);
 export const updateReactionCounts = defineUpdateReactionCounts(firestore);
 export const updateCommentCount = defineUpdateCommentCount(firestore);
 

@@ -1,8 +1,8 @@
-import {initializeApp} from 'firebase-admin/app';
+import {type App, initializeApp} from 'firebase-admin/app';
 import {type Firestore, getFirestore} from 'firebase-admin/firestore';
 
-/** Uses the emulator at FIRESTORE_EMULATOR_HOST when that is set, else the operator's default credentials. */
-export function connectToFirestore(): Firestore {
+/** Uses the emulators that the `*_EMULATOR_HOST` variables name, else the operator's default credentials. */
+export function createStaffApp(): App {
     const projectId = process.env.GOOGLE_CLOUD_PROJECT;
     if (!projectId) {
         throw new Error('The environment variable GOOGLE_CLOUD_PROJECT is not set to the Firebase project id');
@@ -10,7 +10,11 @@ export function connectToFirestore(): Firestore {
     // Without this, the SDK probes the cloud metadata address for credentials.
     process.env.METADATA_SERVER_DETECTION ??= 'none';
     // The app has a name because importing the functions creates the default one.
-    return getFirestore(initializeApp({projectId}, 'staff'));
+    return initializeApp({projectId}, 'staff');
+}
+
+export function connectToFirestore(): Firestore {
+    return getFirestore(createStaffApp());
 }
 
 /** Runs `main`. If it rejects, prints the message without a stack trace and sets the exit code to 1. */

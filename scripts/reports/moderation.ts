@@ -1,19 +1,14 @@
-import {type Firestore, type Query} from 'firebase-admin/firestore';
+import {FieldValue, type Firestore} from 'firebase-admin/firestore';
+import {createHiddenNotification, deleteHiddenNotification} from '../../functions/src/reports/hiddenNotification';
 import {REVISION_INCREMENT} from '../../functions/src/submissions/revisions';
 import {getAudienceFields} from '../../src/entities/audience';
 import {parseDocument} from '../../src/entities/document';
-import {type ReportStatus} from '../../src/entities/report';
+import {getTargetKey, type ReportStatus, type ReportTarget} from '../../src/entities/report';
 import {submissionSchema} from '../../src/entities/submission';
+import {findAuthorId, findTargetDocument, readTargetReports} from './targets';
 
-function queryReports(firestore: Firestore, submissionId: string, status: ReportStatus): Query {
-    return firestore.collection('reports').where('submission_id', '==', submissionId).where('status', '==', status);
-}
-
-/**
- * Hides a submission and upholds its open reports, or restores it and dismisses its upheld ones. Returns the number of
- * reports changed.
- */
-export function setSubmissionHidden(firestore: Firestore, submissionId: string, hidden: boolean): Promise<number> {
+/** Hides a submission and tells its author, or restores it. */
+export function setSubmissionHidden(firestore: Firestore, submissionId: string, hidden: boolean): Promise<void> {
     return firestore.runTransaction(async transaction => {
         const snapshot = await transaction.get(firestore.doc(`submissions/${submissionId}`));
         if (!snapshot.exists) {
@@ -21,26 +16,44 @@ export function setSubmissionHidden(firestore: Firestore, submissionId: string, 
         }
         const submission = parseDocument(submissionSchema, snapshot);
         const account = await transaction.get(firestore.doc(`accounts/${submission.user_id}`));
-        if (!hidden && account.get('deleted_at') !== null) {
+        if (hidden) {
+            createHiddenNotification(firestore, transaction, submission);
+        } else if (!submission.hidden) {
+            throw new Error(`submission_id ${submissionId} is not hidden`);
+        } else if (account.get('deleted_at') !== null) {
             throw new Error(`submission_id ${submissionId} belongs to a deleted account`);
+        } else if (account.get('suspended_at')) {
+            throw new Error(`submission_id ${submissionId} belongs to user:${account.id}, who is suspended`);
+        } else {
+            deleteHiddenNotification(firestore, transaction, submission);
         }
-        const reports = await transaction.get(queryReports(firestore, submissionId, hidden ? 'open' : 'upheld'));
-        const status: ReportStatus = hidden ? 'upheld' : 'dismissed';
-
-        transaction.update(snapshot.ref, {...getAudienceFields({...submission, hidden}), ...REVISION_INCREMENT});
-        reports.forEach(report => transaction.update(report.ref, {status}));
-        return reports.size;
+        transaction.update(snapshot.ref, {
+            ...getAudienceFields({...submission, hidden}),
+            ...REVISION_INCREMENT,
+            // A submission that is hidden during its author's suspension stays hidden after it.
+            is_hidden_by_suspension: FieldValue.delete(),
+        });
     });
 }
 
-/** Dismisses the open reports of a submission, which may have been deleted. Returns their number. */
-export function dismissReports(firestore: Firestore, submissionId: string): Promise<number> {
-    return firestore.runTransaction(async transaction => {
-        const reports = await transaction.get(queryReports(firestore, submissionId, 'open'));
-        if (reports.empty) {
-            throw new Error(`submission_id ${submissionId} has no open report`);
-        }
-        reports.forEach(report => transaction.update(report.ref, {status: 'dismissed'}));
-        return reports.size;
-    });
+/** Deletes a comment or a step note. Triggers update the count and the notifications of a comment. */
+export async function removeMessage(firestore: Firestore, target: ReportTarget): Promise<void> {
+    const authorId = findAuthorId(await readTargetReports(firestore, target));
+    const document = await findTargetDocument(firestore, target, authorId);
+    if (document === null) {
+        throw new Error(`${getTargetKey(target)} does not exist`);
+    }
+    await document.reference.delete();
+}
+
+/** Gives `status` to the reports of `target` that have `previousStatus`. Resolves to their number. */
+export async function setReportStatus(
+    firestore: Firestore,
+    target: ReportTarget,
+    previousStatus: ReportStatus,
+    status: ReportStatus,
+): Promise<number> {
+    const reports = (await readTargetReports(firestore, target)).filter(report => report.status === previousStatus);
+    await Promise.all(reports.map(({id}) => firestore.doc(`reports/${id}`).update({status})));
+    return reports.length;
 }

@@ -24,14 +24,15 @@ import {OwnProfileScreen} from '../screens/Profile/OwnProfileScreen';
 import {PeopleSearchScreen} from '../screens/Profile/PeopleSearchScreen';
 import {PublicProfileScreen} from '../screens/Profile/PublicProfileScreen';
 import {RecipeScreen} from '../screens/Recipe/RecipeScreen';
+import {ReportScreen} from '../screens/Report/ReportScreen';
 import {BlockedUsersScreen} from '../screens/Settings/BlockedUsersScreen';
 import {DeleteAccountScreen} from '../screens/Settings/DeleteAccountScreen';
 import {GuidelinesScreen} from '../screens/Settings/GuidelinesScreen';
 import {NameScreen} from '../screens/Settings/NameScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {CreateProfileScreen} from '../screens/SignIn/CreateProfileScreen';
+import {SuspendedScreen} from '../screens/SignIn/SuspendedScreen';
 import {WelcomeScreen} from '../screens/SignIn/WelcomeScreen';
-import {ReportScreen} from '../screens/Submission/ReportScreen';
 import {SubmissionScreen} from '../screens/Submission/SubmissionScreen';
 import {EditSubmissionScreen} from '../screens/Submit/EditSubmissionScreen';
 import {SubmitScreen} from '../screens/Submit/SubmitScreen';
@@ -46,6 +47,7 @@ interface ScreenDefinition<Params> extends ScreenOptions {
 export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Name]>} = {
     'SignIn/Welcome': {title: null, getComponent: () => WelcomeScreen},
     'SignIn/CreateProfile': {title: 'Welcome', getComponent: () => CreateProfileScreen},
+    'SignIn/Suspended': {title: 'Your account', getComponent: () => SuspendedScreen},
     'ThisWeek/Home': {title: 'This Week', getComponent: () => ThisWeekScreen},
     'Recipe/Detail': {title: 'Recipe', getComponent: () => RecipeScreen},
     'CookMode/Steps': {title: '', isImmersive: true, getComponent: () => CookModeScreen},
@@ -67,7 +69,7 @@ export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Nam
     'Feed/Home': {title: 'Feed', getComponent: () => FeedScreen},
     'Feed/Tag': {title: '', getComponent: () => TagFeedScreen},
     'Submission/Detail': {title: 'Post', getComponent: () => SubmissionScreen},
-    'Submission/Report': {title: 'Report post', getComponent: () => ReportScreen},
+    'Report/Form': {title: 'Report', getComponent: () => ReportScreen},
     'Archive/Home': {title: 'Archive', getComponent: () => ArchiveScreen},
     'Profile/Own': {title: 'Profile', getComponent: () => OwnProfileScreen},
     'Profile/Public': {title: 'Profile', getComponent: () => PublicProfileScreen},

@@ -1,3 +1,4 @@
+import {type RootName} from '../navigation/routes';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {startAlertAccessMonitor} from '../store/alerts/alertAccess';
 import {startNotificationSync} from '../store/alerts/notificationSync';
@@ -18,7 +19,7 @@ import {startInboxSync} from '../store/notifications/inboxSync';
 import {startNotificationRouting} from '../store/notifications/notificationRouting';
 import {startNotificationPrefsSync} from '../store/notifications/prefsSync';
 import {startReminderSync} from '../store/notifications/reminderSync';
-import {subscribeToCondition, subscribeToState} from '../store/observers';
+import {subscribeToState} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
 import {startPresencePublisher} from '../store/presence/presencePublisher';
 import {startQueryRetry} from '../store/queries/queryRetry';
@@ -27,7 +28,7 @@ import {startCountRefresh} from '../store/submissions/countRefresh';
 import {startTimerAlarm} from '../store/timers/timerAlarm';
 import {startTimerEndDetection} from '../store/timers/timerMonitor';
 import {type AppStore, type SessionContext, type SessionEffect} from '../store/types';
-import {selectHasProfile} from '../store/user/userSlice';
+import {selectHasProfile, selectIsSuspended} from '../store/user/userSlice';
 import {startUserSync} from '../store/user/userSync';
 import {startQueueProcessor} from '../store/writeQueue/queueProcessor';
 
@@ -50,7 +51,7 @@ const CORE_EFFECTS: SessionEffect[] = [
 /** These run while Firebase Auth holds the user. */
 const ACCOUNT_EFFECTS: SessionEffect[] = [startReachabilityMonitor, startUserSync];
 
-/** These also need the user's profile, because the server refuses their requests without one. */
+/** These also need a profile and no suspension, because the server otherwise refuses their requests. */
 const FEATURE_EFFECTS: SessionEffect[] = [
     startQueueProcessor,
     startGroupsSync,
@@ -73,7 +74,14 @@ export interface Session {
     stop(): void;
 }
 
-export function startSession(context: SessionContext, onProfileLoaded: () => void): Session {
+export function selectRootName(state: RootState): RootName {
+    if (selectIsSuspended(state)) {
+        return 'SignIn/Suspended';
+    }
+    return selectHasProfile(state) ? 'Tabs' : 'SignIn/CreateProfile';
+}
+
+export function startSession(context: SessionContext, onRootChange: () => void): Session {
     const store = createStore(context);
 
     function runEffectsWhile(predicate: (state: RootState) => boolean, effects: SessionEffect[]): Unsubscribe {
@@ -93,8 +101,8 @@ export function startSession(context: SessionContext, onProfileLoaded: () => voi
     const stopAllEffects = combineUnsubscribes(
         ...CORE_EFFECTS.map(startEffect => startEffect(store, context)),
         runEffectsWhile(selectIsAuthenticated, ACCOUNT_EFFECTS),
-        runEffectsWhile(state => selectIsAuthenticated(state) && selectHasProfile(state), FEATURE_EFFECTS),
-        subscribeToCondition(store, selectHasProfile, onProfileLoaded),
+        runEffectsWhile(state => selectIsAuthenticated(state) && selectRootName(state) === 'Tabs', FEATURE_EFFECTS),
+        subscribeToState(store, selectRootName, onRootChange),
     );
 
     return {

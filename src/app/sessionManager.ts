@@ -33,7 +33,7 @@ function selectIsCooking(state: RootState): boolean {
 
 /**
  * Resumes the stored user's session synchronously, because Firebase Auth takes up to a minute to report its user on a
- * stalled network. Calls `onChange` after a sign-in, a sign-out, and the arrival of the user's profile.
+ * stalled network. Calls `onChange` after a sign-in, a sign-out, and each change of `selectRootName`.
  */
 export function createSessionManager(dependencies: Dependencies, router: Router, onChange: () => void): SessionManager {
     const {firebase, storage} = dependencies;

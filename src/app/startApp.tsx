@@ -4,19 +4,15 @@ import {createRouter} from '../navigation/router';
 import {type RootName} from '../navigation/routes';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {type Dependencies} from '../services/dependencies';
-import {selectHasProfile} from '../store/user/userSlice';
 import {createLinkHandler} from './linkHandler';
 import {Providers} from './Providers';
 import {ROUTE_NAMES, ROUTE_TABLE} from './routeTable';
 import {ScreenFrame} from './ScreenFrame';
-import {type Session} from './session';
+import {selectRootName, type Session} from './session';
 import {createSessionManager} from './sessionManager';
 
 function getRootName(session: Session | null): RootName {
-    if (session === null) {
-        return 'SignIn/Welcome';
-    }
-    return selectHasProfile(session.store.getState()) ? 'Tabs' : 'SignIn/CreateProfile';
+    return session === null ? 'SignIn/Welcome' : selectRootName(session.store.getState());
 }
 
 /** Starts the app, and returns a function that stops its background work. */

@@ -69,6 +69,11 @@ export function canReadSubmission(submission: {user_id: string; audience_ids: st
     );
 }
 
+/** Returns the line that tells an author who can see their submission. */
+export function formatVisibility(audience: ModeratedAudience, groups: Group[]): string {
+    return `Visible to: ${audience.hidden ? "Only you, while it's hidden" : formatAudience(audience, groups)}`;
+}
+
 /** Returns who can see a submission. A group that is not among the reader's `groups` is counted, but never named. */
 export function formatAudience({visibility, group_ids, hidden}: ModeratedAudience, groups: Group[]): string {
     if (hidden) {

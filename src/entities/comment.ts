@@ -22,6 +22,8 @@ export const commentSchema = z.object({
     created_at: timestampSchema,
 });
 
+export const removeCommentRequestSchema = z.object({submission_id: idSchema, comment_id: idSchema});
+
 export type Comment = z.infer<typeof commentSchema>;
 
 /**

@@ -4,7 +4,7 @@ import {idSchema, timestampSchema} from './document';
 import {type NotificationToggles} from './notificationPrefs';
 import {REACTION_EMOJI, reactionKindSchema} from './reaction';
 import {normalizeLine} from './text';
-import {weekDateSchema} from './week';
+import {type WeekDate, weekDateSchema} from './week';
 
 export const INBOX_PAGE_SIZE = 20;
 
@@ -35,6 +35,7 @@ export const notificationContentSchema = z.discriminatedUnion('kind', [
         /** Whether it replaces a time that had not passed. */
         is_change: z.boolean(),
     }),
+    z.object({kind: z.literal('submission_hidden'), submission_id: idSchema, challenge_title: z.string()}),
     z.object({
         kind: z.literal('saturday_drop'),
         week_date: weekDateSchema,
@@ -64,7 +65,7 @@ export type GroupFields = z.infer<typeof groupFieldsSchema>;
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
 export type NotificationKind = NotificationContent['kind'];
 export type SocialContent = Extract<NotificationContent, ActorFields>;
-export type ReminderContent = Exclude<NotificationContent, ActorFields>;
+export type ReminderContent = Extract<NotificationContent, {week_date: WeekDate}>;
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
@@ -74,7 +75,7 @@ export interface NotificationText {
     body: string;
 }
 
-export const TOGGLE_BY_KIND: Record<NotificationKind, keyof NotificationToggles> = {
+export const TOGGLE_BY_KIND: Record<Exclude<NotificationKind, 'submission_hidden'>, keyof NotificationToggles> = {
     reaction: 'reactions',
     comment: 'comments',
     reply: 'comments',
@@ -135,6 +136,8 @@ export function formatNotification(content: NotificationContent, is24HourClock: 
             return {title: `You're in ${content.group_name}`, body: `${content.actor_name} approved your request.`};
         case 'cook_time':
             return formatCookTimeNotification(content, is24HourClock);
+        case 'submission_hidden':
+            return {title: 'Our team hid your post', body: `Only you can see your ${content.challenge_title} now.`};
         case 'saturday_drop':
             return {
                 title: "This week's challenge is here",

@@ -1,9 +1,13 @@
+import {type Author} from '../entities/profile';
+import {type ReportTarget} from '../entities/report';
+
 type NoParams = Record<never, never>;
 
 /** The props of each screen, by `Area/Screen` name. */
 export interface RouteParams {
     'SignIn/Welcome': NoParams;
     'SignIn/CreateProfile': NoParams;
+    'SignIn/Suspended': NoParams;
     'ThisWeek/Home': NoParams;
     'Recipe/Detail': {challengeId: string};
     'CookMode/Steps': {cookId: string};
@@ -25,7 +29,7 @@ export interface RouteParams {
     'Feed/Home': NoParams;
     'Feed/Tag': {tag: string};
     'Submission/Detail': {submissionId: string};
-    'Submission/Report': {submissionId: string};
+    'Report/Form': {target: ReportTarget; author: Author};
     'Archive/Home': NoParams;
     'Profile/Own': NoParams;
     'Profile/Public': {userId: string};
@@ -43,4 +47,4 @@ export interface RouteParams {
 export type RouteName = keyof RouteParams;
 export type Route = {[Name in RouteName]: {name: Name} & RouteParams[Name]}[RouteName];
 
-export type RootName = 'SignIn/Welcome' | 'SignIn/CreateProfile' | 'Tabs';
+export type RootName = 'SignIn/Welcome' | 'SignIn/CreateProfile' | 'SignIn/Suspended' | 'Tabs';

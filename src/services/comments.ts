@@ -1,6 +1,7 @@
 import {collection, type CollectionReference, deleteDoc, doc, query, where} from 'firebase/firestore';
 import {type Comment, commentSchema, type UnsentComment} from '../entities/comment';
 import {type Author} from '../entities/profile';
+import {callFunction} from './callable';
 import {createDocument} from './createDocument';
 import {type FirebaseClient} from './firebase';
 import {type ListSource} from './firestorePages';
@@ -29,6 +30,11 @@ export function createComment(
 
 export function deleteComment(firebase: FirebaseClient, submissionId: string, commentId: string): Promise<void> {
     return awaitRequest(firebase.firestore, deleteDoc(doc(getCommentCollection(firebase, submissionId), commentId)));
+}
+
+/** Deletes another user's comment from the caller's submission. */
+export function removeComment(firebase: FirebaseClient, submissionId: string, commentId: string): Promise<void> {
+    return callFunction(firebase, 'removeComment', {submission_id: submissionId, comment_id: commentId});
 }
 
 export function buildCommentList(firebase: FirebaseClient, filter: CommentFilter): ListSource<Comment> {

@@ -10,7 +10,7 @@ import {awaitRequest} from './firestoreRequests';
 import {fetchProfile} from './people';
 
 export function createReport({firestore}: FirebaseClient, userId: string, report: UnsentReport): Promise<void> {
-    const reference = doc(firestore, `reports/${getReportId(report.submission_id, userId)}`);
+    const reference = doc(firestore, `reports/${getReportId(report, userId)}`);
     return createDocument(reference, {...report, reporter_id: userId, status: 'open'});
 }
 

@@ -81,7 +81,7 @@ describe('the Groups tab', () => {
         ["another member's submission", 1, 'user-2', []],
         ["the user's own submission", 0, 'user-1', []],
         ["a blocked member's submission", 0, 'user-2', [blockedUsersReceived([buildBlockedUser()])]],
-        ['a reported submission', 0, 'user-2', [reportsReceived(['cook-1'])]],
+        ['a reported submission', 0, 'user-2', [reportsReceived([{submission_id: 'cook-1'}])]],
     ])('%s shows %i New badges', async (_name, expectedCount, authorId, otherActions) => {
         await launchWithSubmission(authorId, otherActions);
 

@@ -67,16 +67,16 @@ export function buildComment(overrides = {}) {
     };
 }
 
-export function buildReport(overrides = {}) {
+export function buildReport({target = {submission_id: 'cook-1'}, ...overrides} = {}) {
     const fields = {
-        submission_id: 'cook-1',
+        ...target,
         reporter_id: 'user-2',
         reason: 'Spam',
         status: 'open',
         created_at: CREATED_AT,
         ...overrides,
     };
-    return {id: getReportId(fields.submission_id, fields.reporter_id), ...fields};
+    return {id: getReportId(fields, fields.reporter_id), ...fields};
 }
 
 export function buildBlockedUser(overrides = {}) {

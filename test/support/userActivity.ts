@@ -51,7 +51,11 @@ async function createResponses({firestore, pushSender}, author, submission_id) {
     const report = buildReport({reporter_id: author.user_id, submission_id});
     const commentReference = firestore.doc(`submissions/${submission_id}/comments/comment-1`);
     const reactionReference = firestore.doc(`submissions/${submission_id}/reactions/${reaction.id}`);
-    const commentEvent = await captureWriteEvent(commentReference, getDocumentFields(buildComment(author)), params);
+    const commentEvent = await captureWriteEvent(
+        commentReference,
+        getDocumentFields(buildComment({...author, created_at: Date.now()})),
+        params,
+    );
     const reactionEvent = await captureWriteEvent(reactionReference, getDocumentFields(reaction), params);
     await defineSyncCommentNotification(firestore, pushSender).run(commentEvent);
     await defineSendReactionNotification(firestore, pushSender).run({...reactionEvent, data: reactionEvent.data.after});
@@ -98,12 +102,15 @@ export async function createUserActivity(firestore, mediaClient) {
         [OTHER_USER, SUBJECT_USER],
     ]) {
         const path = `accounts/${owner.user_id}/blocked_users/${blockedUser.user_id}`;
+        const {user_id} = blockedUser;
+        const report = buildReport({target: {user_id}, author_id: user_id, reporter_id: owner.user_id});
         await firestore.doc(path).set(getDocumentFields(buildBlockedUser(blockedUser)));
+        await firestore.doc(`reports/${report.id}`).set(getDocumentFields(report));
     }
 }
 
 /** `listDocuments` also returns a missing document that has subcollections. */
-async function readAllDocuments(parent) {
+export async function readAllDocuments(parent) {
     const collections = await parent.listCollections();
     const references = (await Promise.all(collections.map(collection => collection.listDocuments()))).flat();
     const subtrees = references.map(async reference => [await reference.get(), ...(await readAllDocuments(reference))]);

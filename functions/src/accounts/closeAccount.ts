@@ -1,9 +1,10 @@
-import {type Auth, FirebaseAuthError} from 'firebase-admin/auth';
+import {type Auth} from 'firebase-admin/auth';
 import {type Firestore} from 'firebase-admin/firestore';
 import {PRIVATE_AUDIENCE} from '../../../src/entities/audience';
 import {deleteQueryResults, updateQueryResults} from '../common/queryWrites';
 import {endMemberships} from '../groups/endMemberships';
 import {REVISION_INCREMENT} from '../submissions/revisions';
+import {isMissingUserError} from './googleIdentity';
 import {listDeletionQueries} from './userCollections';
 
 /** Removes all that other people can read about `userId`, whose `deleted_at` must be set. It is safe to repeat. */
@@ -27,7 +28,7 @@ export async function deleteAuthUser(auth: Auth, userId: string): Promise<boolea
         await auth.deleteUser(userId);
         return true;
     } catch (error) {
-        if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') {
+        if (isMissingUserError(error)) {
             return false;
         }
         throw error;

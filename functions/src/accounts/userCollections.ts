@@ -24,7 +24,8 @@ const AUTHOR_FIELDS = {
 
 /**
  * Lists every collection whose documents name a person in a field. Rename and account deletion both work from this
- * list, so a new such collection belongs here. A collection group needs an index on its `userIdField`.
+ * list, so a new such collection belongs here, and in `suspendAccount` if others can read it. A collection group needs
+ * an index on its `userIdField`.
  */
 function listUserCollections(firestore: Firestore): UserCollection[] {
     return [
@@ -50,6 +51,7 @@ function listUserCollections(firestore: Firestore): UserCollection[] {
         {query: firestore.collection('submissions'), ...AUTHOR_FIELDS, deletionStep: 'purgeSubmissions'},
         {query: firestore.collection('cooks'), userIdField: 'user_id', deletionStep: 'purgeAccount'},
         {query: firestore.collection('reports'), userIdField: 'reporter_id', deletionStep: 'purgeAccount'},
+        {query: firestore.collection('reports'), userIdField: 'author_id', deletionStep: 'purgeAccount'},
     ];
 }
 

@@ -39,9 +39,14 @@ export function parseInput<Input>(schema: z.ZodType<Input>, request: CallableReq
     return result.data;
 }
 
+/** False for a missing, deleted or suspended account. */
+export function isActiveAccount(snapshot: DocumentSnapshot): boolean {
+    return snapshot.get('deleted_at') === null && snapshot.get('suspended_at') === undefined;
+}
+
 /** Refuses a deleted account too, because its ID token stays valid for up to an hour. */
 export function parseActiveAccount(snapshot: DocumentSnapshot): Account {
-    if (!snapshot.exists || snapshot.get('deleted_at') !== null) {
+    if (!isActiveAccount(snapshot)) {
         throw new HttpsError('permission-denied', `user_id ${snapshot.id} has no active account`);
     }
     return parseDocument(accountSchema, snapshot);

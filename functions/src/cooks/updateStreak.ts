@@ -5,6 +5,7 @@ import {type CompletedCook, cookSchema, isCompletedCook} from '../../../src/enti
 import {parseDocument, timestampSchema} from '../../../src/entities/document';
 import {profileSchema} from '../../../src/entities/profile';
 import {computeStreak, getCountedWeek} from '../../../src/entities/streak';
+import {isActiveAccount} from '../common/callable';
 
 const COOK_PATH = 'cooks/{cook_id}';
 
@@ -18,7 +19,7 @@ async function countCook(firestore: Firestore, cook: CompletedCook, receivedAtMs
     const releaseMs = await readReleaseMs(firestore, cook.challenge_id);
     await firestore.runTransaction(async transaction => {
         const accountSnapshot = await transaction.get(firestore.doc(`accounts/${cook.user_id}`));
-        if (!accountSnapshot.exists || accountSnapshot.get('deleted_at') !== null) {
+        if (!isActiveAccount(accountSnapshot)) {
             return;
         }
         const profileSnapshot = await transaction.get(firestore.doc(`profiles/${cook.user_id}`));

@@ -13,7 +13,7 @@ import {
     MAX_PENDING_REQUESTS_PER_USER,
 } from '../../../src/entities/groupJoinRequest';
 import {getAuthor} from '../../../src/entities/profile';
-import {type Callable, defineCallable} from '../common/callable';
+import {type Callable, defineCallable, isActiveAccount} from '../common/callable';
 import {admitUser, runAdmissionTransaction} from './admission';
 import {getJoinRequestsReference} from './references';
 import {readGroup, readOwnedGroup, readProfile, runCallerTransaction, type TransactionContext} from './transaction';
@@ -101,7 +101,7 @@ export function defineAnswerJoinRequest(firestore: Firestore): Callable<JoinAnsw
         runAdmissionTransaction<JoinAnswerResult>(firestore, caller.id, async context => {
             const group = await readOwnedGroup(context, answer.group_id, caller.id);
             const accountSnapshot = await context.transaction.get(firestore.doc(`accounts/${answer.user_id}`));
-            if (accountSnapshot.get('deleted_at') !== null) {
+            if (!isActiveAccount(accountSnapshot)) {
                 return {status: 'not_pending'};
             }
             const account = parseDocument(accountSchema, accountSnapshot);

@@ -1,8 +1,9 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
-import {type Group, type JoinMethod, type Member} from '../../../src/entities/group';
+import {type Group, isDiscoverable, type JoinMethod, type Member} from '../../../src/entities/group';
 import {getAuthor, type Profile} from '../../../src/entities/profile';
 import {streakSchema} from '../../../src/entities/streak';
+import {isActiveAccount} from '../common/callable';
 import {enqueueCleanupJob} from './cleanupJobs';
 import {readInviteCode, replaceInviteCode} from './inviteCodes';
 import {
@@ -16,10 +17,10 @@ import {
 import {deleteSummaryMember, setSummaryMember} from './summary';
 import {readProfile, type TransactionContext} from './transaction';
 
-/** Returns false for a deleted account whose memberships have not been ended yet. */
+/** Returns false for a suspended account, and for a deleted one whose memberships have not been ended yet. */
 export async function isActiveMember(context: TransactionContext, groupId: string, userId: string): Promise<boolean> {
     const account = await context.transaction.get(context.firestore.doc(`accounts/${userId}`));
-    return account.get('deleted_at') === null && account.get('group_ids').includes(groupId);
+    return isActiveAccount(account) && account.get('group_ids').includes(groupId);
 }
 
 /** Writes the member document, the summary and the account's `group_ids`, but not the group's `member_count`. */
@@ -79,7 +80,12 @@ export async function changeOwner(context: TransactionContext, group: Group, use
     const membersReference = getMembersReference(firestore, group.id);
     transaction.update(membersReference.doc(group.owner_id), {role: 'member'});
     transaction.update(membersReference.doc(userId), {role: 'owner'});
-    transaction.update(getGroupReference(firestore, group.id), {owner_id: userId, owner_name: display_name});
+    transaction.update(getGroupReference(firestore, group.id), {
+        owner_id: userId,
+        owner_name: display_name,
+        // It is false while the previous owner is suspended.
+        is_discoverable: isDiscoverable(group.tags),
+    });
 }
 
 /** Deletes the group, its memberships and its code, and enqueues its cleanup job. Call it before any other write. */

@@ -21,12 +21,12 @@ export function defineRemoveMember(firestore: Firestore): Callable<RemoveMemberR
                 throw new HttpsError('failed-precondition', `user_id ${user_id} is the owner of group_id ${group_id}`);
             }
             const member = await context.transaction.get(getMembersReference(firestore, group_id).doc(user_id));
-            const profile = await context.transaction.get(firestore.doc(`profiles/${user_id}`));
+            const account = await context.transaction.get(firestore.doc(`accounts/${user_id}`));
             if (member.exists) {
                 await replaceInviteCode(context, group_id);
                 removeUserFromGroup(context, group, user_id);
             }
-            if (profile.exists) {
+            if (account.get('deleted_at') === null) {
                 closeJoinRequest(context, {group_id, user_id}, 'removed');
             }
             return member.exists;

@@ -1,6 +1,7 @@
 import {type Firestore} from 'firebase-admin/firestore';
 import {onDocumentCreated} from 'firebase-functions/firestore';
 import {type UsageKind} from '../../../src/entities/dailyLimit';
+import {isRestoredDocument} from '../accounts/quarantine';
 import {countAction} from './usageCounter';
 
 /** The actions that consist of creating a document. */
@@ -18,7 +19,7 @@ export function defineCountUsage(
 ): ReturnType<typeof onDocumentCreated<string>> {
     const {pathPattern, userField} = COUNTED_DOCUMENTS[usageKind];
     return onDocumentCreated(pathPattern, async ({data, id}) => {
-        if (data !== undefined) {
+        if (data !== undefined && !isRestoredDocument(data)) {
             await countAction(firestore, {userId: data.get(userField), usageKind, actionId: id});
         }
     });

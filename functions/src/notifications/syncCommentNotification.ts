@@ -5,6 +5,7 @@ import {type Comment, commentSchema, getCommentAudienceIds} from '../../../src/e
 import {parseDocument} from '../../../src/entities/document';
 import {type SocialContent} from '../../../src/entities/notification';
 import {type Submission} from '../../../src/entities/submission';
+import {isRestoredDocument} from '../accounts/quarantine';
 import {deleteUnreadableNotifications} from './deleteUnreadableNotifications';
 import {type PushMessage, type PushSender} from './PushSender';
 import {sendMessages} from './sendMessages';
@@ -88,7 +89,7 @@ export function defineSyncCommentNotification(
         }
         // The stored comment decides, because its creation and its deletion can be delivered in either order.
         const snapshot = await firestore.doc(data.after.ref.path).get();
-        if (snapshot.exists) {
+        if (snapshot.exists && !isRestoredDocument(snapshot)) {
             const comment = parseDocument(commentSchema, snapshot);
             await sendMessages(pushSender, [await buildCommentMessages(firestore, params.submission_id, comment)]);
         }

@@ -1,16 +1,12 @@
 import {type Auth} from 'firebase-admin/auth';
 import {type Firestore, Timestamp} from 'firebase-admin/firestore';
-import {onCall} from 'firebase-functions/https';
+import {HttpsError, onCall} from 'firebase-functions/https';
+import {SUSPENDED_IDENTITY_REASON} from '../../../src/entities/account';
 import {parseDocument} from '../../../src/entities/document';
 import {DEFAULT_NOTIFICATION_TOGGLES} from '../../../src/entities/notificationPrefs';
 import {createProfileRequestSchema, type Profile, profileSchema} from '../../../src/entities/profile';
+import {getSuspensionMarkerReference, readGoogleIdentity} from '../accounts/googleIdentity';
 import {type Callable, parseActiveAccount, parseInput, requireAuth} from '../common/callable';
-
-/** The ID token's `picture` claim is no substitute, because a user can set it to any URL. */
-async function readProviderPictureUrl(auth: Auth, userId: string): Promise<string | null> {
-    const {providerData} = await auth.getUser(userId);
-    return providerData.find(({providerId}) => providerId === 'google.com')?.photoURL ?? null;
-}
 
 /** Creates the caller's profile, account and preferences. A repeated call returns the stored profile unchanged. */
 export function defineCreateProfile(firestore: Firestore, auth: Auth): Callable<Profile> {
@@ -26,9 +22,18 @@ export function defineCreateProfile(firestore: Firestore, auth: Auth): Callable<
                 parseActiveAccount(accountSnapshot);
                 return parseDocument(profileSchema, await transaction.get(profileReference));
             }
+            const identity = await readGoogleIdentity(auth, uid);
+            if (
+                identity !== null &&
+                (await transaction.get(getSuspensionMarkerReference(firestore, identity))).exists
+            ) {
+                const message = `The Google account of user_id ${uid} is suspended`;
+                throw new HttpsError('permission-denied', message, SUSPENDED_IDENTITY_REASON);
+            }
             const profileFields = {
                 display_name,
-                avatar_url: await readProviderPictureUrl(auth, uid),
+                // The ID token's `picture` claim is no substitute, because a user can set it to any URL.
+                avatar_url: identity?.photoURL ?? null,
                 units,
                 followed_tags: [],
                 is_presence_visible: true,

@@ -16,6 +16,7 @@ import {type Callable, defineCallable, parseActiveAccount} from '../common/calla
 import {assertWithinDailyLimit} from '../limits/usageCounter';
 import {type MediaClient} from '../media/MediaClient';
 import {changeListedPhotos} from '../media/photoListing';
+import {createHiddenNotification} from '../reports/hiddenNotification';
 import {getHiddenMarkerReference} from './hiddenMarker';
 import {assertGroupMember, assertKeysBelongToCook, parseOwnCompletedCook} from './preconditions';
 import {
@@ -78,7 +79,11 @@ async function insertSubmission(
     transaction.delete(hiddenMarker.ref);
     // These belong to the replaced submission, or were written while an earlier one was being deleted.
     [...comments.docs, ...reactions.docs].forEach(snapshot => transaction.delete(snapshot.ref));
-    return submissionSchema.parse({...fields, id: cookId});
+    const newSubmission = submissionSchema.parse({...fields, id: cookId});
+    if (hiddenMarker.exists) {
+        createHiddenNotification(firestore, transaction, newSubmission);
+    }
+    return newSubmission;
 }
 
 /**

@@ -1,8 +1,6 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDependencies} from '../../hooks/useDependencies';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
-import {useProfile} from '../../hooks/useProfile';
 import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {useAppDispatch} from '../../hooks/useStore';
 import {textDraftAppended} from '../../store/textDrafts/textDraftsSlice';
@@ -11,15 +9,12 @@ import {describeRefusal} from '../../store/writeQueue/writeDescriptions';
 import {writeDiscarded, writeEnqueued, writeRetried} from '../../store/writeQueue/writeQueueSlice';
 import {Avatar} from '../Avatar';
 import {Button} from '../Button';
-import {IconButton} from '../IconButton';
 import {IconLabel} from '../IconLabel';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {type MessageItem} from './messageItems';
+import {type MessageActionProps, MessageActions} from './MessageActions';
 
-interface Props {
-    item: MessageItem;
-    noun: 'comment' | 'note';
+interface Props extends MessageActionProps {
     /** The write that deletes the message. It is needed for a queued one too, whose reply may have been lost. */
     deletion: Write;
     /** The text draft to which Edit returns the text of a refused message. */
@@ -30,10 +25,14 @@ interface Props {
 const AVATAR_HIT_SLOP = 4;
 const NAME_HIT_SLOP = 12;
 
-export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Props): ReactElement {
+const HIDDEN_TEXTS = {
+    blocked: 'Hidden only for you, because you blocked them.',
+    reported: 'Hidden only for you, because you reported it.',
+};
+
+export function MessageRow({item, deletion, draftKey, ...actionProps}: Props): ReactElement {
+    const {message, job, hiddenReason} = item;
     const dispatch = useAppDispatch();
-    const {dialogs} = useDependencies();
-    const [profile] = useProfile();
     const openProfile = useOpenProfile();
     const age = useRelativeTime(message.created_at);
     const refusal = job?.error && describeRefusal(job.write, job.error);
@@ -52,19 +51,6 @@ export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Pro
     function editMessage(): void {
         dispatch(textDraftAppended({key: draftKey, text: message.body}));
         deleteMessage();
-    }
-
-    async function confirmDeletion(): Promise<void> {
-        const isConfirmed = await dialogs.requestConfirmation({
-            title: `Delete this ${noun}?`,
-            message: 'It will be gone for everyone.',
-            confirmLabel: 'Delete',
-            cancelLabel: 'Keep',
-            isDestructive: true,
-        });
-        if (isConfirmed) {
-            deleteMessage();
-        }
     }
 
     return (
@@ -87,7 +73,13 @@ export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Pro
                     )}
                     {job?.error && <IconLabel icon="triangle-exclamation" text="Not sent" color="primary" />}
                 </View>
-                <Text selectable>{message.body}</Text>
+                {hiddenReason === undefined ? (
+                    <Text selectable>{message.body}</Text>
+                ) : (
+                    <Text variant="caption" color="mutedText">
+                        {HIDDEN_TEXTS[hiddenReason]}
+                    </Text>
+                )}
                 {refusal && (
                     <Text variant="caption" color="mutedText">
                         {refusal.reason}
@@ -102,11 +94,9 @@ export function MessageRow({item: {message, job}, noun, deletion, draftKey}: Pro
                     </View>
                 )}
             </View>
-            {message.user_id === profile.id && (
-                <View style={styles.trailing}>
-                    <IconButton icon="trash" color="mutedText" label={`Delete ${noun}`} onPress={confirmDeletion} />
-                </View>
-            )}
+            <View style={styles.trailing}>
+                <MessageActions item={item} {...actionProps} onDelete={deleteMessage} />
+            </View>
         </View>
     );
 }

@@ -12,6 +12,8 @@ export interface MessageItem<Content extends Message = Message> {
     message: Content;
     /** The job that sends the message, until the server has acknowledged it. */
     job?: WriteJob;
+    /** Set when the user has chosen not to see the message. */
+    hiddenReason?: 'blocked' | 'reported';
 }
 
 interface MessageSources<Content extends Message> {
@@ -20,20 +22,31 @@ interface MessageSources<Content extends Message> {
     /** Oldest first. */
     queuedItems: MessageItem<Content>[];
     deletedIds: string[];
+    reportedIds: string[];
     blockedUserIds: string[];
 }
 
-/** Returns the messages that the user sees, newest first. */
+/** Returns the messages that have not been deleted, newest first. */
 export function listMessageItems<Content extends Message>({
     serverMessages,
     queuedItems,
     deletedIds,
+    reportedIds,
     blockedUserIds,
 }: MessageSources<Content>): MessageItem<Content>[] {
     // A listener reports the user's own write before the server has acknowledged it.
     const omittedIds = [...deletedIds, ...queuedItems.map(({message}) => message.id)];
     const serverItems = serverMessages
-        .filter(({id, user_id}) => !omittedIds.includes(id) && !blockedUserIds.includes(user_id))
-        .map(message => ({message}));
+        .filter(({id}) => !omittedIds.includes(id))
+        .map((message): MessageItem<Content> => {
+            if (reportedIds.includes(message.id)) {
+                return {message, hiddenReason: 'reported'};
+            }
+            return blockedUserIds.includes(message.user_id) ? {message, hiddenReason: 'blocked'} : {message};
+        });
     return [...[...queuedItems].reverse(), ...serverItems];
+}
+
+export function isMessageVisible(item: MessageItem): boolean {
+    return item.hiddenReason === undefined;
 }

@@ -8,6 +8,7 @@ import {selectDraftJob} from '../../store/drafts/draftsSlice';
 import {discardDraft} from '../../store/drafts/draftThunks';
 import {selectUploadPercentage} from '../../store/drafts/uploadProgressSlice';
 import {selectGroups} from '../../store/groups/groupsSlice';
+import {selectIsSubmissionHidden} from '../../store/submissions/submissionSelectors';
 import {writeRetried} from '../../store/writeQueue/writeQueueSlice';
 import {Button} from '../Button';
 import {Icon} from '../Icon';
@@ -28,6 +29,7 @@ export function DraftRow({draft}: Props): ReactElement {
     const job = useAppSelector(state => selectDraftJob(state, draft.cook_id));
     const uploadPercentage = useAppSelector(state => selectUploadPercentage(state, draft.cook_id));
     const status = useAppSelector(state => selectDraftStatus(state, draft.cook_id));
+    const isHidden = useAppSelector(state => selectIsSubmissionHidden(state, draft.cook_id));
     const groups = useAppSelector(selectGroups);
 
     function openForm(): void {
@@ -39,7 +41,7 @@ export function DraftRow({draft}: Props): ReactElement {
     }
 
     async function confirmDiscard(): Promise<void> {
-        if (await dialogs.requestConfirmation(buildDiscardConfirmation(draft, groups))) {
+        if (await dialogs.requestConfirmation(buildDiscardConfirmation(draft, groups, isHidden))) {
             dispatch(discardDraft(draft));
         }
     }

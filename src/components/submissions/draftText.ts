@@ -1,4 +1,4 @@
-import {formatAudience} from '../../entities/audience';
+import {formatVisibility} from '../../entities/audience';
 import {formatReachedLimit, parseReachedLimit} from '../../entities/dailyLimit';
 import {type Draft, type DraftStatus} from '../../entities/draft';
 import {type Group} from '../../entities/group';
@@ -60,14 +60,14 @@ export function getStatusLabel({draft, status, error, uploadPercentage}: DraftPr
     return {icon: 'pen', text: draft.base === null ? 'Draft, not posted' : 'Unsaved changes', color: 'mutedText'};
 }
 
-export function buildDiscardConfirmation({id, base}: Draft, groups: Group[]): ConfirmationDialog {
+export function buildDiscardConfirmation({id, base}: Draft, groups: Group[], hidden: boolean): ConfirmationDialog {
     const sentNotice = id === null ? '' : ", even if they're already in the Feed";
     return {
         title: base === null ? 'Discard this post?' : 'Discard these changes?',
         message:
             base === null
                 ? `Its photos and words will be deleted${sentNotice}. The cook still counts.`
-                : `Your post goes back to how it was. Visible to: ${formatAudience({...base, hidden: false}, groups)}.`,
+                : `Your post goes back to how it was. ${formatVisibility({...base, hidden}, groups)}.`,
         confirmLabel: 'Discard',
         cancelLabel: 'Keep',
         isDestructive: true,

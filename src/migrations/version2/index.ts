@@ -4,6 +4,7 @@ import {migrateDrafts} from './drafts';
 import {migrateFeedCache} from './feedCache';
 import {migrateGroups} from './groups';
 import {migrateHistory} from './history';
+import {migrateModeration} from './moderation';
 import {migrateWriteQueue} from './writeQueue';
 
 /** Upgrades version 1 to version 2. Each slice's step is in a file of this directory that is named after the slice. */
@@ -15,5 +16,6 @@ export const VERSION_2_MIGRATION: Migration = {
     feedCache: migrateFeedCache,
     history: migrateHistory,
     groups: migrateGroups,
+    moderation: migrateModeration,
     writeQueue: migrateWriteQueue,
 };

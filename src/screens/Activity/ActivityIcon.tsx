@@ -11,13 +11,17 @@ interface Props {
     content: NotificationContent;
 }
 
-const REMINDER_ICONS: Record<ReminderKind, IconName> = {saturday_drop: 'utensils', friday_reminder: 'fire'};
+const ICONS_BY_KIND: Record<ReminderKind | 'submission_hidden', IconName> = {
+    submission_hidden: 'eye-slash',
+    saturday_drop: 'utensils',
+    friday_reminder: 'fire',
+};
 
-/** The actor's avatar, which opens their profile, or the icon of a reminder. */
+/** The actor's avatar, which opens their profile, or the icon of an entry that has no actor. */
 export function ActivityIcon({content}: Props): ReactElement {
     const openProfile = useOpenProfile();
     if (!isSocialNotification(content)) {
-        return <IconTile icon={REMINDER_ICONS[content.kind]} />;
+        return <IconTile icon={ICONS_BY_KIND[content.kind]} />;
     }
     const actor = {user_id: content.actor_id, display_name: content.actor_name, avatar_url: content.actor_avatar_url};
     return (

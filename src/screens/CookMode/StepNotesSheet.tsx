@@ -38,6 +38,7 @@ export function StepNotesSheet({cookId, step, stepIndex, list, onClose}: Props):
                         key={item.message.id}
                         item={item}
                         noun="note"
+                        reportTarget={{challenge_id: step.challengeId, note_id: item.message.id}}
                         deletion={{kind: 'step_note_deletion', challenge_id: step.challengeId, note: item.message}}
                         draftKey={draftKey}
                     />

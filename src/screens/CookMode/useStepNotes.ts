@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {listMessageItems, type MessageItem} from '../../components/messages/messageItems';
+import {isMessageVisible, listMessageItems, type MessageItem} from '../../components/messages/messageItems';
 import {buildStoredPage} from '../../entities/paging';
 import {getAuthor} from '../../entities/profile';
 import {STEP_NOTE_PAGE_SIZE, type StepNote, type StepReference} from '../../entities/stepNote';
@@ -9,7 +9,7 @@ import {type ListQuery} from '../../hooks/usePagedQuery';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectDeletedMessageIds} from '../../store/messages/deletedMessagesSlice';
-import {selectBlockedUserIds} from '../../store/moderation/moderationSlice';
+import {selectBlockedUserIds, selectReportedNoteIds} from '../../store/moderation/moderationSlice';
 import {getNewestStepNotes, getOlderStepNotes} from '../../store/stepNotes/stepNotesApi';
 import {selectStepNotePage} from '../../store/stepNotes/stepNotesSlice';
 import {selectJobsOfKind} from '../../store/writeQueue/writeQueueSlice';
@@ -27,6 +27,7 @@ export function useStepNotes(step: StepReference): StepNoteList {
     const [profile] = useProfile();
     const noteJobs = useAppSelector(state => selectJobsOfKind(state, 'step_note'));
     const deletedIds = useAppSelector(selectDeletedMessageIds);
+    const reportedIds = useAppSelector(selectReportedNoteIds);
     const blockedUserIds = useAppSelector(selectBlockedUserIds);
     const cachedPage = useAppSelector(state => selectStepNotePage(state, step));
     const storedPage = useMemo(
@@ -42,8 +43,9 @@ export function useStepNotes(step: StepReference): StepNoteList {
             .filter(({write}) => write.challenge_id === step.challengeId && write.note.step_id === step.stepId)
             .map(job => ({message: {...job.write.note, ...getAuthor(profile)}, job})),
         deletedIds,
+        reportedIds,
         blockedUserIds,
-    });
+    }).filter(isMessageVisible);
     const unloadedCount =
         cachedPage && Math.max(0, cachedPage.notes.length + cachedPage.older_count - serverMessages.length);
     return {query, items, totalCount: unloadedCount === undefined ? null : items.length + unloadedCount};

@@ -29,7 +29,11 @@ export function PublicProfileScreen({userId}: Props): ReactElement {
     return (
         <ScrollScreen>
             <QueryFallback query={query} subject="this profile" skeleton={<ProfileSkeleton />}>
-                <EmptyState icon="user-slash" title="This person has left" message="Their account has been deleted." />
+                <EmptyState
+                    icon="user-slash"
+                    title="This person isn't here"
+                    message="Their account has been deleted or suspended."
+                />
             </QueryFallback>
         </ScrollScreen>
     );

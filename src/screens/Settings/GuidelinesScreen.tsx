@@ -29,7 +29,8 @@ export function GuidelinesScreen(): ReactElement {
         <ScrollScreen>
             <Text variant="title">Everyone's welcome at this table</Text>
             <Text color="mutedText">
-                We're all here to get better at cooking. We hide posts that break these rules.
+                We're all here to get better at cooking. We take down what breaks these rules, and may suspend its
+                author.
             </Text>
             <ListCard>
                 {GUIDELINES.map(({icon, title, text}) => (
@@ -38,8 +39,8 @@ export function GuidelinesScreen(): ReactElement {
             </ListCard>
             <Section title="Seen something wrong?">
                 <Text color="mutedText">
-                    Open the post's menu to report it or block its author. It disappears for you at once, and we don't
-                    tell them.
+                    Open the menu of a post, comment, note or profile to report it or block the person. It disappears
+                    for you at once, and we don't tell them.
                 </Text>
                 <ListCard>
                     <ContactRow />

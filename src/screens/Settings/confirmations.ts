@@ -10,6 +10,11 @@ export const DELETE_ACCOUNT_CONFIRMATION: ConfirmationDialog = {
     isDestructive: true,
 };
 
+export const DELETE_SUSPENDED_ACCOUNT_CONFIRMATION: ConfirmationDialog = {
+    ...DELETE_ACCOUNT_CONFIRMATION,
+    message: "Your posts, photos and streak will be gone for good, and you won't be able to start a new account.",
+};
+
 export function buildSignOutConfirmation(losses: string[]): ConfirmationDialog {
     if (losses.length === 0) {
         return {title: 'Sign out?', message: SIGN_OUT_NOTICE, confirmLabel: 'Sign out', cancelLabel: 'Cancel'};

@@ -7,6 +7,7 @@ import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {UnitsToggle} from '../../components/UnitsToggle';
+import {SUSPENDED_IDENTITY_REASON} from '../../entities/account';
 import {INVITE_CODE_RULE_MESSAGE, parseInviteCode} from '../../entities/inviteCode';
 import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH, type Units} from '../../entities/profile';
 import {getValidationMessage} from '../../entities/text';
@@ -17,13 +18,13 @@ import {InvitationNotice} from './InvitationNotice';
 import {useIsInvitationPending} from './useIsInvitationPending';
 
 export function ProfileForm(): ReactElement {
-    const {firebase, router, signOut} = useDependencies();
+    const {config, firebase, router, signOut} = useDependencies();
     const [displayName, setDisplayName] = useState(firebase.auth.currentUser?.displayName ?? '');
     const [units, setUnits] = useState<Units>('metric');
     const [codeText, setCodeText] = useState('');
     const isInvitationPending = useIsInvitationPending();
     const [isSubmitted, setIsSubmitted] = useState(false);
-    const [createProfile, {isError, isLoading}] = useCreateProfileMutation();
+    const [createProfile, {error, isLoading}] = useCreateProfileMutation();
     const nameErrorMessage = getValidationMessage(displayNameSchema, displayName);
     const hasCodeText = !isInvitationPending && codeText.trim() !== '';
     const inviteCode = hasCodeText ? parseInviteCode(codeText) : null;
@@ -39,9 +40,13 @@ export function ProfileForm(): ReactElement {
         }
     }
 
+    const isSuspended = error !== undefined && 'details' in error && error.details === SUSPENDED_IDENTITY_REASON;
+    const failureMessage = isSuspended
+        ? `This Google account is suspended from Sautéday. If that's a mistake, write to ${config.contactEmail}.`
+        : "We couldn't save that. Check your connection and try again.";
     const footer = (
         <>
-            {isError && <ErrorMessage text="We couldn't save that. Check your connection and try again." />}
+            {error !== undefined && <ErrorMessage text={failureMessage} />}
             <Button label="Let's cook" isLoading={isLoading} onPress={submitForm} />
         </>
     );

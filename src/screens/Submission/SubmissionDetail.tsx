@@ -5,6 +5,7 @@ import {v4 as generateUuid} from 'uuid';
 import {Button} from '../../components/Button';
 import {MessageComposer} from '../../components/messages/MessageComposer';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {HiddenNotice} from '../../components/submissions/HiddenNotice';
 import {ReactionBar} from '../../components/submissions/ReactionBar';
 import {SubmissionAuthor} from '../../components/submissions/SubmissionAuthor';
 import {TagLinks} from '../../components/submissions/TagLinks';
@@ -71,6 +72,7 @@ export function SubmissionDetail({submission}: Props): ReactElement {
 
     return (
         <ScrollScreen ref={scrollViewRef} header={header} footer={audience_ids.length > 0 ? composer : shareButton}>
+            <HiddenNotice submissionId={id} />
             <UnsentEdit submissionId={id} />
             <View>
                 <Text variant="title">{submission.challenge_title}</Text>

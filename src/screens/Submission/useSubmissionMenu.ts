@@ -50,7 +50,11 @@ export function useSubmissionMenu(submission: Submission | undefined): void {
         }
         return [
             ...groupRemovalActions,
-            {label: 'Report post', onPress: () => router.push({name: 'Submission/Report', submissionId})},
+            {
+                label: 'Report post',
+                onPress: () =>
+                    router.push({name: 'Report/Form', target: {submission_id: submissionId}, author: loadedSubmission}),
+            },
             {label: `Block ${display_name}`, isDestructive: true, onPress: () => blockAuthor(loadedSubmission)},
         ];
     }

@@ -2,6 +2,7 @@ import {type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {HiddenNotice} from '../../components/submissions/HiddenNotice';
 import {TagField} from '../../components/TagField';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
@@ -61,6 +62,7 @@ export function DraftForm({initialDraft, header}: Props): ReactElement {
     return (
         <ScrollScreen footer={footer}>
             {header}
+            <HiddenNotice submissionId={cookId} />
             <Text variant="title">{draft.challenge_title}</Text>
             <PhotoField
                 draft={draft}

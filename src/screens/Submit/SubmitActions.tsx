@@ -3,10 +3,11 @@ import {StyleSheet} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Button} from '../../components/Button';
 import {IconLabel} from '../../components/IconLabel';
-import {formatAudience, type Visibility} from '../../entities/audience';
+import {formatVisibility, type Visibility} from '../../entities/audience';
 import {type Draft, type DraftErrors, isFirstShare, isReplacement} from '../../entities/draft';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectGroups} from '../../store/groups/groupsSlice';
+import {selectIsSubmissionHidden} from '../../store/submissions/submissionSelectors';
 import {REPLACEMENT_NOTICE} from './conflictText';
 
 interface Props {
@@ -19,6 +20,7 @@ interface Props {
 /** The form's buttons. They repeat its first error or its audience, because either field can be scrolled out of view. */
 export function SubmitActions({draft, errors, isDisabled, onSubmit}: Props): ReactElement {
     const groups = useAppSelector(selectGroups);
+    const hidden = useAppSelector(state => selectIsSubmissionHidden(state, draft.cook_id));
     const {base, visibility} = draft;
     const errorMessage = errors.photos ?? errors.reflection ?? errors.audience;
     const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -34,7 +36,7 @@ export function SubmitActions({draft, errors, isDisabled, onSubmit}: Props): Rea
                 <IconLabel
                     icon="eye"
                     color="mutedText"
-                    text={`Visible to: ${formatAudience({visibility, group_ids, hidden: false}, groups)}`}
+                    text={formatVisibility({visibility, group_ids, hidden}, groups)}
                 />
             )}
             {isReplacement(draft) && (

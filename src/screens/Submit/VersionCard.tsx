@@ -6,11 +6,12 @@ import {type IconName} from '../../components/Icon';
 import {OptionRow} from '../../components/OptionRow';
 import {DishPicture} from '../../components/submissions/DishPicture';
 import {Text} from '../../components/Text';
-import {formatAudience, type Visibility} from '../../entities/audience';
+import {formatVisibility, type Visibility} from '../../entities/audience';
 import {type Draft} from '../../entities/draft';
 import {type Group} from '../../entities/group';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectGroups} from '../../store/groups/groupsSlice';
+import {selectIsSubmissionHidden} from '../../store/submissions/submissionSelectors';
 
 interface Props {
     title: string;
@@ -23,17 +24,18 @@ interface Props {
 const AUDIENCE_ICONS: Record<Visibility, IconName> = {public: 'earth-americas', groups: 'user-group', private: 'lock'};
 
 /** Names every group, because two versions may differ in only one. */
-function describeAudience({visibility, group_ids}: Draft, groups: Group[]): string {
+function describeAudience({visibility, group_ids}: Draft, groups: Group[], hidden: boolean): string {
     const groupNames = groups.filter(({id}) => group_ids.includes(id)).map(({name}) => name);
-    if (visibility === null || visibility === 'groups') {
+    if (visibility === null || (visibility === 'groups' && !hidden)) {
         return groupNames.length === 0 ? 'No audience chosen yet' : `Visible to: ${groupNames.join(', ')}`;
     }
-    return `Visible to: ${formatAudience({visibility, group_ids, hidden: false}, groups)}`;
+    return formatVisibility({visibility, group_ids, hidden}, groups);
 }
 
 /** One side of a conflict: its audience, photos, words and tags. */
 export function VersionCard({title, version, isChecked, onPress}: Props): ReactElement {
     const styles = useStyles();
+    const isHidden = useAppSelector(state => version !== null && selectIsSubmissionHidden(state, version.cook_id));
     const groups = useAppSelector(selectGroups);
 
     return (
@@ -42,7 +44,7 @@ export function VersionCard({title, version, isChecked, onPress}: Props): ReactE
                 role="radio"
                 icon={version === null ? 'trash' : AUDIENCE_ICONS[version.visibility ?? 'private']}
                 title={title}
-                subtitle={version === null ? 'The cook still counts' : describeAudience(version, groups)}
+                subtitle={version === null ? 'The cook still counts' : describeAudience(version, groups, isHidden)}
                 isChecked={isChecked}
                 onPress={onPress}
             />

@@ -1,6 +1,6 @@
 import {narrowCommentAudience, type UnsentComment} from '../../entities/comment';
 import {formatCount} from '../../entities/text';
-import {createComment, deleteComment} from '../../services/comments';
+import {createComment, deleteComment, removeComment} from '../../services/comments';
 import {RefusalError, toRequestError} from '../../services/errors';
 import {fetchSubmission} from '../../services/submissionQueries';
 import {type AppThunk} from '../types';
@@ -17,6 +17,8 @@ export interface CommentDeletionWrite extends Omit<CommentWrite, 'kind'> {
     kind: 'comment_deletion';
     /** True when the server had acknowledged the comment, so that `comment_count` includes it. */
     is_counted?: boolean;
+    /** True when the submission's author deletes another user's comment. */
+    is_removal?: boolean;
 }
 
 const REFUSAL_REASONS = new Map<unknown, string>([
@@ -81,10 +83,10 @@ export const commentWrite: WriteDefinition<'comment'> = {
 export const commentDeletionWrite: WriteDefinition<'comment_deletion'> = {
     getOrderingKey: write => `comment_deletion/${write.comment.id}`,
     sendWrite:
-        ({submission_id, comment}) =>
+        ({submission_id, comment, is_removal}) =>
         (_dispatch, _getState, {firebase}) =>
-            deleteComment(firebase, submission_id, comment.id),
+            (is_removal ? removeComment : deleteComment)(firebase, submission_id, comment.id),
     refusalPolicy: 'block',
-    failureMessage: "Your comment wasn't deleted",
+    failureMessage: "The comment wasn't deleted",
     describeUnsent: writes => [`Deleting ${formatCount(writes.length, 'comment')}`],
 };

@@ -1,5 +1,12 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type Author} from '../../entities/profile';
+import {
+    describeTarget,
+    getTargetKey,
+    type ReportKind,
+    type ReportTarget,
+    reportTargetSchema,
+} from '../../entities/report';
 import {type RootState} from '../rootReducer';
 import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
 import {type BlockWrite, type ReportWrite} from './moderationWrites';
@@ -7,10 +14,10 @@ import {type BlockWrite, type ReportWrite} from './moderationWrites';
 /** The user's blocks and reports as the server holds them. */
 interface ModerationState {
     blocked_users: Author[];
-    reported_submission_ids: string[];
+    reported_targets: ReportTarget[];
 }
 
-const initialState: ModerationState = {blocked_users: [], reported_submission_ids: []};
+const initialState: ModerationState = {blocked_users: [], reported_targets: []};
 
 function applyBlock(state: ModerationState, {user, is_blocked}: BlockWrite): ModerationState {
     const otherUsers = state.blocked_users.filter(({user_id}) => user_id !== user.user_id);
@@ -18,7 +25,8 @@ function applyBlock(state: ModerationState, {user, is_blocked}: BlockWrite): Mod
 }
 
 function applyReport(state: ModerationState, {report}: ReportWrite): ModerationState {
-    return {...state, reported_submission_ids: [...new Set([...state.reported_submission_ids, report.submission_id])]};
+    const otherTargets = state.reported_targets.filter(target => getTargetKey(target) !== getTargetKey(report));
+    return {...state, reported_targets: [...otherTargets, reportTargetSchema.parse(report)]};
 }
 
 export const moderationSlice = createSlice({
@@ -28,8 +36,8 @@ export const moderationSlice = createSlice({
         blockedUsersReceived(state, {payload: blockedUsers}: PayloadAction<Author[]>) {
             state.blocked_users = blockedUsers;
         },
-        reportsReceived(state, {payload: submissionIds}: PayloadAction<string[]>) {
-            state.reported_submission_ids = submissionIds;
+        reportsReceived(state, {payload: reports}: PayloadAction<ReportTarget[]>) {
+            state.reported_targets = reports.map(report => reportTargetSchema.parse(report));
         },
     },
     // The acknowledgement can precede the snapshot. Without this, hidden content would show between the two.
@@ -57,7 +65,18 @@ export const selectBlockedUsers = createSelector(
 export const selectBlockedUserIds = createSelector([selectBlockedUsers], users => users.map(user => user.user_id));
 
 /** Includes the queued reports. */
-export const selectReportedSubmissionIds = createSelector(
+const selectReportedTargets = createSelector(
     [moderationSlice.selectSlice, (state: RootState) => selectJobsOfKind(state, 'report')],
-    (moderation, jobs) => jobs.map(job => job.write).reduce(applyReport, moderation).reported_submission_ids,
+    (moderation, jobs) => jobs.map(job => job.write).reduce(applyReport, moderation).reported_targets,
 );
+
+function createReportedIdsSelector(kind: ReportKind): (state: RootState) => string[] {
+    return createSelector([selectReportedTargets], targets =>
+        targets.map(describeTarget).flatMap(target => (target.kind === kind ? [target.id] : [])),
+    );
+}
+
+export const selectReportedSubmissionIds = createReportedIdsSelector('submission');
+export const selectReportedCommentIds = createReportedIdsSelector('comment');
+export const selectReportedNoteIds = createReportedIdsSelector('note');
+export const selectReportedUserIds = createReportedIdsSelector('user');

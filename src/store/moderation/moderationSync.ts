@@ -7,8 +7,6 @@ import {blockedUsersReceived, reportsReceived} from './moderationSlice';
 export function startModerationSync(store: AppStore, {firebase, userId}: SessionContext): Unsubscribe {
     return combineUnsubscribes(
         watchBlockedUsers(firebase, userId, {onData: users => store.dispatch(blockedUsersReceived(users))}),
-        watchOwnReports(firebase, userId, {
-            onData: reports => store.dispatch(reportsReceived(reports.map(report => report.submission_id))),
-        }),
+        watchOwnReports(firebase, userId, {onData: reports => store.dispatch(reportsReceived(reports))}),
     );
 }

@@ -1,5 +1,5 @@
 import {type Author} from '../../entities/profile';
-import {type UnsentReport} from '../../entities/report';
+import {getTargetKey, type UnsentReport} from '../../entities/report';
 import {formatCount} from '../../entities/text';
 import {createReport, saveBlock} from '../../services/moderation';
 import {type WriteDefinition} from '../writeQueue/write';
@@ -16,7 +16,7 @@ export interface BlockWrite {
 }
 
 export const reportWrite: WriteDefinition<'report'> = {
-    getOrderingKey: write => `report/${write.report.submission_id}`,
+    getOrderingKey: write => `report/${getTargetKey(write.report)}`,
     sendWrite:
         write =>
         (_dispatch, _getState, {firebase, userId}) =>
@@ -25,7 +25,7 @@ export const reportWrite: WriteDefinition<'report'> = {
     refusalPolicy: 'block',
     failureMessage: "Your report wasn't sent",
     getRefusalReason: error =>
-        error.code === 'permission-denied' ? "The post was deleted, or it's no longer shared with you." : null,
+        error.code === 'permission-denied' ? "What you reported is gone, or it's no longer shared with you." : null,
     describeUnsent: writes => [formatCount(writes.length, 'report')],
 };
 

@@ -3,7 +3,7 @@ import {INBOX_PAGE_SIZE, type Notification, omitBlockedActors} from '../../entit
 import {type NotificationPrefs} from '../../entities/notificationPrefs';
 import {buildStoredPage} from '../../entities/paging';
 import {type LocalReminder} from '../../entities/reminder';
-import {selectBlockedUserIds} from '../moderation/moderationSlice';
+import {selectBlockedUserIds, selectReportedCommentIds} from '../moderation/moderationSlice';
 import {type RootState} from '../rootReducer';
 import {selectReader} from '../user/userSlice';
 import {matchJobOfKind, selectJobsOfKind, writeCompleted} from '../writeQueue/writeQueueSlice';
@@ -78,16 +78,17 @@ export const selectInboxPage = createSelector([selectInbox], inbox =>
 );
 
 /**
- * Returns a predicate that omits the entries of blocked people, and those about the submissions of a group that the
- * user has left. The server deletes the latter too, but an older page has no listener.
+ * Returns a predicate that omits the entries of blocked people and reported comments, and those about the submissions
+ * of a group that the user has left. The server deletes the last too, but an older page has no listener.
  */
 export const selectInboxFilter = createSelector(
-    [selectBlockedUserIds, selectReader],
-    (blockedUserIds, reader) =>
+    [selectBlockedUserIds, selectReportedCommentIds, selectReader],
+    (blockedUserIds, reportedCommentIds, reader) =>
         (entry: Notification): boolean => {
             const groupId = 'submission_id' in entry && 'group_id' in entry ? entry.group_id : null;
             const hasLeftGroup = groupId !== null && reader !== null && !reader.group_ids.includes(groupId);
-            return !hasLeftGroup && omitBlockedActors([entry], blockedUserIds).length > 0;
+            const isReported = 'comment_id' in entry && reportedCommentIds.includes(entry.comment_id);
+            return !hasLeftGroup && !isReported && omitBlockedActors([entry], blockedUserIds).length > 0;
         },
 );
 

@@ -8,7 +8,10 @@ import {isSameJson, subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {selectStreakRecord} from '../streak/streakSelectors';
 import {type AppStore} from '../types';
+import {selectIsSuspended} from '../user/userSlice';
 import {reminderScheduleUpdated, selectNotificationPrefs, selectReminderSchedule} from './notificationsSlice';
+
+const NO_REMINDERS: LocalReminder[] = [];
 
 function selectReminderState(state: RootState): ReminderState | null {
     const toggles = selectNotificationPrefs(state);
@@ -35,7 +38,7 @@ function buildReminderAlert({id, content, fires_at_ms}: LocalReminder, is24HourC
 
 /** Schedules the Saturday and Friday alerts on the phone, so that they arrive while the app is closed. */
 export const reminderNotificationSource: NotificationSource<LocalReminder[]> = {
-    selectInput: selectReminderSchedule,
+    selectInput: state => (selectIsSuspended(state) ? NO_REMINDERS : selectReminderSchedule(state)),
     listExpected: (schedule, _nowMs, is24HourClock) =>
         schedule.map(reminder => buildReminderAlert(reminder, is24HourClock)),
 };

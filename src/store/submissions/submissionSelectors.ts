@@ -36,6 +36,11 @@ export function selectVisibleSubmission(state: RootState, submissionId: string):
     return selectSubmissionLookup(state)(submissionId);
 }
 
+/** True when staff have hidden the submission, which only its author can then read. */
+export function selectIsSubmissionHidden(state: RootState, submissionId: string): boolean {
+    return selectSubmissionsById(state)[submissionId]?.hidden ?? false;
+}
+
 /** Returns a function that gives the visible submissions of `items` which still belong to the feed of `filter`. */
 export const selectFeedLookup = createSelector(
     [selectSubmissionLookup],

@@ -51,6 +51,7 @@ export const userSlice = createSlice({
         selectAccount: state => state.account,
         selectHasProfile: state => state.profile !== null,
         selectIsNewUser: state => state.is_new_user,
+        selectIsSuspended: state => state.account?.suspended_at !== undefined,
         selectServerProfile(state) {
             if (state.profile === null) {
                 throw new Error('selectServerProfile was called while user.profile is null');
@@ -61,7 +62,7 @@ export const userSlice = createSlice({
 });
 
 export const {accountReceived, profileReceived} = userSlice.actions;
-export const {selectAccount, selectHasProfile, selectIsNewUser} = userSlice.selectors;
+export const {selectAccount, selectHasProfile, selectIsNewUser, selectIsSuspended} = userSlice.selectors;
 
 /** The profile with its queued changes applied. Throws unless `selectHasProfile` is true, as it is on every tab. */
 export const selectProfile = createSelector(

@@ -5,11 +5,16 @@ import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription
 import {watchAccount, watchProfile} from '../../services/users';
 import {type AppStore, type SessionContext} from '../types';
 import {completeAccountDeletion} from './userApi';
-import {accountReceived, profileReceived, selectHasProfile} from './userSlice';
+import {accountReceived, profileReceived, selectHasProfile, selectIsSuspended} from './userSlice';
 
 const DELETION_MESSAGE: MessageDialog = {
     title: 'Your account has been deleted',
     message: 'Thank you for cooking with us. Signing in again starts a new, empty account.',
+};
+
+const SUSPENDED_DELETION_MESSAGE: MessageDialog = {
+    ...DELETION_MESSAGE,
+    message: 'The suspension still applies to your Google account.',
 };
 
 /** Stores the user's profile and account, and signs out once the account is deleted, from this phone or another. */
@@ -17,7 +22,7 @@ export function startUserSync(store: AppStore, {dialogs, firebase, signOut, user
     let isStopped = false;
 
     function handleProfile(profile: Profile | null): void {
-        // Every tab needs a profile, so a deleted one stays until `handleDeletion` has ended the session.
+        // Every tab needs a profile, so it stays when a deletion or a suspension removes it from the server.
         if (profile !== null || !selectHasProfile(store.getState())) {
             store.dispatch(profileReceived(profile));
         }
@@ -38,7 +43,7 @@ export function startUserSync(store: AppStore, {dialogs, firebase, signOut, user
         // A reply that arrives after this session has ended must not sign the next user out.
         if (!isStopped) {
             signOut();
-            dialogs.showMessage(DELETION_MESSAGE);
+            dialogs.showMessage(selectIsSuspended(store.getState()) ? SUSPENDED_DELETION_MESSAGE : DELETION_MESSAGE);
         }
     }
 

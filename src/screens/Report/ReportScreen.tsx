@@ -1,68 +1,74 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/ListCard';
 import {OptionRow} from '../../components/OptionRow';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {MAX_REPORT_REASON_LENGTH, reportReasonSchema} from '../../entities/report';
+import {type Author} from '../../entities/profile';
+import {describeTarget, MAX_REPORT_REASON_LENGTH, reportReasonSchema, type ReportTarget} from '../../entities/report';
 import {getValidationMessage} from '../../entities/text';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
+import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useTextDraft} from '../../hooks/useTextDraft';
+import {useTopBar} from '../../hooks/useTopBar';
 import {writeEnqueued} from '../../store/writeQueue/writeQueueSlice';
+import {getReportText} from './reportText';
 
 interface Props {
-    submissionId: string;
+    target: ReportTarget;
+    /** The author of `target`, or the reported user. */
+    author: Author;
 }
 
 const OTHER_REASON = 'Something else';
-const REASONS = [
-    'Spam or an ad',
-    'Harassment or hate',
-    'Sexual or violent content',
-    'Unsafe advice',
-    "Someone else's photo",
-    OTHER_REASON,
-];
 
-export function ReportScreen({submissionId}: Props): ReactElement {
+export function ReportScreen({target, author}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const closeScreen = useCloseScreen();
-    const [text, setText] = useTextDraft(`report/${submissionId}`);
+    const {dialogs} = useDependencies();
+    const {kind, key} = describeTarget(target);
+    const {title, question, explanation, reasons, acknowledgement} = getReportText(kind, author.display_name);
+    const [text, setText] = useTextDraft(`report/${key}`);
     const [selectedReason, setSelectedReason] = useState(text === '' ? null : OTHER_REASON);
     const [isSubmitted, setIsSubmitted] = useState(false);
+    const isSentRef = useRef(false);
     const reason = selectedReason === OTHER_REASON ? text : selectedReason;
     const errorMessage = getValidationMessage(reportReasonSchema, reason);
 
+    useTopBar({title});
+
     function sendReport(): void {
         setIsSubmitted(true);
-        if (errorMessage === null) {
-            dispatch(
-                writeEnqueued({
-                    kind: 'report',
-                    report: {submission_id: submissionId, reason: reportReasonSchema.parse(reason)},
-                }),
-            );
-            setText('');
-            closeScreen();
+        if (errorMessage !== null || isSentRef.current) {
+            return;
+        }
+        isSentRef.current = true;
+        const report = {...target, author_id: author.user_id, reason: reportReasonSchema.parse(reason)};
+        dispatch(writeEnqueued({kind: 'report', report}));
+        if (kind === 'user') {
+            dispatch(writeEnqueued({kind: 'block', user: author, is_blocked: true}));
+        }
+        setText('');
+        closeScreen();
+        if (acknowledgement !== null) {
+            dialogs.showMessage({title: 'Thanks for telling us', message: acknowledgement});
         }
     }
 
     return (
         <ScrollScreen footer={<Button label="Send report" isDisabled={selectedReason === null} onPress={sendReport} />}>
-            <Text variant="title">What's wrong with it?</Text>
-            <Text color="mutedText">
-                The post disappears for you at once. We won't tell its author who reported it.
-            </Text>
+            <Text variant="title">{question}</Text>
+            <Text color="mutedText">{explanation}</Text>
             <ListCard>
-                {REASONS.map(title => (
+                {[...reasons, OTHER_REASON].map(option => (
                     <OptionRow
-                        key={title}
+                        key={option}
                         role="radio"
-                        title={title}
-                        isChecked={title === selectedReason}
-                        onPress={() => setSelectedReason(title)}
+                        title={option}
+                        isChecked={option === selectedReason}
+                        onPress={() => setSelectedReason(option)}
                     />
                 ))}
             </ListCard>
