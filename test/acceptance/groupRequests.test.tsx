@@ -105,7 +105,7 @@ describe('an owner who reviews a request', () => {
 
         await pressButton('Go to the group');
 
-        expect(await findText(expectedText)).toBeOnTheScreen();
+        expect(await findText(`${expectedText} · #${tag}`)).toBeOnTheScreen();
     });
 
     test('is told when the group has filled meanwhile', async () => {
