@@ -1,6 +1,8 @@
 import {act, fireEvent} from '@testing-library/react-native';
+import {FirebaseError} from 'firebase/app';
 import {ActionSheetIOS} from 'react-native';
 import {MAIN_FEED_KEY} from '../../src/entities/feed';
+import {callFunction} from '../../src/services/callable';
 import {watchFirstPage} from '../../src/services/firestorePages';
 import {watchAccount} from '../../src/services/users';
 import {cardsSaved, feedViewed} from '../../src/store/feed/feedCacheSlice';
@@ -21,9 +23,11 @@ import {
     getScreen,
     pressBarButton,
     pressButton,
+    typeText,
 } from '../support/screen';
 import {buildBlockedUser, buildComment, buildSubmission} from '../support/submissionBuilders';
 
+jest.mock('../../src/services/callable');
 jest.mock('../../src/services/firestorePages', () => ({
     ...jest.requireActual('../../src/services/firestorePages'),
     watchFirstPage: jest.fn(() => () => {}),
@@ -42,6 +46,10 @@ jest.mock('../../src/store/connection/connectionMonitor', () => ({
 }));
 
 const COMMENT = buildComment();
+
+beforeEach(() => {
+    callFunction.mockReset().mockReturnValue(new Promise(() => {}));
+});
 
 function listQueuedWrites(app) {
     return loadStoredState(app.storage, 'user-1').writeQueue.jobs.map(job => job.write);
@@ -171,7 +179,7 @@ describe('removing a comment', () => {
         expect(options).toEqual(['Report comment', 'Block Tom', 'Cancel']);
     });
 
-    test("is queued for the submission's author, and takes effect at once", async () => {
+    test("by the submission's author takes effect at once, and calls removeComment", async () => {
         const app = await openSubmission('user-1');
 
         await pressButton('Options for the comment by Tom');
@@ -179,6 +187,10 @@ describe('removing a comment', () => {
 
         await findText('No comments yet.');
         expect(listQueuedWrites(app)).toMatchObject([removal]);
+        expect(callFunction.mock.lastCall.slice(1)).toEqual([
+            'removeComment',
+            {submission_id: 'cook-1', comment_id: 'comment-1'},
+        ]);
     });
 
     test('remains possible after a block, from a row that has no text', async () => {
@@ -226,6 +238,17 @@ describe('a suspension', () => {
         act(() => onData(buildAccount()));
 
         expect(await findText('Start cooking')).toBeOnTheScreen();
+    });
+
+    test('is named when createProfile refuses the Google account', async () => {
+        await launchCachedApp([profileReceived(null), accountReceived(null)]);
+        const error = new FirebaseError('functions/permission-denied', 'Suspended');
+        callFunction.mockRejectedValueOnce(Object.assign(error, {details: 'suspended_identity'}));
+
+        await typeText('Your name', 'Somebody new');
+        await pressButton("Let's cook");
+
+        expect(await findText(/This Google account is suspended/)).toBeOnTheScreen();
     });
 
     test('offers contact, sign-out and deletion on a phone that has no profile', async () => {
