@@ -1,13 +1,13 @@
-import {type ReactElement, useCallback, useEffect, useState} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {type Challenge} from '../../entities/challenge';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {challengeOpened, selectCachedChallenge} from '../../store/challenges/challengeCacheSlice';
+import {useGetChallengeQuery} from '../../store/challenges/challengesApi';
 import {selectIsChallengeStale} from '../../store/challenges/challengeSelectors';
-import {loadChallenge} from '../../store/challenges/challengeThunks';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
-import {ErrorState} from '../ErrorState';
+import {ListSkeleton} from '../ListSkeleton';
+import {QueryFallback} from '../QueryFallback';
 import {ScrollScreen} from '../ScrollScreen';
-import {ChallengeSkeleton} from './ChallengeSkeleton';
+import {Skeleton} from '../Skeleton';
 
 interface Props {
     challengeId: string;
@@ -19,33 +19,29 @@ export function ChallengeLoader({challengeId, children}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const challenge = useAppSelector(state => selectCachedChallenge(state, challengeId));
     const isStale = useAppSelector(state => selectIsChallengeStale(state, challengeId));
-    const isOnline = useAppSelector(selectIsOnline);
-    const [hasFailed, setHasFailed] = useState(false);
-
-    const requestChallenge = useCallback(() => {
-        setHasFailed(false);
-        dispatch(loadChallenge(challengeId)).catch(() => setHasFailed(true));
-    }, [dispatch, challengeId]);
+    const {error, isFetching, refetch} = useGetChallengeQuery(challengeId, {
+        skip: !isStale,
+        refetchOnMountOrArgChange: true,
+    });
 
     useEffect(() => {
         dispatch(challengeOpened(challengeId));
     }, [dispatch, challengeId]);
 
-    useEffect(() => {
-        if (isStale && isOnline) {
-            requestChallenge();
-        }
-    }, [isStale, isOnline, requestChallenge]);
-
     if (challenge !== undefined) {
         return children(challenge);
     }
-    if (hasFailed || !isOnline) {
-        return (
-            <ScrollScreen>
-                <ErrorState subject="this recipe" onRetry={requestChallenge} />
-            </ScrollScreen>
-        );
-    }
-    return <ChallengeSkeleton />;
+    const skeleton = (
+        <>
+            <Skeleton height={240} radius={20} />
+            <Skeleton width="70%" height={28} />
+            <Skeleton width="55%" height={16} />
+            <ListSkeleton rowCount={5} />
+        </>
+    );
+    return (
+        <ScrollScreen>
+            <QueryFallback query={{error, isFetching, refetch}} subject="this recipe" skeleton={skeleton} />
+        </ScrollScreen>
+    );
 }

@@ -3,7 +3,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {ThisWeekButton} from '../../components/ThisWeekButton';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectCanLoadChallenges} from '../../store/challenges/challengeSelectors';
+import {selectCanLoadChallenges} from '../../store/challenges/challengesApi';
 import {selectHasChallengeList} from '../../store/challenges/challengesSlice';
 import {ArchiveSkeleton} from './ArchiveSkeleton';
 

@@ -2,8 +2,8 @@ import {type ReactElement} from 'react';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useHistorySync} from '../../hooks/useHistorySync';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {refreshAllChallenges} from '../../store/challenges/challengesApi';
 import {selectArchiveIndex} from '../../store/challenges/challengeSelectors';
-import {refreshAllChallenges} from '../../store/challenges/challengeThunks';
 import {ArchiveFallback} from './ArchiveFallback';
 import {ArchiveGrid} from './ArchiveGrid';
 

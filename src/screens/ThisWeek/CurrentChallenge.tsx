@@ -3,15 +3,14 @@ import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {formatWeekDate} from '../../entities/week';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {refreshChallenges, selectCanLoadChallenges} from '../../store/challenges/challengesApi';
 import {
-    selectCanLoadChallenges,
     selectCurrentChallenge,
     selectIsChallengeDue,
     selectIsWeekEmpty,
     selectNextChallengeWeekDate,
 } from '../../store/challenges/challengeSelectors';
 import {selectHasChallengeList} from '../../store/challenges/challengesSlice';
-import {refreshChallenges} from '../../store/challenges/challengeThunks';
 import {ChallengeCard} from './ChallengeCard';
 import {ChallengeCardSkeleton} from './ChallengeCardSkeleton';
 import {DueChallengeNotice} from './DueChallengeNotice';

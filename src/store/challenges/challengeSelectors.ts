@@ -4,11 +4,10 @@ import {type ChallengeSummary} from '../../entities/challenge';
 import {COMMON_TAGS} from '../../entities/tagSearch';
 import {getLocalReleaseMs, type WeekDate} from '../../entities/week';
 import {selectReleasedWeekDate} from '../calendar/calendarSlice';
-import {selectIsOnline} from '../connection/connectionSlice';
 import {selectActiveCook, selectActiveCooks} from '../cooks/cooksSlice';
 import {type RootState} from '../rootReducer';
 import {selectCachedChallenge} from './challengeCacheSlice';
-import {selectHasChallengeRefreshFailed, selectListReceivedAtMs} from './challengeRefreshSlice';
+import {selectListReceivedAtMs} from './challengeRefreshSlice';
 import {selectChosenServings} from './challengeSettingsSlice';
 import {
     selectChallengeSummaries,
@@ -81,10 +80,6 @@ export const selectNextChallengeWeekDate = createSelector(
             .filter(weekDate => weekDate > releasedWeekDate)
             .sort()[0],
 );
-
-export function selectCanLoadChallenges(state: RootState): boolean {
-    return selectIsOnline(state) && !selectHasChallengeRefreshFailed(state);
-}
 
 /** True when the challenge is not cached, or has been corrected since it was. */
 export function selectIsChallengeStale(state: RootState, challengeId: string): boolean {

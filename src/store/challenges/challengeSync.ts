@@ -5,20 +5,15 @@ import {selectIsForeground, selectIsOnline} from '../connection/connectionSlice'
 import {subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {type AppStore} from '../types';
-import {selectHasChallengeRefreshFailed, selectListReceivedAtMs} from './challengeRefreshSlice';
-import {selectIsChallengeDue, selectIsChallengeStale, selectPinnedChallenges} from './challengeSelectors';
-import {cachePinnedChallenges, refreshChallenges} from './challengeThunks';
+import {selectListReceivedAtMs} from './challengeRefreshSlice';
+import {cachePinnedChallenges, refreshChallenges} from './challengesApi';
+import {selectIsChallengeDue, selectPinnedChallenges} from './challengeSelectors';
 
 const CHECK_INTERVAL_MS = MINUTE_MS;
 const LIST_MAX_AGE_MS = HOUR_MS;
 
 function isRefreshNeeded(state: RootState, nowMs: number): boolean {
-    return (
-        selectHasChallengeRefreshFailed(state) ||
-        selectIsChallengeDue(state) ||
-        selectPinnedChallenges(state).some(({id}) => selectIsChallengeStale(state, id)) ||
-        isExpired(selectListReceivedAtMs(state), LIST_MAX_AGE_MS, nowMs)
-    );
+    return selectIsChallengeDue(state) || isExpired(selectListReceivedAtMs(state), LIST_MAX_AGE_MS, nowMs);
 }
 
 /** Keeps the challenge list current and the pinned challenges cached. Callables have no listener, so it polls. */
@@ -40,7 +35,7 @@ export function startChallengeSync(store: AppStore): Unsubscribe {
         subscribeToCondition(store, selectIsForeground, refreshList),
         subscribeToCondition(store, selectIsOnline, refreshList),
         subscribeToState(store, selectReleasedWeekDate, refreshList),
-        // Every refresh retries a challenge or a picture that failed to load.
+        // Every refresh retries a picture that failed to load.
         subscribeToState(
             store,
             state => [selectListReceivedAtMs(state), ...selectPinnedChallenges(state)],

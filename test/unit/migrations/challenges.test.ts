@@ -1,8 +1,8 @@
 import {challengeSchema} from '../../../src/entities/challenge';
 import {listChallenges} from '../../../src/services/challenges';
 import {selectCachedChallenge} from '../../../src/store/challenges/challengeCacheSlice';
+import {refreshChallenges} from '../../../src/store/challenges/challengesApi';
 import {selectArchiveIndex, selectIsChallengeStale} from '../../../src/store/challenges/challengeSelectors';
-import {refreshChallenges} from '../../../src/store/challenges/challengeThunks';
 import {createStore} from '../../../src/store/createStore';
 import {FakeStorage} from '../../fakes/FakeStorage';
 import version1 from '../../screens/storedState/version1.json';

@@ -8,11 +8,12 @@ import {
     selectCachedChallenge,
 } from '../../../src/store/challenges/challengeCacheSlice';
 import {selectServerClockOffsetMs} from '../../../src/store/challenges/challengeRefreshSlice';
+import {refreshChallenges} from '../../../src/store/challenges/challengesApi';
 import {selectChallengeSummaries} from '../../../src/store/challenges/challengesSlice';
 import {startChallengeSync} from '../../../src/store/challenges/challengeSync';
-import {refreshChallenges} from '../../../src/store/challenges/challengeThunks';
 import {createStore} from '../../../src/store/createStore';
 import {startPersistence} from '../../../src/store/persistence';
+import {startQueryRetry} from '../../../src/store/queries/queryRetry';
 import {FakeStorage} from '../../fakes/FakeStorage';
 import {buildStep} from '../../support/builders';
 import {registerCleanup} from '../../support/cleanup';
@@ -48,7 +49,7 @@ beforeEach(() => {
     setServerChallenges(buildThreeChallenges());
 });
 
-test('startChallengeSync loads the challenges of the current and the next challenge', async () => {
+test('startChallengeSync loads the current and the next challenge', async () => {
     await startSync();
 
     expect(getChallenge.mock.calls.map(([, challengeId]) => challengeId)).toEqual(['next', 'current']);
@@ -69,12 +70,13 @@ test.each([
     expect(prefetchImages.mock.calls).toEqual([[['dish.jpg', 'step.jpg']]]);
 });
 
-test('a refresh that finds no change saves neither the list nor the cached challenges', async () => {
+test.each([1, 3])('a refresh of %d unchanged challenges saves neither the list nor the cache', async challengeCount => {
     const storage = new FakeStorage();
+    setServerChallenges(buildThreeChallenges().slice(0, challengeCount));
     await startSync();
     registerCleanup(startPersistence(store, {storage, userId: 'user-1'}));
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
-    setServerChallenges(buildThreeChallenges());
+    setServerChallenges(buildThreeChallenges().slice(0, challengeCount));
 
     await store.dispatch(refreshChallenges());
 
@@ -101,12 +103,13 @@ test.each([
 test.each([
     ['listChallenges', listChallenges],
     ['getChallenge', getChallenge],
-])('startChallengeSync caches the challenge a minute after %s failed', async (_name, service) => {
+])('startChallengeSync caches the challenge 2 s after %s failed', async (_name, service) => {
+    registerCleanup(startQueryRetry(store));
     service.mockRejectedValueOnce(new NetworkError());
     await startSync();
     setServerChallenges(buildThreeChallenges());
 
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(2000);
 
     expect(selectCachedChallenge(store.getState(), 'next')).toBeDefined();
 });
