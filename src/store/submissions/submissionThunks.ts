@@ -1,7 +1,7 @@
 import {type Submission} from '../../entities/submission';
 import {fetchSubmission} from '../../services/submissionQueries';
 import {type AppThunk} from '../types';
-import {submissionsFetched} from './submissionsSlice';
+import {selectSubmissionsById, submissionsFetched} from './submissionsSlice';
 
 /** Stores the result of a query. */
 export function storeSubmissions(submissions: Submission[]): AppThunk {
@@ -13,8 +13,16 @@ export function storeSubmissions(submissions: Submission[]): AppThunk {
 
 /** Makes the store's copy of each submission current, or removes it. Rejects when a request fails. */
 export function refreshSubmissions(submissionIds: string[]): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, {firebase}) => {
-        const results = await Promise.all(submissionIds.map(async id => [id, await fetchSubmission(firebase, id)]));
-        dispatch(submissionsFetched({resultsById: Object.fromEntries(results), fetchedAtMs: Date.now()}));
+    return async (dispatch, getState, {firebase}) => {
+        const previousById = selectSubmissionsById(getState());
+        const results = await Promise.all(
+            submissionIds.map(async id => [id, await fetchSubmission(firebase, id)] as const),
+        );
+        // A late reply must not remove a submission that was created while it was pending.
+        const currentResults = results.filter(
+            ([id, submission]) =>
+                submission !== null || id in previousById || !(id in selectSubmissionsById(getState())),
+        );
+        dispatch(submissionsFetched({resultsById: Object.fromEntries(currentResults), fetchedAtMs: Date.now()}));
     };
 }

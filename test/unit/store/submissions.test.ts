@@ -8,6 +8,7 @@ import {selectReactionSummary} from '../../../src/store/reactions/reactionsSlice
 import {startCountRefresh} from '../../../src/store/submissions/countRefresh';
 import {selectCommentCount} from '../../../src/store/submissions/submissionSelectors';
 import {selectSubmissionsById, submissionReceived} from '../../../src/store/submissions/submissionsSlice';
+import {refreshSubmissions} from '../../../src/store/submissions/submissionThunks';
 import {writeCompleted, writeEnqueued} from '../../../src/store/writeQueue/writeQueueSlice';
 import {FakeStorage} from '../../fakes/FakeStorage';
 import {registerCleanup} from '../../support/cleanup';
@@ -47,6 +48,16 @@ test('a late reply does not replace a newer revision', () => {
     store.dispatch(submissionReceived(buildSubmission({revision: 2, reflection: 'Older'})));
 
     expect(getSubmission().reflection).toBe('Newer');
+});
+
+test('a late reply does not remove a submission that was created while it was pending', async () => {
+    fetchSubmission.mockResolvedValue(null);
+    const request = store.dispatch(refreshSubmissions(['cook-2']));
+
+    store.dispatch(submissionReceived(buildSubmission({id: 'cook-2'})));
+    await request;
+
+    expect(selectSubmissionsById(store.getState())).toHaveProperty('cook-2');
 });
 
 test.each([
