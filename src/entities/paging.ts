@@ -21,7 +21,7 @@ export interface DatedItem {
 }
 
 /** Sorts as Firestore does for `created_at` descending: newest first, then by id descending. */
-export function compareDatedItems(first: DatedItem, second: DatedItem): number {
+function compareDatedItems(first: DatedItem, second: DatedItem): number {
     return second.created_at - first.created_at || Number(first.id < second.id) - Number(first.id > second.id);
 }
 

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useComponentId} from './useComponentId';
 import {useDependencies} from './useDependencies';
-import {useIsScreenOnTop} from './useIsScreenOnTop';
+import {useIsScreenOnTop} from './useIsScreenVisible';
 
 /**
  * Returns a function that pops the screen that contains the calling component. The native command pops the top of the

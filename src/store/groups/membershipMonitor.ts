@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../../entities/time';
+import {isExpired, MINUTE_MS} from '../../entities/time';
 import {type Unsubscribe} from '../../platform/subscription';
 import {subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
@@ -18,7 +18,7 @@ export function startMembershipMonitor(store: AppStore, {dialogs, router}: Sessi
 
     function closeGroup({group, exit_requested_at_ms}: GroupEntry): void {
         router.openTab('Groups');
-        if (Date.now() - exit_requested_at_ms > MAX_EXIT_DELAY_MS) {
+        if (isExpired(exit_requested_at_ms, MAX_EXIT_DELAY_MS, Date.now())) {
             dialogs.showMessage({
                 title: `You're no longer in “${group.name}”`,
                 message: 'The owner has removed you or deleted the group. Your own posts are still on your profile.',
