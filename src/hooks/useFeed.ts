@@ -8,7 +8,7 @@ import {feedViewed, selectStoredFeedItems} from '../store/feed/feedCacheSlice';
 import {ownReactionsExpired} from '../store/reactions/reactionsSlice';
 import {selectFeedLookup} from '../store/submissions/submissionSelectors';
 import {selectReader} from '../store/user/userSlice';
-import {useLiveList} from './useLiveList';
+import {useJoinedPages} from './useJoinedPages';
 import {useLiveQuery} from './useLiveQuery';
 import {type ListQuery} from './usePagedQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
@@ -60,7 +60,7 @@ export function useFeed({tag, groupId, authorId, challengeId}: FeedFilter, isAtT
     if (listedPage !== previousPage) {
         setListedPage(listedPage);
     }
-    const listQuery = useLiveList({...newestQuery, currentData: listedPage}, getOlderSubmissions, feedQuery);
+    const listQuery = useJoinedPages({...newestQuery, currentData: listedPage}, getOlderSubmissions, feedQuery);
     const submissions = useMemo(() => {
         const items = listQuery.currentData?.filter(item => !newestPage || !isMissingFromPage(item, newestPage));
         return items && listSubmissions(items, filter);

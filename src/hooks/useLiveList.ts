@@ -1,80 +1,52 @@
-import {type SkipToken, skipToken} from '@reduxjs/toolkit/query/react';
+import {type SkipToken, skipToken, type TypedUseQuery} from '@reduxjs/toolkit/query/react';
 import {useMemo, useState} from 'react';
-import {appendPage, canAppendPage, type Cursor, type DatedItem, type Page} from '../entities/paging';
-import {type LiveQuery} from './useLiveQuery';
-import {type ListQuery, type NextPage, type PagedEndpoint, usePagedQuery} from './usePagedQuery';
+import {type DatedItem, type Page} from '../entities/paging';
+import {type ServiceQuery} from '../store/api';
+import {type DeletionCheck} from '../store/queries/pagedQuery';
+import {useJoinedPages} from './useJoinedPages';
+import {type LiveEndpoint, useLiveQuery} from './useLiveQuery';
+import {type ListQuery, type PagedEndpoint} from './usePagedQuery';
 
-interface ListState<Item> {
-    argumentJson: string | undefined;
-    newestPage: Page<Item> | undefined;
-    /** `newestPage`, followed by the items that newer ones have pushed out of it. */
-    topPage: Page<Item> | undefined;
-    /** Where the older pages start. Null until one of them is requested. */
-    olderCursor: Cursor | null;
+interface LiveListEndpoints<Item, Argument> {
+    getNewestPage: LiveEndpoint<Page<Item>, Argument>;
+    getOlderPages: PagedEndpoint<Item, Argument>;
+    /** An endpoint that `defineDeletionCheck` has defined. */
+    getDeletedIds: {useQuery: NoInfer<TypedUseQuery<string[], DeletionCheck<Argument>, ServiceQuery>>};
 }
 
-function createState<Item>(argumentJson: string | undefined, newestPage: Page<Item> | undefined): ListState<Item> {
-    return {argumentJson, newestPage, topPage: newestPage, olderCursor: null};
-}
-
-/** Starts again from `newestPage` for another list, and when items can be missing between it and the loaded ones. */
-function updateState<Item extends DatedItem>(
-    state: ListState<Item>,
-    argumentJson: string | undefined,
-    newestPage: Page<Item> | undefined,
-): ListState<Item> {
-    if (argumentJson !== state.argumentJson) {
-        return createState(argumentJson, newestPage);
-    }
-    if (newestPage === undefined || newestPage === state.newestPage) {
-        return state;
-    }
-    if (state.topPage === undefined || !canAppendPage(newestPage, state.topPage)) {
-        return createState(argumentJson, newestPage);
-    }
-    return {...state, newestPage, topPage: appendPage(newestPage, state.topPage)};
+interface CheckState<Argument> {
+    isLive: boolean;
+    check: DeletionCheck<Argument> | SkipToken;
+    /** The results of the checks before `check`. */
+    previousIds: string[];
 }
 
 /**
- * Joins the live newest page of a list to the older pages that `olderEndpoint` fetches by cursor. Each item is read
- * once. `newestQuery.currentData` must keep its identity between renders. While it is undefined, the list is unchanged.
+ * Loads a list that grows at its top. `storedPage`, from a persisted slice, is listed until the first snapshot.
+ * Only the newest page has a listener, so the items beyond it are checked for deletions whenever that restarts.
  */
 export function useLiveList<Item extends DatedItem, Argument>(
-    newestQuery: LiveQuery<Page<Item>>,
-    olderEndpoint: PagedEndpoint<Item, Argument>,
-    argument: NoInfer<Argument> | SkipToken,
+    {getNewestPage, getOlderPages, getDeletedIds}: LiveListEndpoints<Item, Argument>,
+    argument: NoInfer<Argument>,
+    storedPage?: NoInfer<Page<Item>>,
 ): ListQuery<Item> {
-    const argumentJson = JSON.stringify(argument);
-    const [previousState, setState] = useState(createState(argumentJson, newestQuery.currentData));
-    const state = updateState(previousState, argumentJson, newestQuery.currentData);
-    if (state !== previousState) {
-        setState(state);
-    }
-    const {newestPage, topPage, olderCursor} = state;
-    const olderQuery = usePagedQuery(olderEndpoint, olderCursor === null ? skipToken : argument, olderCursor);
-    const olderItems = olderQuery.currentData;
+    const newestQuery = useLiveQuery(getNewestPage, argument, storedPage);
+    const {currentData: newestPage, isLive} = newestQuery;
+    const listQuery = useJoinedPages(newestQuery, getOlderPages, argument);
+    const [state, setState] = useState<CheckState<Argument>>({isLive, check: skipToken, previousIds: []});
+    const latestIds = getDeletedIds.useQuery(state.check, {refetchOnMountOrArgChange: true}).currentData;
+    const deletedIds = useMemo(() => [...state.previousIds, ...(latestIds ?? [])], [state.previousIds, latestIds]);
+    const newestCount = newestPage?.items.length ?? 0;
+    const items = useMemo(
+        () => listQuery.currentData?.filter(({id}, index) => index < newestCount || !deletedIds.includes(id)),
+        [listQuery.currentData, newestCount, deletedIds],
+    );
 
-    function getNextPage(): NextPage | null {
-        const topCursor = topPage?.next_cursor ?? null;
-        if (olderCursor === null) {
-            return topCursor && {status: 'idle', fetchPage: () => setState({...state, olderCursor: topCursor})};
-        }
-        if (olderItems === undefined) {
-            return {status: olderQuery.error === undefined ? 'loading' : 'failed', fetchPage: olderQuery.refetch};
-        }
-        return olderQuery.nextPage;
+    if (isLive !== state.isLive) {
+        const olderItems = items?.slice(newestCount).map(({id, created_at}) => ({id, created_at})) ?? [];
+        const check = isLive && olderItems.length > 0 ? {argument, items: olderItems} : skipToken;
+        setState({isLive, check, previousIds: deletedIds});
     }
 
-    return {
-        currentData: useMemo(
-            () => topPage && appendPage(topPage, {items: olderItems ?? [], next_cursor: null}).items,
-            [topPage, olderItems],
-        ),
-        error: newestQuery.error,
-        nextPage: getNextPage(),
-        refetch() {
-            setState(createState(argumentJson, newestPage));
-            return newestQuery.refetch();
-        },
-    };
+    return {...listQuery, currentData: items};
 }

@@ -9,7 +9,7 @@ import {useIsScreenVisible} from './useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from './useStore';
 
 /** An endpoint that `defineLiveQuery` has defined. */
-interface LiveEndpoint<Data, Argument> {
+export interface LiveEndpoint<Data, Argument> {
     Types: {ResultType: LiveResult<Data>; QueryArg: Argument};
     useQuery: NoInfer<TypedUseQuery<LiveResult<Data>, Argument, ServiceQuery>>;
 }

@@ -1,5 +1,6 @@
 import {
     documentId,
+    endAt,
     limit,
     orderBy,
     type OrderByDirection,
@@ -7,13 +8,17 @@ import {
     query,
     type QueryDocumentSnapshot,
     startAfter,
+    startAt,
     Timestamp,
 } from 'firebase/firestore';
 import {type z} from 'zod';
-import {type Cursor, type Page} from '../entities/paging';
+import {type Cursor, type DatedItem, type Page} from '../entities/paging';
 import {type Unsubscribe} from '../platform/subscription';
 import {type Observer, parseSnapshots, watchSnapshots} from './firestoreListeners';
-import {fetchSnapshots} from './firestoreRequests';
+import {fetchCount, fetchSnapshots} from './firestoreRequests';
+
+/** The largest limit that the rules accept for comments and step notes. */
+const MAX_COUNT_LIMIT = 1000;
 
 /** A long list in Firestore. */
 export interface ListSource<Item> {
@@ -59,4 +64,33 @@ export function watchFirstPage<Item>(source: ListSource<Item>, {onData, onError}
         onData: snapshots => onData(parsePage(source, snapshots)),
         onError,
     });
+}
+
+function countRange(source: ListSource<DatedItem>, firstItem: DatedItem, lastItem: DatedItem): Promise<number> {
+    return fetchCount(
+        query(
+            buildPageQuery({...source, pageSize: MAX_COUNT_LIMIT}, null),
+            startAt(Timestamp.fromMillis(firstItem.created_at), firstItem.id),
+            endAt(Timestamp.fromMillis(lastItem.created_at), lastItem.id),
+        ),
+    );
+}
+
+/**
+ * Resolves to the ids of those `items` that the list no longer has. `items` are consecutive items of the list. A count
+ * costs one read, so their range is counted, and bisected only when it has too few documents.
+ */
+export async function fetchDeletedIds(source: ListSource<DatedItem>, items: DatedItem[]): Promise<string[]> {
+    const [firstItem] = items;
+    const lastItem = items.at(-1);
+    const count = firstItem && lastItem ? await countRange(source, firstItem, lastItem) : 0;
+    if (count >= items.length) {
+        return [];
+    }
+    if (count === 0) {
+        return items.map(({id}) => id);
+    }
+    const middleIndex = Math.floor(items.length / 2);
+    const halves = [items.slice(0, middleIndex), items.slice(middleIndex)];
+    return (await Promise.all(halves.map(half => fetchDeletedIds(source, half)))).flat();
 }

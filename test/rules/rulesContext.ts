@@ -41,6 +41,7 @@ function omitUndefined(fields) {
 function createClient(firestore) {
     const buildQuery = (path, ...constraints) => query(collection(firestore, path), ...constraints);
     return {
+        firestore,
         get: path => getDocFromServer(doc(firestore, path)),
         list: (path, ...constraints) => getDocsFromServer(buildQuery(path, limit(20), ...constraints)),
         listUnlimited: (path, ...constraints) => getDocsFromServer(buildQuery(path, ...constraints)),
@@ -91,6 +92,8 @@ export function setUpRulesContext() {
     }
 
     return {
+        app,
+        firestore,
         getClient,
         writeDocuments,
         updateDocument: (path, fields) => firestore.doc(path).update(fields),

@@ -5,31 +5,19 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
 import {QueryFallback} from '../../components/QueryFallback';
-import {type Notification} from '../../entities/notification';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useLiveList} from '../../hooks/useLiveList';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
-import {getNewestInboxEntries, getOlderInboxEntries} from '../../store/notifications/notificationsApi';
+import {inboxEndpoints} from '../../store/notifications/notificationsApi';
 import {selectInboxFilter, selectInboxPage} from '../../store/notifications/notificationsSlice';
-import {selectRemovedSubmissionIds} from '../../store/submissions/submissionsSlice';
 import {ActivityRow} from './ActivityRow';
 import {useMarkAsRead} from './useMarkAsRead';
 
 export function ActivityScreen(): ReactElement {
     const closeScreen = useCloseScreen();
     const isEntryVisible = useAppSelector(selectInboxFilter);
-    const newestQuery = useLiveQuery(getNewestInboxEntries, null, useAppSelector(selectInboxPage));
-    const query = useLiveList(newestQuery, getOlderInboxEntries, null);
-    const removedIds = useAppSelector(selectRemovedSubmissionIds);
-
-    /** The server deletes the entries of a submission that is gone, but only the newest page has a listener. */
-    function isEntryCurrent(entry: Notification): boolean {
-        const isRemoved = 'submission_id' in entry && removedIds.includes(entry.submission_id);
-        return !isRemoved || Boolean(newestQuery.currentData?.items.includes(entry));
-    }
-
-    const entries = query.currentData?.filter(entry => isEntryVisible(entry) && isEntryCurrent(entry)) ?? [];
+    const query = useLiveList(inboxEndpoints, null, useAppSelector(selectInboxPage));
+    const entries = query.currentData?.filter(isEntryVisible) ?? [];
     const newEntryIds = useMarkAsRead(entries);
     const fallback = (
         <QueryFallback query={query} subject="your activity" skeleton={<ListSkeleton rowCount={5} />}>

@@ -4,13 +4,12 @@ import {buildStoredPage} from '../../entities/paging';
 import {getAuthor} from '../../entities/profile';
 import {STEP_NOTE_PAGE_SIZE, type StepNote, type StepReference} from '../../entities/stepNote';
 import {useLiveList} from '../../hooks/useLiveList';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {type ListQuery} from '../../hooks/usePagedQuery';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectDeletedMessageIds} from '../../store/messages/deletedMessagesSlice';
 import {selectBlockedUserIds, selectReportedNoteIds} from '../../store/moderation/moderationSlice';
-import {getNewestStepNotes, getOlderStepNotes} from '../../store/stepNotes/stepNotesApi';
+import {stepNoteEndpoints} from '../../store/stepNotes/stepNotesApi';
 import {selectStepNotePage} from '../../store/stepNotes/stepNotesSlice';
 import {selectJobsOfKind} from '../../store/writeQueue/writeQueueSlice';
 
@@ -34,7 +33,7 @@ export function useStepNotes(step: StepReference): StepNoteList {
         () => cachedPage && buildStoredPage(cachedPage.notes, STEP_NOTE_PAGE_SIZE),
         [cachedPage],
     );
-    const query = useLiveList(useLiveQuery(getNewestStepNotes, step, storedPage), getOlderStepNotes, step);
+    const query = useLiveList(stepNoteEndpoints, step, storedPage);
     const serverMessages = query.currentData ?? [];
 
     const items = listMessageItems({

@@ -10,10 +10,9 @@ import {getAuthor} from '../../entities/profile';
 import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
 import {useLiveList} from '../../hooks/useLiveList';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
-import {getNewestComments, getOlderComments} from '../../store/comments/commentsApi';
+import {commentEndpoints} from '../../store/comments/commentsApi';
 import {selectDeletedMessageIds} from '../../store/messages/deletedMessagesSlice';
 import {selectBlockedUserIds, selectReportedCommentIds} from '../../store/moderation/moderationSlice';
 import {selectReader} from '../../store/user/userSlice';
@@ -38,7 +37,7 @@ export function CommentSection({submission, draftKey}: Props): ReactElement {
     const isAuthor = submission.user_id === profile.id;
 
     const filter = {submissionId, audienceIds: isAuthor ? null : getReaderAudienceIds(reader?.group_ids ?? [])};
-    const query = useLiveList(useLiveQuery(getNewestComments, filter), getOlderComments, filter);
+    const query = useLiveList(commentEndpoints, filter);
     const comments = query.currentData;
     const isComplete = comments !== undefined && query.nextPage === null;
     const hasPrivateComments = useHasPrivateComments(submission, isComplete ? comments : undefined) && !isAuthor;

@@ -4,7 +4,7 @@ import {buildCommentList, type CommentFilter} from '../../services/comments';
 import {fetchPage, watchFirstPage} from '../../services/firestorePages';
 import {api} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
-import {definePagedQuery} from '../queries/pagedQuery';
+import {defineDeletionCheck, definePagedQuery, type DeletionCheck} from '../queries/pagedQuery';
 
 const commentsApi = api.injectEndpoints({
     endpoints: build => ({
@@ -18,7 +18,14 @@ const commentsApi = api.injectEndpoints({
                 fetchPage(buildCommentList(firebase, filter), cursor),
             ),
         ),
+        getDeletedCommentIds: build.query<string[], DeletionCheck<CommentFilter>>(
+            defineDeletionCheck((filter, {firebase}) => buildCommentList(firebase, filter)),
+        ),
     }),
 });
 
-export const {getNewestComments, getOlderComments} = commentsApi.endpoints;
+export const commentEndpoints = {
+    getNewestPage: commentsApi.endpoints.getNewestComments,
+    getOlderPages: commentsApi.endpoints.getOlderComments,
+    getDeletedIds: commentsApi.endpoints.getDeletedCommentIds,
+};

@@ -4,7 +4,7 @@ import {fetchPage, watchFirstPage} from '../../services/firestorePages';
 import {buildInboxList, markInboxEntriesRead} from '../../services/notifications';
 import {api} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
-import {definePagedQuery} from '../queries/pagedQuery';
+import {defineDeletionCheck, definePagedQuery, type DeletionCheck} from '../queries/pagedQuery';
 import {inboxEntriesRead} from './notificationsSlice';
 
 export const notificationsApi = api.injectEndpoints({
@@ -20,6 +20,9 @@ export const notificationsApi = api.injectEndpoints({
                 fetchPage(buildInboxList(firebase, userId), cursor),
             ),
         ),
+        getDeletedInboxEntryIds: build.query<string[], DeletionCheck<null>>(
+            defineDeletionCheck((_argument, {firebase, userId}) => buildInboxList(firebase, userId)),
+        ),
         /** Applies at once. If the write is lost, the inbox's next snapshot shows the entries as unread again. */
         markEntriesRead: build.mutation<void, string[]>({
             query: entryIds => context => markInboxEntriesRead(context.firebase, context.userId, entryIds),
@@ -30,5 +33,9 @@ export const notificationsApi = api.injectEndpoints({
     }),
 });
 
-export const {getNewestInboxEntries, getOlderInboxEntries} = notificationsApi.endpoints;
+export const inboxEndpoints = {
+    getNewestPage: notificationsApi.endpoints.getNewestInboxEntries,
+    getOlderPages: notificationsApi.endpoints.getOlderInboxEntries,
+    getDeletedIds: notificationsApi.endpoints.getDeletedInboxEntryIds,
+};
 export const {useMarkEntriesReadMutation} = notificationsApi;

@@ -1,10 +1,17 @@
-import {type Cursor, type Page} from '../../entities/paging';
+import {type Cursor, type DatedItem, type Page} from '../../entities/paging';
+import {fetchDeletedIds, type ListSource} from '../../services/firestorePages';
 import {type EndpointContext, type ServiceCall} from '../api';
 
 export interface PagedArgument<Argument> {
     argument: Argument;
     /** Where the first page starts: at the end of a live list's newest page, or at the top when it is null. */
     startCursor: Cursor | null;
+}
+
+export interface DeletionCheck<Argument> {
+    argument: Argument;
+    /** Consecutive items of the list. */
+    items: DatedItem[];
 }
 
 type FetchPage<Item, Argument> = (
@@ -30,6 +37,16 @@ export function definePagedQuery<Item, Argument>(
             context =>
                 fetchPage(argument, pageParam ?? startCursor, context),
         // Nothing keeps a fetched page current, so it does not outlast its screen.
+        keepUnusedDataFor: 0,
+    };
+}
+
+/** Defines a query for the ids of the loaded items that the server has deleted, for `useLiveList`. */
+export function defineDeletionCheck<Argument>(
+    buildSource: (argument: Argument, context: EndpointContext) => ListSource<DatedItem>,
+): {query(check: DeletionCheck<Argument>): ServiceCall; keepUnusedDataFor: number} {
+    return {
+        query: check => context => fetchDeletedIds(buildSource(check.argument, context), check.items),
         keepUnusedDataFor: 0,
     };
 }

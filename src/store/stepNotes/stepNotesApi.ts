@@ -6,7 +6,7 @@ import {fetchPage, watchFirstPage} from '../../services/firestorePages';
 import {buildStepNoteList, countStepNotes} from '../../services/stepNotes';
 import {api, type EndpointContext} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
-import {definePagedQuery} from '../queries/pagedQuery';
+import {defineDeletionCheck, definePagedQuery, type DeletionCheck} from '../queries/pagedQuery';
 import {isStepNotePageExpired, selectStepNotePage, stepNotesCounted, stepNotesReceived} from './stepNotesSlice';
 
 /** Stores each snapshot for offline use. While the page is full, it also counts the notes beyond it. */
@@ -52,6 +52,9 @@ const stepNotesApi = api.injectEndpoints({
                 fetchPage(buildStepNoteList(firebase, step), cursor),
             ),
         ),
+        getDeletedStepNoteIds: build.query<string[], DeletionCheck<StepReference>>(
+            defineDeletionCheck((step, {firebase}) => buildStepNoteList(firebase, step)),
+        ),
         /** Stores the steps that have no recent page, so that their notes show if the connection drops. */
         prefetchStepNotes: build.query<null, StepReference[]>({
             query: steps => async context => {
@@ -61,5 +64,9 @@ const stepNotesApi = api.injectEndpoints({
     }),
 });
 
-export const {getNewestStepNotes, getOlderStepNotes} = stepNotesApi.endpoints;
+export const stepNoteEndpoints = {
+    getNewestPage: stepNotesApi.endpoints.getNewestStepNotes,
+    getOlderPages: stepNotesApi.endpoints.getOlderStepNotes,
+    getDeletedIds: stepNotesApi.endpoints.getDeletedStepNoteIds,
+};
 export const {usePrefetchStepNotesQuery} = stepNotesApi;

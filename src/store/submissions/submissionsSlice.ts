@@ -11,8 +11,6 @@ const MAX_SUBMISSION_AGE_MS = MINUTE_MS;
 interface SubmissionsState {
     /** The one copy of each submission. A list takes only its order from its pages, so a change shows everywhere. */
     submissionsById: Record<string, Submission>;
-    /** The submissions that the server has reported as deleted or unreadable. */
-    removedIds: string[];
     /** When a list last asked the server for each submission, whether or not it exists. */
     fetchTimesById: Record<string, number>;
     /** The submissions whose counts on the server may not include the user's latest reaction or comment yet. */
@@ -25,21 +23,13 @@ interface FetchedSubmissions {
     fetchedAtMs: number;
 }
 
-const initialState: SubmissionsState = {submissionsById: {}, removedIds: [], fetchTimesById: {}, recountIds: []};
+const initialState: SubmissionsState = {submissionsById: {}, fetchTimesById: {}, recountIds: []};
 
 /** A late reply does not replace a newer revision. An unchanged copy keeps its identity, so its card does not render. */
 function storeSubmission(state: SubmissionsState, submission: Submission): void {
     const storedSubmission = state.submissionsById[submission.id];
     if (submission.revision >= (storedSubmission?.revision ?? 0) && !isSameJson(submission, storedSubmission)) {
         state.submissionsById[submission.id] = submission;
-        state.removedIds = state.removedIds.filter(id => id !== submission.id);
-    }
-}
-
-function removeSubmission(state: SubmissionsState, submissionId: string): void {
-    delete state.submissionsById[submissionId];
-    if (!state.removedIds.includes(submissionId)) {
-        state.removedIds.push(submissionId);
     }
 }
 
@@ -59,13 +49,13 @@ export const submissionsSlice = createSlice({
             storeSubmission(state, submission);
         },
         submissionRemoved(state, {payload: submissionId}: PayloadAction<string>) {
-            removeSubmission(state, submissionId);
+            delete state.submissionsById[submissionId];
         },
         submissionsFetched(state, {payload: {resultsById, fetchedAtMs}}: PayloadAction<FetchedSubmissions>) {
             for (const [submissionId, submission] of Object.entries(resultsById)) {
                 state.fetchTimesById[submissionId] = fetchedAtMs;
                 if (submission === null) {
-                    removeSubmission(state, submissionId);
+                    delete state.submissionsById[submissionId];
                 } else {
                     storeSubmission(state, submission);
                 }
@@ -102,12 +92,10 @@ export const submissionsSlice = createSlice({
         selectIsSubmissionExpired: (state, submissionId: string, nowMs: number) =>
             isExpired(state.fetchTimesById[submissionId] ?? null, MAX_SUBMISSION_AGE_MS, nowMs),
         selectRecountIds: state => state.recountIds,
-        selectRemovedSubmissionIds: state => state.removedIds,
         selectSubmissionsById: state => state.submissionsById,
     },
 });
 
 export const {countsRefreshed, submissionReceived, submissionRemoved, submissionsExpired, submissionsFetched} =
     submissionsSlice.actions;
-export const {selectIsSubmissionExpired, selectRecountIds, selectRemovedSubmissionIds, selectSubmissionsById} =
-    submissionsSlice.selectors;
+export const {selectIsSubmissionExpired, selectRecountIds, selectSubmissionsById} = submissionsSlice.selectors;
