@@ -37,7 +37,7 @@ export async function startDevBackend(launcher: Launcher, {reset, empty}: DataOp
     const adminApp = createAdminApp(DEV_PORTS);
     const firestore = getFirestore(adminApp);
     if (!shouldReset) {
-        await migrateData(firestore, {isDryRun: false});
+        await migrateData(adminApp, {isDryRun: false});
         await ensureCurrentChallenge(firestore, DEV_PORTS.media, Date.now());
     } else if (!empty) {
         console.log('Seeding…');

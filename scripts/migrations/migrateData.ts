@@ -1,19 +1,26 @@
-import {type Firestore} from 'firebase-admin/firestore';
+import {type App} from 'firebase-admin/app';
+import {type Auth, getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
 import {commentAudienceStep, inboxEntryStep} from './audienceSteps';
 import {groupSummaryStep, memberStreakStep} from './groupSteps';
+import {buildAvatarStep, sortNameStep} from './profileSteps';
 import {type MigrationStep, runMigration} from './runMigration';
 
 /** Every run applies every step, in this order. */
-export const MIGRATION_STEPS: MigrationStep[] = [
-    commentAudienceStep,
-    inboxEntryStep,
-    memberStreakStep,
-    groupSummaryStep,
-];
+export function listMigrationSteps(auth: Auth): MigrationStep[] {
+    return [
+        commentAudienceStep,
+        inboxEntryStep,
+        memberStreakStep,
+        groupSummaryStep,
+        sortNameStep,
+        buildAvatarStep(auth),
+    ];
+}
 
 /** Upgrades the documents that earlier versions wrote, and prints one line a step. Rejects if any document failed. */
-export async function migrateData(firestore: Firestore, {isDryRun}: {isDryRun: boolean}): Promise<void> {
-    const results = await runMigration(firestore, MIGRATION_STEPS, {isDryRun});
+export async function migrateData(app: App, {isDryRun}: {isDryRun: boolean}): Promise<void> {
+    const results = await runMigration(getFirestore(app), listMigrationSteps(getAuth(app)), {isDryRun});
     for (const {description, changeCount, documentCount} of results) {
         console.log(`${description}: ${isDryRun ? 'would change' : 'changed'} ${changeCount} of ${documentCount}`);
     }

@@ -19,6 +19,8 @@ export interface MigrationStep {
      * which must hold once those writes are made.
      */
     planChange(document: DocumentSnapshot, transaction: Transaction): Promise<(() => void) | null>;
+    /** Runs after a change is committed, for writes that are too many for its transaction. */
+    propagateChange?(reference: DocumentReference): Promise<void>;
 }
 
 export interface StepResult {
@@ -30,8 +32,8 @@ export interface StepResult {
 }
 
 /** Resolves to whether the document needed a change. It reads the document again, because users can be changing it. */
-function migrateDocument(step: MigrationStep, reference: DocumentReference, isDryRun: boolean): Promise<boolean> {
-    return reference.firestore.runTransaction(async transaction => {
+async function migrateDocument(step: MigrationStep, reference: DocumentReference, isDryRun: boolean): Promise<boolean> {
+    const isOutdated = await reference.firestore.runTransaction(async transaction => {
         const document = await transaction.get(reference);
         const writeChange = document.exists ? await step.planChange(document, transaction) : null;
         if (!isDryRun) {
@@ -39,6 +41,10 @@ function migrateDocument(step: MigrationStep, reference: DocumentReference, isDr
         }
         return writeChange !== null;
     });
+    if (isOutdated && !isDryRun) {
+        await step.propagateChange?.(reference);
+    }
+    return isOutdated;
 }
 
 async function runStep(firestore: Firestore, step: MigrationStep, isDryRun: boolean): Promise<StepResult> {

@@ -15,7 +15,7 @@ export function buildTagFollowerList({firestore}: FirebaseClient, tag: string): 
     return {
         documents: query(collection(firestore, 'profiles'), where('followed_tags', 'array-contains', tag)),
         schema: profileSchema,
-        sortField: 'display_name',
+        sortField: 'sort_name',
         sortDirection: 'asc',
         pageSize: FOLLOWER_PAGE_SIZE,
     };

@@ -3,11 +3,11 @@ import {waitFor} from '@testing-library/react-native';
 import {DAY_MS} from '../../src/entities/time';
 import {launchApp} from '../support/app';
 import {assertCollection, assertDocument} from '../support/assertions';
-import {createUser, writeEntities} from '../support/backend';
-import {buildCompletedCook} from '../support/builders';
+import {createUser, writeDocuments, writeEntities} from '../support/backend';
+import {buildCompletedCook, buildUserDocuments} from '../support/builders';
 import {createGroup} from '../support/groups';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
+import {findText, getList, getScreen, pressBarButton, pressButton, scrollToEnd, typeText} from '../support/screen';
 import {fillSubmitForm, launchFeed, REFLECTION, writeBlock, writeSubmission} from '../support/submissions';
 
 beforeEach(resetSharedContent);
@@ -123,7 +123,7 @@ describe('the history after an offline launch', () => {
     test('opens a posted cook', async () => {
         await pressButton(/Posted/);
 
-        expect(await findText(REFLECTION)).toBeOnTheScreen();
+        expect(await waitFor(() => getScreen().getByRole('link', {name: /Maya/}))).toBeOnTheScreen();
     });
 
     test('offers Post for the other', async () => {
@@ -199,4 +199,35 @@ test('"Find people by tag" lists the followers of a tag, except a blocked one', 
 
     await findText('Jo');
     expect(getScreen().queryByText('Tom')).toBeNull();
+});
+
+async function searchFollowers(tag, profiles) {
+    const documentSets = profiles.map(profile => buildUserDocuments(randomUUID(), {profile}));
+    await writeDocuments(Object.assign({}, ...documentSets));
+    await launchProfile(await createUser());
+    await pressButton('Find people by tag');
+    await typeText('Search by tag', tag);
+    await pressButton(`#${tag}`);
+}
+
+test('"Find people by tag" ignores case and accents, across pages', async () => {
+    const tag = randomUUID().slice(0, 8);
+    const expectedNames = ['aaron', ...Array(29).fill('Bea'), 'Émile', 'Zoe'];
+    await searchFollowers(
+        tag,
+        expectedNames.map(display_name => ({display_name, followed_tags: [tag]})),
+    );
+    await findText('aaron');
+
+    scrollToEnd();
+
+    await waitFor(() => expect(getList().props.data.map(profile => profile.display_name)).toEqual(expectedNames));
+});
+
+test('"Find people by tag" shows the searched tag of someone who follows it as their fifth', async () => {
+    const tag = randomUUID().slice(0, 8);
+
+    await searchFollowers(tag, [{followed_tags: ['rice', 'soup', 'fish', 'eggs', tag]}]);
+
+    expect(await findText(`#${tag} #rice #soup +2`)).toBeOnTheScreen();
 });

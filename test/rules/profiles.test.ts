@@ -45,6 +45,7 @@ test.each([
     ['best_streak', {best_streak: 9}],
     ['last_streak_week', {last_streak_week: '2027-01-02'}],
     ['avatar_url', {avatar_url: 'http://127.0.0.1/other.jpg'}],
+    ['sort_name', {sort_name: 'aaa'}],
     ['an unknown field', {role: 'staff'}],
 ])('the owner cannot write %s', (_, changes) => assertFails(getClient('maya').update(PATH, changes)));
 

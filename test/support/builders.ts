@@ -1,3 +1,4 @@
+import {getSortName} from '../../functions/src/profiles/sortName';
 import {DEFAULT_NOTIFICATION_TOGGLES} from '../../src/entities/notificationPrefs';
 
 export function buildProfile(overrides = {}) {
@@ -157,8 +158,9 @@ export function getDocumentFields(entity) {
 
 /** Returns the fields of the three documents that `createProfile` writes for `userId`, keyed by path. */
 export function buildUserDocuments(userId, {profile, account, prefs} = {}) {
+    const profileFields = getDocumentFields(buildProfile(profile));
     return {
-        [`profiles/${userId}`]: getDocumentFields(buildProfile(profile)),
+        [`profiles/${userId}`]: {...profileFields, sort_name: getSortName(profileFields.display_name)},
         [`accounts/${userId}`]: getDocumentFields(buildAccount(account)),
         [`notification_prefs/${userId}`]: getDocumentFields(buildNotificationPrefs(prefs)),
     };

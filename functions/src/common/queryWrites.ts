@@ -1,10 +1,10 @@
-import {type DocumentData, GrpcStatus, type Query, type QueryDocumentSnapshot} from 'firebase-admin/firestore';
+import {type DocumentData, type DocumentReference, GrpcStatus, type Query} from 'firebase-admin/firestore';
 import {hasStatusCode} from './firestoreErrors';
 import {readPages} from './paging';
 
-async function updateIfExists(snapshot: QueryDocumentSnapshot, fields: DocumentData): Promise<void> {
+export async function updateIfExists(reference: DocumentReference, fields: DocumentData): Promise<void> {
     try {
-        await snapshot.ref.update(fields);
+        await reference.update(fields);
     } catch (error) {
         if (!hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
             throw error;
@@ -15,7 +15,7 @@ async function updateIfExists(snapshot: QueryDocumentSnapshot, fields: DocumentD
 /** Sets `fields` on every result of `query`. A result that is deleted during the call stays deleted. */
 export async function updateQueryResults(query: Query, fields: DocumentData): Promise<void> {
     for await (const snapshots of readPages(query)) {
-        await Promise.all(snapshots.map(snapshot => updateIfExists(snapshot, fields)));
+        await Promise.all(snapshots.map(({ref}) => updateIfExists(ref, fields)));
     }
 }
 

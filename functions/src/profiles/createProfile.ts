@@ -7,6 +7,7 @@ import {DEFAULT_NOTIFICATION_TOGGLES} from '../../../src/entities/notificationPr
 import {createProfileRequestSchema, type Profile, profileSchema} from '../../../src/entities/profile';
 import {getSuspensionMarkerReference, readGoogleIdentity} from '../accounts/googleIdentity';
 import {type Callable, parseActiveAccount, parseInput, requireAuth} from '../common/callable';
+import {getSortName} from './sortName';
 
 /** Creates the caller's profile, account and preferences. A repeated call returns the stored profile unchanged. */
 export function defineCreateProfile(firestore: Firestore, auth: Auth): Callable<Profile> {
@@ -42,7 +43,7 @@ export function defineCreateProfile(firestore: Firestore, auth: Auth): Callable<
                 last_streak_week: null,
                 created_at: Timestamp.now(),
             };
-            transaction.create(profileReference, profileFields);
+            transaction.create(profileReference, {...profileFields, sort_name: getSortName(display_name)});
             transaction.create(accountReference, {group_ids: [], counted_weeks: [], deleted_at: null});
             transaction.create(firestore.doc(`notification_prefs/${uid}`), {
                 ...DEFAULT_NOTIFICATION_TOGGLES,

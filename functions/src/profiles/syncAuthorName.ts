@@ -4,8 +4,9 @@ import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {parseDocument} from '../../../src/entities/document';
 import {type Author, getAuthor, profileSchema} from '../../../src/entities/profile';
 import {listAuthorUpdates} from '../accounts/userCollections';
-import {updateQueryResults} from '../common/queryWrites';
+import {updateIfExists, updateQueryResults} from '../common/queryWrites';
 import {countAction} from '../limits/usageCounter';
+import {getSortName} from './sortName';
 
 const TRIGGER_OPTIONS = {document: 'profiles/{user_id}', retry: true, timeoutSeconds: 540} as const;
 
@@ -17,7 +18,7 @@ function parseAuthor(profileSnapshot: DocumentSnapshot): Author | null {
  * Copies the stored profile, never an event's, and repeats until the profile is unchanged after a pass. So the last
  * write to each copy holds the current name, however events are repeated, reordered or run concurrently.
  */
-async function copyAuthor(firestore: Firestore, userId: string): Promise<void> {
+export async function copyAuthor(firestore: Firestore, userId: string): Promise<void> {
     const profileReference = firestore.doc(`profiles/${userId}`);
     let copiedAuthor: Author | null = null;
     let author = parseAuthor(await profileReference.get());
@@ -25,6 +26,7 @@ async function copyAuthor(firestore: Firestore, userId: string): Promise<void> {
         for (const {query, fields} of listAuthorUpdates(firestore, author)) {
             await updateQueryResults(query, fields);
         }
+        await updateIfExists(profileReference, {sort_name: getSortName(author.display_name)});
         copiedAuthor = author;
         author = parseAuthor(await profileReference.get());
     }

@@ -41,7 +41,7 @@ export function PeopleSearchScreen({tag: initialTag}: Props): ReactElement {
     return (
         <PagedList
             data={followers.filter(({id}) => id !== profile.id && !blockedUserIds.includes(id))}
-            renderItem={({item}) => <PersonCard profile={item} />}
+            renderItem={({item}) => <PersonCard profile={item} searchedTag={tag} />}
             ListHeaderComponent={
                 <TagSearchField tag={tag} onChange={setTag} knownTags={[...profile.followed_tags, ...suggestedTags]} />
             }

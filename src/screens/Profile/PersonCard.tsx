@@ -7,6 +7,8 @@ import {useOpenProfile} from '../../hooks/useOpenProfile';
 
 interface Props {
     profile: Profile;
+    /** One of the profile's tags. It is listed first, so that it is never omitted. */
+    searchedTag: string | null;
 }
 
 const MAX_LISTED_TAG_COUNT = 3;
@@ -20,13 +22,14 @@ function formatTags(tags: string[]): string {
     return tags.length > MAX_LISTED_TAG_COUNT ? `${text} +${tags.length - MAX_LISTED_TAG_COUNT}` : text;
 }
 
-export function PersonCard({profile}: Props): ReactElement {
+export function PersonCard({profile, searchedTag}: Props): ReactElement {
     const openProfile = useOpenProfile();
+    const tags = [...new Set([searchedTag, ...profile.followed_tags])].filter(tag => tag !== null);
     return (
         <ListCard>
             <ListRow
                 title={profile.display_name}
-                subtitle={formatTags(profile.followed_tags)}
+                subtitle={formatTags(tags)}
                 leading={<Avatar person={getAuthor(profile)} size={44} />}
                 onPress={() => openProfile(profile.id)}
             />

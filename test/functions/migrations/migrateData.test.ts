@@ -1,5 +1,6 @@
+import {getAuth} from 'firebase-admin/auth';
 import {commentAudienceStep} from '../../../scripts/migrations/audienceSteps';
-import {MIGRATION_STEPS} from '../../../scripts/migrations/migrateData';
+import {listMigrationSteps} from '../../../scripts/migrations/migrateData';
 import {runMigration} from '../../../scripts/migrations/runMigration';
 import {buildIds} from '../../support/groupBuilders';
 import {setUpServerContext} from '../../support/serverContext';
@@ -8,7 +9,9 @@ import {VERSION_1_DOCUMENTS} from './version1Documents';
 const COMMENT_PATH = 'submissions/soup/comments/comment-1';
 const SUMMARY_PATH = 'groups/bakers/private/summary';
 
-const {firestore, readDocument, writeDocuments} = setUpServerContext();
+const {app, firestore, readDocument, writeDocuments} = setUpServerContext();
+const auth = getAuth(app);
+const MIGRATION_STEPS = listMigrationSteps(auth);
 
 const runSteps = (steps = MIGRATION_STEPS) => runMigration(firestore, steps, {isDryRun: false});
 
@@ -56,6 +59,49 @@ test.each([
         expect(docs.map(entry => entry.ref.parent.parent.id)).toEqual(expectedIds);
     },
 );
+
+test('runMigration makes every profile appear in a query by sort_name', async () => {
+    await runSteps();
+
+    const {docs} = await firestore.collection('profiles').orderBy('sort_name').get();
+    expect(docs.map(profile => profile.get('sort_name'))).toEqual(['ana', 'maya', 'tom']);
+});
+
+describe('with an edited avatar in a profile and its copies', () => {
+    const EDITED_URL = 'http://127.0.0.1/edited.jpg';
+    const GOOGLE_URL = 'http://127.0.0.1/google.jpg';
+    const PATHS = ['profiles/maya', 'submissions/soup', 'groups/bakers/members/maya'];
+
+    function readAvatarUrls() {
+        return Promise.all(PATHS.map(async path => (await readDocument(path)).avatar_url));
+    }
+
+    beforeEach(async () => {
+        await auth.deleteUsers(['maya']);
+        await Promise.all(PATHS.map(path => firestore.doc(path).update({avatar_url: EDITED_URL})));
+    });
+
+    test("runMigration stores the provider's picture in each", async () => {
+        const providerData = [{providerId: 'google.com', uid: 'google-maya', photoURL: GOOGLE_URL}];
+        await auth.importUsers([{uid: 'maya', photoURL: EDITED_URL, providerData}]);
+
+        await runSteps();
+
+        expect(await readAvatarUrls()).toEqual([GOOGLE_URL, GOOGLE_URL, GOOGLE_URL]);
+    });
+
+    test('runMigration removes it when the Auth user is deleted', async () => {
+        await runSteps();
+
+        expect(await readAvatarUrls()).toEqual([null, null, null]);
+    });
+
+    test('runMigration keeps it when isDryRun is true', async () => {
+        await runMigration(firestore, MIGRATION_STEPS, {isDryRun: true});
+
+        expect(await readAvatarUrls()).toEqual([EDITED_URL, EDITED_URL, EDITED_URL]);
+    });
+});
 
 test('runMigration changes nothing when repeated', async () => {
     await runSteps();

@@ -16,10 +16,14 @@ async function importAuthUser(providerPictureUrl) {
 
 beforeEach(() => importAuthUser('http://127.0.0.1/google.jpg'));
 
-test('createProfile stores the normalized name and the units', async () => {
+test('createProfile stores the normalized name, its sort name and the units', async () => {
     await invokeCallable(createProfile, 'maya', request);
 
-    expect(await readDocument('profiles/maya')).toMatchObject({display_name: 'Maya Lin', units: 'imperial'});
+    expect(await readDocument('profiles/maya')).toMatchObject({
+        display_name: 'Maya Lin',
+        sort_name: 'maya lin',
+        units: 'imperial',
+    });
 });
 
 test('createProfile refuses a deleted account', async () => {

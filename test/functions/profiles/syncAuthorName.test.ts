@@ -54,6 +54,12 @@ describe('syncAuthorName', () => {
         await writeDocuments({[COMMENT_PATH]: getDocumentFields(buildComment({user_id, display_name: 'Maya'}))});
     });
 
+    test('stores the sort name of the new name', async () => {
+        await syncAuthorName.run(await writeProfile({display_name: 'Émile'}));
+
+        expect(await readDocument(`profiles/${user_id}`)).toMatchObject({sort_name: 'emile'});
+    });
+
     test('keeps the latest name when an earlier event is delivered last', async () => {
         const earlierEvent = await writeProfile({display_name: 'May'});
         await syncAuthorName.run(await writeProfile({display_name: 'Maya Lin'}));
