@@ -4,6 +4,7 @@ import {type Route, type RouteName, type RouteParams} from '../navigation/routes
 import {ActivityScreen} from '../screens/Activity/ActivityScreen';
 import {ArchiveScreen} from '../screens/Archive/ArchiveScreen';
 import {CookModeScreen} from '../screens/CookMode/CookModeScreen';
+import {ChallengeFeedScreen} from '../screens/Feed/ChallengeFeedScreen';
 import {FeedScreen} from '../screens/Feed/FeedScreen';
 import {TagFeedScreen} from '../screens/Feed/TagFeedScreen';
 import {CookTimeScreen} from '../screens/Groups/CookTimeScreen';
@@ -23,6 +24,7 @@ import {HistoryScreen} from '../screens/Profile/HistoryScreen';
 import {OwnProfileScreen} from '../screens/Profile/OwnProfileScreen';
 import {PeopleSearchScreen} from '../screens/Profile/PeopleSearchScreen';
 import {PublicProfileScreen} from '../screens/Profile/PublicProfileScreen';
+import {TechniquesScreen} from '../screens/Profile/TechniquesScreen';
 import {RecipeScreen} from '../screens/Recipe/RecipeScreen';
 import {ReportScreen} from '../screens/Report/ReportScreen';
 import {BlockedUsersScreen} from '../screens/Settings/BlockedUsersScreen';
@@ -67,6 +69,7 @@ export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Nam
     'Submit/Form': {title: 'Post your dish', getComponent: () => SubmitScreen},
     'Submit/Edit': {title: 'Edit post', getComponent: () => EditSubmissionScreen},
     'Feed/Home': {title: 'Feed', getComponent: () => FeedScreen},
+    'Feed/Challenge': {title: 'How it went', getComponent: () => ChallengeFeedScreen},
     'Feed/Tag': {title: '', getComponent: () => TagFeedScreen},
     'Submission/Detail': {title: 'Post', getComponent: () => SubmissionScreen},
     'Report/Form': {title: 'Report', getComponent: () => ReportScreen},
@@ -74,6 +77,7 @@ export const ROUTE_TABLE: {[Name in RouteName]: ScreenDefinition<RouteParams[Nam
     'Profile/Own': {title: 'Profile', getComponent: () => OwnProfileScreen},
     'Profile/Public': {title: 'Profile', getComponent: () => PublicProfileScreen},
     'Profile/History': {title: 'Cooking history', getComponent: () => HistoryScreen},
+    'Profile/Techniques': {title: 'Techniques', getComponent: () => TechniquesScreen},
     'Profile/FollowedTags': {title: 'Followed tags', getComponent: () => FollowedTagsScreen},
     'Profile/PeopleSearch': {title: 'Find people', getComponent: () => PeopleSearchScreen},
     'Activity/List': {title: 'Activity', getComponent: () => ActivityScreen},

@@ -1,4 +1,5 @@
 import {DateTime, FixedOffsetZone} from 'luxon';
+import {formatClockTime} from './clockTime';
 import {type CompletedCook} from './cook';
 import {type DraftStatus} from './draft';
 import {type Submission} from './submission';
@@ -40,10 +41,14 @@ export function isShareable(status: HistoryStatus): boolean {
     return ['unsubmitted', 'draft', 'failed', 'private'].includes(status);
 }
 
-/** Returns "8 Jan 2027", in the time zone in which the cook was finished. */
-export function formatCompletionDate({completed_at, utc_offset_minutes}: CompletedCook): string {
+/** Returns "8 Jan 2027, 19:05", in the time zone in which the cook was finished. */
+export function formatCompletionTime(
+    {completed_at, utc_offset_minutes}: CompletedCook,
+    is24HourClock: boolean,
+): string {
     const zone = FixedOffsetZone.instance(utc_offset_minutes);
-    return DateTime.fromMillis(completed_at, {zone}).toFormat('d MMM yyyy', {locale: 'en-US'});
+    const dateText = DateTime.fromMillis(completed_at, {zone}).toFormat('d MMM yyyy', {locale: 'en-US'});
+    return `${dateText}, ${formatClockTime(completed_at, is24HourClock, zone)}`;
 }
 
 /** Returns "January 2027", in local time. */

@@ -27,6 +27,7 @@ export interface RouteParams {
     'Submit/Form': {cookId: string; challengeId: string};
     'Submit/Edit': {submissionId: string; isSharing?: boolean};
     'Feed/Home': NoParams;
+    'Feed/Challenge': {challengeId: string};
     'Feed/Tag': {tag: string};
     'Submission/Detail': {submissionId: string};
     'Report/Form': {target: ReportTarget; author: Author};
@@ -34,6 +35,7 @@ export interface RouteParams {
     'Profile/Own': NoParams;
     'Profile/Public': {userId: string};
     'Profile/History': NoParams;
+    'Profile/Techniques': NoParams;
     'Profile/FollowedTags': NoParams;
     'Profile/PeopleSearch': {tag?: string};
     'Activity/List': NoParams;

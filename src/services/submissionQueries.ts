@@ -7,16 +7,20 @@ import {type Unsubscribe} from '../platform/subscription';
 import {type RequestError, toRequestError} from './errors';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocument, watchRequest} from './firestoreListeners';
-import {buildPageQuery, getCursorValues, type ListSource, parsePage, watchFirstPage} from './firestorePages';
+import {buildPageQuery, fetchPage, getCursorValues, type ListSource, parsePage, watchFirstPage} from './firestorePages';
 import {fetchDocument, fetchSnapshots} from './firestoreRequests';
 
 /** Firestore expands a query to at most 30 disjunctions, and a tag filter has one for each tag field and audience. */
 const MAX_AUDIENCE_COUNT_WITH_TAG = 5;
 
+const PREVIEW_SUBMISSION_COUNT = 5;
+
 export interface FeedQuery extends FeedFilter {
     /** The rules refuse the whole query if the reader has left one of `reader.group_ids`. */
     reader: Reader;
 }
+
+export type UntaggedFeedQuery = Omit<FeedQuery, 'tag'>;
 
 function buildAudienceFilter(audienceIds: string[]): QueryFilterConstraint {
     return where('audience_ids', 'array-contains-any', audienceIds);
@@ -34,7 +38,7 @@ function buildTagFilters(audienceIds: string[], tag: string): QueryFilterConstra
 }
 
 /** Authors get their own private and hidden submissions too. */
-function buildUntaggedFilter({reader, groupId, authorId, challengeId}: FeedQuery): QueryFilterConstraint {
+function buildUntaggedFilter({reader, groupId, authorId, challengeId}: UntaggedFeedQuery): QueryFilterConstraint {
     const audienceFilter = buildAudienceFilter(
         groupId === undefined ? getReaderAudienceIds(reader.group_ids) : [groupId],
     );
@@ -88,6 +92,12 @@ export function watchFirstFeedPage(
     return feedQuery.tag === undefined
         ? watchFirstPage(buildSubmissionList(firebase, buildUntaggedFilter(feedQuery)), observer)
         : watchRequest(() => fetchFeedPage(firebase, feedQuery, null), observer);
+}
+
+/** Fetches the newest `PREVIEW_SUBMISSION_COUNT` submissions of a feed. */
+export async function fetchFeedPreview(firebase: FirebaseClient, feedQuery: UntaggedFeedQuery): Promise<Submission[]> {
+    const source = buildSubmissionList(firebase, buildUntaggedFilter(feedQuery));
+    return (await fetchPage({...source, pageSize: PREVIEW_SUBMISSION_COUNT}, null)).items;
 }
 
 /** The rules refuse a missing submission and an unreadable one alike. */

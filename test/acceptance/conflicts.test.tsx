@@ -2,6 +2,7 @@ import {launchApp} from '../support/app';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, writeEntities} from '../support/backend';
 import {buildCompletedCook, buildCook} from '../support/builders';
+import {openSubmitForm} from '../support/cooking';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 import {fillSubmitForm, keepVersion, REFLECTION, writeSubmission} from '../support/submissions';
@@ -36,6 +37,7 @@ test("an empty save after Finish keeps another phone's private entry", async () 
     const {photos} = await saveOnOtherPhone('private');
 
     await pressButton('Finish');
+    await openSubmitForm();
     await pressButton('Save without posting');
     app.networkMonitor.setMode('online');
 

@@ -7,7 +7,7 @@ import {updateSubmission} from '../../src/services/submissionWrites';
 import {launchApp} from '../support/app';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
-import {cookChallenge, moveToLastStep, startCooking} from '../support/cooking';
+import {cookChallenge, moveToLastStep, openSubmitForm, startCooking} from '../support/cooking';
 import {createGroup} from '../support/groups';
 import {resetSharedContent} from '../support/resetSharedContent';
 import {findText, pressBarButton, pressButton} from '../support/screen';
@@ -59,6 +59,7 @@ describe('a cook that is finished and posted offline', () => {
         app.networkMonitor.setMode('offline');
         await moveToLastStep();
         await pressButton('Finish');
+        await openSubmitForm();
         await fillSubmitForm(app);
         await pressButton('Post');
     });

@@ -42,6 +42,7 @@ test('a new user signs in, cooks the challenge to Finish and starts a streak', a
         await expect(app.alert).toContainText('1 timer is still running');
         await app.pressAlertButton('Finish');
         await expect(app.screen.getByRole('heading', {name: '1-week streak'})).toBeVisible();
+        await app.pressButton('Say how it went');
         await app.pressButton('Save without posting');
         await expect(app.screen.getByText("You've cooked this week")).toBeVisible();
     });

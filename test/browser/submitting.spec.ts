@@ -10,10 +10,9 @@ test('a dish posted offline survives a restart, and reaches the Feed with its ph
 
     await test.step('submission offline', async () => {
         await app.setOffline(true);
-        await app.pressButton('Finish');
-        await app.pressAlertButton('Finish');
+        await app.finishCook();
         await app.choosePhotos('shakshuka-with-feta', 'rosemary-focaccia');
-        await app.screen.getByLabel('How did it go?').fill('Cooked in the cellar, with no signal.');
+        await app.typeReflection('Cooked in the cellar, with no signal.');
         await app.screen.getByRole('radio', {name: 'Everyone'}).click();
         await app.pressButton('Post');
         await expect(app.screen.getByText('Waiting to upload')).toBeVisible();

@@ -28,10 +28,9 @@ test('two people share a week: invite, cook, submission to the group, respond of
 
     await test.step('submission to the group', async () => {
         await ownerApp.pressButton('Resume cooking');
-        await ownerApp.pressButton('Finish');
-        await ownerApp.pressAlertButton('Finish');
+        await ownerApp.finishCook();
         await ownerApp.choosePhotos('shakshuka-with-feta');
-        await ownerApp.screen.getByLabel('How did it go?').fill('For family eyes only.');
+        await ownerApp.typeReflection('For family eyes only.');
         await ownerApp.screen.getByRole('checkbox', {name: 'The Cousins'}).click();
         await ownerApp.pressButton('Post');
         await memberApp.pressButton(/For family eyes only/);

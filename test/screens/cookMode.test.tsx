@@ -94,14 +94,6 @@ test('a cancelled Finish stays on the last step', async () => {
     expect(getScreen().getByText('Season and serve.')).toBeOnTheScreen();
 });
 
-test('Finish shows the new streak on a stalled network', async () => {
-    await launchCachedApp(buildCacheActions());
-
-    await cookChallenge();
-
-    expect(getScreen().getByText('1-week streak')).toBeOnTheScreen();
-});
-
 test('Save without posting returns to This Week with the week counted', async () => {
     await launchCachedApp(buildCacheActions());
     await cookChallenge();

@@ -1,7 +1,7 @@
 import {loadStoredState} from '../../src/store/persistence';
 import {launchCachedApp} from '../support/app';
 import {buildCook} from '../support/builders';
-import {buildCacheActions, cookChallenge} from '../support/cooking';
+import {buildCacheActions, cookChallenge, openSubmitForm} from '../support/cooking';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
 import {choosePhotos, createJpeg, fillSubmitForm, REFLECTION} from '../support/submissions';
 
@@ -19,6 +19,7 @@ beforeEach(async () => {
     app = await launchCachedApp(buildCacheActions({cooks: [buildCook({current_step: 2})]}));
     await pressButton('Resume cooking');
     await pressButton('Finish');
+    await openSubmitForm();
 });
 
 describe('a sixth tag', () => {

@@ -58,7 +58,7 @@ test('the sheet adds a timer', async () => {
     expect(getScreen().getByText('All 4')).toBeOnTheScreen();
 });
 
-test("the form after Finish controls another cook's timer", async () => {
+test("the summary after Finish controls another cook's timer", async () => {
     await pressButton('Finish');
     await pressButton('Stock 50:00 left');
 

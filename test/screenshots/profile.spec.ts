@@ -7,7 +7,7 @@ async function openProfile(openApp, user) {
     return app;
 }
 
-test('Profile, its history and its tags', async ({openApp}) => {
+test('Profile, its history, its techniques and its tags', async ({openApp}) => {
     const app = await openProfile(openApp, 'priya');
     await expect(app.screen.locator('img').first()).toBeAttached();
     await captureScreen(app.page, 'profile');
@@ -15,6 +15,11 @@ test('Profile, its history and its tags', async ({openApp}) => {
     await app.pressButton('Cooking history');
     await expect(app.screen.locator('img[src*="/users/"]').first()).toBeAttached();
     await captureScreen(app.page, 'profile-history');
+
+    await app.pressButton('Back');
+    await app.pressButton(/^Techniques practised/);
+    await expect(app.screen.getByText('Practised once').first()).toBeVisible();
+    await captureScreen(app.page, 'profile-techniques');
 
     await app.pressButton('Back');
     await app.pressButton('Edit tags');

@@ -5,8 +5,7 @@ import {expect, test} from '../browser/support/fixtures';
 test('Submit, from its errors to a queued submission', async ({openApp}) => {
     const app = await openApp(await createCookingUser({'shakshuka-with-feta': 6}), {settings: {camera: 'blocked'}});
     await app.pressButton('Resume cooking');
-    await app.pressButton('Finish');
-    await app.pressAlertButton('Finish');
+    await app.finishCook();
     await app.pressButton('Camera');
     await app.pressButton('Post');
     await captureScreen(app.page, 'submit-errors');
@@ -14,8 +13,8 @@ test('Submit, from its errors to a queued submission', async ({openApp}) => {
     await app.choosePhotos('shakshuka-with-feta', 'rosemary-focaccia');
     await expect(app.screen.getByLabel('Remove photo 2')).toBeVisible();
     await app.screen.getByRole('radio', {name: 'Everyone'}).click();
-    await app.screen.getByLabel('How did it go?').fill('The yolks stayed runny. More cumin next time.');
-    await app.screen.getByText('4-week streak').scrollIntoViewIfNeeded();
+    await app.typeReflection('The yolks stayed runny. More cumin next time.');
+    await app.screen.getByRole('heading', {name: 'Shakshuka with feta'}).scrollIntoViewIfNeeded();
     await captureScreen(app.page, 'submit');
 
     await app.setOffline(true);
@@ -40,10 +39,9 @@ test('a conflict with a changed submission, and with a deleted one', async ({ope
     const reference = adminFirestore.doc(`submissions/shakshuka-with-feta-${user.id}`);
     const app = await openApp(user);
     await app.pressButton('Resume cooking');
-    await app.pressButton('Finish');
-    await app.pressAlertButton('Finish');
+    await app.finishCook();
     await app.choosePhotos('shakshuka-with-feta', 'rosemary-focaccia', 'tarka-dal', 'cacio-e-pepe');
-    await app.screen.getByLabel('How did it go?').fill('The yolks stayed runny. More cumin next time.');
+    await app.typeReflection('The yolks stayed runny. More cumin next time.');
     await app.pressButton('Save without posting');
     await expect.poll(async () => (await reference.get()).exists, {timeout: 60_000}).toBe(true);
     await app.selectTab('Profile');
@@ -51,9 +49,7 @@ test('a conflict with a changed submission, and with a deleted one', async ({ope
     await app.pressButton('Post options');
     await app.pressButton('Edit post');
     await app.pressButton('Remove photo 4');
-    await app.screen
-        .getByLabel('How did it go?')
-        .fill('The sauce caught while I toasted the bread, but nobody noticed. Lower heat next time.');
+    await app.typeReflection('The sauce caught while I toasted the bread, but nobody noticed. Lower heat next time.');
 
     await reference.update({revision: 2, visibility: 'public', audience_ids: ['public'], tags: ['eggs', 'brunch']});
     await expect(app.screen.getByText('Already posted')).toBeVisible();

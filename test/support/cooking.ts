@@ -43,9 +43,15 @@ export async function moveToLastStep() {
     await pressButton('Next');
 }
 
-/** Goes from This Week through every step and Finish. */
+/** Goes from the summary that follows Finish to the form. */
+export function openSubmitForm() {
+    return pressButton('Say how it went');
+}
+
+/** Goes from This Week through every step and Finish to the form. */
 export async function cookChallenge() {
     await startCooking();
     await moveToLastStep();
     await pressButton('Finish');
+    await openSubmitForm();
 }

@@ -1,24 +1,37 @@
 import {type ReactElement, useState} from 'react';
-import {StreakCelebration} from '../../components/streak/StreakCelebration';
+import {useBlockTaps} from '../../components/TapGuard';
 import {TimerBar} from '../../components/timers/TimerBar';
 import {TimersSheet} from '../../components/timers/TimersSheet';
 import {type Challenge} from '../../entities/challenge';
 import {useTopBar} from '../../hooks/useTopBar';
 import {NewSubmissionForm} from '../Submit/NewSubmissionForm';
+import {FinishSummary} from './FinishSummary';
 
 interface Props {
     cookId: string;
     challenge: Challenge;
 }
 
-/** The form that replaces the steps once the cook is completed, below the timers of the user's other cooks. */
+/** Replaces the steps of a completed cook: its summary and then the form, below the timers of the other cooks. */
 export function FinishedCook({cookId, challenge}: Props): ReactElement {
+    const blockTaps = useBlockTaps();
+    const [isFormOpen, setIsFormOpen] = useState(false);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     useTopBar({title: 'Nicely cooked'});
+
+    function openForm(): void {
+        blockTaps();
+        setIsFormOpen(true);
+    }
+
     return (
         <>
             <TimerBar onTimerPress={() => setIsSheetOpen(true)} onShowAll={() => setIsSheetOpen(true)} />
-            <NewSubmissionForm cookId={cookId} challenge={challenge} header={<StreakCelebration />} />
+            {isFormOpen ? (
+                <NewSubmissionForm cookId={cookId} challenge={challenge} />
+            ) : (
+                <FinishSummary challenge={challenge} onContinue={openForm} />
+            )}
             {isSheetOpen && <TimersSheet onClose={() => setIsSheetOpen(false)} />}
         </>
     );

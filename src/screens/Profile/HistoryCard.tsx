@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {type IconName} from '../../components/Icon';
@@ -8,12 +8,13 @@ import {DishPicture} from '../../components/submissions/DishPicture';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {type CompletedCook} from '../../entities/cook';
-import {formatCompletionDate, getHistoryStatus, type HistoryStatus, isShareable} from '../../entities/history';
+import {formatCompletionTime, getHistoryStatus, type HistoryStatus, isShareable} from '../../entities/history';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useIs24HourClock} from '../../hooks/useIs24HourClock';
 import {useAppSelector} from '../../hooks/useStore';
 import {type Route} from '../../navigation/routes';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
-import {selectDraftStatus} from '../../store/drafts/draftSelectors';
+import {selectDraftStatus, selectSavedContent} from '../../store/drafts/draftSelectors';
 import {selectVisibleSubmission} from '../../store/submissions/submissionSelectors';
 import {type ColorName} from '../../styles/colors';
 
@@ -31,13 +32,13 @@ const STATUS_LABELS: Record<HistoryStatus, {icon: IconName; text: string; color:
     unsubmitted: {icon: 'camera', text: 'Not posted', color: 'mutedText'},
 };
 
-/** With large text, the labels need the whole width and the button wraps below them. */
-const MIN_SUMMARY_WIDTH = 180;
+const MAX_REFLECTION_LINE_COUNT = 4;
 
 export function HistoryCard({cook}: Props): ReactElement {
     const submission = useAppSelector(state => selectVisibleSubmission(state, cook.id));
     const {router} = useDependencies();
-    const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+    const is24HourClock = useIs24HourClock();
+    const content = useAppSelector(state => selectSavedContent(state, cook.id));
     const challenge = useAppSelector(state => selectChallengeSummary(state, cook.challenge_id));
     const status = useAppSelector(state => getHistoryStatus(submission, selectDraftStatus(state, cook.id)));
     const title = challenge?.title ?? submission?.challenge_title ?? 'A past challenge';
@@ -50,21 +51,29 @@ export function HistoryCard({cook}: Props): ReactElement {
 
     return (
         <Card style={styles.card}>
-            <Touchable onPress={() => router.push(detailRoute)} style={[styles.summary, {flexBasis}]}>
-                <DishPicture challengeId={cook.challenge_id} photo={submission?.photos[0]} style={styles.picture} />
-                <View style={styles.labels}>
-                    <Text variant="bodyBold">{title}</Text>
-                    <Text variant="caption" color="mutedText">
-                        {formatCompletionDate(cook)}
-                    </Text>
-                    <IconLabel {...STATUS_LABELS[status]} />
+            <Touchable onPress={() => router.push(detailRoute)} style={styles.content}>
+                <View style={styles.summary}>
+                    <DishPicture challengeId={cook.challenge_id} photo={content?.photos[0]} style={styles.picture} />
+                    <View style={styles.labels}>
+                        <Text variant="bodyBold">{title}</Text>
+                        <Text variant="caption" color="mutedText">
+                            {formatCompletionTime(cook, is24HourClock)} · Serves {cook.servings}
+                        </Text>
+                        <IconLabel {...STATUS_LABELS[status]} />
+                    </View>
                 </View>
+                {challenge?.technique && (
+                    <IconLabel icon="graduation-cap" text={challenge.technique.name} color="mutedText" />
+                )}
+                {content?.reflection ? (
+                    <Text numberOfLines={MAX_REFLECTION_LINE_COUNT}>{content.reflection}</Text>
+                ) : null}
             </Touchable>
             {isShareable(status) && (
                 <Button
                     label="Post"
                     accessibilityLabel={`Post ${title}`}
-                    variant="text"
+                    variant="secondary"
                     onPress={() => router.push(submitRoute)}
                 />
             )}
@@ -72,7 +81,7 @@ export function HistoryCard({cook}: Props): ReactElement {
                 <Button
                     label="Choose"
                     accessibilityLabel={`Choose a version of ${title}`}
-                    variant="text"
+                    variant="secondary"
                     onPress={() => router.push(submitRoute)}
                 />
             )}
@@ -81,15 +90,9 @@ export function HistoryCard({cook}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    card: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        gap: 0,
-        padding: 12,
-    },
-    summary: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12},
+    card: {padding: 12},
+    content: {gap: 8},
+    summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
     picture: {width: 72, height: 72, borderRadius: 12},
     labels: {flex: 1, gap: 2},
 });

@@ -6,6 +6,7 @@ import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {ThisWeekButton} from '../../components/ThisWeekButton';
+import {formatTechniqueNames} from '../../entities/technique';
 import {formatCount} from '../../entities/text';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useHistorySync} from '../../hooks/useHistorySync';
@@ -13,7 +14,7 @@ import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTopBar} from '../../hooks/useTopBar';
 import {selectUnfinishedDraftCount} from '../../store/drafts/draftsSlice';
-import {selectCookCount} from '../../store/history/historySlice';
+import {selectCookCount, selectIsHistoryComplete, selectPractisedTechniques} from '../../store/history/historySlice';
 import {FollowedTags} from './FollowedTags';
 import {OwnStatsCard} from './OwnStatsCard';
 import {ProfileHeader} from './ProfileHeader';
@@ -24,6 +25,8 @@ export function OwnProfileScreen(): ReactElement {
     const [profile] = useProfile();
     const draftCount = useAppSelector(selectUnfinishedDraftCount);
     const hasCooked = Boolean(useAppSelector(selectCookCount));
+    const techniques = useAppSelector(selectPractisedTechniques);
+    const isHistoryComplete = useAppSelector(selectIsHistoryComplete);
     useTopBar({button: {icon: 'settings', label: 'Settings', onPress: () => router.push({name: 'Settings/Home'})}});
     const historyQuery = useHistorySync('cook_count');
 
@@ -54,6 +57,12 @@ export function OwnProfileScreen(): ReactElement {
             </FollowedTags>
             <OwnStatsCard />
             <ListCard>
+                <ListRow
+                    title="Techniques practised"
+                    subtitle={techniques.length > 0 ? formatTechniqueNames(techniques, isHistoryComplete) : undefined}
+                    leading={<IconTile icon="graduation-cap" />}
+                    onPress={() => router.push({name: 'Profile/Techniques'})}
+                />
                 <ListRow
                     title="Cooking history"
                     subtitle={draftCount > 0 ? `${formatCount(draftCount, 'draft')} to finish` : undefined}

@@ -7,7 +7,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectDraft, selectDraftJob} from '../../store/drafts/draftsSlice';
+import {selectSavedContent} from '../../store/drafts/draftSelectors';
 import {useGetReflectionsQuery} from '../../store/history/historyApi';
 import {selectStoredCooks} from '../../store/history/historySlice';
 import {type RootState} from '../../store/rootReducer';
@@ -28,12 +28,11 @@ interface Props {
 function selectLastReflection(state: RootState, challengeId: string): Reflection | undefined {
     return selectStoredCooks(state)
         .filter(cook => cook.challenge_id === challengeId)
-        .map(({id}) => {
-            const submission = selectVisibleSubmission(state, id);
-            const queuedDraft = selectDraftJob(state, id) && selectDraft(state, id);
-            const text = (queuedDraft ?? submission)?.reflection ?? '';
-            return {cookId: id, text, isOnServer: submission !== undefined};
-        })
+        .map(({id}) => ({
+            cookId: id,
+            text: selectSavedContent(state, id)?.reflection ?? '',
+            isOnServer: selectVisibleSubmission(state, id) !== undefined,
+        }))
         .find(({text}) => text !== '');
 }
 

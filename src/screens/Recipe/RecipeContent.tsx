@@ -5,8 +5,10 @@ import {ChipGroup} from '../../components/ChipGroup';
 import {ListCard} from '../../components/ListCard';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Section} from '../../components/Section';
+import {ChallengeFeedLink} from '../../components/submissions/ChallengeFeedLink';
 import {Text} from '../../components/Text';
 import {type Challenge} from '../../entities/challenge';
+import {useChallengeFeedPreview} from '../../hooks/useChallengeFeedPreview';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectServings} from '../../store/challenges/challengeSelectors';
 import {IngredientSection} from './IngredientSection';
@@ -17,6 +19,11 @@ import {StepRow} from './StepRow';
 
 interface Props {
     challenge: Challenge;
+}
+
+/** As a component, it spares the rest of the screen the renders of its query. */
+function FeedLink({challenge}: Props): ReactElement {
+    return <ChallengeFeedLink challengeId={challenge.id} submissions={useChallengeFeedPreview(challenge.id) ?? []} />;
 }
 
 export function RecipeContent({challenge}: Props): ReactElement {
@@ -30,6 +37,7 @@ export function RecipeContent({challenge}: Props): ReactElement {
             ) : (
                 <TechniqueCard label="You'll learn" technique={challenge.technique} />
             )}
+            <FeedLink challenge={challenge} />
             <IngredientSection challenge={challenge} servings={servings} />
             {challenge.equipment.length > 0 && (
                 <Section title="Equipment">

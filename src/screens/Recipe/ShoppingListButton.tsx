@@ -1,15 +1,10 @@
 import {type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {SectionButton} from '../../components/SectionButton';
 import {type Challenge} from '../../entities/challenge';
 import {formatShoppingList, type IngredientLine} from '../../entities/ingredientLine';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCheckedIngredientIds} from '../../store/challenges/challengeSettingsSlice';
-import {MIN_TOUCH_SIZE} from '../../styles/metrics';
-import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 interface Props {
     challenge: Challenge;
@@ -35,16 +30,11 @@ export function ShoppingListButton({challenge, servings, lines}: Props): ReactEl
     }
 
     return (
-        <Touchable aria-label="Share shopping list" onPress={shareShoppingList} style={styles.button}>
-            <Icon name="basket-shopping" size={14} color="primary" />
-            <Text variant="captionBold" color="primary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-                Shopping list
-            </Text>
-        </Touchable>
+        <SectionButton
+            label="Shopping list"
+            accessibilityLabel="Share shopping list"
+            icon="basket-shopping"
+            onPress={shareShoppingList}
+        />
     );
 }
-
-const styles = StyleSheet.create({
-    // The margin keeps the heading's row as low as those of the other sections.
-    button: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE, marginVertical: -8},
-});

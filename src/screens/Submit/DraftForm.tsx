@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode} from 'react';
+import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {ScrollScreen} from '../../components/ScrollScreen';
@@ -28,17 +28,17 @@ import {useSubmitDraft} from './useSubmitDraft';
 interface Props {
     /** Shown until the first change stores a draft. */
     initialDraft: Draft;
-    header?: ReactNode;
 }
 
 /** Every change is stored at once, so neither leaving the screen nor a kill loses any. */
-export function DraftForm({initialDraft, header}: Props): ReactElement {
+export function DraftForm({initialDraft}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const closeScreen = useCloseScreen();
     const cookId = initialDraft.cook_id;
     const draft = useAppSelector(state => selectDraft(state, cookId)) ?? initialDraft;
     const conflict = useAppSelector(state => selectDraftConflict(state, cookId), shallowEqual);
     const challenge = useAppSelector(state => selectChallengeSummary(state, draft.challenge_id));
+    const question = challenge?.technique?.reflection_question;
     const suggestedTags = useAppSelector(selectSuggestedTags);
     const {errors, isSubmitted, submitDraft} = useSubmitDraft(draft);
     const photoImport = usePhotoImport(draft);
@@ -61,7 +61,6 @@ export function DraftForm({initialDraft, header}: Props): ReactElement {
 
     return (
         <ScrollScreen footer={footer}>
-            {header}
             <HiddenNotice submissionId={cookId} />
             <Text variant="title">{draft.challenge_title}</Text>
             <PhotoField
@@ -71,8 +70,8 @@ export function DraftForm({initialDraft, header}: Props): ReactElement {
                 onChange={photos => updateDraft({photos})}
             />
             <TextField
-                label="How did it go?"
-                placeholder="What worked, and what would you change?"
+                label={question ?? 'How did it go?'}
+                placeholder={question ? 'A few words for next time' : 'What worked, and what would you change?'}
                 multiline
                 lengthLimit={MAX_REFLECTION_LENGTH}
                 errorMessage={errors.reflection}

@@ -9,6 +9,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {refreshChallenges} from '../../store/challenges/challengesApi';
 import {selectCurrentChallenge, selectHasNoChallenge} from '../../store/challenges/challengeSelectors';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
+import {ChallengeFeedPreview} from './ChallengeFeedPreview';
 import {CookingNowCard} from './CookingNowCard';
 import {CookTimeList} from './CookTimeList';
 import {CurrentChallenge} from './CurrentChallenge';
@@ -34,6 +35,8 @@ export function ThisWeekScreen(): ReactElement {
                 {challenge !== undefined && isOnline && error === undefined && (
                     <CookingNowCard summary={presence} onPress={() => setIsPresenceOpen(true)} />
                 )}
+                {/* It arrives late, so it sits below every control that it would otherwise move. */}
+                {challenge !== undefined && <ChallengeFeedPreview challengeId={challenge.id} />}
                 {!hasNoChallenge && <StreakCard />}
             </ScrollScreen>
             {isPresenceOpen && <PresenceSheet summary={presence} onClose={() => setIsPresenceOpen(false)} />}

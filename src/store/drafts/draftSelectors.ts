@@ -1,4 +1,5 @@
-import {canOverwrite, type DraftConflict, type DraftStatus} from '../../entities/draft';
+import {canOverwrite, type Draft, type DraftConflict, type DraftStatus} from '../../entities/draft';
+import {type Submission} from '../../entities/submission';
 import {type RootState} from '../rootReducer';
 import {selectVisibleSubmission} from '../submissions/submissionSelectors';
 import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
@@ -36,4 +37,10 @@ export function selectDraftStatus(state: RootState, cookId: string): DraftStatus
         return undefined;
     }
     return selectDraftConflict(state, cookId) === null ? 'unsaved' : 'conflict';
+}
+
+/** The photos and reflection that the user has saved for a cook. A queued save takes precedence over the server's. */
+export function selectSavedContent(state: RootState, cookId: string): Draft | Submission | undefined {
+    const queuedDraft = selectDraftJob(state, cookId) && selectDraft(state, cookId);
+    return queuedDraft ?? selectVisibleSubmission(state, cookId);
 }

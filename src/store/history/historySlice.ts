@@ -1,6 +1,8 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {type CompletedCook, isCompletedCook} from '../../entities/cook';
 import {compareCompletedCooks} from '../../entities/history';
+import {listPractisedTechniques} from '../../entities/technique';
+import {selectChallengeSummaries} from '../challenges/challengesSlice';
 import {cookReceived, selectCompletedCooks} from '../cooks/cooksSlice';
 import {type RootState} from '../rootReducer';
 import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
@@ -72,10 +74,26 @@ export const selectCookCount = createSelector(
     },
 );
 
-export const selectCookedChallengeIds = createSelector(
+/** True when the phone has read as many completed cooks as the server last counted. */
+export function selectIsHistoryComplete(state: RootState): boolean {
+    return selectCookCount(state) !== null && selectMissingCookCount(state) === 0;
+}
+
+/** The `challenge_id` of each completed cook that the phone knows, including queued ones. */
+const selectChallengeIdsOfCooks = createSelector(
     [historySlice.selectSlice, selectCompletedCooks],
     ({challenge_ids_by_cook_id}, localCooks) =>
-        new Set([...Object.values(challenge_ids_by_cook_id), ...localCooks.map(cook => cook.challenge_id)]),
+        Object.values({
+            ...challenge_ids_by_cook_id,
+            ...Object.fromEntries(localCooks.map(cook => [cook.id, cook.challenge_id])),
+        }),
+);
+
+export const selectCookedChallengeIds = createSelector([selectChallengeIdsOfCooks], ids => new Set(ids));
+
+export const selectPractisedTechniques = createSelector(
+    [selectChallengeSummaries, selectChallengeIdsOfCooks],
+    listPractisedTechniques,
 );
 
 /** The completed cooks that open offline, with their submissions. The latest is first, and one can be listed twice. */

@@ -36,6 +36,18 @@ export class PreviewApp {
         return this.page.getByRole('tab', {name, exact: true}).click();
     }
 
+    /** Goes from the last step to the form. */
+    async finishCook() {
+        await this.pressButton('Finish');
+        await this.pressAlertButton('Finish');
+        await this.pressButton('Say how it went');
+    }
+
+    /** The field's label is the challenge's question. */
+    typeReflection(text) {
+        return this.screen.getByRole('textbox', {name: /\?$/}).fill(text);
+    }
+
     /** Picks the pictures of the bundled challenges `challengeIds` as the user's photos. */
     async choosePhotos(...challengeIds) {
         const fileChooser = this.page.waitForEvent('filechooser');

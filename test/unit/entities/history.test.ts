@@ -1,4 +1,4 @@
-import {formatCompletionDate, getHistoryStatus, mergeHistory} from '../../../src/entities/history';
+import {formatCompletionTime, getHistoryStatus, mergeHistory} from '../../../src/entities/history';
 import {buildCompletedCook} from '../../support/builders';
 
 function buildCooks(times) {
@@ -27,8 +27,8 @@ test.each([
     expect(getHistoryStatus(submission, draftStatus)).toBe(expected);
 });
 
-test('formatCompletionDate uses the zone in which the cook was finished', () => {
+test('formatCompletionTime uses the zone in which the cook was finished', () => {
     const cook = buildCompletedCook({completed_at: Date.UTC(2027, 0, 9, 3), utc_offset_minutes: -480});
 
-    expect(formatCompletionDate(cook)).toBe('8 Jan 2027');
+    expect(formatCompletionTime(cook, false)).toBe('8 Jan 2027, 7:00 pm');
 });

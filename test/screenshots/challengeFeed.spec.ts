@@ -1,0 +1,26 @@
+import {captureScreen} from '../browser/support/captureScreen';
+import {expect, test} from '../browser/support/fixtures';
+
+test("How it went for others, from This Week and Recipe, and a tag's page", async ({openApp}) => {
+    const app = await openApp('jo');
+    await expect(app.screen.locator('img[src*="/users/"]').first()).toBeAttached();
+    await app.screen
+        .getByRole('button', {name: /'s dish$/})
+        .first()
+        .scrollIntoViewIfNeeded();
+    await captureScreen(app.page, 'this-week-others');
+
+    await app.pressButton('Cook again');
+    await app.screen.getByText('Their dishes and tips').scrollIntoViewIfNeeded();
+    await captureScreen(app.page, 'recipe-others');
+
+    await app.pressButton(/^How it went for others/);
+    const tagLink = app.screen.getByRole('link', {name: /^#/}).first();
+    await expect(tagLink).toBeAttached();
+    await captureScreen(app.page, 'challenge-feed');
+
+    await tagLink.click();
+    await expect(app.screen.getByText('The tags you follow are public.')).toBeVisible();
+    await expect(tagLink).toBeAttached();
+    await captureScreen(app.page, 'tag-feed');
+});
