@@ -1,17 +1,20 @@
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
 
+function scrollToPreview(app) {
+    return app.screen
+        .getByText('How it went for others')
+        .evaluate(element => element.scrollIntoView({block: 'center'}));
+}
+
 test("How it went for others, from This Week and Recipe, and a tag's page", async ({openApp}) => {
     const app = await openApp('jo');
     await expect(app.screen.locator('img[src*="/users/"]').first()).toBeAttached();
-    await app.screen
-        .getByRole('button', {name: /'s dish$/})
-        .first()
-        .scrollIntoViewIfNeeded();
+    await scrollToPreview(app);
     await captureScreen(app.page, 'this-week-others');
 
     await app.pressButton('Cook again');
-    await app.screen.getByText('Their dishes and tips').scrollIntoViewIfNeeded();
+    await scrollToPreview(app);
     await captureScreen(app.page, 'recipe-others');
 
     await app.pressButton(/^How it went for others/);

@@ -57,42 +57,51 @@ export function HistoryCard({cook}: Props): ReactElement {
                     <View style={styles.labels}>
                         <Text variant="bodyBold">{title}</Text>
                         <Text variant="caption" color="mutedText">
-                            {formatCompletionTime(cook, is24HourClock)} · Serves {cook.servings}
+                            {formatCompletionTime(cook, is24HourClock)} · Serves&nbsp;{cook.servings}
                         </Text>
                         <IconLabel {...STATUS_LABELS[status]} />
                     </View>
                 </View>
-                {challenge?.technique && (
-                    <IconLabel icon="graduation-cap" text={challenge.technique.name} color="mutedText" />
-                )}
                 {content?.reflection ? (
                     <Text numberOfLines={MAX_REFLECTION_LINE_COUNT}>{content.reflection}</Text>
                 ) : null}
             </Touchable>
-            {isShareable(status) && (
-                <Button
-                    label="Post"
-                    accessibilityLabel={`Post ${title}`}
-                    variant="secondary"
-                    onPress={() => router.push(submitRoute)}
-                />
-            )}
-            {status === 'conflict' && (
-                <Button
-                    label="Choose"
-                    accessibilityLabel={`Choose a version of ${title}`}
-                    variant="secondary"
-                    onPress={() => router.push(submitRoute)}
-                />
-            )}
+            <View style={styles.footer}>
+                {challenge?.technique && (
+                    <View style={styles.technique}>
+                        <IconLabel icon="graduation-cap" text={challenge.technique.name} color="mutedText" />
+                    </View>
+                )}
+                {isShareable(status) && (
+                    <Button
+                        label="Post"
+                        accessibilityLabel={`Post ${title}`}
+                        variant="text"
+                        style={styles.button}
+                        onPress={() => router.push(submitRoute)}
+                    />
+                )}
+                {status === 'conflict' && (
+                    <Button
+                        label="Choose"
+                        accessibilityLabel={`Choose a version of ${title}`}
+                        variant="text"
+                        style={styles.button}
+                        onPress={() => router.push(submitRoute)}
+                    />
+                )}
+            </View>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: {padding: 12},
+    card: {gap: 0, padding: 12},
     content: {gap: 8},
     summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
     picture: {width: 72, height: 72, borderRadius: 12},
     labels: {flex: 1, gap: 2},
+    footer: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end'},
+    technique: {flex: 1, marginTop: 12},
+    button: {marginBottom: -12},
 });
