@@ -6,7 +6,7 @@ import {type Units} from './profile';
 export interface IngredientLine extends Pick<Ingredient, 'id' | 'name' | 'note' | 'preparation'> {
     /** Empty for an ingredient without a quantity. */
     amount: string;
-    /** The same amount in cups or spoons. Null in metric, and for an ingredient without a `volume`. */
+    /** The same amount in cups or spoons. Null in metric, without a `volume`, and when `amount` is in cups itself. */
     volume: string | null;
 }
 
@@ -35,10 +35,11 @@ function buildLine(
     const shareRatio = shareQuantity === null || quantity === null ? 1 : shareQuantity / quantity;
     const amount = {...ingredient, quantity: shareQuantity ?? quantity};
     const measure = getDisplayedMeasure(amount, units, scale);
+    const isVolumeShown = units === 'imperial' && volume !== null && measure?.unit !== 'cup';
     return {
         id,
         amount: formatAmount(amount, units, scale),
-        volume: units === 'imperial' && volume !== null ? formatAmount(volume, units, scale * shareRatio) : null,
+        volume: isVolumeShown ? formatAmount(volume, units, scale * shareRatio) : null,
         name: getIngredientName(ingredient, units, measure !== null && measure.quantity <= 1),
         note,
         preparation,

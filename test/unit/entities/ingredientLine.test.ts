@@ -67,6 +67,15 @@ describe('an ingredient with an American name and a volume', () => {
     });
 });
 
+test('getIngredientLines omits the volume of a liquid that is scaled to cups', () => {
+    const volume = {quantity: 3.75, unit: 'cup'};
+    const ingredients = [buildIngredient({name: 'stock', quantity: 900, unit: 'ml', volume})];
+
+    const [line] = getIngredientLines(buildChallenge({ingredients}), {servings: 5, units: 'imperial'});
+
+    expect(formatIngredientLine(line)).toBe('4¾ cups stock');
+});
+
 test('formatShoppingList keeps the note and omits the preparation', () => {
     const ingredients = [
         buildIngredient({
