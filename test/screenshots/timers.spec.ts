@@ -1,13 +1,10 @@
-import {createUser, writeDocuments} from '../browser/support/backend';
+import {createCookingUser} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
-import {buildCook, getDocumentFields} from '../support/builders';
 
 /** Opens the shakshuka's fourth step, which has a 10-minute timer. */
 async function openSimmerStep(openApp, settings) {
-    const user = await createUser();
-    const cook = buildCook({user_id: user.id, challenge_id: 'shakshuka-with-feta', current_step: 3});
-    await writeDocuments({[`cooks/cook-${user.id}`]: getDocumentFields(cook)});
+    const user = await createCookingUser({'shakshuka-with-feta': 3});
     const app = await openApp(user, {settings, beforeLaunch: ({page}) => page.clock.install()});
     await app.pressButton('Resume cooking');
     return app;
@@ -29,6 +26,16 @@ test('a step timer from idle to ended', async ({openApp}) => {
     await app.page.clock.fastForward('10:50');
     await expect(app.screen.getByText("Time's up: Simmer the sauce")).toBeVisible();
     await captureScreen(app.page, 'timer-ended');
+});
+
+test('an overnight timer on a 12-hour clock', async ({openApp}) => {
+    const app = await openApp(await createCookingUser({'rosemary-focaccia': 2}), {locale: 'en-US'});
+    await app.pressButton(/Still cooking/);
+
+    await app.pressButton('Start timer: Overnight rise');
+
+    await expect(app.screen.getByRole('timer')).toContainText(/Ends .* [ap]m/);
+    await captureScreen(app.page, 'timer-overnight');
 });
 
 test('the new timer sheet', async ({openApp}) => {

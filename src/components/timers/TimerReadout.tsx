@@ -13,9 +13,9 @@ interface Props {
 }
 
 const LAYOUTS = {
-    wide: {hasRing: true, fontSize: 44, fontSizeWithHours: 26},
+    wide: {hasRing: true, fontSize: 44, fontSizeWithHours: 30},
     stacked: {hasRing: true, fontSize: 30, fontSizeWithHours: 22},
-    compact: {hasRing: false, fontSize: 26, fontSizeWithHours: 22},
+    compact: {hasRing: false, fontSize: 24, fontSizeWithHours: 19},
 };
 
 const RING_SIZE = 52;
@@ -24,27 +24,29 @@ const RING_SIZE = 52;
 export function TimerReadout({timer, layout}: Props): ReactElement {
     const {status, countdownText, statusText, remainingFraction} = useTimerReading(timer);
     const {hasRing, fontSize, fontSizeWithHours} = LAYOUTS[layout];
-    const digitSize = countdownText.length > 'mm:ss'.length ? fontSizeWithHours : fontSize;
-    const isWide = layout === 'wide';
-    const captions = isWide ? [timer.label, statusText] : [statusText];
+    const hasHours = countdownText.length > 'mm:ss'.length;
+    const digitSize = hasHours ? fontSizeWithHours : fontSize;
+    // "Ends tomorrow 10:00 am" does not fit beside a countdown with hours.
+    const hasTrailingCaptions = layout === 'wide' && !hasHours;
+    const captions = hasTrailingCaptions ? [timer.label, statusText] : [statusText];
     return (
-        <View accessible role="timer" style={[styles.readout, !isWide && styles.flexible]}>
+        <View accessible role="timer" style={[styles.readout, layout !== 'wide' && styles.flexible]}>
             {hasRing && <ProgressRing size={RING_SIZE} fraction={remainingFraction} status={status} />}
-            <View style={[styles.flexible, isWide && styles.readout]}>
+            <View style={[styles.flexible, hasTrailingCaptions && styles.readout]}>
                 <Text
                     maxFontSizeMultiplier={1}
-                    style={[styles.countdown, {fontSize: digitSize, lineHeight: fontSize + 2}]}>
+                    style={[styles.countdown, {fontSize: digitSize, lineHeight: digitSize + 2}]}>
                     {countdownText}
                 </Text>
-                <View style={isWide && styles.flexible}>
+                <View style={hasTrailingCaptions && styles.flexible}>
                     {captions.map((caption, index) => (
                         <Text
                             key={index}
                             variant="caption"
                             color="mutedText"
-                            maxFontSizeMultiplier={isWide ? MAX_FIXED_FONT_SCALE : 1}
-                            numberOfLines={1}
-                            style={isWide && styles.trailingCaption}>
+                            maxFontSizeMultiplier={hasTrailingCaptions ? MAX_FIXED_FONT_SCALE : 1}
+                            numberOfLines={hasTrailingCaptions ? 1 : 2}
+                            style={hasTrailingCaptions ? styles.trailingCaption : styles.lowerCaption}>
                             {caption}
                         </Text>
                     ))}
@@ -59,4 +61,5 @@ const styles = StyleSheet.create({
     flexible: {flex: 1},
     countdown: {fontWeight: '700', fontVariant: ['tabular-nums']},
     trailingCaption: {textAlign: 'right'},
+    lowerCaption: {lineHeight: 16},
 });

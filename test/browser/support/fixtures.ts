@@ -33,15 +33,16 @@ export const test = baseTest.extend({
     /**
      * Opens the app on a new phone. `user` is the id of a test login, a result of `createUser`, or null for signed out.
      * `settings` are the phone's `DeviceSettings`, `link` launches the app, and `beforeLaunch(app)` can inject faults.
+     * `locale` selects the 12- or 24-hour clock.
      */
     async openApp({browser}, provideFixture) {
         const contexts = [];
         const errorMessages = [];
 
-        await provideFixture(async (user, {settings, link, beforeLaunch} = {}) => {
+        await provideFixture(async (user, {settings, link, beforeLaunch, locale = 'en-GB'} = {}) => {
             const context = await browser.newContext({
                 viewport: PHONE_VIEWPORT,
-                locale: 'en-GB',
+                locale,
                 reducedMotion: 'reduce',
                 permissions: ['clipboard-read', 'clipboard-write'],
                 storageState: await buildStorageState(user, settings),
