@@ -12,17 +12,27 @@ interface Props {
 }
 
 const OUTLINE_WIDTH = 2;
+const AVATAR_OVERLAP = 8;
 
 /** Includes the outline. */
 export const STACKED_AVATAR_SIZE = 36;
-export const AVATAR_OVERLAP = 8;
+/** The horizontal distance from one avatar to the next. */
+export const AVATAR_INTERVAL = STACKED_AVATAR_SIZE - AVATAR_OVERLAP;
 
+/** Returns the width up to the edge of the last avatar, without its outline. */
+export function getAvatarStackWidth(avatarCount: number): number {
+    return STACKED_AVATAR_SIZE - 2 * OUTLINE_WIDTH + (avatarCount - 1) * AVATAR_INTERVAL;
+}
+
+/** Each avatar overlaps the next, so a stack that is clipped after any avatar ends in a whole one. */
 export function AvatarStack({people, outlineColor = 'surface'}: Props): ReactElement {
     const {colors} = useTheme().theme;
     return (
         <View style={styles.stack}>
-            {people.map(person => (
-                <View key={person.user_id} style={[styles.outline, {backgroundColor: colors[outlineColor]}]}>
+            {people.map((person, index) => (
+                <View
+                    key={person.user_id}
+                    style={[styles.outline, {zIndex: people.length - index, backgroundColor: colors[outlineColor]}]}>
                     <Avatar person={person} size={STACKED_AVATAR_SIZE - 2 * OUTLINE_WIDTH} />
                 </View>
             ))}
