@@ -76,3 +76,8 @@ export function getValidationMessage(schema: z.ZodType, value: unknown): string 
 export function formatCount(count: number, singularNoun: string, pluralNoun: string = `${singularNoun}s`): string {
     return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
 }
+
+/** Replaces each space of `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+    return text.replaceAll(' ', '\u00A0');
+}

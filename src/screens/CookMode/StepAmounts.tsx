@@ -2,6 +2,7 @@ import {type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {formatIngredientLine, type IngredientLine} from '../../entities/ingredientLine';
+import {preventLineBreaks} from '../../entities/text';
 
 interface Props {
     lines: IngredientLine[];
@@ -10,7 +11,6 @@ interface Props {
 /** An upper bound for the mean width of an amount's characters, at the default text size. */
 const CHARACTER_WIDTH = 11;
 const MIN_NAME_WIDTH = 110;
-const NO_BREAK_SPACE = '\u00A0';
 
 /** A step's amounts in one column and their names in another. With large text, a name wraps below its amount. */
 export function StepAmounts({lines}: Props): ReactElement {
@@ -28,7 +28,7 @@ export function StepAmounts({lines}: Props): ReactElement {
                     <Text variant="ingredient" style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
                         {line.name}
                         <Text variant="ingredient" color="mutedText">
-                            {line.volume !== null && ` (${line.volume.replaceAll(' ', NO_BREAK_SPACE)})`}
+                            {line.volume !== null && ` (${preventLineBreaks(line.volume)})`}
                             {line.amount === '' && line.note !== null && `, ${line.note}`}
                         </Text>
                     </Text>

@@ -6,13 +6,15 @@ import {IconLabel} from '../../components/IconLabel';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatDuration} from '../../entities/duration';
+import {formatLineAmount, type IngredientLine} from '../../entities/ingredientLine';
+import {preventLineBreaks} from '../../entities/text';
 import {CONTROL_RADIUS} from '../../styles/metrics';
 
 interface Props {
     /** Null for Get ready. */
     stepIndex: number | null;
     text: string;
-    amounts: string[];
+    lines: IngredientLine[];
     timerSeconds: number | null;
     isCurrent: boolean;
     onLayout?: ViewProps['onLayout'];
@@ -21,10 +23,15 @@ interface Props {
 
 const BADGE_SIZE = 28;
 
+/** The amount stays on one line with the first word of its name. */
+function formatOverviewLine(line: IngredientLine): string {
+    return line.amount === '' ? line.name : preventLineBreaks(`${formatLineAmount(line)} `) + line.name;
+}
+
 export function StepOverviewRow({
     stepIndex,
     text,
-    amounts,
+    lines,
     timerSeconds,
     isCurrent,
     onLayout,
@@ -49,9 +56,9 @@ export function StepOverviewRow({
             </View>
             <View style={styles.texts}>
                 <Text>{text}</Text>
-                {amounts.length > 0 && (
+                {lines.length > 0 && (
                     <Text variant="caption" color="mutedText">
-                        {amounts.join(' · ')}
+                        {lines.map(formatOverviewLine).join(' · ')}
                     </Text>
                 )}
                 {timerSeconds !== null && (

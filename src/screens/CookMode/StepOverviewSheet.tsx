@@ -2,8 +2,9 @@ import {type ReactElement, useRef} from 'react';
 import {type LayoutChangeEvent, ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
+import {useBlockTaps} from '../../components/TapGuard';
 import {type Challenge} from '../../entities/challenge';
-import {formatIngredientLine, getStepIngredientLines} from '../../entities/ingredientLine';
+import {getStepIngredientLines} from '../../entities/ingredientLine';
 import {useProfile} from '../../hooks/useProfile';
 import {StepOverviewRow} from './StepOverviewRow';
 
@@ -30,6 +31,7 @@ export function StepOverviewSheet({
     onClose,
 }: Props): ReactElement {
     const [{units}] = useProfile();
+    const blockTaps = useBlockTaps();
     const scrollViewRef = useRef<ScrollView>(null);
 
     function scrollToRow({nativeEvent: {layout}}: LayoutChangeEvent): void {
@@ -41,13 +43,18 @@ export function StepOverviewSheet({
         onClose();
     }
 
+    function requestStop(): void {
+        blockTaps();
+        onStop();
+    }
+
     return (
         <Sheet title="All steps" onClose={onClose}>
             <ScrollView ref={scrollViewRef} style={styles.list}>
                 <StepOverviewRow
                     stepIndex={null}
                     text="Get ready"
-                    amounts={[]}
+                    lines={[]}
                     timerSeconds={null}
                     isCurrent={currentStepIndex === null}
                     onPress={() => selectStep(null)}
@@ -57,9 +64,7 @@ export function StepOverviewSheet({
                         key={step.id}
                         stepIndex={stepIndex}
                         text={step.text}
-                        amounts={getStepIngredientLines(challenge, step, {servings, units}).map(line =>
-                            formatIngredientLine(line),
-                        )}
+                        lines={getStepIngredientLines(challenge, step, {servings, units})}
                         timerSeconds={step.timer_seconds}
                         isCurrent={stepIndex === currentStepIndex}
                         onLayout={stepIndex === currentStepIndex ? scrollToRow : undefined}
@@ -67,7 +72,7 @@ export function StepOverviewSheet({
                     />
                 ))}
             </ScrollView>
-            <Button label="Stop cooking" variant="text" onPress={onStop} />
+            <Button label="Stop cooking" variant="text" onPress={requestStop} />
         </Sheet>
     );
 }
