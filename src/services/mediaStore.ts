@@ -6,13 +6,13 @@ import {
     type Photo,
     PHOTO_CONTENT_TYPE,
 } from '../entities/photo';
-import {MINUTE_MS} from '../entities/time';
 import {type FileStore} from '../platform/fileStore';
 import {callFunction} from './callable';
 import {NetworkError} from './errors';
 import {type FirebaseClient} from './firebase';
 
-const UPLOAD_IDLE_TIMEOUT_MS = MINUTE_MS;
+/** With `MAX_RETRY_DELAY_MS`, a stalled upload is repeated at most 28 s after its last progress. */
+const UPLOAD_IDLE_TIMEOUT_MS = 20_000;
 
 export interface DownloadUrl {
     url: string;
