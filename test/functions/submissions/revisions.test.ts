@@ -57,7 +57,7 @@ describe('a deleted submission', () => {
         expect(await readSubmission()).toBeUndefined();
     });
 
-    test('a new draft submissions the cook again, with a revision that was never used', async () => {
+    test('a new draft submits the cook again, with a revision that was never used', async () => {
         expect(await createDraftClient('draft-c').createSubmission()).toMatchObject({revision: 3});
     });
 
@@ -130,6 +130,15 @@ describe('createSubmission with replaced_revision', () => {
 
         expect(await readSubmission()).toMatchObject({photos, comment_count: 0, revision: 2});
         expect(await countCommentsAndReactions()).toBe(0);
+    });
+
+    test("accepts the draft's next save, although the first got no reply", async () => {
+        await storeSubmission();
+        await phoneA.createSubmission({replaced_revision: 1, photos});
+
+        await phoneA.createSubmission({replaced_revision: 1, photos, sequence_number: 2, visibility: 'private'});
+
+        expect(await readSubmission()).toMatchObject({photos, audience_ids: []});
     });
 
     test('refuses to replace a later revision', async () => {
