@@ -1,7 +1,9 @@
 import {act} from '@testing-library/react-native';
 import {Settings} from 'luxon';
+import {createDraft} from '../../src/entities/draft';
 import {MINUTE_MS} from '../../src/entities/time';
 import * as submissionQueries from '../../src/services/submissionQueries';
+import {draftStored} from '../../src/store/drafts/draftsSlice';
 import {profileReceived} from '../../src/store/user/userSlice';
 import {launchCachedApp} from '../support/app';
 import {buildChallenge, buildCompletedCook, buildCook, buildProfile} from '../support/builders';
@@ -163,10 +165,13 @@ test('This Week opens the form for a dish that was cooked offline', async () => 
 });
 
 describe('once the server has reported on the cook, This Week', () => {
-    async function launchWithSubmission(submission) {
+    async function launchWithSubmission(submission, actions = []) {
         const watchSubmission = jest.spyOn(submissionQueries, 'watchSubmission').mockReturnValue(() => {});
         registerCleanup(() => watchSubmission.mockRestore());
-        await launchCachedApp(buildCacheActions({challenges: [flatbread], cooks: [buildCompletedCook()]}));
+        await launchCachedApp([
+            ...buildCacheActions({challenges: [flatbread], cooks: [buildCompletedCook()]}),
+            ...actions,
+        ]);
         await act(async () => watchSubmission.mock.lastCall[2].onData(submission));
     }
 
@@ -184,6 +189,16 @@ describe('once the server has reported on the cook, This Week', () => {
 
         expect(await findText(expectedText)).toBeOnTheScreen();
         expect(getScreen().getByRole('button', {name})).toBeOnTheScreen();
+    });
+
+    test('gives a draft of a cook that another phone has posted one status', async () => {
+        const submission = buildSubmission();
+        const draft = {...createDraft({...submission, cook_id: submission.id}, null), reflection: 'Too salty.'};
+
+        await launchWithSubmission(submission, [draftStored(draft)]);
+
+        await findText('Two versions: choose one');
+        expect(getScreen().queryAllByText(/Draft|is posted/).length).toBe(0);
     });
 
     test('opens the submission', async () => {

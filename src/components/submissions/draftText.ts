@@ -1,6 +1,6 @@
 import {formatVisibility} from '../../entities/audience';
 import {formatReachedLimit, parseReachedLimit} from '../../entities/dailyLimit';
-import {type Draft, type DraftStatus} from '../../entities/draft';
+import {type Draft, type DraftStatus, isReplacement} from '../../entities/draft';
 import {type Group} from '../../entities/group';
 import {type SubmissionErrorDetails} from '../../entities/submission';
 import {type ConfirmationDialog} from '../../platform/dialogs';
@@ -60,14 +60,17 @@ export function getStatusLabel({draft, status, error, uploadPercentage}: DraftPr
     return {icon: 'pen', text: draft.base === null ? 'Draft, not posted' : 'Unsaved changes', color: 'mutedText'};
 }
 
-export function buildDiscardConfirmation({id, base}: Draft, groups: Group[], hidden: boolean): ConfirmationDialog {
+export function buildDiscardConfirmation(draft: Draft, groups: Group[], hidden: boolean): ConfirmationDialog {
+    const {id, base} = draft;
     const sentNotice = id === null ? '' : ", even if they're already in the Feed";
+    const replacedNotice =
+        id !== null && isReplacement(draft) ? ', but its reactions and comments may already be gone' : '';
     return {
         title: base === null ? 'Discard this post?' : 'Discard these changes?',
         message:
             base === null
                 ? `Its photos and words will be deleted${sentNotice}. The cook still counts.`
-                : `Your post goes back to how it was. ${formatVisibility({...base, hidden}, groups)}.`,
+                : `Your post goes back to how it was${replacedNotice}. ${formatVisibility({...base, hidden}, groups)}.`,
         confirmLabel: 'Discard',
         cancelLabel: 'Keep',
         isDestructive: true,

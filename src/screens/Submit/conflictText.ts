@@ -1,9 +1,10 @@
 import {type Draft, isReplacement} from '../../entities/draft';
 import {type Submission} from '../../entities/submission';
+import {formatCount} from '../../entities/text';
 
 export type VersionSource = 'phone' | 'server';
 
-export const REPLACEMENT_NOTICE = 'New photos make a new post. The old one goes, with its reactions and comments.';
+export const REPLACEMENT_NOTICE = 'The earlier post will be deleted, with its photos, reactions and comments.';
 
 /** `submission` is null when it has been deleted. */
 export function describeConflict(draft: Draft, submission: Submission | null): string {
@@ -24,8 +25,16 @@ export function describeChoice(source: VersionSource | null, rebasedDraft: Draft
     if (source === 'server') {
         return "This phone's version will be deleted.";
     }
-    if (rebasedDraft.base === null) {
+    const {base, photos} = rebasedDraft;
+    if (base === null) {
         return "The deleted post's photos, reactions and comments won't come back.";
     }
-    return isReplacement(rebasedDraft) ? REPLACEMENT_NOTICE : 'The other version will be replaced.';
+    if (isReplacement(rebasedDraft)) {
+        return REPLACEMENT_NOTICE;
+    }
+    const keptKeys = photos.map(photo => photo.object_key);
+    const deletedPhotoCount = base.photos.filter(photo => !keptKeys.includes(photo.object_key)).length;
+    return deletedPhotoCount === 0
+        ? 'The other version will be replaced.'
+        : `The other version will be replaced, and ${formatCount(deletedPhotoCount, 'photo')} deleted.`;
 }

@@ -11,7 +11,7 @@ import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector} from '../../hooks/useStore';
 import {type Route} from '../../navigation/routes';
 import {selectCalendarUpdatedAtMs} from '../../store/calendar/calendarSlice';
-import {selectDraft, selectDraftJob} from '../../store/drafts/draftsSlice';
+import {selectDraftStatus} from '../../store/drafts/draftSelectors';
 import {selectQueuedCookIds} from '../../store/history/historySlice';
 import {getSubmission} from '../../store/submissions/submissionsApi';
 import {selectVisibleSubmission} from '../../store/submissions/submissionSelectors';
@@ -41,12 +41,17 @@ function formatResponses({reaction_counts, comment_count}: Submission): string {
 
 function useNextAction({id, challenge_id}: CompletedCook): NextAction {
     const submission = useAppSelector(state => selectVisibleSubmission(state, id));
-    const hasDraft = useAppSelector(state => selectDraft(state, id) !== undefined);
-    const isDraftQueued = useAppSelector(state => selectDraftJob(state, id)?.error === null);
+    const draftStatus = useAppSelector(state => selectDraftStatus(state, id));
+    const hasDraft = draftStatus !== undefined;
+    const isDraftQueued = draftStatus === 'queued';
     const isCookQueued = useAppSelector(state => selectQueuedCookIds(state).includes(id));
     // The rules end a listener on a missing submission, so it starts once the queued one has been sent.
     const query = useLiveQuery(getSubmission, isDraftQueued ? skipToken : id);
+    const formRoute: Route = {name: 'Submit/Form', cookId: id, challengeId: challenge_id};
 
+    if (draftStatus === 'conflict') {
+        return {subtitle: 'Your dish has two versions.', label: 'Choose one', route: formRoute};
+    }
     if (submission !== undefined && submission.visibility !== 'private') {
         return {
             subtitle: formatResponses(submission),
@@ -66,11 +71,7 @@ function useNextAction({id, challenge_id}: CompletedCook): NextAction {
             route: {name: 'Submit/Edit', submissionId: id, isSharing: true},
         };
     }
-    return {
-        subtitle: 'Show the others how it went.',
-        label: 'Post your dish',
-        route: {name: 'Submit/Form', cookId: id, challengeId: challenge_id},
-    };
+    return {subtitle: 'Show the others how it went.', label: 'Post your dish', route: formRoute};
 }
 
 export function CookedChallengeCard({challenge, cook, onCookAgain}: Props): ReactElement {
