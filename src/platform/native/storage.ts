@@ -4,7 +4,13 @@ import {type KeyValueStorage} from '../storage';
 function adaptInstance(instance: MMKVInstance): KeyValueStorage {
     return {
         getItem: key => instance.getString(key) ?? null,
-        setItem: (key, value) => instance.setString(key, value),
+        setItem(key, value) {
+            instance.setString(key, value);
+            // The library's native code discards MMKV's result, so it reports success on a full disk too.
+            if (instance.getString(key) !== value) {
+                throw new Error(`MMKV did not store key ${key}`);
+            }
+        },
         removeItem: key => instance.removeItem(key),
     };
 }
