@@ -36,11 +36,11 @@ function buildMessage(prefs: NotificationPrefs, content: ReminderContent, timeMs
 async function* readRecipientPages(
     firestore: Firestore,
     kind: ReminderKind,
-    due: DueReminder,
+    dueReminder: DueReminder,
 ): AsyncGenerator<NotificationPrefs[]> {
     const query = firestore
         .collection('notification_prefs')
-        .where('utc_offset_minutes', '==', due.utc_offset_minutes)
+        .where('utc_offset_minutes', '==', dueReminder.utc_offset_minutes)
         .where(TOGGLE_BY_KIND[kind], '==', true);
     for await (const snapshots of readPages(query)) {
         yield snapshots.map(snapshot => parseDocument(notificationPrefsSchema, snapshot));
@@ -48,40 +48,44 @@ async function* readRecipientPages(
 }
 
 async function* buildSaturdayPages(firestore: Firestore, timeMs: number): AsyncGenerator<PushMessage[]> {
-    const due = getDueReminder('saturday_drop', timeMs);
-    if (due === null) {
+    const dueReminder = getDueReminder('saturday_drop', timeMs);
+    if (dueReminder === null) {
         return;
     }
-    const {docs} = await firestore.collection('challenges').where('week_date', '==', due.week_date).get();
+    const {docs} = await firestore.collection('challenges').where('week_date', '==', dueReminder.week_date).get();
     const [challenge] = docs.map(parseChallengeDocument);
     if (!challenge || challenge.release_at > timeMs) {
         return;
     }
     const {id, title, week_date} = challenge;
     const content: ReminderContent = {kind: 'saturday_drop', week_date, challenge: {id, title}};
-    for await (const recipients of readRecipientPages(firestore, 'saturday_drop', due)) {
+    for await (const recipients of readRecipientPages(firestore, 'saturday_drop', dueReminder)) {
         yield recipients.map(prefs => buildMessage(prefs, content, timeMs));
     }
 }
 
 async function* buildFridayPages(firestore: Firestore, timeMs: number): AsyncGenerator<PushMessage[]> {
-    const due = getDueReminder('friday_reminder', timeMs);
-    if (due === null) {
+    const dueReminder = getDueReminder('friday_reminder', timeMs);
+    if (dueReminder === null) {
         return;
     }
     // Before the week of the first challenge, there is nothing to cook.
-    const challenges = await firestore.collection('challenges').where('week_date', '<=', due.week_date).limit(1).get();
+    const challenges = await firestore
+        .collection('challenges')
+        .where('week_date', '<=', dueReminder.week_date)
+        .limit(1)
+        .get();
     if (challenges.empty) {
         return;
     }
-    for await (const recipients of readRecipientPages(firestore, 'friday_reminder', due)) {
+    for await (const recipients of readRecipientPages(firestore, 'friday_reminder', dueReminder)) {
         const profiles = await firestore.getAll(...recipients.map(({id}) => firestore.doc(`profiles/${id}`)));
         yield recipients.flatMap((prefs, index) => {
             const profile = profiles[index];
             if (!profile?.exists) {
                 return [];
             }
-            const content = buildFridayReminder(parseDocument(streakSchema, profile), due.week_date);
+            const content = buildFridayReminder(parseDocument(streakSchema, profile), dueReminder.week_date);
             return content === null ? [] : [buildMessage(prefs, content, timeMs)];
         });
     }
