@@ -34,6 +34,12 @@ export class FakeNetwork {
         }
     }
 
+    /** Like `setMode('online')`, but the monitor reports nothing, so the app has to notice by itself. */
+    endFaultSilently() {
+        this.dropConnections();
+        this.mode = 'online';
+    }
+
     dropConnections() {
         this.sockets.forEach(socket => socket.destroy());
     }

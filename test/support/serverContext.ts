@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {initializeApp} from 'firebase/app';
+import {connectFirestoreEmulator, initializeFirestore, setLogLevel} from 'firebase/firestore';
 import {deleteApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 import {createAdminApp} from '../../dev/adminApp';
@@ -37,6 +39,15 @@ export function setUpServerContext() {
         /** Resolves to undefined when there is no document at `path`. */
         readDocument: async path => (await firestore.doc(path).get()).data(),
     };
+}
+
+/** Returns a phone's Firestore client for the project of `adminApp`. The rules apply to it as to `userId`. */
+export function connectUserFirestore(adminApp, userId, port = TEST_PORTS.firestore) {
+    // The SDK logs every denied write and every lost connection.
+    setLogLevel('silent');
+    const firestore = initializeFirestore(initializeApp({projectId: adminApp.options.projectId}, randomUUID()), {});
+    connectFirestoreEmulator(firestore, BACKEND_HOST, port, {mockUserToken: {sub: userId}});
+    return firestore;
 }
 
 /** Invokes `callable` in-process as `userId`, or signed out when `userId` is null. */

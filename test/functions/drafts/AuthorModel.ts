@@ -9,6 +9,10 @@ export class AuthorModel {
     declinedTexts = new Set();
     /** The reflections that the author typed over, or whose draft they discarded or deleted. */
     overwrittenTexts = new Set();
+    /** The cooks that the author finished on either phone, oldest first. */
+    finishedCookIds = new Set();
+    /** The step to which the author last moved each cook. */
+    stepsByCookId = new Map();
     /** Every version that the server has held. */
     serverVersions = [];
 

@@ -1,8 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {deleteApp, FirebaseError, initializeApp} from 'firebase/app';
-import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
-import {BACKEND_HOST, TEST_PORTS} from '../../../dev/backend';
+import {deleteApp, FirebaseError} from 'firebase/app';
 import {defineDeleteMediaObject} from '../../../functions/src/media/deleteMediaObject';
 import {defineCreateSubmission} from '../../../functions/src/submissions/createSubmission';
 import {defineDeleteSubmission} from '../../../functions/src/submissions/deleteSubmission';
@@ -11,6 +8,7 @@ import {defineUpdateSubmission} from '../../../functions/src/submissions/updateS
 import * as retry from '../../../src/entities/retry';
 import {combineUnsubscribes} from '../../../src/platform/subscription';
 import * as callableService from '../../../src/services/callable';
+import * as cookService from '../../../src/services/cooks';
 import {createStore} from '../../../src/store/createStore';
 import {startPhotoFileCleanup} from '../../../src/store/drafts/photoFiles';
 import {startPersistence} from '../../../src/store/persistence';
@@ -21,8 +19,10 @@ import {FakeFileStore} from '../../fakes/FakeFileStore';
 import {FakeStorage} from '../../fakes/FakeStorage';
 import {buildAccount} from '../../support/builders';
 import {registerCleanup} from '../../support/cleanup';
-import {invokeCallable} from '../../support/serverContext';
+import {connectUserFirestore, invokeCallable} from '../../support/serverContext';
 import {setUpSubmissionContext} from '../submissions/submissionContext';
+
+const {saveCook} = cookService;
 
 const CALLABLE_DEFINITIONS = {
     createSubmission: defineCreateSubmission,
@@ -38,25 +38,26 @@ function encodePayload(payload) {
 }
 
 /**
- * Connects the stores and write queues of `user-1`'s phones to the submission callables, in one process and without
- * screens. A request waits in `pendingRequests` until the test delivers it, and a failed one is retried at once.
+ * Connects the stores and write queues of `user-1`'s phones to the server, in one process and without screens. A call
+ * or a cook's write waits in `pendingRequests` until the test delivers it, and a failed one is retried at once.
  */
 export function setUpPhoneContext() {
     const serverContext = setUpSubmissionContext();
     const {firestore, mediaClient} = serverContext;
-    const clientApp = initializeApp({projectId: serverContext.app.options.projectId}, randomUUID());
-    const clientFirestore = getFirestore(clientApp);
+    const userFirestore = connectUserFirestore(serverContext.app, 'user-1');
     const pendingRequests = [];
 
-    connectFirestoreEmulator(clientFirestore, BACKEND_HOST, TEST_PORTS.firestore, {mockUserToken: 'owner'});
     beforeEach(() => {
         pendingRequests.length = 0;
         jest.spyOn(retry, 'getRetryDelayMs').mockReturnValue(0);
         jest.spyOn(callableService, 'callFunction').mockImplementation((firebase, name, input) =>
             firebase.sendRequest(name, input),
         );
+        jest.spyOn(cookService, 'saveCook').mockImplementation((firebase, cook) =>
+            firebase.sendRequest('saveCook', cook),
+        );
     });
-    afterAll(() => deleteApp(clientApp));
+    afterAll(() => deleteApp(userFirestore.app));
 
     function launchPhone({storage = new FakeStorage(), fileStore = new FakeFileStore()} = {}) {
         const phone = {dialogs: {showMessage: jest.fn()}, fileStore, relaunch};
@@ -79,7 +80,7 @@ export function setUpPhoneContext() {
                 upload: async (file, key) => fileStore.files.has(file.name) && mediaClient.addObjects([key]),
                 remove: object_key => sendRequest('deleteMediaObject', {object_key}),
             };
-            const firebase = {firestore: clientFirestore, sendRequest};
+            const firebase = {sendRequest};
             const context = {userId: 'user-1', dialogs: phone.dialogs, fileStore, firebase, mediaStore, storage};
             phone.store = createStore(context);
             phone.store.dispatch(accountReceived(buildAccount({group_ids: ['family', 'bakers']})));
@@ -103,6 +104,9 @@ export function setUpPhoneContext() {
 
     /** Resolves to the reply, which `request.reply` passes to the phone. */
     async function executeRequest({name, input}) {
+        if (name === 'saveCook') {
+            return {result: await saveCook({firestore: userFirestore}, input)};
+        }
         try {
             const callable = CALLABLE_DEFINITIONS[name](firestore, mediaClient);
             return {result: encodePayload(await invokeCallable(callable, 'user-1', input))};

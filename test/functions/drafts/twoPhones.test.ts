@@ -2,11 +2,14 @@ import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {parseSubmission} from '../../../functions/src/submissions/preconditions';
+import {cookSchema} from '../../../src/entities/cook';
+import {parseDocument} from '../../../src/entities/document';
 import {createDraft, createEditDraft, isSharedEdit, parseDraft} from '../../../src/entities/draft';
 import {getObjectKeys} from '../../../src/entities/photo';
 import {NetworkError} from '../../../src/services/errors';
-import {selectCookById} from '../../../src/store/cooks/cooksSlice';
-import {finishCook, startCook} from '../../../src/store/cooks/cookThunks';
+import {selectActiveCook, selectCookById} from '../../../src/store/cooks/cooksSlice';
+import {receiveCook} from '../../../src/store/cooks/cookSync';
+import {finishCook, moveCookToStep, startCook} from '../../../src/store/cooks/cookThunks';
 import {selectDraftConflict} from '../../../src/store/drafts/draftSelectors';
 import {draftRemoved, selectDraft, selectDraftJob, selectDrafts} from '../../../src/store/drafts/draftsSlice';
 import {
@@ -18,7 +21,7 @@ import {
     storeOwnSubmission,
 } from '../../../src/store/drafts/draftThunks';
 import {selectVisibleSubmission} from '../../../src/store/submissions/submissionSelectors';
-import {selectJobsOfKind} from '../../../src/store/writeQueue/writeQueueSlice';
+import {selectJobs} from '../../../src/store/writeQueue/writeQueueSlice';
 import {buildPhoto} from '../../support/submissionBuilders';
 import {AuthorModel} from './AuthorModel';
 import {setUpPhoneContext} from './phoneContext';
@@ -37,12 +40,15 @@ const AUDIENCES = [
 const {firestore, mediaClient, deliverAllRequests, executeRequest, launchPhone, pendingRequests} = setUpPhoneContext();
 
 let author;
-let cookIds;
 /** The requests that have timed out on their phone and have yet to reach the server. */
 let delayedRequests;
 
 async function readSubmission(cookId) {
     return parseSubmission(await firestore.doc(`submissions/${cookId}`).get());
+}
+
+async function readCooks() {
+    return (await firestore.collection('cooks').get()).docs.map(snapshot => parseDocument(cookSchema, snapshot));
 }
 
 function pickContent({photos, reflection, visibility, group_ids}) {
@@ -95,13 +101,23 @@ function importPhoto({fileStore}, cookId) {
     return {...photo, files_by_key: Object.fromEntries(entries)};
 }
 
-async function cookChallenge({phone: {store}}) {
+/** Starts a cook if the phone has none in progress. */
+function changeStep({phone: {store}, stepIndex}) {
     const cookId = store.dispatch(startCook('flatbread', 2));
-    store.dispatch(finishCook(selectCookById(store.getState(), cookId)));
-    while (selectJobsOfKind(store.getState(), 'cook').some(job => job.error === null)) {
-        await sleep(5);
+    store.dispatch(moveCookToStep(cookId, stepIndex));
+    author.stepsByCookId.set(cookId, stepIndex);
+}
+
+function finishActiveCook({phone: {store}}) {
+    const cook = selectActiveCook(store.getState(), 'flatbread');
+    if (cook !== undefined) {
+        store.dispatch(finishCook(cook));
+        author.finishedCookIds.add(cook.id);
     }
-    cookIds.push(cookId);
+}
+
+async function refreshCooks({phone}) {
+    (await readCooks()).forEach(cook => phone.store.dispatch(receiveCook(cook)));
 }
 
 function editForm({phone, cookId, draft, submission, conflict, choice, stepIndex}) {
@@ -200,14 +216,16 @@ function killApp({phone}) {
 }
 
 const WEIGHTS_BY_ACTION = new Map([
-    [cookChallenge, 1],
+    [changeStep, 4],
+    [finishActiveCook, 1],
+    [refreshCooks, 4],
     [editForm, 3],
     [saveForm, 10],
     [confirmDiscard, 4],
     [confirmDeletion, 2],
     [resolveConflict, 8],
     [refreshSubmission, 5],
-    [deliverRequest, 20],
+    [deliverRequest, 24],
     [loseReply, 5],
     [delayRequest, 5],
     [deliverDelayedRequest, 3],
@@ -222,13 +240,22 @@ const stepArbitrary = fc.record({
     choice: fc.nat(59),
 });
 
+/** Leaves one finished cook, which both phones know. */
+async function finishFirstCook(phones) {
+    changeStep({phone: phones[0], stepIndex: 0});
+    finishActiveCook({phone: phones[0]});
+    await deliverAllRequests(phones);
+    await refreshCooks({phone: phones[1]});
+}
+
 async function runSteps(phones, seed) {
-    await cookChallenge({phone: phones[0]});
+    await finishFirstCook(phones);
     const steps = fc.sample(stepArbitrary, {seed, numRuns: STEP_COUNT, unbiased: true});
     for (const [stepIndex, {action, phoneIndex, cookOffset, choice}] of steps.entries()) {
         const phone = phones[phoneIndex];
-        const cookId = cookIds.at(-cookOffset) ?? cookIds[0];
         const state = phone.store.getState();
+        const cookIds = [...author.finishedCookIds].filter(id => selectCookById(state, id)?.status === 'completed');
+        const cookId = cookIds.at(-cookOffset) ?? cookIds[0];
         const draft = selectDraft(state, cookId);
         const submission = selectVisibleSubmission(state, cookId);
         await action({
@@ -249,11 +276,24 @@ async function runSteps(phones, seed) {
 }
 
 async function listViolations(phones) {
-    const submissions = (await Promise.all(cookIds.map(readSubmission))).filter(submission => submission !== null);
+    const cooks = await readCooks();
+    const submissions = (await firestore.collection('submissions').get()).docs.map(parseSubmission);
     const drafts = phones.flatMap(({store}) => selectDrafts(store.getState()));
     const keptTexts = [...submissions, ...drafts].map(version => version.reflection);
     const confirmedVersions = author.getSaves().map(save => JSON.stringify(pickContent(save.content)));
     return {
+        // A cook that lacks its Finish or, until then, its last step change.
+        outdatedCookIds: [...author.stepsByCookId.keys()].filter(cookId => {
+            const cook = cooks.find(({id}) => id === cookId);
+            return author.finishedCookIds.has(cookId)
+                ? cook?.status !== 'completed'
+                : cook?.current_step !== author.stepsByCookId.get(cookId);
+        }),
+        // A draft can list a photo of a submission that has been deleted since, which its author then removes.
+        refusals: phones
+            .flatMap(({store}) => selectJobs(store.getState()))
+            .map(job => job.error)
+            .filter(error => error.details?.reason !== 'missing_photos'),
         lostTexts: author.getRequiredTexts().filter(text => !keptTexts.includes(text)),
         lostObjectKeys: getObjectKeys(submissions.flatMap(({photos}) => photos)).filter(
             key => !mediaClient.getObjectKeys().includes(key),
@@ -272,13 +312,14 @@ test.each(Array.from({length: SEED_COUNT}, (_, index) => index + 1))(
     'two phones lose nothing that was confirmed, and share nothing beyond its last confirmed audience (seed %d)',
     async seed => {
         author = new AuthorModel();
-        cookIds = [];
         delayedRequests = [];
         const phones = [launchPhone(), launchPhone()];
 
         await runSteps(phones, seed);
 
         expect(await listViolations(phones)).toEqual({
+            outdatedCookIds: [],
+            refusals: [],
             lostTexts: [],
             lostObjectKeys: [],
             unconfirmedVersions: [],
