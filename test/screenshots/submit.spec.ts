@@ -61,13 +61,17 @@ test('a conflict with a changed submission, and with a deleted one', async ({ope
 
     await app.pressButton(/Two versions/);
     await app.screen.getByRole('radio', {name: 'On this phone'}).click();
+    await captureScreen(app.page, 'submit-conflict-chosen');
     const releaseRequests = await app.stallRequests('updateSubmission');
     await app.pressButton('Keep this one');
     await reference.delete();
     releaseRequests();
     await app.pressButton('Go back');
-    await app.selectTab('Feed');
-    await app.pressButton(/Two versions/);
+    await app.selectTab('This Week');
+    await expect(app.screen.getByText('Your dish has two versions.')).toBeVisible();
+    await captureScreen(app.page, 'this-week-conflict');
+
+    await app.pressButton(/^Choose one/);
     await app.screen.getByRole('radio', {name: 'On this phone'}).click();
     await captureScreen(app.page, 'submit-conflict-deleted');
 });
