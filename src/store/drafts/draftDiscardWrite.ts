@@ -64,9 +64,10 @@ function sendDiscardWrite({
                 : result.submission;
         dispatch(storeOwnSubmission(cook_id, submission));
         const listedKeys = getObjectKeys(submission?.photos ?? []);
+        const unlistedKeys = object_keys.filter(key => !listedKeys.includes(key));
         // The schedule `deleteOrphanedPhotos` deletes the uploads that these requests miss.
-        await Promise.allSettled(
-            object_keys.filter(key => !listedKeys.includes(key)).map(key => mediaStore.remove(key)),
+        await Promise.all(unlistedKeys.map(key => mediaStore.remove(key))).catch(error =>
+            console.warn(`Deleting the uploads of draft_id ${draft_id} failed`, error),
         );
     };
 }

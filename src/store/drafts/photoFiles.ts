@@ -28,8 +28,12 @@ export async function deletePhotoFiles(
     {fileStore, userId}: SessionContext,
     predicate: (fileName: string) => boolean = () => true,
 ): Promise<void> {
-    const fileNames = (await fileStore.listFileNames()).filter(name => name.startsWith(getFileNamePrefix(userId)));
-    await Promise.allSettled(fileNames.filter(predicate).map(name => fileStore.deleteFile(name)));
+    try {
+        const fileNames = (await fileStore.listFileNames()).filter(name => name.startsWith(getFileNamePrefix(userId)));
+        await Promise.all(fileNames.filter(predicate).map(name => fileStore.deleteFile(name)));
+    } catch (error) {
+        console.warn(`Deleting the photo files of userId ${userId} failed`, error);
+    }
 }
 
 /** Deletes a file once no draft lists it, and at launch the files that a kill left unlisted. */
