@@ -21,7 +21,7 @@ export function buildChallengeListAction(challenges, {upcomingWeekDates = [], is
     return challengeListReceived({list, isComplete, receivedAtMs: Date.now()});
 }
 
-/** Returns the actions with which `launchCachedApp` stores `challenges` (newest first), their challenges and `cooks`. */
+/** Returns the actions with which `launchCachedApp` stores `challenges` (newest first) and `cooks`. */
 export function buildCacheActions({challenges = [buildWeeklyChallenge()], cooks = [], upcomingWeekDates} = {}) {
     return [
         buildChallengeListAction(challenges, {upcomingWeekDates}),

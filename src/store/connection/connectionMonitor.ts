@@ -1,8 +1,6 @@
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {restartConnection} from '../../services/firestoreRequests';
 import {watchServerReachability} from '../../services/users';
-import {api} from '../api';
-import {subscribeToCondition} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {connectionChanged, selectIsForeground, selectIsNetworkConnected} from './connectionSlice';
 
@@ -34,7 +32,6 @@ export function startConnectionMonitor(store: AppStore, context: SessionContext)
     return combineUnsubscribes(
         appLifecycle.subscribeToForeground(handleForegroundChange),
         networkMonitor.subscribeToNetwork(handleNetworkChange),
-        subscribeToCondition(store, selectIsForeground, () => store.dispatch(api.internalActions.onFocus())),
     );
 }
 

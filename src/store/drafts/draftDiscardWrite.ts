@@ -3,7 +3,9 @@ import {getObjectKeys} from '../../entities/photo';
 import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
 import {type MessageDialog} from '../../platform/dialogs';
+import {toRequestError} from '../../services/errors';
 import {type FirebaseClient} from '../../services/firebase';
+import {type MediaStore} from '../../services/mediaStore';
 import {deleteSubmission, discardSentDraft, updateSubmission} from '../../services/submissionWrites';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
@@ -45,6 +47,18 @@ async function undoVersion1Request(
     return isFromDraft ? (await deleteSubmission(firebase, request)).submission : submission;
 }
 
+/** A failure is not retried, because the schedule `deleteOrphanedPhotos` deletes what remains. */
+async function deleteUpload(mediaStore: MediaStore, objectKey: string): Promise<void> {
+    try {
+        await mediaStore.remove(objectKey);
+    } catch (error) {
+        const {code, isTransient} = toRequestError(error);
+        if (!isTransient) {
+            console.warn(`Deleting object_key ${objectKey} failed with code ${code}`);
+        }
+    }
+}
+
 function sendDiscardWrite({
     cook_id,
     draft_id,
@@ -65,10 +79,7 @@ function sendDiscardWrite({
         dispatch(storeOwnSubmission(cook_id, submission));
         const listedKeys = getObjectKeys(submission?.photos ?? []);
         const unlistedKeys = object_keys.filter(key => !listedKeys.includes(key));
-        // The schedule `deleteOrphanedPhotos` deletes the uploads that these requests miss.
-        await Promise.all(unlistedKeys.map(key => mediaStore.remove(key))).catch(error =>
-            console.warn(`Deleting the uploads of draft_id ${draft_id} failed`, error),
-        );
+        await Promise.all(unlistedKeys.map(key => deleteUpload(mediaStore, key)));
     };
 }
 

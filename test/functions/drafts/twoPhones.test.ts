@@ -126,9 +126,11 @@ function editForm({phone, cookId, draft, submission, conflict, choice, stepIndex
     }
     const cook = {cook_id: cookId, challenge_id: 'flatbread', challenge_title: 'Skillet flatbread'};
     const shownDraft = draft ?? (submission ? createEditDraft(submission) : createDraft(cook, null));
-    const keepsPhotos = isSharedEdit(shownDraft) || (shownDraft.photos.length > 0 && choice % 2 === 0);
+    const audience = AUDIENCES[choice % AUDIENCES.length];
+    const needsPhoto = shownDraft.photos.length === 0 && audience.visibility !== 'private';
+    const keepsPhotos = isSharedEdit(shownDraft) || (!needsPhoto && choice % 3 !== 0);
     const photos = keepsPhotos ? shownDraft.photos : [...shownDraft.photos.slice(-1), importPhoto(phone, cookId)];
-    const changes = {photos, reflection: `Step ${stepIndex}`, ...AUDIENCES[choice % AUDIENCES.length]};
+    const changes = {photos, reflection: `Step ${stepIndex}`, ...audience};
     author.overwrittenTexts.add(draft?.reflection);
     phone.store.dispatch(changeDraft(shownDraft, () => changes));
 }
@@ -143,7 +145,7 @@ function saveForm(step) {
     }
 }
 
-/** Up to three requests are answered while the dialog is open. */
+/** While the dialog is open, up to three requests are answered, and then one times out. */
 async function confirmDiscard(step) {
     const {phone, draft, conflict, choice} = step;
     if (draft === undefined || conflict !== null) {
@@ -152,6 +154,7 @@ async function confirmDiscard(step) {
     for (let count = 0; count < choice % 4; count += 1) {
         await deliverRequest(step);
     }
+    delayRequest(step);
     author.overwrittenTexts.add(draft.reflection);
     author.setDiscarded(draft.id, true);
     phone.store.dispatch(discardDraft(draft));
