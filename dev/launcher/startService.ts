@@ -35,12 +35,12 @@ export async function startService(launcher: Launcher, options: ServiceOptions):
         detached: true,
     });
     closeSync(logDescriptor);
-    const closed = new Promise(resolve => child.on('close', resolve));
+    const closePromise = new Promise(resolve => child.on('close', resolve));
     child.on('error', launcher.reportFailure);
     child.on('exit', () => launcher.reportFailure(new Error(`${name} exited. ${formatLogTail(logPath)}`)));
     launcher.registerCleanup(() => {
         child.kill('SIGINT');
-        return closed;
+        return closePromise;
     });
 
     const deadlineMs = Date.now() + START_TIMEOUT_MS;

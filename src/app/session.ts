@@ -19,7 +19,7 @@ import {startInboxSync} from '../store/notifications/inboxSync';
 import {startNotificationRouting} from '../store/notifications/notificationRouting';
 import {startNotificationPrefsSync} from '../store/notifications/prefsSync';
 import {startReminderSync} from '../store/notifications/reminderSync';
-import {subscribeToState} from '../store/observers';
+import {runEffectWhile, subscribeToState} from '../store/observers';
 import {deleteStoredState, startPersistence} from '../store/persistence';
 import {startPresencePublisher} from '../store/presence/presencePublisher';
 import {startQueryRetry} from '../store/queries/queryRetry';
@@ -84,24 +84,18 @@ export function selectRootName(state: RootState): RootName {
 export function startSession(context: SessionContext, onRootChange: () => void): Session {
     const store = createStore(context);
 
-    function runEffectsWhile(predicate: (state: RootState) => boolean, effects: SessionEffect[]): Unsubscribe {
-        let stopEffects: Unsubscribe | undefined;
-
-        function setIsRunning(isRunning: boolean): void {
-            stopEffects?.();
-            stopEffects = isRunning
-                ? combineUnsubscribes(...effects.map(startEffect => startEffect(store, context)))
-                : undefined;
-        }
-
-        setIsRunning(predicate(store.getState()));
-        return combineUnsubscribes(subscribeToState(store, predicate, setIsRunning), () => setIsRunning(false));
+    function startEffects(effects: SessionEffect[]): Unsubscribe {
+        return combineUnsubscribes(...effects.map(startEffect => startEffect(store, context)));
     }
 
     const stopAllEffects = combineUnsubscribes(
-        ...CORE_EFFECTS.map(startEffect => startEffect(store, context)),
-        runEffectsWhile(selectIsAuthenticated, ACCOUNT_EFFECTS),
-        runEffectsWhile(state => selectIsAuthenticated(state) && selectRootName(state) === 'Tabs', FEATURE_EFFECTS),
+        startEffects(CORE_EFFECTS),
+        runEffectWhile(store, selectIsAuthenticated, () => startEffects(ACCOUNT_EFFECTS)),
+        runEffectWhile(
+            store,
+            state => selectIsAuthenticated(state) && selectRootName(state) === 'Tabs',
+            () => startEffects(FEATURE_EFFECTS),
+        ),
         subscribeToState(store, selectRootName, onRootChange),
     );
 

@@ -14,11 +14,11 @@ import {Touchable} from './Touchable';
 
 interface Props extends Omit<DateTimePickerProps, 'renderButton'> {
     label: string;
-    error?: string;
+    errorMessage?: string;
 }
 
 /** Shows a local date and time, and opens the system's picker. `onChange` receives a whole minute. */
-export function DateTimeField({label, error, onChange, ...pickerProps}: Props): ReactElement {
+export function DateTimeField({label, errorMessage, onChange, ...pickerProps}: Props): ReactElement {
     const styles = useStyles();
     const {DateTimePicker} = useDependencies();
     const valueText = formatDateAndTime(pickerProps.valueMs, useIs24HourClock());
@@ -32,13 +32,13 @@ export function DateTimeField({label, error, onChange, ...pickerProps}: Props): 
                     <Touchable
                         aria-label={`${label}: ${valueText}`}
                         onPress={onPress}
-                        style={[styles.button, error !== undefined && styles.invalidButton]}>
+                        style={[styles.button, errorMessage !== undefined && styles.invalidButton]}>
                         <Text style={styles.value}>{valueText}</Text>
                         <Icon name="calendar-day" color="mutedText" />
                     </Touchable>
                 )}
             />
-            {error !== undefined && <ErrorMessage text={error} />}
+            {errorMessage !== undefined && <ErrorMessage text={errorMessage} />}
         </View>
     );
 }

@@ -9,22 +9,20 @@ import {SCREEN_MARGIN} from '../styles/metrics';
 
 interface Props {
     children: ReactNode;
-    /** False joins the bar to a panel above it. */
-    hasDivider?: boolean;
     onLayout?: ViewProps['onLayout'];
 }
 
 const VERTICAL_PADDING = 12;
 
 /** The bar for a screen's primary action. It stays above the home indicator and the keyboard. */
-export function Footer({children, hasDivider = true, onLayout}: Props): ReactElement {
+export function Footer({children, onLayout}: Props): ReactElement {
     const styles = useStyles();
     const fullWidthStyle = useFullWidthStyle();
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, VERTICAL_PADDING);
     const bottomGap = useBottomGap();
     return (
         <KeyboardStickyView offset={{opened: bottomGap + paddingBottom - VERTICAL_PADDING}}>
-            <View onLayout={onLayout} style={[styles.footer, hasDivider && styles.divider, fullWidthStyle]}>
+            <View onLayout={onLayout} style={[styles.footer, fullWidthStyle]}>
                 <View style={[styles.content, {paddingBottom}]}>{children}</View>
             </View>
         </KeyboardStickyView>
@@ -32,7 +30,6 @@ export function Footer({children, hasDivider = true, onLayout}: Props): ReactEle
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    footer: {backgroundColor: colors.surface},
+    footer: {borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
     content: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: VERTICAL_PADDING},
-    divider: {borderTopWidth: 1, borderColor: colors.border},
 }));

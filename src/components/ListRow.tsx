@@ -1,6 +1,5 @@
 import {type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type ColorName} from '../styles/colors';
 import {CONTROL_HEIGHT} from '../styles/metrics';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -9,28 +8,20 @@ import {Touchable} from './Touchable';
 interface Props {
     title: string;
     subtitle?: string;
-    subtitleColor?: ColorName;
     leading?: ReactNode;
     /** A value or a control. It is outside the pressable area, and replaces the chevron. */
     trailing?: ReactNode;
     onPress?: () => void;
 }
 
-export function ListRow({
-    title,
-    subtitle,
-    subtitleColor = 'mutedText',
-    leading,
-    trailing,
-    onPress,
-}: Props): ReactElement {
+export function ListRow({title, subtitle, leading, trailing, onPress}: Props): ReactElement {
     const content = (
         <>
             {leading}
             <View style={styles.labels}>
                 <Text variant="bodyBold">{title}</Text>
                 {subtitle !== undefined && (
-                    <Text variant="caption" color={subtitleColor}>
+                    <Text variant="caption" color="mutedText">
                         {subtitle}
                     </Text>
                 )}

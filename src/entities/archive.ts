@@ -1,9 +1,8 @@
 import Fuse from 'fuse.js';
 import {DateTime} from 'luxon';
 import {type ChallengeListItem, type ChallengeSummary, getDiets} from './challenge';
-import {foldText} from './tag';
 import {FUZZY_SEARCH_OPTIONS, MAX_PATTERN_LENGTH} from './tagSearch';
-import {formatCount} from './text';
+import {foldText, formatCount} from './text';
 import {type WeekDate} from './week';
 
 export interface ArchiveIndex {

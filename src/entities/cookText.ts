@@ -4,15 +4,13 @@ import {formatClockTime} from './clockTime';
 import {formatDuration} from './duration';
 import {computeStreak, type StreakRecord} from './streak';
 import {formatCount} from './text';
-import {MINUTE_MS} from './time';
+import {countDaysUntil, MINUTE_MS} from './time';
 import {addWeeks, getLocalWeekDate} from './week';
 
 const READY_TIME_PRECISION_MS = 5 * MINUTE_MS;
 
 function formatDayOffset(timeMs: number, nowMs: number): string {
-    const dayCount = DateTime.fromMillis(timeMs)
-        .startOf('day')
-        .diff(DateTime.fromMillis(nowMs).startOf('day'), 'days').days;
+    const dayCount = countDaysUntil(DateTime.fromMillis(timeMs), nowMs);
     if (dayCount === 0) {
         return '';
     }

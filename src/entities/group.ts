@@ -35,7 +35,7 @@ export const groupSchema = z.object({
     created_at: timestampSchema,
 });
 
-export const roleSchema = z.enum(['owner', 'member']);
+const roleSchema = z.enum(['owner', 'member']);
 
 const joinMethodSchema = z.enum(['invite_code', 'join_request']);
 
@@ -76,7 +76,6 @@ export const leaveGroupRequestSchema = groupRequestSchema.extend({new_owner_id: 
 export const groupSubmissionRequestSchema = groupRequestSchema.extend({submission_id: idSchema});
 
 export type Group = z.infer<typeof groupSchema>;
-export type Role = z.infer<typeof roleSchema>;
 export type JoinMethod = z.infer<typeof joinMethodSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type GroupInvite = z.infer<typeof groupInviteSchema>;

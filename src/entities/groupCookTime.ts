@@ -2,7 +2,7 @@ import {DateTime} from 'luxon';
 import {z} from 'zod';
 import {formatClockTime} from './clockTime';
 import {groupRequestSchema} from './group';
-import {DAY_MS, HOUR_MS} from './time';
+import {countDaysUntil, DAY_MS, DAYS_PER_WEEK, HOUR_MS} from './time';
 
 export const MAX_COOK_TIME_LEAD_DAYS = 60;
 export const COOK_TIME_REMINDER_LEAD_MS = HOUR_MS;
@@ -10,7 +10,6 @@ export const COOK_TIME_REMINDER_LEAD_MS = HOUR_MS;
 /** A group counts as cooking together for this long after its `cook_at_ms`. */
 const COOK_TIME_DURATION_MS = 3 * HOUR_MS;
 
-const DAYS_PER_WEEK = 7;
 const DEFAULT_COOK_TIME = {weekday: 7, hour: 17, minute: 0} as const;
 
 /** The input of `setGroupCookTime`. A null `cook_at_ms` cancels. */
@@ -71,7 +70,7 @@ export function formatCookTime(cookAtMs: number, nowMs: number, is24HourClock: b
         return 'Cooking together now';
     }
     const cookDay = DateTime.fromMillis(cookAtMs, {locale: 'en-US'}).startOf('day');
-    const dayCount = Math.round(cookDay.diff(DateTime.fromMillis(nowMs).startOf('day'), 'days').days);
+    const dayCount = countDaysUntil(cookDay, nowMs);
     const dayText =
         ['today', 'tomorrow'][dayCount] ?? cookDay.toFormat(dayCount < DAYS_PER_WEEK ? 'cccc' : 'ccc d LLL');
     return `Cooking together ${dayText}, ${formatClockTime(cookAtMs, is24HourClock).replace(':00 ', ' ')}`;

@@ -5,6 +5,7 @@ export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_CODE_RULE_MESSAGE = `A code has ${INVITE_CODE_LENGTH} letters and numbers, with no O, I, 0 or 1`;
 
+/** Followed by the code, this opens the app. The invitation page builds such a link. */
 const JOIN_LINK_PREFIX = 'sauteday://join/';
 const HALF_LENGTH = INVITE_CODE_LENGTH / 2;
 
@@ -85,11 +86,6 @@ export function parseInviteCode(text: string): string | null {
 /** Returns "K7QM 4XWD" for "K7QM4XWD". */
 export function formatInviteCode(inviteCode: string): string {
     return `${inviteCode.slice(0, HALF_LENGTH)} ${inviteCode.slice(HALF_LENGTH)}`;
-}
-
-/** Returns the link that opens the app. The invitation page builds the same one. */
-export function buildJoinLink(inviteCode: string): string {
-    return JOIN_LINK_PREFIX + inviteCode;
 }
 
 /** Returns the link to share. Many messaging apps show a join link as plain text. */

@@ -1,15 +1,11 @@
 import {DateTime} from 'luxon';
+import {countDaysUntil, DAYS_PER_WEEK} from './time';
 import {addWeeks, getLocalReleaseMs, getLocalWeekDate, type WeekDate} from './week';
 
 /** Returns the first instant after `nowMs` at which a day starts or a challenge is released, in local time. */
 export function getNextCalendarChangeMs(nowMs: number): number {
     const releaseMs = getLocalReleaseMs(getLocalWeekDate(nowMs));
     return nowMs < releaseMs ? releaseMs : DateTime.fromMillis(nowMs).plus({days: 1}).startOf('day').toMillis();
-}
-
-/** Counts the local midnights from `nowMs` to `dateTime`. The count is negative for an earlier day. */
-function countDaysUntil(dateTime: DateTime, nowMs: number): number {
-    return Math.round(dateTime.startOf('day').diff(DateTime.fromMillis(nowMs).startOf('day'), 'days').days);
 }
 
 /** Returns when the week of `nowMs` ends. */
@@ -28,5 +24,5 @@ export function formatNextRelease(weekDate: WeekDate, nowMs: number): string {
 export function formatPastDay(timeMs: number, nowMs: number): string {
     const dateTime = DateTime.fromMillis(timeMs, {locale: 'en-US'});
     const dayCount = Math.max(0, -countDaysUntil(dateTime, nowMs));
-    return ['today', 'yesterday'][dayCount] ?? `on ${dateTime.toFormat(dayCount < 7 ? 'cccc' : 'd MMMM')}`;
+    return ['today', 'yesterday'][dayCount] ?? `on ${dateTime.toFormat(dayCount < DAYS_PER_WEEK ? 'cccc' : 'd MMMM')}`;
 }

@@ -13,6 +13,8 @@ export const streakSchema = z.object({
 
 export type Streak = z.infer<typeof streakSchema>;
 
+export const EMPTY_STREAK: Streak = {current_streak: 0, best_streak: 0, last_streak_week: null};
+
 export interface StreakRecord extends Streak {
     /** Ascending, without duplicates. */
     counted_weeks: WeekDate[];

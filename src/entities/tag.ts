@@ -1,14 +1,11 @@
 import {z} from 'zod';
-import {MAX_RAW_TEXT_LENGTH, normalizeText} from './text';
+import {foldText, MAX_RAW_TEXT_LENGTH} from './text';
 
 export const TAG_PATTERN = /^[a-z0-9-]{2,24}$/;
 export const TAG_RULE_MESSAGE = 'A tag has 2–24 characters: letters a–z, numbers and hyphens';
 
 /** The limit for a submission, a group and a challenge. */
 export const MAX_TAG_COUNT = 5;
-
-/** Latin letters that Unicode decomposition does not reduce to a–z. */
-const TRANSLITERATIONS: Record<string, string> = {æ: 'ae', œ: 'oe', ß: 'ss', ø: 'o', đ: 'd', ł: 'l', ı: 'i'};
 
 export const tagSchema = z.string().regex(TAG_PATTERN, TAG_RULE_MESSAGE);
 
@@ -25,15 +22,6 @@ export function buildTagListSchema(maxTagCount: number): z.ZodArray<z.ZodString>
 
 export const tagListSchema = buildTagListSchema(MAX_TAG_COUNT);
 
-/** Returns `text` in lower case, without accents or apostrophes. */
-export function foldText(text: string): string {
-    return normalizeText(text)
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(/[\u0300-\u036f\u200c-\u200f'’]/g, '')
-        .replace(/[^a-z]/g, character => TRANSLITERATIONS[character] ?? character);
-}
-
 /** Returns the tag that typed `text` stands for, or null when there is none. */
 export function parseTag(text: string): string | null {
     if (text.length > MAX_RAW_TEXT_LENGTH) {
@@ -43,4 +31,9 @@ export function parseTag(text: string): string | null {
         .replace(/[\s_\u2010-\u2015-]+/g, '-')
         .replace(/^[#-]+|[-.,!]+$/g, '');
     return TAG_PATTERN.test(tag) ? tag : null;
+}
+
+/** Returns "#bread #baking". */
+export function formatTags(tags: string[]): string {
+    return tags.map(tag => `#${tag}`).join(' ');
 }

@@ -26,6 +26,9 @@ const LINE_BREAKS = /\r\n?|[\v\f\u2028\u2029]/g;
 const BLANK_LINES =
     /\n[\s\u034F\u061C\u115F\u1160\u180B-\u180E\u200C-\u200F\u2061-\u2064\u2800\uFE00-\uFE0F\uFFA0]*\n/g;
 
+/** Latin letters that Unicode decomposition does not reduce to a–z. */
+const TRANSLITERATIONS: Record<string, string> = {æ: 'ae', œ: 'oe', ß: 'ss', ø: 'o', đ: 'd', ł: 'l', ı: 'i'};
+
 /** Longer text is refused before it is normalized, which takes quadratic time on a run of combining marks. */
 export const MAX_RAW_TEXT_LENGTH = 4000;
 
@@ -40,6 +43,15 @@ export function normalizeText(text: string): string {
 
 export function normalizeLine(text: string): string {
     return normalizeText(text).replace(/\s+/g, ' ');
+}
+
+/** Returns `text` in lower case, without accents or apostrophes. */
+export function foldText(text: string): string {
+    return normalizeText(text)
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f\u200c-\u200f'’]/g, '')
+        .replace(/[^a-z]/g, character => TRANSLITERATIONS[character] ?? character);
 }
 
 /** Counts UTF-16 code units, as `size()` does in firestore.rules. zod's `max()` counts code points. */

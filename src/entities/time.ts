@@ -5,6 +5,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 export const MIN_UTC_OFFSET_MINUTES = -12 * 60;
 export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
@@ -23,4 +24,9 @@ export function getUtcOffsetMinutes(timeMs: number): number {
  */
 export function isExpired(timeMs: number | null, maxAgeMs: number, nowMs: number): boolean {
     return timeMs === null || Math.abs(nowMs - timeMs) > maxAgeMs;
+}
+
+/** Counts the local midnights from `nowMs` to `dateTime`. The count is negative for an earlier day. */
+export function countDaysUntil(dateTime: DateTime, nowMs: number): number {
+    return Math.round(dateTime.startOf('day').diff(DateTime.fromMillis(nowMs).startOf('day'), 'days').days);
 }

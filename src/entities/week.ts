@@ -1,5 +1,6 @@
 import {DateTime, FixedOffsetZone} from 'luxon';
 import {z} from 'zod';
+import {DAYS_PER_WEEK} from './time';
 
 /** The calendar date (`yyyy-MM-dd`) of the Saturday that starts a week. String order is chronological order. */
 export type WeekDate = string;
@@ -7,7 +8,6 @@ export type WeekDate = string;
 export const RELEASE_HOUR = 8;
 
 const SATURDAY = 6;
-const DAYS_PER_WEEK = 7;
 
 function parseCalendarDate(isoDate: string): DateTime {
     return DateTime.fromISO(isoDate, {zone: 'utc'});
@@ -36,11 +36,6 @@ export function getLocalWeekDate(timeMs: number): WeekDate {
 
 export function addWeeks(weekDate: WeekDate, weekCount: number): WeekDate {
     return getLatestSaturday(parseCalendarDate(weekDate).plus({weeks: weekCount}));
-}
-
-/** Returns the instant of 00:00 local time on `weekDate`. */
-export function getLocalWeekStartMs(weekDate: WeekDate): number {
-    return DateTime.fromISO(weekDate).toMillis();
 }
 
 /** Returns the instant of 08:00 local time on `weekDate`. */

@@ -1,4 +1,3 @@
-import share from '../../assets/icons/arrow-up-from-bracket.png';
 import ingredients from '../../assets/icons/basket-shopping.png';
 import bellUnread from '../../assets/icons/bell-unread.png';
 import bell from '../../assets/icons/bell.png';
@@ -27,7 +26,6 @@ export const BAR_ICONS = {
     profile,
     search,
     settings,
-    share,
     utensils,
 };
 

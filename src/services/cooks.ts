@@ -12,7 +12,7 @@ import {
 import {type Cook, cookSchema, mergeCooks} from '../entities/cook';
 import {parseDocument} from '../entities/document';
 import {type Unsubscribe} from '../platform/subscription';
-import {toRequestError} from './errors';
+import {isPermissionDenied} from './errors';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocuments} from './firestoreListeners';
 import {awaitRequest, fetchDocument} from './firestoreRequests';
@@ -51,8 +51,7 @@ export async function saveCook({firestore}: FirebaseClient, cook: Cook): Promise
     try {
         return await awaitRequest(firestore, writeCook(reference, cook));
     } catch (error) {
-        const isRefused = toRequestError(error).code === 'permission-denied';
-        const serverCook = isRefused ? await fetchDocument(reference, cookSchema) : null;
+        const serverCook = isPermissionDenied(error) ? await fetchDocument(reference, cookSchema) : null;
         if (serverCook?.status === 'completed') {
             return serverCook;
         }

@@ -1,5 +1,5 @@
 import {type DocumentReference, getDocFromServer, serverTimestamp, setDoc} from 'firebase/firestore';
-import {toRequestError} from './errors';
+import {isPermissionDenied} from './errors';
 import {awaitRequest} from './firestoreRequests';
 
 /**
@@ -11,8 +11,7 @@ export async function createDocument(reference: DocumentReference, fields: objec
     try {
         await awaitRequest(firestore, setDoc(reference, {...fields, created_at: serverTimestamp()}));
     } catch (error) {
-        const isRefused = toRequestError(error).code === 'permission-denied';
-        const snapshot = isRefused ? await awaitRequest(firestore, getDocFromServer(reference)) : null;
+        const snapshot = isPermissionDenied(error) ? await awaitRequest(firestore, getDocFromServer(reference)) : null;
         if (!snapshot?.exists()) {
             throw error;
         }

@@ -52,3 +52,7 @@ export function toRequestError(error: unknown): RequestError {
     console.error('A request failed with an unexpected error', error);
     return {code: 'unexpected', isTransient: false, details: null};
 }
+
+export function isPermissionDenied(error: unknown): boolean {
+    return toRequestError(error).code === 'permission-denied';
+}

@@ -1,5 +1,5 @@
 import {shallowEqual} from 'react-redux';
-import {type Unsubscribe} from '../platform/subscription';
+import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {type RootState} from './rootReducer';
 import {type AppStore} from './types';
 
@@ -30,6 +30,23 @@ export function subscribeToCondition(
             listener();
         }
     });
+}
+
+/** Calls `startEffect` whenever `predicate` is or becomes true, and its result when `predicate` becomes false. */
+export function runEffectWhile(
+    store: AppStore,
+    predicate: (state: RootState) => boolean,
+    startEffect: () => Unsubscribe,
+): Unsubscribe {
+    let stopEffect: Unsubscribe | undefined;
+
+    function setIsRunning(isRunning: boolean): void {
+        stopEffect?.();
+        stopEffect = isRunning ? startEffect() : undefined;
+    }
+
+    setIsRunning(predicate(store.getState()));
+    return combineUnsubscribes(subscribeToState(store, predicate, setIsRunning), () => setIsRunning(false));
 }
 
 /** Compares by content. The order of keys matters, so both values must be built by the same code. */

@@ -1,5 +1,5 @@
 import {act, waitFor} from '@testing-library/react-native';
-import {buildJoinLink, formatInviteCode} from '../../src/entities/inviteCode';
+import {formatInviteCode} from '../../src/entities/inviteCode';
 import {launchApp} from '../support/app';
 import {createUser, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
 import {registerCleanup} from '../support/cleanup';
@@ -11,12 +11,12 @@ import {findText, getScreen, pressBarButton, pressButton, typeText, waitForTextR
 
 function launchFromLink(user, inviteCode) {
     const phone = createPhone();
-    phone.links.initialUrl = buildJoinLink(inviteCode);
+    phone.links.initialUrl = `sauteday://join/${inviteCode}`;
     return launchApp(user, phone);
 }
 
 function openLink(app, inviteCode) {
-    return act(async () => app.links.incomingUrls.emit(buildJoinLink(inviteCode)));
+    return act(async () => app.links.incomingUrls.emit(`sauteday://join/${inviteCode}`));
 }
 
 test('a code typed in lower case with a hyphen opens the group without a removal notice', async () => {

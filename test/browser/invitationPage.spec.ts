@@ -1,5 +1,5 @@
 import {APP_DOWNLOAD_URL, getInvitationUrl} from '../../dev/backend';
-import {buildInvitationLink, buildJoinLink} from '../../src/entities/inviteCode';
+import {buildInvitationLink} from '../../src/entities/inviteCode';
 import {PORTS} from './support/backend';
 import {expect, test} from './support/fixtures';
 
@@ -10,7 +10,10 @@ test('the invitation page shows the code, and links to the app and its download'
     await page.goto(INVITATION_LINK);
 
     await expect(page.getByText('K7QM 4XWD')).toBeVisible();
-    await expect(page.getByRole('link', {name: 'Open in Sautéday'})).toHaveAttribute('href', buildJoinLink('K7QM4XWD'));
+    await expect(page.getByRole('link', {name: 'Open in Sautéday'})).toHaveAttribute(
+        'href',
+        'sauteday://join/K7QM4XWD',
+    );
     await expect(page.getByRole('link', {name: 'Get the app'})).toHaveAttribute('href', APP_DOWNLOAD_URL);
 });
 

@@ -1,5 +1,5 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {buildJoinLink, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH} from '../../src/entities/inviteCode';
+import {INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH} from '../../src/entities/inviteCode';
 import {createCookingUser, createUser, writeDocuments} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
@@ -124,7 +124,7 @@ test('Groups with no group', async ({openApp}) => {
 
 test('Groups through a link, with long names', async ({openApp}) => {
     const inviteCode = await createLongNamedGroup();
-    const app = await openApp(await createUser(), {link: buildJoinLink(inviteCode)});
+    const app = await openApp(await createUser(), {link: `sauteday://join/${inviteCode}`});
     await captureText(app, LONG_GROUP_NAME, 'groups-invitation');
     await app.pressButton('Join group');
     await captureText(app, 'No posts yet', 'groups-detail-member');
@@ -132,15 +132,15 @@ test('Groups through a link, with long names', async ({openApp}) => {
     await app.selectTab('Groups');
     await app.setOffline(true);
     await captureText(app, 'Offline', 'groups-list-offline');
-    await app.openLink(buildJoinLink('ABCD2345'));
+    await app.openLink('sauteday://join/ABCD2345');
     await captureText(app, 'Go online to see this invitation.', 'groups-invitation-offline');
-    await app.openLink(buildJoinLink('ABCD'));
+    await app.openLink('sauteday://join/ABCD');
     await captureText(app, "That code doesn't match a group", 'groups-invitation-invalid');
 });
 
 test('Groups after a removal', async ({openApp}) => {
     const user = await createUser();
-    const app = await openApp(user, {link: buildJoinLink(await createLongNamedGroup())});
+    const app = await openApp(user, {link: `sauteday://join/${await createLongNamedGroup()}`});
     await app.pressButton('Join group');
     await expect(app.screen.getByText('2 members')).toBeVisible();
     await writeDocuments({[`accounts/${user.id}`]: {group_ids: []}});
@@ -156,7 +156,7 @@ test('Groups while loading', async ({openApp}) => {
 });
 
 test('Welcome with an invitation', async ({openApp}) => {
-    const app = await openApp(null, {link: buildJoinLink('K7QM4XWD')});
+    const app = await openApp(null, {link: 'sauteday://join/K7QM4XWD'});
     await captureText(app, 'Sign in to open your invitation.', 'welcome-invitation');
 });
 

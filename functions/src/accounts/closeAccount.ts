@@ -1,7 +1,7 @@
 import {type Auth} from 'firebase-admin/auth';
 import {type Firestore} from 'firebase-admin/firestore';
 import {PRIVATE_AUDIENCE} from '../../../src/entities/audience';
-import {deleteQueryResults, updateQueryResults} from '../common/queryWrites';
+import {deleteQueryResults, updateQueryResults} from '../common/writes';
 import {endMemberships} from '../groups/endMemberships';
 import {REVISION_INCREMENT} from '../submissions/revisions';
 import {isMissingUserError} from './googleIdentity';

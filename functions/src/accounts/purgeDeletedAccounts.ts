@@ -7,7 +7,7 @@ import {getUserKeyPrefix} from '../../../src/entities/photo';
 import {submissionSchema} from '../../../src/entities/submission';
 import {DAY_MS} from '../../../src/entities/time';
 import {readPages} from '../common/paging';
-import {deleteQueryResults} from '../common/queryWrites';
+import {deleteQueryResults} from '../common/writes';
 import {type MediaClient} from '../media/MediaClient';
 import {deleteSubmissionData} from '../submissions/deleteSubmission';
 import {closeAccount, deleteAuthUser} from './closeAccount';

@@ -4,10 +4,10 @@ import {getAudienceFields} from '../../../src/entities/audience';
 import {parseDocument} from '../../../src/entities/document';
 import {isDiscoverable} from '../../../src/entities/group';
 import {type Profile, profileSchema} from '../../../src/entities/profile';
-import {type Streak, streakSchema} from '../../../src/entities/streak';
+import {EMPTY_STREAK, type Streak, streakSchema} from '../../../src/entities/streak';
 import {submissionSchema} from '../../../src/entities/submission';
 import {readPages} from '../common/paging';
-import {deleteQueryResults} from '../common/queryWrites';
+import {deleteQueryResults} from '../common/writes';
 import {getGroupReference, getMembersReference} from '../groups/references';
 import {setSummaryMember} from '../groups/summary';
 import {readGroup} from '../groups/transaction';
@@ -19,9 +19,7 @@ import {quarantineDocuments, releaseDocuments} from './quarantine';
 const SUSPENDED_MEMBER: Pick<Profile, 'display_name' | 'avatar_url'> & Streak = {
     display_name: 'Suspended account',
     avatar_url: null,
-    current_streak: 0,
-    best_streak: 0,
-    last_streak_week: null,
+    ...EMPTY_STREAK,
 };
 
 /** `is_hidden_by_suspension` distinguishes these submissions from those that staff hid, which stay hidden. */

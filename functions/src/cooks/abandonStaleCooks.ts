@@ -1,19 +1,13 @@
-import {type Firestore, GrpcStatus, type QueryDocumentSnapshot, Timestamp} from 'firebase-admin/firestore';
+import {type Firestore, type QueryDocumentSnapshot, Timestamp} from 'firebase-admin/firestore';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
 import {COOK_INACTIVITY_TIMEOUT_MS} from '../../../src/entities/cook';
-import {hasStatusCode} from '../common/firestoreErrors';
 import {readPages} from '../common/paging';
+import {updateIfUnchanged} from '../common/writes';
 
 /** Leaves the cook as it is if its owner has written it since `snapshot` was read, so a Finish is never overwritten. */
 export async function abandonCook(snapshot: QueryDocumentSnapshot): Promise<void> {
-    try {
-        // The times stay those of the owner's last activity, so a queued Resume is the newer change.
-        await snapshot.ref.update({status: 'abandoned'}, {lastUpdateTime: snapshot.updateTime});
-    } catch (error) {
-        if (!hasStatusCode(error, GrpcStatus.FAILED_PRECONDITION) && !hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
-            throw error;
-        }
-    }
+    // The times stay those of the owner's last activity, so a queued Resume is the newer change.
+    await updateIfUnchanged(snapshot, {status: 'abandoned'});
 }
 
 export function defineAbandonStaleCooks(firestore: Firestore): ScheduleFunction {

@@ -1,7 +1,7 @@
 import {type Firestore} from 'firebase-admin/firestore';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
 import {PRESENCE_TIMEOUT_MS} from '../../../src/entities/presence';
-import {deleteQueryResults} from '../common/queryWrites';
+import {deleteQueryResults} from '../common/writes';
 
 /** Deletes the entries of apps that were killed in Cook Mode. Queries skip them, but still scan them. */
 export function defineDeleteStalePresence(firestore: Firestore): ScheduleFunction {

@@ -1,7 +1,7 @@
 import {type DocumentSnapshot, type Firestore} from 'firebase-admin/firestore';
 import {PUBLIC_AUDIENCE_ID} from '../../../src/entities/audience';
 import {readPages} from '../common/paging';
-import {deleteQueryResults} from '../common/queryWrites';
+import {deleteQueryResults} from '../common/writes';
 
 /** What an inbox entry announces: a submission or, with `comment_id`, one of its comments. */
 interface Subject {

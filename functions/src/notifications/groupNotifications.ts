@@ -4,7 +4,7 @@ import {parseDocument} from '../../../src/entities/document';
 import {groupSchema, type JoinMethod} from '../../../src/entities/group';
 import {groupSummarySchema} from '../../../src/entities/groupSummary';
 import {type GroupFields, type SocialContent} from '../../../src/entities/notification';
-import {deleteQueryResults} from '../common/queryWrites';
+import {deleteQueryResults} from '../common/writes';
 import {
     getGroupReference,
     getJoinRequestsReference,

@@ -1,6 +1,6 @@
 import {type Firestore, GrpcStatus, Timestamp} from 'firebase-admin/firestore';
 import {logger} from 'firebase-functions';
-import {hasStatusCode} from '../common/firestoreErrors';
+import {hasStatusCode} from '../common/writes';
 import {type PushMessage, type PushSender} from './PushSender';
 
 /** Resolves to false when the inbox already holds the notification's id. */

@@ -5,6 +5,7 @@ import {SUSPENDED_IDENTITY_REASON} from '../../../src/entities/account';
 import {parseDocument} from '../../../src/entities/document';
 import {DEFAULT_NOTIFICATION_TOGGLES} from '../../../src/entities/notificationPrefs';
 import {createProfileRequestSchema, type Profile, profileSchema} from '../../../src/entities/profile';
+import {EMPTY_STREAK} from '../../../src/entities/streak';
 import {getSuspensionMarkerReference, readGoogleIdentity} from '../accounts/googleIdentity';
 import {type Callable, parseActiveAccount, parseInput, requireAuth} from '../common/callable';
 import {getSortName} from './sortName';
@@ -38,9 +39,7 @@ export function defineCreateProfile(firestore: Firestore, auth: Auth): Callable<
                 units,
                 followed_tags: [],
                 is_presence_visible: true,
-                current_streak: 0,
-                best_streak: 0,
-                last_streak_week: null,
+                ...EMPTY_STREAK,
                 created_at: Timestamp.now(),
             };
             transaction.create(profileReference, {...profileFields, sort_name: getSortName(display_name)});

@@ -1,4 +1,4 @@
-import {foldText} from '../../../src/entities/tag';
+import {foldText} from '../../../src/entities/text';
 
 /**
  * Returns a profile's `sort_name`. Firestore orders strings by their bytes, which would put "aaron" and "Émile" after

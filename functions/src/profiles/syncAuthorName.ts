@@ -4,7 +4,7 @@ import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {parseDocument} from '../../../src/entities/document';
 import {type Author, getAuthor, profileSchema} from '../../../src/entities/profile';
 import {listAuthorUpdates} from '../accounts/userCollections';
-import {updateIfExists, updateQueryResults} from '../common/queryWrites';
+import {updateIfExists, updateQueryResults} from '../common/writes';
 import {countAction} from '../limits/usageCounter';
 import {getSortName} from './sortName';
 

@@ -1,28 +1,5 @@
-import {
-    type DocumentReference,
-    type DocumentSnapshot,
-    GrpcStatus,
-    type Query,
-    type Timestamp,
-} from 'firebase-admin/firestore';
-import {hasStatusCode} from '../common/firestoreErrors';
-
-/** Resolves to false if the document has been written or deleted since `snapshot` was read. */
-async function updateIfUnchanged(
-    reference: DocumentReference,
-    snapshot: DocumentSnapshot,
-    fields: Record<string, number | Timestamp>,
-): Promise<boolean> {
-    try {
-        await reference.update(fields, {lastUpdateTime: snapshot.updateTime});
-        return true;
-    } catch (error) {
-        if (hasStatusCode(error, GrpcStatus.FAILED_PRECONDITION) || hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
-            return false;
-        }
-        throw error;
-    }
-}
+import {type DocumentReference, type Query} from 'firebase-admin/firestore';
+import {updateIfUnchanged} from '../common/writes';
 
 /**
  * Sets `fieldPath` of a submission to the size of `query` with at most one write, unless the submission has been deleted.
@@ -38,7 +15,7 @@ export async function writeCount(reference: DocumentReference, fieldPath: string
     while (snapshot.exists && !(snapshot.get(timePath) >= startTime)) {
         const result = await query.count().get();
         const fields = {[fieldPath]: result.data().count, [timePath]: result.readTime};
-        if (await updateIfUnchanged(reference, snapshot, fields)) {
+        if (await updateIfUnchanged(snapshot, fields)) {
             return;
         }
         snapshot = await reference.get();

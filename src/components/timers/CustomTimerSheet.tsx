@@ -32,12 +32,12 @@ export function CustomTimerSheet({cookId, stepIndex, onClose}: Props): ReactElem
     const [timerId] = useState(() => generateUuid());
     const [durationInput, setDurationInput] = useState<DurationInput>({hours: '', minutes: '', seconds: ''});
     const [labelInput, setLabelInput] = useState('');
-    const [wasSubmitted, setWasSubmitted] = useState(false);
+    const [isSubmitted, setIsSubmitted] = useState(false);
     const durationError = getValidationMessage(timerDurationSchema, durationInput);
     const labelError = getValidationMessage(timerLabelSchema, labelInput);
 
     function submitTimer(): void {
-        setWasSubmitted(true);
+        setIsSubmitted(true);
         if (durationError !== null || labelError !== null) {
             return;
         }
@@ -74,7 +74,7 @@ export function CustomTimerSheet({cookId, stepIndex, onClose}: Props): ReactElem
         <Sheet title="New timer" onClose={confirmClose}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
                 <DurationFields value={durationInput} onChange={setDurationInput} />
-                {wasSubmitted && durationError !== null && <ErrorMessage text={durationError} />}
+                {isSubmitted && durationError !== null && <ErrorMessage text={durationError} />}
                 <TextField
                     label="Name (optional)"
                     value={labelInput}

@@ -1,11 +1,11 @@
-interface FeedCacheVersion1 {
+interface Version1FeedCache {
     /** Null until the main feed had loaded once. */
     cards: {submission: {id: string; created_at: number}}[] | null;
 }
 
 /** Version 1 stored only the cards of the main feed, in order, and its submissions had no revision. */
 export function migrateFeedCache(sliceState: unknown): unknown {
-    const {cards} = sliceState as FeedCacheVersion1;
+    const {cards} = sliceState as Version1FeedCache;
     if (cards === null) {
         return {feeds: [], cards: []};
     }

@@ -53,12 +53,14 @@ function toListedNotification(notification: Notification, isPending: boolean): L
 
 async function listNotifications(): Promise<ListedNotification[]> {
     // In this order, a trigger that fires between the two calls is not missed, and its displayed entry wins.
-    const scheduled = await notifee.getTriggerNotifications();
-    const displayed = await notifee.getDisplayedNotifications();
-    const pending = scheduled.filter(({notification}) => !displayed.some(({id}) => id === notification.id));
+    const scheduledEntries = await notifee.getTriggerNotifications();
+    const displayedEntries = await notifee.getDisplayedNotifications();
+    const pendingEntries = scheduledEntries.filter(
+        ({notification}) => !displayedEntries.some(({id}) => id === notification.id),
+    );
     return [
-        ...pending.map(({notification}) => toListedNotification(notification, true)),
-        ...displayed.map(({notification}) => toListedNotification(notification, false)),
+        ...pendingEntries.map(({notification}) => toListedNotification(notification, true)),
+        ...displayedEntries.map(({notification}) => toListedNotification(notification, false)),
     ].filter(notification => notification !== null);
 }
 

@@ -20,12 +20,12 @@ export function ArchiveCard({challenge, isCooked}: Props): ReactElement {
     const styles = useStyles();
     const {router} = useDependencies();
 
-    function openRecipeScreen(): void {
+    function openChallenge(): void {
         router.push({name: 'Recipe/Detail', challengeId: challenge.id});
     }
 
     return (
-        <Touchable onPress={openRecipeScreen} style={styles.fill}>
+        <Touchable onPress={openChallenge} style={styles.fill}>
             <Card hasPadding={false} style={styles.fill}>
                 <Picture url={challenge.hero_image_url} style={styles.picture} />
                 <View style={styles.body}>

@@ -69,7 +69,7 @@ export function CookTimeForm({entry: {group, summary}}: Props): ReactElement {
                 valueMs={cookAtMs}
                 minimumMs={openedAtMs}
                 maximumMs={openedAtMs + MAX_COOK_TIME_LEAD_DAYS * DAY_MS}
-                error={refusal === null ? undefined : COOK_TIME_REFUSAL_MESSAGES[refusal]}
+                errorMessage={refusal === null ? undefined : COOK_TIME_REFUSAL_MESSAGES[refusal]}
                 onChange={setCookAtMs}
             />
             <Text color="mutedText">

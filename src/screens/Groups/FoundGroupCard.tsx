@@ -10,6 +10,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {type Group, isGroupFull} from '../../entities/group';
 import {JOIN_REQUEST_REFUSAL_MESSAGES, type JoinRequest} from '../../entities/groupJoinRequest';
+import {formatTags} from '../../entities/tag';
 import {formatCount} from '../../entities/text';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {useRequestToJoinGroupMutation} from '../../store/groups/groupsApi';
@@ -70,7 +71,7 @@ export function FoundGroupCard({group, requestStatus}: Props): ReactElement {
                         </Text>
                     </Touchable>
                     <Text variant="caption" color="mutedText">
-                        {group.tags.map(tag => `#${tag}`).join(' ')}
+                        {formatTags(group.tags)}
                     </Text>
                 </View>
             </View>

@@ -2,6 +2,7 @@ import {type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
+import {formatTags} from '../../entities/tag';
 import {formatCount} from '../../entities/text';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -47,7 +48,7 @@ export function GroupHeader({entry}: Props): ReactElement {
                 <Text variant="title">{group.name}</Text>
                 <Text variant="caption" color="mutedText">
                     {formatCount(group.member_count, 'member')}
-                    {group.tags.length > 0 && ` · #${group.tags.join(' #')}`}
+                    {group.tags.length > 0 && ` · ${formatTags(group.tags)}`}
                 </Text>
             </View>
             <WeekCard group={group} />

@@ -3,6 +3,7 @@ import {Avatar} from '../../components/Avatar';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {getAuthor, type Profile} from '../../entities/profile';
+import {formatTags} from '../../entities/tag';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 
 interface Props {
@@ -14,11 +15,8 @@ interface Props {
 const MAX_LISTED_TAG_COUNT = 3;
 
 /** Returns "#bread #baking #pasta +2". */
-function formatTags(tags: string[]): string {
-    const text = tags
-        .slice(0, MAX_LISTED_TAG_COUNT)
-        .map(tag => `#${tag}`)
-        .join(' ');
+function formatFirstTags(tags: string[]): string {
+    const text = formatTags(tags.slice(0, MAX_LISTED_TAG_COUNT));
     return tags.length > MAX_LISTED_TAG_COUNT ? `${text} +${tags.length - MAX_LISTED_TAG_COUNT}` : text;
 }
 
@@ -29,7 +27,7 @@ export function PersonCard({profile, searchedTag}: Props): ReactElement {
         <ListCard>
             <ListRow
                 title={profile.display_name}
-                subtitle={formatTags(tags)}
+                subtitle={formatFirstTags(tags)}
                 leading={<Avatar person={getAuthor(profile)} size={44} />}
                 onPress={() => openProfile(profile.id)}
             />

@@ -9,12 +9,12 @@ interface Props {
 }
 
 export function SubmissionScreen({submissionId}: Props): ReactElement {
-    const {submission, ...status} = useSubmission(submissionId);
+    const {submission, query} = useSubmission(submissionId);
     useSubmissionMenu(submission);
 
     return submission ? (
         <SubmissionDetail submission={submission} />
     ) : (
-        <SubmissionFallback submissionId={submissionId} {...status} />
+        <SubmissionFallback submissionId={submissionId} query={query} />
     );
 }

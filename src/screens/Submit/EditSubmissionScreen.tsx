@@ -15,7 +15,7 @@ interface Props {
 
 export function EditSubmissionScreen({submissionId, isSharing}: Props): ReactElement {
     const storedDraft = useAppSelector(state => selectDraft(state, submissionId));
-    const {submission, ...status} = useSubmission(submissionId);
+    const {submission, query} = useSubmission(submissionId);
     const editDraft = submission && createEditDraft(submission);
     const initialDraft = storedDraft ?? (editDraft && isSharing ? {...editDraft, visibility: null} : editDraft);
 
@@ -24,6 +24,6 @@ export function EditSubmissionScreen({submissionId, isSharing}: Props): ReactEle
     return initialDraft ? (
         <DraftForm initialDraft={initialDraft} />
     ) : (
-        <SubmissionFallback submissionId={submissionId} {...status} />
+        <SubmissionFallback submissionId={submissionId} query={query} />
     );
 }

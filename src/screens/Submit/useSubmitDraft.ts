@@ -10,7 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {saveDraft} from '../../store/drafts/draftThunks';
 import {selectReader} from '../../store/user/userSlice';
 
-interface DraftSubmission {
+interface SubmitControl {
     /** Empty until the first attempt. */
     errors: DraftErrors;
     isSubmitted: boolean;
@@ -18,7 +18,7 @@ interface DraftSubmission {
     submitDraft: (visibility: Visibility | null) => Promise<void>;
 }
 
-export function useSubmitDraft(draft: Draft): DraftSubmission {
+export function useSubmitDraft(draft: Draft): SubmitControl {
     const dispatch = useAppDispatch();
     const {dialogs, router} = useDependencies();
     const closeScreen = useCloseScreen();

@@ -24,7 +24,7 @@ export function ChallengeCard({challenge}: Props): ReactElement {
         .filter(cook => cook.challenge_id === challenge.id)
         .sort(compareCompletedCooks);
 
-    function openRecipeScreen(): void {
+    function openChallenge(): void {
         router.push({name: 'Recipe/Detail', challengeId: challenge.id});
     }
 
@@ -39,19 +39,19 @@ export function ChallengeCard({challenge}: Props): ReactElement {
                     label="Resume cooking"
                     onPress={() => router.push({name: 'CookMode/Steps', cookId: activeCook.id})}
                 />
-                <Button label="View recipe" variant="secondary" onPress={openRecipeScreen} />
+                <Button label="View recipe" variant="secondary" onPress={openChallenge} />
             </ChallengeCardLayout>
         );
     }
     if (completedCook !== undefined) {
-        return <CookedChallengeCard challenge={challenge} cook={completedCook} onCookAgain={openRecipeScreen} />;
+        return <CookedChallengeCard challenge={challenge} cook={completedCook} onCookAgain={openChallenge} />;
     }
     return (
         <ChallengeCardLayout
             challenge={challenge}
             badge={{icon: 'calendar-day', text: `Week of ${formatWeekDate(challenge.week_date)}`, color: 'text'}}
             subtitle={challenge.summary}>
-            <Button label="Start cooking" onPress={openRecipeScreen} />
+            <Button label="Start cooking" onPress={openChallenge} />
         </ChallengeCardLayout>
     );
 }

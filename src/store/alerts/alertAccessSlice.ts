@@ -29,10 +29,8 @@ export const alertAccessSlice = createSlice({
     selectors: {
         selectAlertAccess: state => state,
         selectCanShowTimerAlerts: state => state.hasNotificationPermission && !state.isTimerChannelBlocked,
-        selectHasFullAlertAccess: state =>
-            state.hasNotificationPermission && state.hasExactAlarms && !state.isTimerChannelBlocked,
     },
 });
 
 export const {alertAccessChanged} = alertAccessSlice.actions;
-export const {selectAlertAccess, selectCanShowTimerAlerts, selectHasFullAlertAccess} = alertAccessSlice.selectors;
+export const {selectAlertAccess, selectCanShowTimerAlerts} = alertAccessSlice.selectors;

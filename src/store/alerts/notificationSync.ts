@@ -66,8 +66,8 @@ export function startNotificationSync(store: AppStore, context: SessionContext):
         }
     }
 
-    async function scheduleIfNeeded(expected: ExpectedNotification, isListed: boolean): Promise<void> {
-        const {id, channel, data, title, body, firesAtMs, countdownEndsAtMs, isRaisedBySource} = expected;
+    async function scheduleIfNeeded(expectedNotification: ExpectedNotification, isListed: boolean): Promise<void> {
+        const {id, channel, data, title, body, firesAtMs, countdownEndsAtMs, isRaisedBySource} = expectedNotification;
         const notification = {id, channel, userId, data, title, body, firesAtMs, countdownEndsAtMs};
         const isCurrent = isSameJson(scheduledById.get(id), notification);
         if (!isRaisedBySource && needsScheduling(notification, isListed, isCurrent)) {
@@ -82,23 +82,29 @@ export function startNotificationSync(store: AppStore, context: SessionContext):
         }
     }
 
-    async function applyDifferences(listed: ListedNotification[], expected: ExpectedNotification[]): Promise<void> {
-        const obsolete = listed.filter(({id}) => !includesId(expected, id));
-        const hasSpareCapacity = obsolete.length + expected.length <= MAX_PENDING_NOTIFICATIONS;
+    async function applyDifferences(
+        listedNotifications: ListedNotification[],
+        expectedNotifications: ExpectedNotification[],
+    ): Promise<void> {
+        const obsoleteNotifications = listedNotifications.filter(({id}) => !includesId(expectedNotifications, id));
+        const hasSpareCapacity =
+            obsoleteNotifications.length + expectedNotifications.length <= MAX_PENDING_NOTIFICATIONS;
         // A trigger outlasts the scheduling of its replacement, so a kill between the two leaves two alerts, not none.
-        const deferred = obsolete.filter(({isPending}) => isPending && hasSpareCapacity);
+        const deferredNotifications = obsoleteNotifications.filter(({isPending}) => isPending && hasSpareCapacity);
 
-        await cancelNotifications(obsolete.filter(notification => !deferred.includes(notification)));
-        for (const notification of expected) {
-            await attemptCall(() => scheduleIfNeeded(notification, includesId(listed, notification.id)));
+        await cancelNotifications(
+            obsoleteNotifications.filter(notification => !deferredNotifications.includes(notification)),
+        );
+        for (const notification of expectedNotifications) {
+            await attemptCall(() => scheduleIfNeeded(notification, includesId(listedNotifications, notification.id)));
         }
-        await cancelNotifications(deferred);
+        await cancelNotifications(deferredNotifications);
     }
 
-    function scheduleNextPass(expected: ExpectedNotification[]): void {
+    function scheduleNextPass(expectedNotifications: ExpectedNotification[]): void {
         const delayMs = Math.min(
             failureCount > 0 ? getRetryDelayMs(failureCount) : Infinity,
-            ...expected.map(({cancelsAtMs = Infinity}) => cancelsAtMs - Date.now()),
+            ...expectedNotifications.map(({cancelsAtMs = Infinity}) => cancelsAtMs - Date.now()),
         );
         if (!isStopped && delayMs !== Infinity) {
             nextPassTimeoutId = setTimeout(reconcileNotifications, delayMs);
@@ -109,13 +115,13 @@ export function startNotificationSync(store: AppStore, context: SessionContext):
         queuedPass = null;
         clearTimeout(nextPassTimeoutId);
         const earlierFailureCount = failureCount;
-        const listed = (await attemptCall(() => pushService.listNotifications())) ?? [];
-        const expected = listExpectedNotifications();
-        await applyDifferences(listed, expected);
+        const listedNotifications = (await attemptCall(() => pushService.listNotifications())) ?? [];
+        const expectedNotifications = listExpectedNotifications();
+        await applyDifferences(listedNotifications, expectedNotifications);
         if (failureCount === earlierFailureCount) {
             failureCount = 0;
         }
-        scheduleNextPass(expected);
+        scheduleNextPass(expectedNotifications);
     }
 
     /** Resolves once the system has been given the current state. */

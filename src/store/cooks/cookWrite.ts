@@ -15,6 +15,11 @@ export interface CookWrite {
     cook: Cook;
 }
 
+/** A cook's submission shares the key, because the server accepts it only after the cook is completed. */
+export function getCookOrderingKey(cookId: string): string {
+    return `cook/${cookId}`;
+}
+
 function sendCook({cook}: CookWrite): AppThunk<Promise<void>> {
     return async (dispatch, getState, {firebase}) => {
         const savedCook = await saveCook(firebase, cook);
@@ -47,7 +52,7 @@ function describeCook(cook: Cook, state: RootState): string {
 }
 
 export const cookWrite: WriteDefinition<'cook'> = {
-    getOrderingKey: write => `cook/${write.cook.id}`,
+    getOrderingKey: write => getCookOrderingKey(write.cook.id),
     mergeWrites: (_earlierWrite, laterWrite) => laterWrite,
     sendWrite: sendCook,
     selectIsDeferred: selectIsStopQueued,

@@ -7,6 +7,7 @@ import {toRequestError} from '../../services/errors';
 import {type FirebaseClient} from '../../services/firebase';
 import {type MediaStore} from '../../services/mediaStore';
 import {deleteSubmission, discardSentDraft, updateSubmission} from '../../services/submissionWrites';
+import {getCookOrderingKey} from '../cooks/cookWrite';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
 import {storeOwnSubmission} from './draftThunks';
@@ -84,7 +85,7 @@ function sendDiscardWrite({
 }
 
 export const draftDiscardWrite: WriteDefinition<'draft_discard'> = {
-    getOrderingKey: write => `cook/${write.cook_id}`,
+    getOrderingKey: write => getCookOrderingKey(write.cook_id),
     sendWrite: sendDiscardWrite,
     refusalPolicy: 'block',
     failureMessage: 'What you discarded may still be up',

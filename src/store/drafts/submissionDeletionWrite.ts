@@ -2,6 +2,7 @@ import {hasSameContent, type SubmissionVersion} from '../../entities/submission'
 import {formatCount} from '../../entities/text';
 import {type MessageDialog} from '../../platform/dialogs';
 import {deleteSubmission} from '../../services/submissionWrites';
+import {getCookOrderingKey} from '../cooks/cookWrite';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
 import {storeOwnSubmission} from './draftThunks';
@@ -36,7 +37,7 @@ function sendDeletionWrite({cook_id, base, draft_id}: SubmissionDeletionWrite): 
 }
 
 export const submissionDeletionWrite: WriteDefinition<'submission_deletion'> = {
-    getOrderingKey: write => `cook/${write.cook_id}`,
+    getOrderingKey: write => getCookOrderingKey(write.cook_id),
     sendWrite: sendDeletionWrite,
     refusalPolicy: 'block',
     failureMessage: "Your post wasn't deleted",

@@ -2,6 +2,7 @@ import {differsFromContent, type Draft, hasChanges, rebaseDraft} from '../../ent
 import {hasSameContent, type SubmissionContent} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
 import {discardSentDraft, type SubmissionResult} from '../../services/submissionWrites';
+import {getCookOrderingKey} from '../cooks/cookWrite';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
 import {draftRemoved, draftStored, selectDraft} from './draftsSlice';
@@ -60,8 +61,7 @@ function sendSubmissionWrite(write: SubmissionWrite): AppThunk<Promise<void>> {
 }
 
 export const submissionWrite: WriteDefinition<'submission'> = {
-    // The cook's key, because the server accepts a submission only after its cook is completed.
-    getOrderingKey: write => `cook/${write.cook_id}`,
+    getOrderingKey: write => getCookOrderingKey(write.cook_id),
     sendWrite: sendSubmissionWrite,
     refusalPolicy: 'block',
     failureMessage: null,

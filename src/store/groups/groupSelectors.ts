@@ -8,12 +8,11 @@ import {
     type SubmissionPreview,
 } from '../../entities/groupSummary';
 import {selectCurrentWeekDate} from '../calendar/calendarSlice';
-import {selectBlockedUserIds, selectReportedSubmissionIds} from '../moderation/moderationSlice';
 import {isSameJson} from '../observers';
 import {type RootState} from '../rootReducer';
 import {selectIsCurrentWeekCounted} from '../streak/streakSelectors';
+import {selectSubmissionFilter} from '../submissions/submissionSelectors';
 import {selectProfile} from '../user/userSlice';
-import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
 import {selectGroupEntries, selectGroupEntry, selectGroups} from './groupsSlice';
 
 /** The most values that a Firestore `in` filter accepts. */
@@ -44,19 +43,8 @@ export const selectCookedMemberIds = createSelector(
 
 /** The group's latest submissions, newest first, without those that the user has hidden or deleted. */
 export const selectLatestSubmissions = createSelector(
-    [
-        selectSummary,
-        selectBlockedUserIds,
-        selectReportedSubmissionIds,
-        (state: RootState) => selectJobsOfKind(state, 'submission_deletion'),
-    ],
-    (summary, blockedUserIds, reportedIds, deletionJobs): SubmissionPreview[] =>
-        summary.latest_submissions.filter(
-            ({id, user_id}) =>
-                !blockedUserIds.includes(user_id) &&
-                !reportedIds.includes(id) &&
-                !deletionJobs.some(({write}) => write.cook_id === id),
-        ),
+    [selectSummary, selectSubmissionFilter],
+    (summary, matchesFilter): SubmissionPreview[] => summary.latest_submissions.filter(matchesFilter),
 );
 
 /** Other people's submissions that the user has not seen, newest first. */

@@ -9,26 +9,28 @@ import {selectReader} from '../user/userSlice';
 import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
 import {selectSubmissionsById} from './submissionsSlice';
 
-/** Returns a function that gives a submission, unless the user can no longer read it or has hidden or deleted it. */
-export const selectSubmissionLookup = createSelector(
+/** Returns a predicate that omits a submission if the user has reported or deleted it, or blocked its author. */
+export const selectSubmissionFilter = createSelector(
     [
-        selectSubmissionsById,
-        selectReader,
         selectBlockedUserIds,
         selectReportedSubmissionIds,
         (state: RootState) => selectJobsOfKind(state, 'submission_deletion'),
     ],
-    (submissionsById, reader, blockedUserIds, reportedIds, jobs) =>
+    (blockedUserIds, reportedIds, deletionJobs) =>
+        ({id, user_id}: Pick<Submission, 'id' | 'user_id'>): boolean =>
+            !blockedUserIds.includes(user_id) &&
+            !reportedIds.includes(id) &&
+            !deletionJobs.some(({write}) => write.cook_id === id),
+);
+
+/** Returns a function that gives a submission, unless the user can no longer read it or has hidden or deleted it. */
+export const selectSubmissionLookup = createSelector(
+    [selectSubmissionsById, selectReader, selectSubmissionFilter],
+    (submissionsById, reader, matchesFilter) =>
         (submissionId: string): Submission | undefined => {
             const submission = submissionsById[submissionId];
-            const isVisible =
-                submission !== undefined &&
-                reader !== null &&
-                canReadSubmission(submission, reader) &&
-                !blockedUserIds.includes(submission.user_id) &&
-                !reportedIds.includes(submissionId) &&
-                !jobs.some(({write}) => write.cook_id === submissionId);
-            return isVisible ? submission : undefined;
+            const isReadable = submission !== undefined && reader !== null && canReadSubmission(submission, reader);
+            return isReadable && matchesFilter(submission) ? submission : undefined;
         },
 );
 

@@ -1,9 +1,8 @@
 import {ALERT_REPEAT_DELAYS_MS} from '../../entities/timer';
-import {type SharedResource} from '../../platform/sharedResource';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {selectCanShowTimerAlerts} from '../alerts/alertAccessSlice';
 import {selectIsForeground} from '../connection/connectionSlice';
-import {subscribeToCondition, subscribeToState} from '../observers';
+import {runEffectWhile, subscribeToCondition} from '../observers';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type AppThunk, type SessionContext} from '../types';
 import {selectEndedTimers, selectRunningTimerCount} from './timersSlice';
@@ -25,22 +24,6 @@ function selectShouldKeepAwake(state: RootState): boolean {
     return selectIsAlerting(state) || (selectIsForeground(state) && hasTimerWithoutAlert);
 }
 
-function holdLeaseWhile(
-    store: AppStore,
-    resource: SharedResource,
-    predicate: (state: RootState) => boolean,
-): Unsubscribe {
-    let releaseLease: Unsubscribe | undefined;
-
-    function updateLease(isNeeded: boolean): void {
-        releaseLease?.();
-        releaseLease = isNeeded ? resource.acquireLease() : undefined;
-    }
-
-    updateLease(predicate(store.getState()));
-    return combineUnsubscribes(subscribeToState(store, predicate, updateLease), () => updateLease(false));
-}
-
 /** The open app rings and vibrates until every ended timer is dismissed or extended. It needs no permission. */
 export function startTimerAlarm(store: AppStore, {keepAwake, timerSound, vibration}: SessionContext): Unsubscribe {
     let openedAtMs = Date.now();
@@ -55,9 +38,9 @@ export function startTimerAlarm(store: AppStore, {keepAwake, timerSound, vibrati
         subscribeToCondition(store, selectIsForeground, () => {
             openedAtMs = Date.now();
         }),
-        holdLeaseWhile(store, timerSound, selectShouldPlaySound),
-        holdLeaseWhile(store, vibration, selectIsAlerting),
-        holdLeaseWhile(store, keepAwake, selectShouldKeepAwake),
+        runEffectWhile(store, selectShouldPlaySound, () => timerSound.acquireLease()),
+        runEffectWhile(store, selectIsAlerting, () => vibration.acquireLease()),
+        runEffectWhile(store, selectShouldKeepAwake, () => keepAwake.acquireLease()),
     );
 }
 

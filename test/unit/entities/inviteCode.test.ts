@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {
-    buildJoinLink,
     formatInvitation,
     formatInviteCode,
     INVITE_CODE_ALPHABET,
@@ -93,10 +92,10 @@ test('parseInviteCode returns the code of any invitation', () => {
     );
 });
 
-test('parseJoinLink inverts buildJoinLink', () => {
+test('parseJoinLink returns the code of any join link', () => {
     fc.assert(
         fc.property(codeArbitrary, code => {
-            expect(parseJoinLink(buildJoinLink(code))).toBe(code);
+            expect(parseJoinLink(`sauteday://join/${code}`)).toBe(code);
         }),
     );
 });

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
-import {Settings} from 'luxon';
+import {DateTime, Settings} from 'luxon';
 import {DAY_MS, getUtcOffsetMinutes, MINUTE_MS} from '../../../src/entities/time';
 import {
     addWeeks,
     formatWeekDate,
     getLocalReleaseMs,
     getLocalWeekDate,
-    getLocalWeekStartMs,
     getReleasedWeekDate,
     getWeekDate,
     weekDateSchema,
@@ -97,7 +96,7 @@ describe.each(ZONES)('in %s', zone => {
     });
 
     test.each([
-        ['getLocalWeekDate', getLocalWeekDate, getLocalWeekStartMs],
+        ['getLocalWeekDate', getLocalWeekDate, weekDate => DateTime.fromISO(weekDate).toMillis()],
         ['getReleasedWeekDate', getReleasedWeekDate, getLocalReleaseMs],
     ])('%s changes exactly at its boundary', (_, getWeek, getBoundaryMs) => {
         fc.assert(

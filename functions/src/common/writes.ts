@@ -1,6 +1,15 @@
-import {type DocumentData, type DocumentReference, GrpcStatus, type Query} from 'firebase-admin/firestore';
-import {hasStatusCode} from './firestoreErrors';
+import {
+    type DocumentData,
+    type DocumentReference,
+    type DocumentSnapshot,
+    GrpcStatus,
+    type Query,
+} from 'firebase-admin/firestore';
 import {readPages} from './paging';
+
+export function hasStatusCode(error: unknown, statusCode: GrpcStatus): boolean {
+    return typeof error === 'object' && error !== null && 'code' in error && error.code === statusCode;
+}
 
 export async function updateIfExists(reference: DocumentReference, fields: DocumentData): Promise<void> {
     try {
@@ -9,6 +18,19 @@ export async function updateIfExists(reference: DocumentReference, fields: Docum
         if (!hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
             throw error;
         }
+    }
+}
+
+/** Resolves to false if the document has been written or deleted since `snapshot` was read. */
+export async function updateIfUnchanged(snapshot: DocumentSnapshot, fields: DocumentData): Promise<boolean> {
+    try {
+        await snapshot.ref.update(fields, {lastUpdateTime: snapshot.updateTime});
+        return true;
+    } catch (error) {
+        if (hasStatusCode(error, GrpcStatus.FAILED_PRECONDITION) || hasStatusCode(error, GrpcStatus.NOT_FOUND)) {
+            return false;
+        }
+        throw error;
     }
 }
 
