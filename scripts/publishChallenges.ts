@@ -1,6 +1,6 @@
 import {parseArgs} from 'node:util';
 import {type Firestore} from 'firebase-admin/firestore';
-import {findEmptyWeeks} from '../functions/src/challenges/findEmptyWeeks';
+import {findEmptyWeeks} from '../functions/src/challenges/emptyWeeks';
 import {readMediaSettings} from '../functions/src/media/mediaSettings';
 import {S3MediaClient} from '../functions/src/media/S3MediaClient';
 import {type WeekDate} from '../src/entities/week';

@@ -1,5 +1,5 @@
 import {type Firestore} from 'firebase-admin/firestore';
-import {findEmptyWeeks} from '../../functions/src/challenges/findEmptyWeeks';
+import {findEmptyWeeks} from '../../functions/src/challenges/emptyWeeks';
 import {DAY_MS} from '../../src/entities/time';
 import {type CheckResult, runCheck} from './runCheck';
 

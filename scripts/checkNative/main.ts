@@ -1,16 +1,18 @@
+import path from 'node:path';
 import {checkAutolinking} from './autolinking';
 import {buildBundle} from './bundle';
-import {runCodegen} from './codegen';
-import {PLATFORMS} from './constants';
+import {OUTPUT_DIRECTORY, PLATFORMS} from './constants';
 import {compileBytecode} from './hermes';
 import {checkReleaseContent} from './releaseContent';
+import {runReactNativeCli} from './runCommand';
 import {readProjectModules} from './sourceMap';
 
 console.log('Checking autolinking');
 checkAutolinking();
 
 console.log('Running codegen');
-runCodegen();
+// Fails if the spec of a library's native interface does not parse.
+runReactNativeCli(['codegen', '--platform=all', `--outputPath=${path.join(OUTPUT_DIRECTORY, 'codegen')}`]);
 
 console.log('Building the android debug bundle');
 buildBundle('android', 'debug');

@@ -1,5 +1,5 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
-import {createHiddenNotification, deleteHiddenNotification} from '../../functions/src/reports/hiddenNotification';
+import {createHiddenNotification, deleteHiddenNotification} from '../../functions/src/reports/hiddenSubmissions';
 import {REVISION_INCREMENT} from '../../functions/src/submissions/revisions';
 import {getAudienceFields} from '../../src/entities/audience';
 import {parseDocument} from '../../src/entities/document';

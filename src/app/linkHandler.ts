@@ -1,6 +1,6 @@
 import {isJoinUrl, parseJoinLink} from '../entities/inviteCode';
 import {type Router} from '../navigation/router';
-import {type Links} from '../platform/links';
+import {type Links} from '../platform/system';
 
 export interface LinkHandler {
     /** Call at every launch event: Android can start a new activity with a link while JavaScript keeps running. */

@@ -1,8 +1,8 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {View} from 'react-native';
-import {formatDateAndTime} from '../entities/clockTime';
 import {MINUTE_MS} from '../entities/time';
+import {formatDateAndTime} from '../entities/timeText';
 import {useDependencies} from '../hooks/useDependencies';
 import {useIs24HourClock} from '../hooks/useIs24HourClock';
 import {type DateTimePickerProps} from '../platform/dateTimePicker';

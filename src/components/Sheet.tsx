@@ -10,7 +10,6 @@ import {useDependencies} from '../hooks/useDependencies';
 import {useFullWidthStyle} from '../hooks/useFullWidthStyle';
 import {useIsScreenVisible} from '../hooks/useIsScreenVisible';
 import {CARD_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
-import {DragHandle} from './DragHandle';
 import {IconButton} from './IconButton';
 import {useBlockTaps} from './TapGuard';
 import {Text} from './Text';
@@ -74,7 +73,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
             <Animated.View style={[styles.panel, animatedStyle]}>
                 <GestureDetector gesture={dragGesture}>
                     <View collapsable={false}>
-                        <DragHandle />
+                        <View style={styles.handle} />
                         <View style={styles.header}>
                             <Text variant="heading" style={styles.title}>
                                 {title}
@@ -98,6 +97,7 @@ const useStyles = makeStyles(({colors}) => ({
         borderTopRightRadius: CARD_RADIUS,
         backgroundColor: colors.surface,
     },
+    handle: {alignSelf: 'center', width: 36, height: 4, marginTop: 8, borderRadius: 2, backgroundColor: colors.border},
     header: {flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_MARGIN, paddingRight: 4},
     title: {flex: 1},
     content: {flexShrink: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4},

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from './document';
-import {formatDuration} from './duration';
 import {tagListSchema} from './tag';
+import {formatDuration} from './timeText';
 import {type WeekDate, weekDateSchema} from './week';
 
 export const MIN_SERVINGS = 1;

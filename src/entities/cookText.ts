@@ -1,10 +1,9 @@
 import {DateTime} from 'luxon';
 import {type Step} from './challenge';
-import {formatClockTime} from './clockTime';
-import {formatDuration} from './duration';
 import {computeStreak, type StreakRecord} from './streak';
 import {formatCount} from './text';
 import {countDaysUntil, MINUTE_MS} from './time';
+import {formatClockTime, formatDuration} from './timeText';
 import {addWeeks, getLocalWeekDate} from './week';
 
 const READY_TIME_PRECISION_MS = 5 * MINUTE_MS;

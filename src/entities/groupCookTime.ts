@@ -1,8 +1,8 @@
 import {DateTime} from 'luxon';
 import {z} from 'zod';
-import {formatClockTime} from './clockTime';
 import {groupRequestSchema} from './group';
 import {countDaysUntil, DAY_MS, DAYS_PER_WEEK, HOUR_MS} from './time';
+import {formatClockTime} from './timeText';
 
 export const MAX_COOK_TIME_LEAD_DAYS = 60;
 export const COOK_TIME_REMINDER_LEAD_MS = HOUR_MS;

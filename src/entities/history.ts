@@ -1,8 +1,8 @@
 import {DateTime, FixedOffsetZone} from 'luxon';
-import {formatClockTime} from './clockTime';
 import {type CompletedCook} from './cook';
 import {type DraftStatus} from './draft';
 import {type Submission} from './submission';
+import {formatClockTime} from './timeText';
 
 export type HistoryStatus = 'shared' | 'private' | 'queued' | 'failed' | 'conflict' | 'draft' | 'unsubmitted';
 

@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {formatDateAndTime} from './clockTime';
 import {idSchema, timestampSchema} from './document';
 import {type NotificationToggles} from './notificationPrefs';
 import {REACTION_EMOJI, reactionKindSchema} from './reaction';
 import {normalizeLine} from './text';
+import {formatDateAndTime} from './timeText';
 import {type WeekDate, weekDateSchema} from './week';
 
 export const INBOX_PAGE_SIZE = 20;

@@ -36,6 +36,12 @@ export const authorSchema = z.object({
     avatar_url: z.string().nullable(),
 });
 
+/** `accounts/{owner_id}/blocked_users/{user_id}`. The author fields name the blocked person, not the owner. */
+export const blockedUserSchema = z.object({
+    ...authorSchema.shape,
+    created_at: timestampSchema,
+});
+
 export const createProfileRequestSchema = z.object({
     display_name: displayNameSchema,
     units: unitsSchema,
@@ -45,6 +51,7 @@ export const createProfileRequestSchema = z.object({
 export type Units = z.infer<typeof unitsSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type Author = z.infer<typeof authorSchema>;
+export type BlockedUser = z.infer<typeof blockedUserSchema>;
 export type CreateProfileRequest = z.infer<typeof createProfileRequestSchema>;
 
 /** The fields that the owner writes. Only the server writes the others. */

@@ -71,3 +71,7 @@ export function getDisplayedStreak(streak: Streak, currentWeekDate: WeekDate): n
     const isActive = streak.last_streak_week !== null && streak.last_streak_week >= addWeeks(currentWeekDate, -1);
     return isActive ? streak.current_streak : 0;
 }
+
+export function formatStreakTitle(weekCount: number): string {
+    return weekCount === 0 ? 'Start a streak' : `${weekCount}-week streak`;
+}

@@ -1,10 +1,9 @@
 import {DateTime, Duration} from 'luxon';
 import {MAX_TIMER_SECONDS} from './challenge';
-import {formatClockTime} from './clockTime';
-import {formatDuration} from './duration';
 import {formatCount} from './text';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from './time';
 import {getRemainingMs, MAX_RUNNING_TIMERS, type Timer, type TimerDefinition, type TimerLimit} from './timer';
+import {formatClockTime, formatDuration} from './timeText';
 
 export const TIMER_LIMIT_MESSAGES: Record<TimerLimit, string> = {
     running_count: `You can run up to ${MAX_RUNNING_TIMERS} timers at once. Pause or remove one first.`,

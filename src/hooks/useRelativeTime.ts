@@ -1,5 +1,5 @@
-import {formatRelativeTime} from '../entities/relativeTime';
 import {HOUR_MS, MINUTE_MS} from '../entities/time';
+import {formatRelativeTime} from '../entities/timeText';
 import {useNow} from './useNow';
 
 /** Returns the age of `timeMs`, such as "18 min", and renders the caller again as that advances. */

@@ -2,10 +2,9 @@ import {collection, type CollectionReference, deleteDoc, doc, query, where} from
 import {type Comment, commentSchema, type UnsentComment} from '../entities/comment';
 import {type Author} from '../entities/profile';
 import {callFunction} from './callable';
-import {createDocument} from './createDocument';
 import {type FirebaseClient} from './firebase';
 import {type ListSource} from './firestorePages';
-import {awaitRequest} from './firestoreRequests';
+import {awaitRequest, createDocument} from './firestoreRequests';
 
 const COMMENT_PAGE_SIZE = 30;
 

@@ -1,24 +1,26 @@
 import {type ComponentType} from 'react';
 import {type Navigator} from '../navigation/navigator';
 import {type Router} from '../navigation/router';
-import {type AppConfig} from '../platform/appConfig';
-import {type AppLifecycle} from '../platform/appLifecycle';
-import {type Clipboard} from '../platform/clipboard';
-import {type ClockSettings} from '../platform/clockSettings';
 import {type DateTimePickerProps} from '../platform/dateTimePicker';
 import {type Dialogs} from '../platform/dialogs';
 import {type FileStore} from '../platform/fileStore';
 import {type GoogleSignIn} from '../platform/googleSignIn';
 import {type ImageResizer} from '../platform/imageResizer';
-import {type Links} from '../platform/links';
-import {type NetworkMonitor} from '../platform/networkMonitor';
 import {type PagerProps} from '../platform/pager';
 import {type Permissions} from '../platform/permissions';
 import {type PhotoPicker} from '../platform/photoPicker';
 import {type PushService} from '../platform/pushService';
 import {type SharedResource} from '../platform/sharedResource';
-import {type Sharing} from '../platform/sharing';
 import {type KeyValueStorage} from '../platform/storage';
+import {
+    type AppConfig,
+    type AppLifecycle,
+    type Clipboard,
+    type ClockSettings,
+    type Links,
+    type NetworkMonitor,
+    type Sharing,
+} from '../platform/system';
 import {type FirebaseClient} from './firebase';
 import {type MediaStore} from './mediaStore';
 

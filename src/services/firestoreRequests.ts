@@ -8,10 +8,12 @@ import {
     getDocsFromServer,
     type Query,
     type QueryDocumentSnapshot,
+    serverTimestamp,
+    setDoc,
 } from 'firebase/firestore';
 import {type z} from 'zod';
 import {parseValidDocuments} from '../entities/document';
-import {InvalidDocumentError, NetworkError, toRequestError} from './errors';
+import {InvalidDocumentError, isPermissionDenied, NetworkError, toRequestError} from './errors';
 import {applyTimeout} from './timeout';
 
 const restartCounts = new WeakMap<Firestore, number>();
@@ -75,4 +77,20 @@ export async function fetchDocuments<Entity>(query: Query, schema: z.ZodType<Ent
 export async function fetchCount(query: Query): Promise<number> {
     const snapshot = await awaitRequest(query.firestore, getCountFromServer(query));
     return snapshot.data().count;
+}
+
+/**
+ * Creates a document that the rules let nobody update, with the server's time as `created_at`. It is safe to repeat:
+ * the rules refuse a second create as an update, so a refusal counts as success when the document exists.
+ */
+export async function createDocument(reference: DocumentReference, fields: object): Promise<void> {
+    const {firestore} = reference;
+    try {
+        await awaitRequest(firestore, setDoc(reference, {...fields, created_at: serverTimestamp()}));
+    } catch (error) {
+        const snapshot = isPermissionDenied(error) ? await awaitRequest(firestore, getDocFromServer(reference)) : null;
+        if (!snapshot?.exists()) {
+            throw error;
+        }
+    }
 }

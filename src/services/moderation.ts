@@ -1,12 +1,10 @@
 import {collection, deleteDoc, doc, query, serverTimestamp, setDoc, where} from 'firebase/firestore';
-import {type BlockedUser, blockedUserSchema} from '../entities/blockedUser';
-import {getAuthor} from '../entities/profile';
+import {type BlockedUser, blockedUserSchema, getAuthor} from '../entities/profile';
 import {getReportId, type Report, reportSchema, type UnsentReport} from '../entities/report';
 import {type Unsubscribe} from '../platform/subscription';
-import {createDocument} from './createDocument';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocuments} from './firestoreListeners';
-import {awaitRequest} from './firestoreRequests';
+import {awaitRequest, createDocument} from './firestoreRequests';
 import {fetchProfile} from './people';
 
 export function createReport({firestore}: FirebaseClient, userId: string, report: UnsentReport): Promise<void> {

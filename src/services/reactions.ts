@@ -1,8 +1,7 @@
 import {collectionGroup, deleteDoc, doc, query, where} from 'firebase/firestore';
 import {getReactionId, type Reaction, type ReactionChange, reactionSchema} from '../entities/reaction';
-import {createDocument} from './createDocument';
 import {type FirebaseClient} from './firebase';
-import {awaitRequest, fetchDocuments} from './firestoreRequests';
+import {awaitRequest, createDocument, fetchDocuments} from './firestoreRequests';
 
 export function saveReaction(
     {firestore}: FirebaseClient,

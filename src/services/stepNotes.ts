@@ -7,10 +7,9 @@ import {
     type StepReference,
     type UnsentStepNote,
 } from '../entities/stepNote';
-import {createDocument} from './createDocument';
 import {type FirebaseClient} from './firebase';
 import {type ListSource} from './firestorePages';
-import {awaitRequest, fetchCount} from './firestoreRequests';
+import {awaitRequest, createDocument, fetchCount} from './firestoreRequests';
 
 function getNoteCollection({firestore}: FirebaseClient, challengeId: string): CollectionReference {
     return collection(firestore, `challenges/${challengeId}/step_notes`);

@@ -13,3 +13,8 @@ export const CHIP_HIT_SLOP = (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2;
 /** The heights of a step's started timer at any text size. An idle one is never taller. */
 export const STEP_TIMER_HEIGHT = 132;
 export const COMPACT_STEP_TIMER_HEIGHT = 62;
+
+/** A profile's grid of submissions. */
+export const GRID_COLUMN_COUNT = 3;
+export const GRID_GAP = 4;
+export const TILE_RADIUS = 12;

@@ -6,8 +6,8 @@ import {defineSendReactionNotification} from '../../functions/src/notifications/
 import {defineSyncCommentNotification} from '../../functions/src/notifications/syncCommentNotification';
 import {defineSyncSubmissionNotifications} from '../../functions/src/notifications/syncSubmissionNotifications';
 import {defineCreateProfile} from '../../functions/src/profiles/createProfile';
+import {getHiddenMarkerReference} from '../../functions/src/reports/hiddenSubmissions';
 import {defineCreateSubmission} from '../../functions/src/submissions/createSubmission';
-import {getHiddenMarkerReference} from '../../functions/src/submissions/hiddenMarker';
 import {getObjectKeys} from '../../src/entities/photo';
 import {buildChallenge, buildCompletedCook, getDocumentFields} from './builders';
 import {invokeCallable} from './serverContext';

@@ -1,4 +1,4 @@
-import {type AppLifecycle} from '../../../src/platform/appLifecycle';
+import {type AppLifecycle} from '../../../src/platform/system';
 import {getDeviceSettings, subscribeToDeviceSetting} from '../deviceSettings';
 
 export const appLifecycle: AppLifecycle = {

@@ -1,4 +1,4 @@
-import {type Clipboard} from '../../../src/platform/clipboard';
+import {type Clipboard} from '../../../src/platform/system';
 
 export const clipboard: Clipboard = {
     copyText: text => navigator.clipboard.writeText(text),

@@ -1,5 +1,5 @@
-import {type Links} from '../../../src/platform/links';
 import {createEmitter} from '../../../src/platform/subscription';
+import {type Links} from '../../../src/platform/system';
 import {dialogs} from './dialogs';
 
 export const incomingUrls = createEmitter<string>();

@@ -1,4 +1,4 @@
-import {type NetworkMonitor} from '../../../src/platform/networkMonitor';
+import {type NetworkMonitor} from '../../../src/platform/system';
 import {getDeviceSettings, subscribeToDeviceSetting} from '../deviceSettings';
 
 export const networkMonitor: NetworkMonitor = {

@@ -1,4 +1,4 @@
-import {type Sharing} from '../../../src/platform/sharing';
+import {type Sharing} from '../../../src/platform/system';
 import {clipboard} from './clipboard';
 import {showPrompt} from './showPrompt';
 

@@ -7,6 +7,8 @@ import {
     type QueryDocumentSnapshot,
     type Transaction,
 } from 'firebase-admin/firestore';
+import {type CloudFunction} from 'firebase-functions';
+import {type FirestoreEvent, onDocumentCreated} from 'firebase-functions/firestore';
 import {z} from 'zod';
 import {removeGroupFromAudience} from '../../../src/entities/audience';
 import {idSchema} from '../../../src/entities/document';
@@ -20,7 +22,7 @@ import {type TransactionContext} from './transaction';
  * `user_id` is null, after the group was deleted. The transaction that makes that change creates the document, and it
  * exists until the work is complete.
  */
-export const cleanupJobSchema = z.object({group_id: idSchema, user_id: idSchema.nullable()});
+const cleanupJobSchema = z.object({group_id: idSchema, user_id: idSchema.nullable()});
 
 export type CleanupJob = z.infer<typeof cleanupJobSchema>;
 
@@ -30,7 +32,7 @@ interface CleanupStep {
     writeChange(transaction: Transaction, document: QueryDocumentSnapshot): void;
 }
 
-export const CLEANUP_JOB_COLLECTION = 'group_cleanup_jobs';
+const CLEANUP_JOB_COLLECTION = 'group_cleanup_jobs';
 
 function getJobReference(firestore: Firestore, {group_id, user_id}: CleanupJob): DocumentReference {
     return firestore.collection(CLEANUP_JOB_COLLECTION).doc(user_id === null ? group_id : `${group_id}_${user_id}`);
@@ -111,4 +113,13 @@ export async function runCleanupJob(firestore: Firestore, job: CleanupJob): Prom
     while (isPending) {
         isPending = await firestore.runTransaction(transaction => processNextPage({firestore, transaction}, job));
     }
+}
+
+/** The call that enqueues a cleanup job also runs it. This trigger completes the job if that call is interrupted. */
+export function defineCompleteGroupCleanup(
+    firestore: Firestore,
+): CloudFunction<FirestoreEvent<QueryDocumentSnapshot | undefined, {jobId: string}>> {
+    return onDocumentCreated({document: `${CLEANUP_JOB_COLLECTION}/{jobId}`, retry: true}, event =>
+        runCleanupJob(firestore, cleanupJobSchema.parse(event.data?.data())),
+    );
 }

@@ -16,8 +16,7 @@ import {type Callable, defineCallable, parseActiveAccount} from '../common/calla
 import {assertWithinDailyLimit} from '../limits/usageCounter';
 import {type MediaClient} from '../media/MediaClient';
 import {changeListedPhotos} from '../media/photoListing';
-import {createHiddenNotification} from '../reports/hiddenNotification';
-import {getHiddenMarkerReference} from './hiddenMarker';
+import {createHiddenNotification, getHiddenMarkerReference} from '../reports/hiddenSubmissions';
 import {assertGroupMember, assertKeysBelongToCook, parseOwnCompletedCook} from './preconditions';
 import {
     assertCurrentRevision,

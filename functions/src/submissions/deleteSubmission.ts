@@ -6,7 +6,7 @@ import {type Callable, defineCallable} from '../common/callable';
 import {deleteUnlistedObjects} from '../media/deleteUnlistedObjects';
 import {type MediaClient} from '../media/MediaClient';
 import {recordUnlistedKeys} from '../media/unlistedRecords';
-import {getHiddenMarkerReference} from './hiddenMarker';
+import {getHiddenMarkerReference} from '../reports/hiddenSubmissions';
 import {
     addTombstone,
     assertCurrentRevision,

@@ -1,6 +1,7 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatNextRelease} from '../../entities/release';
+import {formatStreakTitle} from '../../entities/streak';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCalendarUpdatedAtMs} from '../../store/calendar/calendarSlice';
 import {selectNextChallengeWeekDate} from '../../store/challenges/challengeSelectors';
@@ -9,7 +10,6 @@ import {Card} from '../Card';
 import {Text} from '../Text';
 import {RecentWeeks} from './RecentWeeks';
 import {StreakHint} from './StreakHint';
-import {formatStreakTitle} from './streakText';
 
 /** The signed-in user's streak, and the time to the next challenge once one is published. */
 export function StreakCard(): ReactElement {

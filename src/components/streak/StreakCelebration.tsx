@@ -2,13 +2,13 @@ import {makeStyles} from '@rneui/themed';
 import {type ReactElement, useEffect} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
+import {formatStreakTitle} from '../../entities/streak';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectDisplayedStreak, selectStreakRecord} from '../../store/streak/streakSelectors';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {RecentWeeks} from './RecentWeeks';
-import {formatStreakTitle} from './streakText';
 
 const BADGE_SIZE = 52;
 

@@ -1,7 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
-import {formatDuration} from '../../entities/duration';
 import {getValidationMessage} from '../../entities/text';
 import {startTimer, type TimerDefinition} from '../../entities/timer';
 import {
@@ -10,6 +9,7 @@ import {
     timerDurationSchema,
     timerLabelSchema,
 } from '../../entities/timerInput';
+import {formatDuration} from '../../entities/timeText';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch} from '../../hooks/useStore';
 import {saveTimer} from '../../store/timers/timerThunks';

@@ -1,5 +1,5 @@
 import {AppState} from 'react-native';
-import {type AppLifecycle} from '../appLifecycle';
+import {type AppLifecycle} from '../system';
 
 // iOS reports `inactive` under a system prompt or the notification centre, where the app is still on screen.
 export const appLifecycle: AppLifecycle = {

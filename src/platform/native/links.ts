@@ -1,5 +1,5 @@
 import {Linking} from 'react-native';
-import {type Links} from '../links';
+import {type Links} from '../system';
 
 export const links: Links = {
     getInitialUrl: () => Linking.getInitialURL(),

@@ -1,5 +1,5 @@
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
-import {type NetworkMonitor} from '../networkMonitor';
+import {type NetworkMonitor} from '../system';
 
 const NO_NETWORK = 'none';
 

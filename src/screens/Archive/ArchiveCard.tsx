@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatArchiveDate} from '../../entities/archive';
 import {type ChallengeSummary, DIFFICULTY_LABELS} from '../../entities/challenge';
-import {formatDuration} from '../../entities/duration';
+import {formatDuration} from '../../entities/timeText';
 import {useDependencies} from '../../hooks/useDependencies';
 
 interface Props {

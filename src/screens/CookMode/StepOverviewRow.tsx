@@ -5,9 +5,9 @@ import {Icon} from '../../components/Icon';
 import {IconLabel} from '../../components/IconLabel';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {formatDuration} from '../../entities/duration';
 import {formatLineAmount, type IngredientLine} from '../../entities/ingredientLine';
 import {preventLineBreaks} from '../../entities/text';
+import {formatDuration} from '../../entities/timeText';
 import {CONTROL_RADIUS} from '../../styles/metrics';
 
 interface Props {

@@ -1,8 +1,7 @@
 import {type ReactElement, type ReactNode} from 'react';
 import {ListRow} from '../../components/ListRow';
-import {formatStreakTitle} from '../../components/streak/streakText';
 import {type Member} from '../../entities/group';
-import {getDisplayedStreak} from '../../entities/streak';
+import {formatStreakTitle, getDisplayedStreak} from '../../entities/streak';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCurrentWeekDate} from '../../store/calendar/calendarSlice';

@@ -1,7 +1,7 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Skeleton} from '../../components/Skeleton';
-import {GRID_COLUMN_COUNT, GRID_GAP, TILE_RADIUS} from './gridMetrics';
+import {GRID_COLUMN_COUNT, GRID_GAP, TILE_RADIUS} from '../../styles/metrics';
 
 export function GridSkeleton(): ReactElement {
     return (

@@ -4,7 +4,7 @@ import {PagedList} from '../../components/PagedList';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Section} from '../../components/Section';
 import {useFeed} from '../../hooks/useFeed';
-import {GRID_COLUMN_COUNT, GRID_GAP} from './gridMetrics';
+import {GRID_COLUMN_COUNT, GRID_GAP} from '../../styles/metrics';
 import {GridSkeleton} from './GridSkeleton';
 import {SubmissionTile} from './SubmissionTile';
 

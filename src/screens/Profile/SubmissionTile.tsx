@@ -8,7 +8,7 @@ import {type Submission} from '../../entities/submission';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectGroups} from '../../store/groups/groupsSlice';
-import {TILE_RADIUS} from './gridMetrics';
+import {TILE_RADIUS} from '../../styles/metrics';
 
 interface Props {
     submission: Submission;

@@ -4,7 +4,7 @@ import {IconLabel} from '../../components/IconLabel';
 import {Picture} from '../../components/Picture';
 import {Text} from '../../components/Text';
 import {type Step} from '../../entities/challenge';
-import {formatDuration} from '../../entities/duration';
+import {formatDuration} from '../../entities/timeText';
 
 interface Props {
     step: Step;

@@ -1,6 +1,6 @@
-import {formatClockTime} from '../../entities/clockTime';
 import {COOK_TIME_REMINDER_LEAD_MS, type CookTime, getActiveCookTimeMs} from '../../entities/groupCookTime';
 import {type NotificationTarget, TOGGLE_BY_KIND} from '../../entities/notification';
+import {formatClockTime} from '../../entities/timeText';
 import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
 import {selectNotificationPrefs} from '../notifications/notificationsSlice';
 import {type RootState} from '../rootReducer';

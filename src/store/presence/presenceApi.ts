@@ -2,7 +2,7 @@ import {type Presence, type PresenceSnapshot} from '../../entities/presence';
 import {watchPresence, watchUserPresence} from '../../services/presenceWatcher';
 import {api} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
-import {selectPresenceViewer} from './presenceSelectors';
+import {selectPresenceViewer} from './presenceSlice';
 
 const presenceApi = api.injectEndpoints({
     endpoints: build => ({

@@ -5,7 +5,7 @@ import {selectIsOnline} from '../connection/connectionSlice';
 import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {selectServerAuthor} from '../user/userSlice';
-import {selectPublicPosition} from './presenceSelectors';
+import {selectPublicPosition} from './presenceSlice';
 
 /**
  * Keeps the user's presence entry equal to their public position. At most one write is unacknowledged at any time,

@@ -1,4 +1,3 @@
-import {formatClockTime} from '../../entities/clockTime';
 import {
     ALERT_REPEAT_DELAYS_MS,
     type EndedTimer,
@@ -8,6 +7,7 @@ import {
     type Timer,
 } from '../../entities/timer';
 import {formatAlertTitle, formatTimerSource} from '../../entities/timerText';
+import {formatClockTime} from '../../entities/timeText';
 import {MIN_TRIGGER_DELAY_MS, type NotificationResponse} from '../../platform/pushService';
 import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
 import {selectIsForeground} from '../connection/connectionSlice';

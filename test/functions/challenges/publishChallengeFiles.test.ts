@@ -1,4 +1,4 @@
-import {findEmptyWeeks} from '../../../functions/src/challenges/findEmptyWeeks';
+import {findEmptyWeeks} from '../../../functions/src/challenges/emptyWeeks';
 import {checkChallengeFiles, publishChallengeFiles} from '../../../scripts/challenges/publishChallengeFiles';
 import {replaceWeekDate} from '../../../scripts/challenges/scheduleChallengeFiles';
 import {withdrawChallengeFiles} from '../../../scripts/challenges/withdrawChallengeFiles';

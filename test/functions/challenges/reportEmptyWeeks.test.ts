@@ -1,5 +1,5 @@
 import {logger} from 'firebase-functions';
-import {defineReportEmptyWeeks} from '../../../functions/src/challenges/reportEmptyWeeks';
+import {defineReportEmptyWeeks} from '../../../functions/src/challenges/emptyWeeks';
 import {buildChallenge, getDocumentFields} from '../../support/builders';
 import {setUpServerContext} from '../../support/serverContext';
 

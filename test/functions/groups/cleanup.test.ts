@@ -1,4 +1,4 @@
-import {defineCompleteGroupCleanup} from '../../../functions/src/groups/completeGroupCleanup';
+import {defineCompleteGroupCleanup} from '../../../functions/src/groups/cleanupJobs';
 import {defineDeleteGroup} from '../../../functions/src/groups/deleteGroup';
 import {defineJoinGroup} from '../../../functions/src/groups/joinGroup';
 import {defineLeaveGroup} from '../../../functions/src/groups/leaveGroup';

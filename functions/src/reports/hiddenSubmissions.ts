@@ -3,6 +3,13 @@ import {type DocumentReference, type Firestore, Timestamp, type Transaction} fro
 import {type NotificationContent} from '../../../src/entities/notification';
 import {type Submission} from '../../../src/entities/submission';
 
+/**
+ * The marker exists after a hidden submission is deleted, so that the next submission of the same cook is hidden too.
+ */
+export function getHiddenMarkerReference(firestore: Firestore, userId: string, cookId: string): DocumentReference {
+    return firestore.doc(`accounts/${userId}/hidden_submissions/${cookId}`);
+}
+
 function getEntryReference(firestore: Firestore, {id, user_id}: Submission): DocumentReference {
     const entryId = createHash('sha256').update(`submission_hidden/${id}`).digest('hex');
     return firestore.doc(`accounts/${user_id}/notifications/${entryId}`);

@@ -1,3 +1,0 @@
-export interface Clipboard {
-    copyText(text: string): void;
-}

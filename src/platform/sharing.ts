@@ -1,4 +1,0 @@
-export interface Sharing {
-    /** Opens the system's share sheet. */
-    shareText(text: string): Promise<void>;
-}
