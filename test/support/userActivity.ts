@@ -72,7 +72,7 @@ async function createCookAlongDocuments({firestore}, author, cook_id) {
 /** Makes `SUBJECT_USER` use every feature with `OTHER_USER`. What the server writes comes from the real functions. */
 export async function createUserActivity(firestore, mediaClient) {
     const dependencies = {firestore, mediaClient, pushSender: createInboxPushSender(firestore)};
-    const auth = {getUser: async () => ({providerData: []})};
+    const auth = {getUser: async uid => ({providerData: [{providerId: 'google.com', uid}]})};
     const subjectId = SUBJECT_USER.user_id;
     await firestore.doc('challenges/flatbread').set(getDocumentFields(buildChallenge({release_at: 0})));
     for (const {user_id, display_name} of [SUBJECT_USER, OTHER_USER]) {

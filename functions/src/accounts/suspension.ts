@@ -11,6 +11,7 @@ import {deleteQueryResults} from '../common/writes';
 import {getGroupReference, getMembersReference} from '../groups/references';
 import {setSummaryMember} from '../groups/summary';
 import {readGroup} from '../groups/transaction';
+import {copyAuthor} from '../profiles/syncAuthorName';
 import {REVISION_INCREMENT} from '../submissions/revisions';
 import {getSuspensionMarkerReference, readGoogleIdentity} from './googleIdentity';
 import {quarantineDocuments, releaseDocuments} from './quarantine';
@@ -115,6 +116,8 @@ export async function restoreAccount(firestore: Firestore, auth: Auth, userId: s
     await marker?.ref.delete();
     if (account.exists) {
         await releaseDocuments(firestore, userId);
+        // `syncAuthorName` stops at a quarantined profile, so a rename just before the suspension can be incomplete.
+        await copyAuthor(firestore, userId);
         await setSubmissionsSuspended(firestore, userId, false);
         await syncMemberships(firestore, userId);
         await account.ref.update({suspended_at: FieldValue.delete()});

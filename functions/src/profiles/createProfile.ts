@@ -25,17 +25,18 @@ export function defineCreateProfile(firestore: Firestore, auth: Auth): Callable<
                 return parseDocument(profileSchema, await transaction.get(profileReference));
             }
             const identity = await readGoogleIdentity(auth, uid);
-            if (
-                identity !== null &&
-                (await transaction.get(getSuspensionMarkerReference(firestore, identity))).exists
-            ) {
+            // An ID token outlasts both its Auth user and the link to Google, by which a suspension is recognized.
+            if (identity === null) {
+                throw new HttpsError('permission-denied', `user_id ${uid} has no Google account`);
+            }
+            if ((await transaction.get(getSuspensionMarkerReference(firestore, identity))).exists) {
                 const message = `The Google account of user_id ${uid} is suspended`;
                 throw new HttpsError('permission-denied', message, SUSPENDED_IDENTITY_REASON);
             }
             const profileFields = {
                 display_name,
                 // The ID token's `picture` claim is no substitute, because a user can set it to any URL.
-                avatar_url: identity?.photoURL ?? null,
+                avatar_url: identity.photoURL ?? null,
                 units,
                 followed_tags: [],
                 is_presence_visible: true,

@@ -66,6 +66,16 @@ describe('for an account that has used every feature', () => {
         expect(await readDurableDocuments()).toEqual(expectedDocuments);
     });
 
+    test('restoreAccount completes a rename whose trigger had not run before the suspension', async () => {
+        await firestore.doc(`profiles/${userId}`).update({display_name: 'Ottoline'});
+        await suspendUser();
+
+        await restoreUser();
+
+        expect(await findCollectionIds(firestore, 'Zephyrine')).toEqual([]);
+        expect(await readDocument(`profiles/${userId}`)).toMatchObject({sort_name: 'ottoline'});
+    });
+
     test('the purge of a suspended account leaves only an empty document named by a hash', async () => {
         await suspendUser();
         await deleteAccount();
@@ -184,6 +194,14 @@ describe('for a suspended user who owns one group and is a member of another', (
         await importAuthUser('second-uid');
 
         await expect(createProfile('second-uid')).rejects.toMatchObject({details: 'suspended_identity'});
+    });
+
+    test('createProfile refuses the ID token of a new Auth user that they have deleted', async () => {
+        await deleteAccount();
+        await importAuthUser('second-uid');
+        await auth.deleteUser('second-uid');
+
+        await expect(createProfile('second-uid')).rejects.toMatchObject({code: 'permission-denied'});
     });
 
     test('restoreAccount with their new user id lets them create a profile after a deletion', async () => {
