@@ -16,11 +16,18 @@ import {listDeletionQueries} from './userCollections';
 /** `deleted_at` is what refuses the user's last ID token, so the account document must outlive that token. */
 const PURGE_DELAY_MS = DAY_MS;
 
+/** A report's reason can name the submission's author. The cooks have the ids of deleted submissions too. */
+async function purgeSubmissionReports(firestore: Firestore, userId: string): Promise<void> {
+    for await (const cooks of readPages(firestore.collection('cooks').where('user_id', '==', userId).select())) {
+        for (const {id} of cooks) {
+            await deleteQueryResults(firestore.collection('reports').where('submission_id', '==', id));
+        }
+    }
+}
+
 async function purgeSubmissions(firestore: Firestore, mediaClient: MediaClient, userId: string): Promise<void> {
     for await (const snapshots of readPages(firestore.collection('submissions').where('user_id', '==', userId))) {
         for (const snapshot of snapshots) {
-            // A report's reason can name the submission's author.
-            await deleteQueryResults(firestore.collection('reports').where('submission_id', '==', snapshot.id));
             await deleteSubmissionData(firestore, mediaClient, parseDocument(submissionSchema, snapshot));
         }
     }
@@ -28,6 +35,7 @@ async function purgeSubmissions(firestore: Firestore, mediaClient: MediaClient, 
 
 /** Deletes the account document last, so that the next run resumes an interrupted purge. */
 async function purgeAccount(firestore: Firestore, mediaClient: MediaClient, userId: string): Promise<void> {
+    await purgeSubmissionReports(firestore, userId);
     await purgeSubmissions(firestore, mediaClient, userId);
     for (const query of listDeletionQueries(firestore, userId, 'purgeAccount')) {
         await deleteQueryResults(query);

@@ -68,6 +68,14 @@ describe('for an account that has used every feature', () => {
         ]);
     });
 
+    test('purgeDeletedAccounts deletes the reports of a submission that was deleted earlier', async () => {
+        await firestore.recursiveDelete(firestore.doc('submissions/cook-1'));
+
+        await runPurge(25);
+
+        expect(await findCollectionIds(firestore, 'cook-1')).toEqual([]);
+    });
+
     test('purgeDeletedAccounts keeps the documents of another user', async () => {
         await runPurge(25);
 
