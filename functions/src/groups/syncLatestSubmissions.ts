@@ -8,8 +8,8 @@ import {readGroup, type TransactionContext} from './transaction';
 
 const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}', retry: true} as const;
 
-/** The other fields of a `SubmissionPreview` are constant once the submission has been shared. */
-const OBSERVED_FIELDS = ['audience_ids', 'created_at'];
+/** The other fields of a `SubmissionPreview` never change. */
+const OBSERVED_FIELDS = ['audience_ids', 'created_at', 'photos'];
 
 async function updateLatestSubmissions(context: TransactionContext, groupId: string): Promise<void> {
     if ((await readGroup(context, groupId)) !== null) {

@@ -7,7 +7,7 @@ import {groupSummarySchema} from '../../../src/entities/groupSummary';
 import {buildProfile, getDocumentFields} from '../../support/builders';
 import {buildIds, INVITE_CODE} from '../../support/groupBuilders';
 import {invokeCallable} from '../../support/serverContext';
-import {buildSubmission} from '../../support/submissionBuilders';
+import {buildPhoto, buildSubmission} from '../../support/submissionBuilders';
 import {captureWriteEvent} from '../../support/writeEvent';
 import {setUpGroupContext} from './groupContext';
 
@@ -93,6 +93,15 @@ test.each([
     await syncLatestSubmissions.run(await writeSubmission('tart', overrides));
 
     expect(await readLatestIds()).toEqual(['soup']);
+});
+
+test('syncLatestSubmissions copies a cover that a second save of the draft has replaced', async () => {
+    const photo = buildPhoto({photo_id: 'photo-2'});
+    await syncLatestSubmissions.run(await writeSubmission('soup', {}));
+
+    await syncLatestSubmissions.run(await writeSubmission('soup', {photos: [photo]}));
+
+    expect((await readSummary()).latest_submissions).toMatchObject([{photo}]);
 });
 
 test('syncLatestSubmissions starts no transaction when only a count changes', async () => {
