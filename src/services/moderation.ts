@@ -21,7 +21,7 @@ export function watchOwnReports(
     return watchDocuments(reportsQuery, reportSchema, observer);
 }
 
-/** The rules require the person's current name, so blocking reads their profile. A deleted account needs no block. */
+/** The rules require the person's current name, so blocking a deleted or suspended account changes nothing. */
 export async function saveBlock(
     firebase: FirebaseClient,
     userId: string,
@@ -30,13 +30,13 @@ export async function saveBlock(
 ): Promise<void> {
     const {firestore} = firebase;
     const reference = doc(firestore, `accounts/${userId}/blocked_users/${blockedUserId}`);
-    const profile = isBlocked ? await fetchProfile(firebase, blockedUserId) : null;
-    await awaitRequest(
-        firestore,
-        profile === null
-            ? deleteDoc(reference)
-            : setDoc(reference, {...getAuthor(profile), created_at: serverTimestamp()}),
-    );
+    if (!isBlocked) {
+        return awaitRequest(firestore, deleteDoc(reference));
+    }
+    const profile = await fetchProfile(firebase, blockedUserId);
+    if (profile !== null) {
+        await awaitRequest(firestore, setDoc(reference, {...getAuthor(profile), created_at: serverTimestamp()}));
+    }
 }
 
 export function watchBlockedUsers(

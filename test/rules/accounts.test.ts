@@ -1,9 +1,10 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
 import {deleteField, serverTimestamp, where} from 'firebase/firestore';
 import {MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES} from '../../src/entities/time';
+import {saveBlock} from '../../src/services/moderation';
 import {MAYA, OMAR, OUTSIDER, setUpRulesContext} from './rulesContext';
 
-const {getClient, markAccountDeleted, writeDocuments} = setUpRulesContext();
+const {deleteDocument, getClient, markAccountDeleted, writeDocuments} = setUpRulesContext();
 
 const PREFS_PATH = 'notification_prefs/maya';
 const BLOCKED_USER_PATH = 'accounts/maya/blocked_users/omar';
@@ -80,6 +81,15 @@ describe('blocked_users', () => {
         await getClient('maya').set(BLOCKED_USER_PATH, blockedUser);
 
         await assertSucceeds(getClient('maya').set(BLOCKED_USER_PATH, blockedUser));
+    });
+
+    test('saveBlock keeps a block that is repeated while the blocked user is suspended', async () => {
+        await getClient('maya').set(BLOCKED_USER_PATH, blockedUser);
+        await deleteDocument('profiles/omar');
+
+        await saveBlock(getClient('maya'), 'maya', 'omar', true);
+
+        expect((await getClient('maya').get(BLOCKED_USER_PATH)).exists()).toBe(true);
     });
 
     test('a user cannot block themselves', () =>

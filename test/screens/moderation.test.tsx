@@ -193,6 +193,18 @@ describe('removing a comment', () => {
         ]);
     });
 
+    test('is not sent before the queued report of that comment', async () => {
+        const app = await openSubmission('user-1');
+        await pressButton('Options for the comment by Tom');
+        await sendReport('Report comment');
+
+        await pressButton('Remove comment');
+
+        await findText('No comments yet.');
+        expect(listQueuedWrites(app)).toMatchObject([{kind: 'report'}, removal]);
+        expect(callFunction.mock.calls.map(([, name]) => name)).not.toContain('removeComment');
+    });
+
     test('remains possible after a block, from a row that has no text', async () => {
         const app = await openSubmission('user-1', [blockedUsersReceived([buildBlockedUser()])]);
         await findText('Hidden only for you, because you blocked them.');

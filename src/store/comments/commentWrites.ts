@@ -1,11 +1,14 @@
 import {narrowCommentAudience, type UnsentComment} from '../../entities/comment';
+import {getTargetKey} from '../../entities/report';
 import {formatCount} from '../../entities/text';
 import {createComment, deleteComment, removeComment} from '../../services/comments';
 import {RefusalError, toRequestError} from '../../services/errors';
 import {fetchSubmission} from '../../services/submissionQueries';
+import {type RootState} from '../rootReducer';
 import {type AppThunk} from '../types';
 import {selectAccount, selectIsRenameQueued, selectServerAuthor} from '../user/userSlice';
 import {type WriteDefinition} from '../writeQueue/write';
+import {selectJobsOfKind} from '../writeQueue/writeQueueSlice';
 
 export interface CommentWrite {
     kind: 'comment';
@@ -80,12 +83,21 @@ export const commentWrite: WriteDefinition<'comment'> = {
     describeUnsent: writes => [formatCount(writes.length, 'comment')],
 };
 
+/** The rules refuse the report of a comment that has been deleted. */
+function selectIsReportQueued(state: RootState, {submission_id, comment}: CommentDeletionWrite): boolean {
+    const targetKey = getTargetKey({submission_id, comment_id: comment.id});
+    return selectJobsOfKind(state, 'report').some(
+        ({write, error}) => error === null && getTargetKey(write.report) === targetKey,
+    );
+}
+
 export const commentDeletionWrite: WriteDefinition<'comment_deletion'> = {
     getOrderingKey: write => `comment_deletion/${write.comment.id}`,
     sendWrite:
         ({submission_id, comment, is_removal}) =>
         (_dispatch, _getState, {firebase}) =>
             (is_removal ? removeComment : deleteComment)(firebase, submission_id, comment.id),
+    selectIsDeferred: selectIsReportQueued,
     refusalPolicy: 'block',
     failureMessage: "The comment wasn't deleted",
     describeUnsent: writes => [`Deleting ${formatCount(writes.length, 'comment')}`],
