@@ -119,12 +119,18 @@ service cloud.firestore {
                     && data.is_presence_visible is bool;
             }
 
+            // Unlike a comment's body, a name is not normalized when it is read.
+            function canRenameTo(displayName) {
+                return displayName.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}]+') && isWithinDailyLimit('rename');
+            }
+
             allow get: if isSignedIn();
             allow list: if isSignedIn() && hasQueryLimit(100);
             allow update: if isActiveUser(userId)
                 && changesOnly(['display_name', 'units', 'followed_tags', 'is_presence_visible'])
                 && isValidProfile(request.resource.data)
-                && (request.resource.data.display_name == resource.data.display_name || isWithinDailyLimit('rename'));
+                && (request.resource.data.display_name == resource.data.display_name
+                    || canRenameTo(request.resource.data.display_name));
         }
 
         match /accounts/{userId} {

@@ -31,6 +31,7 @@ test.each([
     ['a short name', {display_name: 'a'.repeat(MIN_DISPLAY_NAME_LENGTH - 1)}],
     ['a name with an emoji over the limit', {display_name: buildEmojiText(MAX_DISPLAY_NAME_LENGTH + 1)}],
     ['a name of spaces', {display_name: '    '}],
+    ['a name with line breaks', {display_name: 'Maya\n\n\nLin'}],
     ['no name', {display_name: deleteField()}],
     ['unknown units', {units: 'cups'}],
     ['too many tags', {followed_tags: buildTags(MAX_FOLLOWED_TAG_COUNT + 1)}],
