@@ -16,8 +16,8 @@ export type UsageKind = z.infer<typeof usageKindSchema>;
 export type ReachedLimit = z.infer<typeof reachedLimitSchema>;
 
 /**
- * The actions that one account can take in a UTC day. A queue of 200 offline writes stays under each limit: queued
- * renames merge into one, and so do the saves of one draft.
+ * The actions that one account can take in a UTC day. A queue of 200 offline writes stays under them, unless it holds
+ * more than 250 photos or 50 reposts. Queued renames merge into one, and so do the saves of one draft.
  */
 export const DAILY_LIMITS: Record<UsageKind, number> = {
     /** A photo and its thumbnail are two uploads. */

@@ -5,7 +5,7 @@ import {changeOwner, deleteGroupDocuments, isActiveMember, removeUserFromGroup} 
 import {getJoinAttemptsReference, getMembersReference} from './references';
 import {readGroup, type TransactionContext} from './transaction';
 
-/** Returns the member with the earliest `joined_at`, other than the owner, whose account is not deleted. */
+/** Returns the member with the earliest `joined_at`, other than the owner, whose account is active. */
 async function findNextOwnerId(context: TransactionContext, group: Group): Promise<string | null> {
     const query = getMembersReference(context.firestore, group.id).orderBy('joined_at').select();
     for (const member of (await context.transaction.get(query)).docs) {
