@@ -36,3 +36,9 @@ export const METRO_PORT = 8081;
 export function getInvitationUrl(ports: BackendPorts): string {
     return `http://${BACKEND_HOST}:${ports.functions}/${PROJECT_ID}/${functionsRegion}/showInvitation`;
 }
+
+/** In a release build, these come from `.env`. */
+export const DEV_APP_SETTINGS = {
+    contactEmail: 'hello@sauteday.example',
+    invitationUrl: getInvitationUrl(DEV_PORTS),
+};

@@ -2,8 +2,7 @@
 import 'react-native-get-random-values';
 import {createNativeDependencies} from '../src/app/createNativeDependencies';
 import {startApp} from '../src/app/startApp';
-import {DEV_APP_SETTINGS} from './appSettings';
-import {DEV_PORTS} from './backend';
+import {DEV_APP_SETTINGS, DEV_PORTS} from './backend';
 import {connectEmulators, EMULATOR_FIREBASE_OPTIONS} from './connectEmulators';
 import {createNativeTestSignIn} from './testLogins/nativeTestSignIn';
 

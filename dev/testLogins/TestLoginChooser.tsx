@@ -2,7 +2,7 @@ import {ThemeProvider} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {ScrollView, StyleSheet, useColorScheme, View} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {Avatar} from '../../src/components/Avatar';
 import {Button} from '../../src/components/Button';
 import {ListCard} from '../../src/components/ListCard';
@@ -44,7 +44,7 @@ export function TestLoginChooser({onResult}: Props): ReactElement {
                         <Button label="Cancel" variant="secondary" onPress={() => onResult(null)} style={styles.fill} />
                         <Button
                             label="New user"
-                            onPress={() => onResult(buildGoogleIdToken(createUuid()))}
+                            onPress={() => onResult(buildGoogleIdToken(generateUuid()))}
                             style={styles.fill}
                         />
                     </View>

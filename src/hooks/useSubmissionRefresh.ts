@@ -10,7 +10,7 @@ export type ViewabilityHandler = (info: {viewableItems: ViewToken[]}) => void;
 
 /**
  * Returns the `onViewableItemsChanged` of a list whose keys are submission ids. A submission in view is fetched again
- * when the screen or the connection returns, and when it scrolls into view from an old fetch.
+ * when the screen or the connection returns, and when it becomes viewable with an expired copy.
  * `isExcluded` is true for one that a listener or a pending request will deliver anyway.
  */
 export function useSubmissionRefresh(isExcluded: (submissionId: string) => boolean): ViewabilityHandler {

@@ -1,5 +1,4 @@
-import {DEV_APP_SETTINGS} from '../../dev/appSettings';
-import {getInvitationUrl} from '../../dev/backend';
+import {DEV_APP_SETTINGS, getInvitationUrl} from '../../dev/backend';
 import {createCookingUser, createUser, PORTS} from './support/backend';
 import {expect, test} from './support/fixtures';
 

@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {deleteApp, getApps, initializeApp} from 'firebase/app';
 import {GoogleAuthProvider, inMemoryPersistence, signInWithCredential} from 'firebase/auth';
-import {DEV_APP_SETTINGS} from '../../dev/appSettings';
-import {TEST_PORTS} from '../../dev/backend';
+import {DEV_APP_SETTINGS, TEST_PORTS} from '../../dev/backend';
 import {connectEmulators, EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
 import {buildGoogleIdToken} from '../../dev/testLogins/testLogins';
 import {createSharedResource} from '../../src/platform/sharedResource';

@@ -10,7 +10,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectVisibleChallenges} from '../../store/challenges/challengeSelectors';
 import {selectCookedChallengeIds} from '../../store/history/historySlice';
 
-/** Says that the week has no new challenge, and suggests one that the user has not cooked. */
+/** Says that the week has no new challenge, and offers an uncooked one instead. */
 export function EmptyWeekNotice(): ReactElement {
     const {router} = useDependencies();
     const challenges = useAppSelector(selectVisibleChallenges);

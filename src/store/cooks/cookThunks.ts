@@ -18,7 +18,7 @@ import {writeEnqueued} from '../writeQueue/writeQueueSlice';
 import {selectActiveCook, selectActiveCooks, selectCookById, selectCooks} from './cooksSlice';
 import {getReadyClosed, getReadyOpened} from './getReadySlice';
 
-/** Returns the phone's time, corrected by its last known offset from the server's clock. */
+/** Estimates the server's time from the phone's and the last measured offset. */
 export function getServerNowMs(state: RootState): number {
     return Date.now() + selectServerClockOffsetMs(state);
 }
