@@ -6,7 +6,7 @@ import {CONTROL_HEIGHT, CONTROL_RADIUS, MIN_TOUCH_SIZE} from '../styles/metrics'
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
-type Variant = 'primary' | 'secondary' | 'text';
+type Variant = 'primary' | 'secondary' | 'neutral' | 'text';
 
 interface Props {
     label: string;
@@ -24,6 +24,7 @@ interface Props {
 const VARIANT_COLORS: Record<Variant, {background: ColorName | null; content: ColorName}> = {
     primary: {background: 'primary', content: 'onPrimary'},
     secondary: {background: 'softPrimary', content: 'primary'},
+    neutral: {background: 'text', content: 'background'},
     text: {background: null, content: 'primary'},
 };
 

@@ -27,3 +27,16 @@ test("How it went for others, from This Week and Recipe, and a tag's page", asyn
     await expect(tagLink).toBeAttached();
     await captureScreen(app.page, 'tag-feed');
 });
+
+test('How it went for others, for a challenge without submissions', async ({openApp}) => {
+    const app = await openApp('sam');
+    await app.selectTab('Archive');
+    await app.screen.getByLabel('Dish, ingredient or technique').fill('tatin');
+    await app.pressButton(/Apple tarte/);
+    await scrollToPreview(app);
+    await captureScreen(app.page, 'recipe-others-empty');
+
+    await app.pressButton(/^How it went for others/);
+    await expect(app.screen.getByText('No dishes yet')).toBeVisible();
+    await captureScreen(app.page, 'challenge-feed-empty');
+});

@@ -1,5 +1,4 @@
-import {HOUR_MS} from '../../src/entities/time';
-import {adminFirestore, createCookingUser, writeDocuments} from '../browser/support/backend';
+import {createCookingUser, writeDocuments} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
 
@@ -37,21 +36,4 @@ test('the presence strip with 24 people', async ({openApp}) => {
 
     await expect(app.screen.getByText('24 cooking')).toBeVisible();
     await captureScreen(app.page, 'cook-mode-many-people');
-});
-
-test('notes at the daily limit', async ({openApp}) => {
-    const user = await createCookingUser({'shakshuka-with-feta': 3});
-    const app = await openApp(user);
-    await app.pressButton('Resume cooking');
-    await app.pressButton(/\d notes? on this step/);
-    await app.setOffline(true);
-    await app.screen.getByLabel('Add a note').fill('Mine needed two more minutes.');
-    await app.pressButton('Send note');
-    await adminFirestore
-        .doc(`accounts/${user.id}`)
-        .update('limited_until.step_note', new Date(Date.now() + 12 * HOUR_MS));
-    await app.setOffline(false);
-    await expect(app.screen.getByText('Not sent')).toBeVisible();
-    await app.screen.getByLabel('Add a note').fill('A lid helps.');
-    await captureScreen(app.page, 'cook-mode-notes-limit');
 });

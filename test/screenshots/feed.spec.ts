@@ -43,9 +43,8 @@ test('Feed with a draft and a new submission', async ({openApp}) => {
     await writeDocuments({[`accounts/${user.id}`]: {group_ids}});
     const app = await openApp(user);
     await app.pressButton('Resume cooking');
-    await app.pressButton('Finish');
-    await app.pressAlertButton('Finish');
-    await app.screen.getByLabel('How did it go?').fill('More cumin next time.');
+    await app.finishCook();
+    await app.typeReflection('More cumin next time.');
     await app.pressButton('Close');
     await app.selectTab('Feed');
     await waitForPhoto(app);

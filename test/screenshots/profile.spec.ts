@@ -26,7 +26,7 @@ test('Profile, its history, its techniques and its tags', async ({openApp}) => {
     await captureScreen(app.page, 'profile-tags');
 });
 
-test('the Profile and the history of someone who has never cooked', async ({openApp}) => {
+test('the Profile, the history and the techniques of someone who has never cooked', async ({openApp}) => {
     const app = await openProfile(openApp, 'sam');
     await expect(app.screen.getByText('Your dishes go here')).toBeAttached();
     await captureScreen(app.page, 'profile-empty');
@@ -34,6 +34,11 @@ test('the Profile and the history of someone who has never cooked', async ({open
     await app.pressButton('Cooking history');
     await expect(app.screen.getByText('Nothing cooked yet')).toBeVisible();
     await captureScreen(app.page, 'profile-history-empty');
+
+    await app.pressButton('Back');
+    await app.pressButton(/^Techniques practised/);
+    await expect(app.screen.getByText('No techniques yet')).toBeVisible();
+    await captureScreen(app.page, 'profile-techniques-empty');
 });
 
 test('people by tag, and a public profile with a 30-character name', async ({openApp}) => {

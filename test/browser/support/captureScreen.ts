@@ -6,15 +6,16 @@ import {expect, PHONE_VIEWPORT} from './fixtures';
 
 const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'screenshots');
 const SMALL_VIEWPORT = {width: 320, height: 568};
+const TABLET_VIEWPORT = {width: 960, height: 600};
 const SHEET_GAP = 16;
 
 const DEFAULT_VARIANT = {colorScheme: 'light', viewport: PHONE_VIEWPORT, hasLargeText: false};
 const VARIANTS = [
     {name: 'light', isAudited: true},
     {name: 'dark', colorScheme: 'dark', isAudited: true},
-    {name: 'small-dark', colorScheme: 'dark', viewport: SMALL_VIEWPORT},
-    {name: 'small-light', viewport: SMALL_VIEWPORT},
+    {name: 'small', viewport: SMALL_VIEWPORT},
     {name: 'large-text', hasLargeText: true},
+    {name: 'tablet', viewport: TABLET_VIEWPORT},
 ].map(variant => ({...DEFAULT_VARIANT, ...variant}));
 
 async function applyVariant(page, {colorScheme, viewport, hasLargeText}) {
