@@ -1,21 +1,17 @@
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
 
-function scrollToPreview(app) {
-    return app.screen
-        .getByText('How it went for others')
-        .evaluate(element => element.scrollIntoView({block: 'center'}));
+function capturePreview(app, name) {
+    return captureScreen(app.page, name, app.screen.getByText('How it went for others'));
 }
 
 test("How it went for others, from This Week and Recipe, and a tag's page", async ({openApp}) => {
     const app = await openApp('jo');
     await expect(app.screen.locator('img[src*="/users/"]').first()).toBeAttached();
-    await scrollToPreview(app);
-    await captureScreen(app.page, 'this-week-others');
+    await capturePreview(app, 'this-week-others');
 
     await app.pressButton('Cook again');
-    await scrollToPreview(app);
-    await captureScreen(app.page, 'recipe-others');
+    await capturePreview(app, 'recipe-others');
 
     await app.pressButton(/^How it went for others/);
     const tagLink = app.screen.getByRole('link', {name: /^#/}).first();
@@ -33,8 +29,7 @@ test('How it went for others, for a challenge without submissions', async ({open
     await app.selectTab('Archive');
     await app.screen.getByLabel('Dish, ingredient or technique').fill('tatin');
     await app.pressButton(/Apple tarte/);
-    await scrollToPreview(app);
-    await captureScreen(app.page, 'recipe-others-empty');
+    await capturePreview(app, 'recipe-others-empty');
 
     await app.pressButton(/^How it went for others/);
     await expect(app.screen.getByText('No dishes yet')).toBeVisible();

@@ -95,9 +95,7 @@ test('This Week and Recipe with cooks in progress', async ({openApp}) => {
     await captureScreen(app.page, 'this-week-cooking');
 
     await app.pressButton('View recipe');
-    await app.screen.getByText('Add the red pepper').scrollIntoViewIfNeeded();
-
-    await captureScreen(app.page, 'recipe-steps');
+    await captureScreen(app.page, 'recipe-steps', app.screen.getByText('Add the red pepper'));
 });
 
 test('Recipe', async ({openApp}) => {
@@ -107,7 +105,7 @@ test('Recipe', async ({openApp}) => {
     await app.screen.getByRole('checkbox', {name: 'olive oil'}).click();
 
     await expect(app.screen.getByRole('checkbox', {name: 'olive oil'})).toBeChecked();
-    await captureScreen(app.page, 'recipe');
+    await captureScreen(app.page, 'recipe', app.screen.getByRole('heading', {name: 'Ingredients'}));
 });
 
 test('Recipe for an overnight dish, in imperial, down to its swaps', async ({openApp}) => {
@@ -117,9 +115,7 @@ test('Recipe for an overnight dish, in imperial, down to its swaps', async ({ope
     await expect(app.screen.getByText('Start the day before')).toBeVisible();
     await captureScreen(app.page, 'recipe-overnight');
 
-    await app.screen.getByRole('heading', {name: 'Swaps'}).scrollIntoViewIfNeeded();
-
-    await captureScreen(app.page, 'recipe-swaps');
+    await captureScreen(app.page, 'recipe-swaps', app.screen.getByRole('heading', {name: 'Swaps'}));
 });
 
 test('Recipe while loading, and offline', async ({openApp}) => {

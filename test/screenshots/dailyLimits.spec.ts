@@ -34,8 +34,7 @@ test('comments at the daily limit', async ({openApp}) => {
     await setLimitReached(user, 'comment');
     await app.setOffline(false);
     await app.screen.getByLabel('Add a comment').fill('And which pan?');
-    await app.screen.getByRole('button', {name: 'Edit', exact: true}).scrollIntoViewIfNeeded();
-    await captureScreen(app.page, 'post-comments-limit');
+    await captureScreen(app.page, 'post-comments-limit', app.screen.getByRole('button', {name: 'Edit', exact: true}));
 });
 
 test('a submission at the daily limit', async ({openApp}) => {

@@ -63,8 +63,7 @@ test('a submission with its comments, and its report', async ({openApp}) => {
     await waitForPhoto(app);
     await captureScreen(app.page, 'post');
 
-    await app.screen.getByText('Right, you are making this on Sunday.').scrollIntoViewIfNeeded();
-    await captureScreen(app.page, 'post-comments');
+    await captureScreen(app.page, 'post-comments', app.screen.getByText('Right, you are making this on Sunday.'));
 
     await app.setOffline(true);
     await app.pressButton('Post options');

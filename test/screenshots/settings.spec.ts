@@ -37,8 +37,7 @@ test('Settings', async ({openApp}) => {
     await openSettings(app);
     await app.screen.getByRole('switch', {name: 'Reactions'}).uncheck();
     await captureText(app, 'Saturday drop', 'settings');
-    await app.screen.getByText(/^Sautéday /).scrollIntoViewIfNeeded();
-    await captureScreen(app.page, 'settings-end');
+    await captureScreen(app.page, 'settings-end', app.screen.getByText(/^Sautéday /));
     await app.pressButton(/Community guidelines/);
     await captureText(app, 'Be kind', 'settings-guidelines');
     await app.pressButton('Back');

@@ -14,8 +14,7 @@ test('Submit, from its errors to a queued submission', async ({openApp}) => {
     await expect(app.screen.getByLabel('Remove photo 2')).toBeVisible();
     await app.screen.getByRole('radio', {name: 'Everyone'}).click();
     await app.typeReflection('The yolks stayed runny. More cumin next time.');
-    await app.screen.getByRole('heading', {name: 'Shakshuka with feta'}).scrollIntoViewIfNeeded();
-    await captureScreen(app.page, 'submit');
+    await captureScreen(app.page, 'submit', app.screen.getByRole('heading', {name: 'Shakshuka with feta'}));
 
     await app.setOffline(true);
     await app.pressButton('Post');
@@ -29,9 +28,8 @@ test('the edit of a submission', async ({openApp}) => {
     await app.pressButton(/^Shakshuka with feta/);
     await app.pressButton('Post options');
     await app.pressButton('Edit post');
-    await app.screen.getByLabel('Tags').scrollIntoViewIfNeeded();
     await expect(app.screen.getByRole('checkbox', {name: 'Sunday Supper Club'})).toBeChecked();
-    await captureScreen(app.page, 'submit-edit');
+    await captureScreen(app.page, 'submit-edit', app.screen.getByLabel('Tags'));
 });
 
 test('a conflict with a changed submission, and with a deleted one', async ({openApp}) => {

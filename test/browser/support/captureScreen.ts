@@ -62,13 +62,15 @@ async function saveContactSheet(images, path) {
 
 /**
  * Saves each variant as `screenshots/NAME/VARIANT.png`, and all of them side by side as `screenshots/NAME.png`.
+ * The optional locator `anchor` is scrolled to the centre in each variant.
  * A serious or critical axe-core violation fails the test, which still takes its remaining screenshots.
  */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, anchor) {
     await page.waitForFunction(() => [...document.images].every(image => image.complete));
     const images = [];
     for (const variant of VARIANTS) {
         await applyVariant(page, variant);
+        await anchor?.evaluate(element => element.scrollIntoView({block: 'center'}));
         const path = join(OUTPUT_DIRECTORY, name, `${variant.name}.png`);
         images.push(await page.screenshot({path, animations: 'disabled'}));
         if (variant.isAudited) {
