@@ -25,6 +25,6 @@ export function Section({title, action, children}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     section: {gap: 12, marginTop: 4},
-    header: {flexDirection: 'row', alignItems: 'center', gap: 8},
-    title: {flex: 1},
+    header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+    title: {flexGrow: 1, flexShrink: 1},
 });

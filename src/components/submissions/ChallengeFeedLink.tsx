@@ -9,19 +9,21 @@ import {DishPicture} from './DishPicture';
 
 interface Props {
     challengeId: string;
-    submissions: Submission[];
+    /** Undefined until they have loaded. */
+    submissions: Submission[] | undefined;
 }
 
 /** At the default text size, a narrower window has room for only one thumbnail. */
 const MIN_TWO_THUMBNAIL_WIDTH = 360;
 
-/** Opens the challenge's submissions. Its size does not depend on `submissions`, so their arrival moves nothing. */
+/** Opens the challenge's submissions. Its height does not depend on `submissions`, so their arrival moves nothing. */
 export function ChallengeFeedLink({challengeId, submissions}: Props): ReactElement {
     const {router} = useDependencies();
     const {width, fontScale} = useWindowDimensions();
-    const thumbnailCount = width < MIN_TWO_THUMBNAIL_WIDTH * fontScale ? 1 : 2;
-    const thumbnails = Array.from({length: thumbnailCount}, (_, index) => {
-        const photo = submissions[index]?.photos[0];
+    const maxThumbnailCount = width < MIN_TWO_THUMBNAIL_WIDTH * fontScale ? 1 : 2;
+    const thumbnailCount = Math.min(submissions?.length ?? Infinity, maxThumbnailCount);
+    const thumbnails = Array.from({length: Math.max(1, thumbnailCount)}, (_, index) => {
+        const photo = submissions?.[index]?.photos[0];
         return photo === undefined ? (
             <Picture key={index} url={undefined} style={styles.thumbnail} />
         ) : (
@@ -32,7 +34,7 @@ export function ChallengeFeedLink({challengeId, submissions}: Props): ReactEleme
         <ListCard>
             <ListRow
                 title="How it went for others"
-                subtitle="Their dishes and tips"
+                subtitle={submissions?.length === 0 ? 'No other dishes yet' : 'Their dishes and tips'}
                 leading={<View style={styles.thumbnails}>{thumbnails}</View>}
                 onPress={() => router.push({name: 'Feed/Challenge', challengeId})}
             />

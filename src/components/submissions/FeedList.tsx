@@ -1,5 +1,5 @@
 import {memo, type ReactElement, useRef, useState} from 'react';
-import {Animated, type FlatList, StyleSheet, View} from 'react-native';
+import {Animated, type FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {type FeedFilter} from '../../entities/feed';
 import {type Submission} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
@@ -20,6 +20,8 @@ interface Props {
 }
 
 const MAX_TOP_OFFSET = 40;
+/** At the default text size. */
+const AUTHOR_ROW_HEIGHT = 72;
 
 /** FlatList renders every cell whenever its props change, but only a card whose submission has changed needs to. */
 const MemoizedCard = memo(SubmissionCard);
@@ -29,11 +31,12 @@ export function FeedList({filter, header, emptyState}: Props): ReactElement {
     const {isAtTop, handleScroll, scrollOffset} = useScrollPosition(MAX_TOP_OFFSET);
     const {query, newSubmissionCount, showNewSubmissions, onViewableItemsChanged} = useFeed(filter, isAtTop);
     const [headerHeight, setHeaderHeight] = useState(0);
-    // The button floats below the header until that has scrolled out of view.
-    const headerBottom = header ? SCREEN_MARGIN + headerHeight : 0;
+    const {fontScale} = useWindowDimensions();
+    // The button floats on the first card's photo, so that it covers neither the header nor the author.
+    const photoTop = (header ? SCREEN_MARGIN + headerHeight : 0) + AUTHOR_ROW_HEIGHT * fontScale;
     const translateY = scrollOffset.interpolate({
-        inputRange: [0, headerBottom],
-        outputRange: [headerBottom, 0],
+        inputRange: [0, photoTop],
+        outputRange: [photoTop, 0],
         extrapolate: 'clamp',
     });
 
@@ -69,6 +72,7 @@ export function FeedList({filter, header, emptyState}: Props): ReactElement {
                     <Button
                         label={formatCount(newSubmissionCount, 'new post')}
                         icon="arrow-up"
+                        variant="neutral"
                         onPress={scrollToNewSubmissions}
                         style={styles.button}
                     />

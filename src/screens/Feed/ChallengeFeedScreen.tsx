@@ -1,8 +1,10 @@
 import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {FeedList} from '../../components/submissions/FeedList';
 import {Text} from '../../components/Text';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectChallengeSummary} from '../../store/challenges/challengesSlice';
 
@@ -11,6 +13,7 @@ interface Props {
 }
 
 export function ChallengeFeedScreen({challengeId}: Props): ReactElement {
+    const closeScreen = useCloseScreen();
     const challenge = useAppSelector(state => selectChallengeSummary(state, challengeId));
     const header = challenge && (
         <View style={styles.header}>
@@ -20,7 +23,11 @@ export function ChallengeFeedScreen({challengeId}: Props): ReactElement {
             )}
         </View>
     );
-    const emptyState = <EmptyState icon="camera" title="No dishes yet" message="Cook it and be the first to post." />;
+    const emptyState = (
+        <EmptyState icon="camera" title="No dishes yet" message="Cook it and be the first to post.">
+            <Button label="Go back" variant="secondary" onPress={closeScreen} />
+        </EmptyState>
+    );
     return <FeedList filter={{challengeId}} header={header} emptyState={emptyState} />;
 }
 

@@ -23,7 +23,7 @@ interface Props {
 
 /** As a component, it spares the rest of the screen the renders of its query. */
 function FeedLink({challenge}: Props): ReactElement {
-    return <ChallengeFeedLink challengeId={challenge.id} submissions={useChallengeFeedPreview(challenge.id) ?? []} />;
+    return <ChallengeFeedLink challengeId={challenge.id} submissions={useChallengeFeedPreview(challenge.id)} />;
 }
 
 export function RecipeContent({challenge}: Props): ReactElement {

@@ -12,6 +12,7 @@ import {
     formatDiet,
     shouldStartDayBefore,
 } from '../../entities/challenge';
+import {useHeroAspectRatio} from '../../hooks/useHeroAspectRatio';
 import {CARD_RADIUS} from '../../styles/metrics';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 
 /** The dish, and what decides whether and when to cook it. */
 export function RecipeHeader({challenge}: Props): ReactElement {
+    const aspectRatio = useHeroAspectRatio();
     const chips = [
         {text: shouldStartDayBefore(challenge) ? 'Start the day before' : null, icon: 'moon', color: 'text'} as const,
         {text: formatDiet(challenge), icon: 'leaf', color: 'success'} as const,
@@ -27,7 +29,7 @@ export function RecipeHeader({challenge}: Props): ReactElement {
     ].filter(({text}) => text !== null);
     return (
         <>
-            <Picture url={challenge.hero_image_url} style={styles.picture} />
+            <Picture url={challenge.hero_image_url} style={[styles.picture, {aspectRatio}]} />
             <View style={styles.heading}>
                 <Text variant="title">{challenge.title}</Text>
                 <Text variant="caption" color="mutedText">
@@ -48,6 +50,6 @@ export function RecipeHeader({challenge}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    picture: {aspectRatio: 3 / 2, borderRadius: CARD_RADIUS},
+    picture: {borderRadius: CARD_RADIUS},
     heading: {gap: 4},
 });

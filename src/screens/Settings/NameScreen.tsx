@@ -14,7 +14,8 @@ export function NameScreen(): ReactElement {
     const [profile, updateProfile] = useProfile();
     const [text, setText] = useTextDraft('display_name', profile.display_name);
     const [isSubmitted, setIsSubmitted] = useState(false);
-    const errorMessage = useDailyLimitMessage('rename') ?? getValidationMessage(displayNameSchema, text);
+    const limitMessage = useDailyLimitMessage('rename');
+    const errorMessage = limitMessage ?? getValidationMessage(displayNameSchema, text);
 
     function clearDraft(): void {
         setText(profile.display_name);
@@ -34,7 +35,7 @@ export function NameScreen(): ReactElement {
             <TextField
                 label="Your name"
                 hint="Other cooks see this. It changes on your past posts and comments too."
-                errorMessage={isSubmitted ? errorMessage : null}
+                errorMessage={isSubmitted ? errorMessage : limitMessage}
                 lengthLimit={MAX_DISPLAY_NAME_LENGTH}
                 autoFocus
                 autoCapitalize="words"

@@ -1,24 +1,27 @@
 import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PhotoBadge} from '../../components/submissions/PhotoBadge';
 import {SubmissionPhoto} from '../../components/submissions/SubmissionPhoto';
 import {type Photo} from '../../entities/photo';
 import {useDependencies} from '../../hooks/useDependencies';
+import {MAX_CONTENT_WIDTH} from '../../styles/metrics';
 
 interface Props {
     photos: Photo[];
 }
 
 /** A taller photo would fill the screen, and a wider one would be a strip. */
-const MIN_ASPECT_RATIO = 3 / 4;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.62;
 const MAX_ASPECT_RATIO = 16 / 9;
 
 /** Takes the shape of the cover. A photo of another shape is shown whole, with margins. */
 export function PhotoPager({photos}: Props): ReactElement {
     const {Pager} = useDependencies();
     const [pageIndex, setPageIndex] = useState(0);
+    const {width, height} = useWindowDimensions();
+    const minAspectRatio = Math.min(width, MAX_CONTENT_WIDTH) / (height * MAX_WINDOW_HEIGHT_FRACTION);
     const coverRatio = photos[0] ? photos[0].width / photos[0].height : 1;
-    const aspectRatio = Math.min(Math.max(coverRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const aspectRatio = Math.min(Math.max(coverRatio, minAspectRatio), MAX_ASPECT_RATIO);
 
     return (
         <View style={[styles.pager, {aspectRatio}]}>

@@ -14,6 +14,7 @@ import {
     shouldStartDayBefore,
 } from '../../entities/challenge';
 import {formatWeekEnd} from '../../entities/release';
+import {useHeroAspectRatio} from '../../hooks/useHeroAspectRatio';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCalendarUpdatedAtMs, selectCurrentWeekDate} from '../../store/calendar/calendarSlice';
 import {type ColorName} from '../../styles/colors';
@@ -31,13 +32,14 @@ interface Props {
 }
 
 /** What the challenge's card shows in every state. */
-export function ChallengeCardLayout({challenge, badge, subtitle, isCompact = false, children}: Props): ReactElement {
+export function ChallengeCardLayout({challenge, badge, subtitle, isCompact, children}: Props): ReactElement {
     const styles = useStyles();
+    const aspectRatio = useHeroAspectRatio(isCompact);
     const nowMs = useAppSelector(selectCalendarUpdatedAtMs);
     const isCurrentWeek = useAppSelector(selectCurrentWeekDate) === challenge.week_date;
     return (
         <Card hasPadding={false}>
-            <Picture url={challenge.hero_image_url} style={isCompact ? styles.compactPicture : styles.picture} />
+            <Picture url={challenge.hero_image_url} style={{aspectRatio}} />
             <View style={styles.badge}>
                 <Icon name={badge.icon} size={14} color={badge.color} />
                 <Text
@@ -67,8 +69,6 @@ export function ChallengeCardLayout({challenge, badge, subtitle, isCompact = fal
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    picture: {aspectRatio: 3 / 2},
-    compactPicture: {aspectRatio: 11 / 5},
     badge: {
         position: 'absolute',
         top: 12,
