@@ -18,8 +18,10 @@ export const cooksSlice = createSlice({
     initialState,
     reducers: {
         cookReceived(state, {payload: cook}: PayloadAction<Cook>) {
-            // Completion is final, but a snapshot can be older than the reply that reported it.
-            if (state[cook.id]?.status !== 'completed' || cook.status === 'completed') {
+            // A snapshot can be older than a reply that arrived before it. Completion is final.
+            const storedCook = state[cook.id] ?? cook;
+            const isOutdated = storedCook.status === 'completed' || cook.updated_at < storedCook.updated_at;
+            if (!isOutdated || cook.status === 'completed') {
                 state[cook.id] = cook;
             }
         },

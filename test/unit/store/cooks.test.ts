@@ -76,6 +76,12 @@ test("queued timer activity does not hide the other phone's earlier step change"
     expect(selectCookById(state, cook.id).current_step).toBe(6);
 });
 
+test('an older snapshot does not undo a step change whose reply has arrived', () => {
+    const state = getStateAfter(receiveCook(recordActivity(cook, 0, {current_step: 2})), receiveCook(cook));
+
+    expect(selectCookById(state, cook.id).current_step).toBe(2);
+});
+
 test('a snapshot does not reopen a completed cook', () => {
     const state = getStateAfter(cookReceived(buildCompletedCook()), receiveCook(cook));
 
