@@ -10,11 +10,6 @@ jest.mock('../../src/screens/Archive/ArchiveCard', () => ({
     ArchiveCard: jest.fn(jest.requireActual('../../src/screens/Archive/ArchiveCard').ArchiveCard),
 }));
 
-// Unlike a phone, the navigation mock renders every screen again when the title of one changes.
-jest.mock('../../src/screens/Archive/ArchiveScreen', () => ({
-    ArchiveScreen: require('react').memo(jest.requireActual('../../src/screens/Archive/ArchiveScreen').ArchiveScreen),
-}));
-
 let app;
 
 beforeEach(async () => {

@@ -1,4 +1,4 @@
-import {TestEnvironment} from 'jest-environment-node';
+import TimeoutClearingEnvironment from './TimeoutClearingEnvironment';
 
 /** What gRPC reports when it reads a message's length or body from the wrong bytes. */
 const CORRUPT_FRAME_PATTERN = /Received message larger than max|Response message parsing error/;
@@ -7,7 +7,7 @@ const CORRUPT_FRAME_PATTERN = /Received message larger than max|Response message
  * Limits the retries that `setUpFirestoreLog` enables to tests in which the Firestore emulator corrupted a frame of a
  * listen stream (firebase-tools issue 8654), after which the SDK backs off for a minute.
  */
-export default class CorruptFrameEnvironment extends TestEnvironment {
+export default class CorruptFrameEnvironment extends TimeoutClearingEnvironment {
     finalErrorsByTest = new Map();
 
     handleTestEvent({name, test}) {

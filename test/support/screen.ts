@@ -14,12 +14,28 @@ export async function flushUpdates() {
     await act(() => setImmediate());
 }
 
-export function findText(text) {
-    return waitFor(() => getScreen().getByText(text));
+/**
+ * Waits for the element that `getBy${queryName}` returns on whichever screen is on top by then. It polls with `queryBy`,
+ * because a `getBy` that fails formats the elements of every mounted screen.
+ */
+async function findElement(queryName, ...args) {
+    try {
+        return await waitFor(() => getScreen()[`queryBy${queryName}`](...args) ?? Promise.reject());
+    } catch {
+        return getScreen()[`getBy${queryName}`](...args);
+    }
 }
 
-export function findButton(name) {
-    return waitFor(() => getScreen().getByRole('button', {name}));
+export function findText(text) {
+    return findElement('Text', text);
+}
+
+export function findLabel(label) {
+    return findElement('LabelText', label);
+}
+
+export function findButton(name, options) {
+    return findElement('Role', 'button', {name, ...options});
 }
 
 export function waitForTextRemoval(text) {
@@ -29,18 +45,18 @@ export function waitForTextRemoval(text) {
 
 /** Waits for an enabled control with the accessible `name`, and presses it. */
 export async function pressButton(name, role = 'button') {
-    fireEvent.press(await waitFor(() => getScreen().getByRole(role, {name, disabled: false})));
+    fireEvent.press(await findElement('Role', role, {name, disabled: false}));
     await flushUpdates();
 }
 
 /** Presses a button of the native bars: `Back`, a top-bar button's label, or a tab such as `Profile tab`. */
 export async function pressBarButton(label) {
-    fireEvent.press(await waitFor(() => getScreen().getByTestId(label)));
+    fireEvent.press(await findElement('TestId', label));
     await flushUpdates();
 }
 
 export async function typeText(fieldLabel, text) {
-    fireEvent.changeText(await waitFor(() => getScreen().getByLabelText(fieldLabel)), text);
+    fireEvent.changeText(await findLabel(fieldLabel), text);
 }
 
 /** Chooses `label` in the action sheet that was shown last. */
