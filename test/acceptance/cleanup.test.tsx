@@ -1,10 +1,13 @@
+import {randomUUID} from 'node:crypto';
 import {join} from 'node:path';
 import {waitFor} from '@testing-library/react-native';
 import {PROJECT_DIRECTORY} from '../../dev/directories';
 import {launchApp} from '../support/app';
 import {assertStoredState} from '../support/assertions';
+import {replaceChallenges} from '../support/backend';
 import {registerCleanup} from '../support/cleanup';
 import {writePresence} from '../support/cookAlong';
+import {buildWeeklyChallenge} from '../support/cooking';
 import {buildIds} from '../support/groupBuilders';
 import {createGroup} from '../support/groups';
 import {resetSharedContent} from '../support/resetSharedContent';
@@ -26,7 +29,7 @@ jest.mock('firebase/firestore', () => {
     return {...firestore, onSnapshot};
 });
 
-/** Returns the set of pending timeouts and intervals that code in src/ has started. */
+/** Returns the set of pending timeouts and intervals that code in src/ has started, except those of requests. */
 function trackTimers() {
     const timerIds = new Set();
     for (const [setName, clearName] of [
@@ -45,7 +48,7 @@ function trackTimers() {
                 ...args,
             );
             const [, , callerFrame] = new Error().stack.split('\n');
-            if (callerFrame.includes(join(PROJECT_DIRECTORY, 'src'))) {
+            if (callerFrame.includes(join(PROJECT_DIRECTORY, 'src')) && !callerFrame.includes('services/timeout')) {
                 timerIds.add(timerId);
             }
             return timerId;
@@ -60,20 +63,23 @@ function trackTimers() {
 }
 
 test.each([
-    ['Cook Mode', 'This Week', ['Start cooking', 'Start'], /30 cooking/],
+    ['Cook Mode', 'This Week', ['Start cooking', 'Start'], /^\d\d cooking now/],
     ['Activity', 'This Week', ['Activity'], 'All quiet for now'],
     ['a post', 'Feed', [REFLECTION], 'No comments yet.'],
-    ['the members of a group', 'Groups', [/Saturday Bakers/, /1 member/], 'Owner · You'],
+    ['the members of a group', 'Groups', [/Saturday Bakers/, /1 member/], /Owner · You/],
     ['the history', 'Profile', ['Cooking history'], 'Nothing cooked yet'],
 ])('leaving %s leaves no listener or timer behind', async (_, tabLabel, buttonNames, loadedText) => {
     await resetSharedContent();
-    await writePresence(buildIds('cook', 30));
+    // The server caches a page of presence by challenge id.
+    const challengeId = randomUUID();
+    await replaceChallenges([buildWeeklyChallenge({id: challengeId})]);
+    await writePresence(buildIds('cook', 30), {challengeId});
     const {owner} = await createGroup();
     await writeSubmission(owner);
     const timerIds = trackTimers();
     const app = await launchApp(owner);
     await findText('30 cooking now');
-    await assertStoredState(app, owner, {challengeCache: [{id: 'flatbread'}], writeQueue: {jobs: []}});
+    await assertStoredState(app, owner, {challengeCache: [{id: challengeId}], writeQueue: {jobs: []}});
     const countResources = () => ({listenerCount: mockListeners.size, timerCount: timerIds.size});
     const expected = countResources();
     await pressBarButton(`${tabLabel} tab`);

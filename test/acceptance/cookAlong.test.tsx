@@ -53,7 +53,7 @@ describe('in Cook Mode', () => {
     test('another cook appears within 5 s', async () => {
         await writePresence(['jo']);
 
-        await waitFor(() => expect(getScreen().getByText('1 on this step · 1 cooking')).toBeOnTheScreen(), {
+        await waitFor(() => expect(getScreen().queryAllByText('1 on this step · 1 cooking').length).toBe(1), {
             timeout: 5000,
         });
     });
@@ -100,6 +100,7 @@ describe('in Cook Mode', () => {
     test('the user deletes their own note', async () => {
         await pressButton('Add the first note');
         await addNote('Oops');
+        await assertCollection(NOTES_PATH, [{body: 'Oops'}]);
         await assertQueueEmpty(app, user);
 
         await pressButton('Delete note');

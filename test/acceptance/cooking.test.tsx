@@ -1,7 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 import {MINUTE_MS} from '../../src/entities/time';
 import {launchApp} from '../support/app';
-import {assertDocument, assertQueueEmpty, assertStoredState} from '../support/assertions';
+import {assertDocument, assertQueueEmpty, assertStoredState, sendQueuedWrites} from '../support/assertions';
 import {createUser, createUserWithStreak, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
 import {buildCook, getDocumentFields} from '../support/builders';
 import {buildWeeklyChallenge, cookChallenge, moveToLastStep} from '../support/cooking';
@@ -128,9 +128,8 @@ describe('with a current and a past challenge', () => {
         await waitFor(async () => expect((await readDocument(cookPath)).status).toBe('completed'));
 
         await app.relaunch();
-        app.networkMonitor.setMode('online');
+        await sendQueuedWrites(app, user);
 
-        await assertQueueEmpty(app, user);
         await assertServerProfile(user, {current_streak: 4});
     });
 
@@ -140,9 +139,9 @@ describe('with a current and a past challenge', () => {
         await writeDocuments({[cookPath]: {status: 'completed', completed_at: new Date(), utc_offset_minutes: 0}});
         await pressButton('Finish');
 
-        app.networkMonitor.setMode('online');
+        await sendQueuedWrites(app, user);
 
-        await assertQueueEmpty(app, user);
+        await assertServerProfile(user, {current_streak: 4});
     });
 
     test('a cook that the server abandons while Cook Mode is open can be finished', async () => {

@@ -16,10 +16,11 @@ import {openGroup} from '../support/groupScreens';
 import {createPhone} from '../support/phone';
 import {findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
 import {buildSubmission} from '../support/submissionBuilders';
+import {waitForTriggers} from '../support/triggers';
 
 const COOK_AT_MS = Math.round(Date.now() / HOUR_MS) * HOUR_MS + 2 * DAY_MS;
 
-test('the owner sets a time to cook together, and calls it off', async () => {
+test('the owner sets a time to cook together', async () => {
     const {groupId, owner} = await createGroup();
     await launchApp(owner);
     await openGroup();
@@ -28,8 +29,17 @@ test('the owner sets a time to cook together, and calls it off', async () => {
     await typeText('Date and time', new Date(COOK_AT_MS).toISOString());
 
     await pressButton('Tell the group');
+
     await assertDocument(`groups/${groupId}/private/summary`, {cook_at_ms: COOK_AT_MS});
+});
+
+test('the owner calls off the time to cook together', async () => {
+    const {groupId, owner} = await createGroup();
+    await callFunction(owner.firebase, 'setGroupCookTime', {group_id: groupId, cook_at_ms: COOK_AT_MS});
+    await launchApp(owner);
+    await openGroup();
     await pressButton(/Change/);
+
     await pressButton('Call it off');
 
     expect(await findText('Set a time')).toBeOnTheScreen();
@@ -96,6 +106,7 @@ test("a group of 100 opens within 75 reads, and within 105 with its members' fir
         `groups/${groupId}/join_requests`,
         buildIds('requester', 4).map(id => ({id, ...buildJoinRequest({user_id: id, group_id: groupId})})),
     );
+    await waitForTriggers();
     const proxy = await startReadCountingProxy(0);
     registerCleanup(proxy.close);
     const phone = createPhone();
@@ -110,10 +121,10 @@ test("a group of 100 opens within 75 reads, and within 105 with its members' fir
     await findText(/and others ask to join/);
     await findText('+95');
     await findText('K7QM 4XWD');
-    await waitFor(() => getScreen().getAllByText('Crisp'));
+    await waitFor(() => expect(getScreen().queryAllByText('Crisp').length).toBeGreaterThan(0));
     const pageReadCount = proxy.getReadCount() - earlierReadCount + serverReadCount;
     await pressButton(/100 members/);
-    await waitFor(() => expect(getScreen().getAllByText(/No streak/).length).toBe(25));
+    await waitFor(() => expect(getScreen().queryAllByText(/No streak/).length).toBe(25));
     const totalReadCount = proxy.getReadCount() - earlierReadCount + serverReadCount;
 
     expect(pageReadCount).toBeGreaterThan(SUBMISSION_PAGE_SIZE + serverReadCount);

@@ -29,6 +29,7 @@ import {
     writeBlock,
     writeSubmission,
 } from '../support/submissions';
+import {waitForTriggers} from '../support/triggers';
 
 let app;
 let author;
@@ -46,8 +47,9 @@ function spyOnExport(module, name) {
     return spy;
 }
 
-function writeSubmissions(user, count) {
-    return Promise.all(buildIds('submission', count).map(reflection => writeSubmission(user, {reflection})));
+async function writeSubmissions(user, count) {
+    await Promise.all(buildIds('submission', count).map(reflection => writeSubmission(user, {reflection})));
+    await waitForTriggers();
 }
 
 function waitForItemCount(expected) {
@@ -259,6 +261,7 @@ describe('paging to the end of 100 items', () => {
             `submissions/${submission.id}/comments`,
             ids.map(id => buildComment({id, body: id, user_id: author.id})),
         );
+        registerCleanup(waitForTriggers);
         await launchSubmission(reader);
 
         for (let pageCount = 1; pageCount < 4; pageCount += 1) {

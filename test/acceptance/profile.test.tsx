@@ -7,7 +7,7 @@ import {createUser, writeDocuments, writeEntities} from '../support/backend';
 import {buildCompletedCook, buildUserDocuments} from '../support/builders';
 import {createGroup} from '../support/groups';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, getList, getScreen, pressBarButton, pressButton, scrollToEnd, typeText} from '../support/screen';
+import {findLabel, findText, getList, getScreen, pressBarButton, pressButton, scrollToEnd, typeText} from '../support/screen';
 import {fillSubmitForm, launchFeed, REFLECTION, writeBlock, writeSubmission} from '../support/submissions';
 
 beforeEach(resetSharedContent);
@@ -20,7 +20,7 @@ async function launchProfile(user) {
 
 function listTileLabels() {
     return getScreen()
-        .getAllByLabelText(/^Skillet flatbread, /)
+        .queryAllByLabelText(/^Skillet flatbread, /)
         .map(tile => tile.props.accessibilityLabel);
 }
 
@@ -96,13 +96,13 @@ describe('after an older cook was posted later than a newer one', () => {
 test('the profile counts three cooks of another phone after a restart', async () => {
     const user = await createUser();
     const app = await launchProfile(user);
-    await waitFor(() => getScreen().getByLabelText('Dishes cooked: 0'));
+    await findLabel('Dishes cooked: 0');
     await Promise.all([0, DAY_MS, 40 * DAY_MS].map(ageMs => writeCook(user, ageMs)));
 
     await app.relaunch();
     await pressBarButton('Profile tab');
 
-    expect(await waitFor(() => getScreen().getByLabelText('Dishes cooked: 3'))).toBeOnTheScreen();
+    expect(await findLabel('Dishes cooked: 3')).toBeOnTheScreen();
 });
 
 describe('the history after an offline launch', () => {

@@ -1,8 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
-import {assertCollection, assertDocument, assertQueueEmpty} from '../support/assertions';
+import {assertCollection, assertDocument, assertQueueEmpty, sendQueuedWrites} from '../support/assertions';
 import {createUser, deleteCollection, readCollection, writeDocuments, writeEntities} from '../support/backend';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, getScreen, pressButton, typeText} from '../support/screen';
+import {findLabel, findText, getScreen, pressButton, typeText} from '../support/screen';
 import {buildComment} from '../support/submissionBuilders';
 import {launchFeed, launchSubmission, writeBlock, writeSubmission} from '../support/submissions';
 
@@ -56,7 +56,7 @@ describe('on an open submission', () => {
         await toggleFire(1);
         await toggleFire(0);
 
-        expect(getScreen().getByLabelText('Fire, 0')).not.toBeChecked();
+        expect(await findLabel('Fire, 0')).not.toBeChecked();
     });
 
     test('a reaction counts at once on a stalled network', async () => {
@@ -100,6 +100,7 @@ describe('on an open submission', () => {
 
     test('the user deletes their own comment', async () => {
         await sendComment('Oops');
+        await assertCollection(`${submissionPath}/comments`, [{body: 'Oops'}]);
         await assertQueueEmpty(app, reader);
 
         await pressButton('Delete comment');
@@ -164,9 +165,12 @@ describe('for a reader whom the author has blocked', () => {
     });
 
     test('a refused reaction reverts', async () => {
+        app.networkMonitor.setMode('offline');
         await pressButton('Yum, 0', 'checkbox');
+        await findLabel('Yum, 1');
 
-        await assertQueueEmpty(app, reader);
-        expect(getScreen().getByLabelText('Yum, 0')).not.toBeChecked();
+        await sendQueuedWrites(app, reader);
+
+        expect(await findLabel('Yum, 0')).not.toBeChecked();
     });
 });

@@ -6,7 +6,7 @@ import {createStore} from '../../src/store/createStore';
 import {startQueueProcessor} from '../../src/store/writeQueue/queueProcessor';
 import {selectJobs} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp} from '../support/app';
-import {assertDocument, assertQueueEmpty, assertStoredState} from '../support/assertions';
+import {assertDocument, assertStoredState, sendQueuedWrites} from '../support/assertions';
 import {createUser, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
 import {registerCleanup} from '../support/cleanup';
 import {buildWeeklyChallenge} from '../support/cooking';
@@ -32,11 +32,6 @@ describe('with Cook Mode open and a timer running', () => {
     async function sendFromOtherPhone(...actions) {
         actions.forEach(action => otherStore.dispatch(action));
         await waitFor(() => expect(selectJobs(otherStore.getState())).toEqual([]));
-    }
-
-    async function reconnectApp() {
-        app.networkMonitor.setMode('online');
-        await assertQueueEmpty(app, user);
     }
 
     beforeEach(async () => {
@@ -70,7 +65,7 @@ describe('with Cook Mode open and a timer running', () => {
         await sendFromOtherPhone(stopCook(cookId), startCook('flatbread', 4));
         await pressButton('Next');
 
-        await reconnectApp();
+        await sendQueuedWrites(app, user);
 
         expect((await readDocument(`cooks/${cookId}`)).status).toBe('abandoned');
         expect(await findText('Started over on your other phone')).toBeOnTheScreen();
@@ -81,7 +76,7 @@ describe('with Cook Mode open and a timer running', () => {
         await pressButton('Next');
         await sendFromOtherPhone(moveCookToStep(cookId, 2));
 
-        await reconnectApp();
+        await sendQueuedWrites(app, user);
 
         expect((await readDocument(`cooks/${cookId}`)).current_step).toBe(2);
     });
@@ -97,8 +92,7 @@ test('following a tag offline does not bring back one that the other phone unfol
     await typeText('Tags you follow', 'rice');
     await pressButton('Done');
 
-    app.networkMonitor.setMode('online');
+    await sendQueuedWrites(app, user);
 
-    await assertQueueEmpty(app, user);
     expect((await readDocument(`profiles/${user.id}`)).followed_tags).toEqual(['rice']);
 });

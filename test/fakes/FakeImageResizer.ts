@@ -3,6 +3,8 @@ import sharp from 'sharp';
 
 /** Resizes real images. `temporaryFiles` maps a URI to its bytes. */
 export class FakeImageResizer {
+    outputs = [];
+
     constructor(temporaryFiles) {
         this.temporaryFiles = temporaryFiles;
     }
@@ -15,6 +17,7 @@ export class FakeImageResizer {
             .toBuffer({resolveWithObject: true});
         const uri = `file:///cache/${randomUUID()}.jpg`;
         this.temporaryFiles.set(uri, data);
+        this.outputs.push({bytes: data, width: info.width, height: info.height});
         return {uri, width: info.width, height: info.height, byteCount: info.size};
     });
 }

@@ -6,6 +6,7 @@ import {NetworkError} from '../../src/services/errors';
 import {fetchDeletedIds, fetchPage, watchFirstPage} from '../../src/services/firestorePages';
 import {
     fetchFeedPage,
+    fetchFeedPreview,
     fetchSubmission,
     watchFirstFeedPage,
     watchSubmission,
@@ -99,6 +100,7 @@ beforeEach(() => {
     watchFirstFeedPage.mockImplementation(createListener(() => buildPage([NEWEST_SUBMISSION], 1)));
     watchSubmission.mockImplementation(createListener(() => NEWEST_SUBMISSION));
     fetchFeedPage.mockResolvedValue({items: [OLDER_SUBMISSION], next_cursor: null});
+    fetchFeedPreview.mockResolvedValue([]);
     fetchSubmission.mockResolvedValue(null);
 });
 

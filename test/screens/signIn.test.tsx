@@ -12,6 +12,7 @@ test('a cancelled sign-in shows no message', async () => {
 
     await pressButton('Continue with Google');
 
+    expect(app.googleSignIn.requestIdToken).toHaveBeenCalledTimes(1);
     expect(getScreen().queryByRole('alert')).toBeNull();
 });
 

@@ -55,6 +55,13 @@ test('a file that is not a picture is refused, and the other photos stay', async
     expect(countPhotos()).toBe(2);
 });
 
+test('a picked photo is resized to at most 2,048 pixels', async () => {
+    await choosePhotos(app, [await createJpeg()]);
+
+    const {uris} = await app.photoPicker.choosePhotos.mock.results[0].value;
+    expect(app.imageResizer.resizeImage.mock.calls[0]).toMatchObject([uris[0], {maxDimensionPx: 2048}]);
+});
+
 test('a fifth photo is refused with the limit', async () => {
     await choosePhotos(app, Array(5).fill(await createJpeg()));
 

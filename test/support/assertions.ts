@@ -17,3 +17,10 @@ export function assertStoredState(app, user, expectedState) {
 export function assertQueueEmpty(app, user) {
     return assertStoredState(app, user, {writeQueue: {jobs: []}});
 }
+
+/** Asserts that a write is queued, reconnects the phone, and waits until the queue is empty. */
+export async function sendQueuedWrites(app, user) {
+    await assertStoredState(app, user, {writeQueue: {jobs: expect.arrayContaining([expect.anything()])}});
+    app.networkMonitor.setMode('online');
+    await assertQueueEmpty(app, user);
+}

@@ -5,7 +5,7 @@ export const PRESENCE_PATH = 'challenges/flatbread/presence';
 export const NOTES_PATH = 'challenges/flatbread/step_notes';
 
 /** Stores an entry on the first step for each of `userIds`, whose last heartbeat was `ageMs` ago. */
-export function writePresence(userIds, {ageMs = 0} = {}) {
+export function writePresence(userIds, {ageMs = 0, challengeId = 'flatbread'} = {}) {
     const fields = {
         display_name: 'Jo',
         avatar_url: null,
@@ -14,7 +14,7 @@ export function writePresence(userIds, {ageMs = 0} = {}) {
         lastBeat: new Date(Date.now() - ageMs),
     };
     return writeEntities(
-        PRESENCE_PATH,
+        `challenges/${challengeId}/presence`,
         userIds.map(id => ({id, user_id: id, ...fields})),
     );
 }
