@@ -9,12 +9,15 @@ import {PROJECT_DIRECTORY} from '../../../dev/directories';
 import {getMediaEnvironment} from '../../../dev/media/settings';
 import {scheduleChallengeFiles} from '../../../scripts/challenges/scheduleChallengeFiles';
 import {setUpServerContext} from '../../support/serverContext';
+import {startTemporaryMediaServer} from '../media/temporaryMediaServer';
 import {buildChallengeFile, buildFileContent} from './challengeFileBuilders';
 
 const {app, firestore, writeDocuments} = setUpServerContext();
 const directory = mkdtempSync(join(tmpdir(), 'challenges-'));
 const paths = ['soup.yaml', 'stew.yaml'].map(name => join(directory, name));
 const sources = [buildSource('soup', '2020-02-01'), buildSource('stew', '4 January 2020')];
+
+let mediaServer;
 
 function buildSource(id, week_date) {
     const hero_image = join(PROJECT_DIRECTORY, 'content/challenges/tarka-dal.jpg');
@@ -34,12 +37,16 @@ function runPublish(...options) {
     return runScript('publishChallenges', options, {
         GOOGLE_CLOUD_PROJECT: app.options.projectId,
         FIRESTORE_EMULATOR_HOST: `${BACKEND_HOST}:${TEST_PORTS.firestore}`,
-        ...getMediaEnvironment(TEST_PORTS.media),
+        ...getMediaEnvironment(mediaServer.port),
     });
 }
 
+beforeAll(async () => {
+    mediaServer = await startTemporaryMediaServer();
+});
 beforeEach(() => paths.forEach((path, index) => writeFileSync(path, sources[index])));
 afterAll(() => rmSync(directory, {recursive: true}));
+afterAll(() => mediaServer.close());
 
 test('challenges:check --json prints the parsed files without any setting', async () => {
     const {stdout} = await runScript('checkChallenges', ['--json']);
