@@ -7,7 +7,16 @@ import {createUser, writeDocuments, writeEntities} from '../support/backend';
 import {buildCompletedCook, buildUserDocuments} from '../support/builders';
 import {createGroup} from '../support/groups';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findLabel, findText, getList, getScreen, pressBarButton, pressButton, scrollToEnd, typeText} from '../support/screen';
+import {
+    findLabel,
+    findText,
+    getList,
+    getScreen,
+    pressBarButton,
+    pressButton,
+    scrollToEnd,
+    typeText,
+} from '../support/screen';
 import {fillSubmitForm, launchFeed, REFLECTION, writeBlock, writeSubmission} from '../support/submissions';
 
 beforeEach(resetSharedContent);
