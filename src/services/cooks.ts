@@ -59,6 +59,10 @@ export async function saveCook({firestore}: FirebaseClient, cook: Cook): Promise
     }
 }
 
+export function fetchCook({firestore}: FirebaseClient, cookId: string): Promise<Cook | null> {
+    return fetchDocument(doc(firestore, `cooks/${cookId}`), cookSchema);
+}
+
 /** Watches the user's cooks of any status whose `updated_at` is `sinceMs` or later. */
 export function watchRecentCooks(
     {firestore}: FirebaseClient,

@@ -1,12 +1,14 @@
-import {differsFromContent, type Draft, hasChanges, rebaseDraft} from '../../entities/draft';
+import {createDraft, differsFromContent, type Draft, hasChanges, rebaseDraft} from '../../entities/draft';
 import {hasSameContent, type SubmissionContent} from '../../entities/submission';
 import {formatCount} from '../../entities/text';
+import {fetchCook} from '../../services/cooks';
 import {discardSentDraft, type SubmissionResult} from '../../services/submissionWrites';
+import {selectChallengeSummary} from '../challenges/challengesSlice';
 import {getCookOrderingKey} from '../cooks/cookWrite';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
 import {draftRemoved, draftStored, selectDraft} from './draftsSlice';
-import {storeOwnSubmission} from './draftThunks';
+import {saveDraft, storeOwnSubmission} from './draftThunks';
 import {selectIsWriteCancelled, sendDraft} from './sendDraft';
 
 /** One save of a draft, which creates or edits the submission of `cook_id`. */
@@ -37,11 +39,30 @@ function getRemainingDraft(
         : conflictingDraft;
 }
 
+/**
+ * Replaces a job of version 1 whose stored draft is lost with a save of its `content`. The new draft has no base and no
+ * files, so an edit ends as a conflict, and a photo that was not uploaded as a refusal.
+ */
+function restoreLostDraft(write: SubmissionWrite): AppThunk<Promise<void>> {
+    return async (dispatch, getState, {firebase}) => {
+        const {cook_id, content} = write;
+        const cook = await fetchCook(firebase, cook_id);
+        if (cook === null || selectIsWriteCancelled(getState(), write) || selectDraft(getState(), cook_id)) {
+            return;
+        }
+        const {challenge_id} = cook;
+        const challenge_title = selectChallengeSummary(getState(), challenge_id)?.title ?? 'Your dish';
+        const photos = content.photos.map(photo => ({...photo, files_by_key: {}}));
+        dispatch(saveDraft({...createDraft({cook_id, challenge_id, challenge_title}, null), photos}, content));
+    };
+}
+
 function sendSubmissionWrite(write: SubmissionWrite): AppThunk<Promise<void>> {
     return async (dispatch, getState, {firebase}) => {
         const {cook_id, content} = write;
         const savedDraft = write.draft ?? selectDraft(getState(), cook_id);
         if (!savedDraft?.id) {
+            await dispatch(restoreLostDraft(write));
             return;
         }
         const result = await dispatch(sendDraft(write, savedDraft));

@@ -80,7 +80,7 @@ export function setUpPhoneContext() {
                 upload: async (file, key) => fileStore.files.has(file.name) && mediaClient.addObjects([key]),
                 remove: object_key => sendRequest('deleteMediaObject', {object_key}),
             };
-            const firebase = {sendRequest};
+            const firebase = {firestore: userFirestore, sendRequest};
             const context = {userId: 'user-1', dialogs: phone.dialogs, fileStore, firebase, mediaStore, storage};
             phone.store = createStore(context);
             phone.store.dispatch(accountReceived(buildAccount({group_ids: ['family', 'bakers']})));

@@ -10,7 +10,7 @@ import {setUpPhoneContext} from './phoneContext';
 // What release 1.0.0 stored in each situation. The edits change a submission of `family` to `EDITED_FIELDS`.
 import version1 from './version1.json';
 
-const {firestore, deliverAllRequests, launchPhone, readSubmission, storeSubmission} = setUpPhoneContext();
+const {firestore, mediaClient, deliverAllRequests, launchPhone, readSubmission, storeSubmission} = setUpPhoneContext();
 const ORIGINAL_FIELDS = {reflection: 'A hotter pan gave better blisters.', group_ids: ['family']};
 const EDITED_FIELDS = {reflection: 'Even better cold.', visibility: 'public'};
 
@@ -79,6 +79,37 @@ test('a queued update is a conflict when another phone of version 1 has changed 
     await storeVersion1Submission({...ORIGINAL_FIELDS, reflection: 'From the other phone'});
 
     expect(await sendStoredJobs(version1.update)).toBe('conflict');
+});
+
+describe('without the drafts slice', () => {
+    async function sendJobsWithoutDrafts(items) {
+        const phone = launchUpgradedPhone({'users/user-1/writeQueue': items['users/user-1/writeQueue']});
+        await deliverAllRequests([phone]);
+        return selectDraft(phone.store.getState(), 'cook-1');
+    }
+
+    test('a queued create whose photo has been uploaded is sent', async () => {
+        const photo = buildPhoto();
+        mediaClient.addObjects([photo.object_key, photo.thumbnail_key]);
+
+        await sendJobsWithoutDrafts(version1.create);
+
+        expect(await readSubmission()).toMatchObject({photos: [photo], audience_ids: ['public']});
+    });
+
+    test('a queued create whose photo is lost keeps its reflection in a draft', async () => {
+        const [{write}] = version1.create['users/user-1/writeQueue'].state.jobs;
+
+        expect(await sendJobsWithoutDrafts(version1.create)).toMatchObject({reflection: write.content.reflection});
+    });
+
+    test('a queued update is a conflict that holds both versions', async () => {
+        await storeVersion1Submission(ORIGINAL_FIELDS);
+
+        const draft = await sendJobsWithoutDrafts(version1.update);
+
+        expect(draft).toMatchObject({...EDITED_FIELDS, conflict: {submission: ORIGINAL_FIELDS}});
+    });
 });
 
 test.each(['withdrawal', 'deletion'])('a queued %s deletes the submission', async name => {
