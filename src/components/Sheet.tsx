@@ -23,6 +23,8 @@ interface Props {
 
 const ENTRY_OFFSET = 240;
 const CLOSE_DRAG_DISTANCE = 80;
+/** The title does not scroll, so it stays on one line. */
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 /**
  * A panel over the bottom of a screen. Render it last, while it is open. It is not a native modal, which would cover
@@ -75,7 +77,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
                     <View collapsable={false}>
                         <View style={styles.handle} />
                         <View style={styles.header}>
-                            <Text variant="heading" style={styles.title}>
+                            <Text variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.title}>
                                 {title}
                             </Text>
                             <IconButton icon="xmark" label={`Close ${title}`} onPress={onClose} />

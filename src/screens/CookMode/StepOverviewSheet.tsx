@@ -1,5 +1,6 @@
+import {makeStyles} from '@rneui/themed';
 import {type ReactElement, useRef} from 'react';
-import {type LayoutChangeEvent, ScrollView, StyleSheet} from 'react-native';
+import {type LayoutChangeEvent, ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {useBlockTaps} from '../../components/TapGuard';
@@ -30,6 +31,7 @@ export function StepOverviewSheet({
     onStop,
     onClose,
 }: Props): ReactElement {
+    const styles = useStyles();
     const [{units}] = useProfile();
     const blockTaps = useBlockTaps();
     const scrollViewRef = useRef<ScrollView>(null);
@@ -77,7 +79,7 @@ export function StepOverviewSheet({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({colors}) => ({
     // The rows have their own horizontal padding.
-    list: {marginHorizontal: -8},
-});
+    list: {marginHorizontal: -8, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border},
+}));

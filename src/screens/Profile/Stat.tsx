@@ -1,5 +1,5 @@
 import {type ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 
@@ -11,19 +11,19 @@ interface Props {
     accessibilityLabel: string;
 }
 
-const MIN_WIDTH = 80;
+/** Three stats fit one row up to this. */
+const MAX_STAT_FONT_SCALE = 1.5;
 
 export function Stat({icon, value, label, accessibilityLabel}: Props): ReactElement {
-    const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
     return (
-        <View accessible role="group" aria-label={accessibilityLabel} style={[styles.stat, {flexBasis}]}>
+        <View accessible role="group" aria-label={accessibilityLabel} style={styles.stat}>
             <View style={styles.value}>
                 <Icon name={icon} size={18} color="primary" />
-                <Text variant="title" role="none">
+                <Text variant="title" role="none" maxFontSizeMultiplier={MAX_STAT_FONT_SCALE}>
                     {value ?? '–'}
                 </Text>
             </View>
-            <Text variant="caption" color="mutedText" style={styles.label}>
+            <Text variant="caption" color="mutedText" maxFontSizeMultiplier={MAX_STAT_FONT_SCALE} style={styles.label}>
                 {label}
             </Text>
         </View>
@@ -31,7 +31,7 @@ export function Stat({icon, value, label, accessibilityLabel}: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-    stat: {flexGrow: 1, alignItems: 'center'},
+    stat: {flex: 1, alignItems: 'center'},
     value: {flexDirection: 'row', alignItems: 'center', gap: 8},
     label: {textAlign: 'center'},
 });

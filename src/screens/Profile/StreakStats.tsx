@@ -34,5 +34,5 @@ export function StreakStats({streak, children}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 12},
+    row: {flexDirection: 'row'},
 });
