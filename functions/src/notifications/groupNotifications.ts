@@ -13,7 +13,7 @@ import {
 } from '../groups/references';
 import {type PushSender} from './PushSender';
 import {sendMessages} from './sendMessages';
-import {buildSocialMessages, readActorFields} from './socialMessages';
+import {buildSocialMessages, readActorFields, readMemberIds} from './socialMessages';
 
 const MEMBER_TRIGGER_OPTIONS = {document: 'groups/{group_id}/members/{user_id}', retry: true} as const;
 const JOIN_REQUEST_TRIGGER_OPTIONS = {document: 'groups/{group_id}/join_requests/{user_id}', retry: true} as const;
@@ -90,10 +90,7 @@ export function defineSyncCookTimeNotifications(
             return;
         }
         const previousSummary = parseDocument(groupSummarySchema, data.before);
-        const {cook_at_ms, cook_time_revision, last_streak_weeks_by_user_id} = parseDocument(
-            groupSummarySchema,
-            data.after,
-        );
+        const {cook_at_ms, cook_time_revision} = parseDocument(groupSummarySchema, data.after);
         if (cook_time_revision === previousSummary.cook_time_revision) {
             return;
         }
@@ -109,7 +106,7 @@ export function defineSyncCookTimeNotifications(
                 cook_time_revision,
                 is_change,
             };
-            const memberIds = Object.keys(last_streak_weeks_by_user_id);
+            const memberIds = await readMemberIds(firestore, group_id);
             await sendMessages(pushSender, [await buildSocialMessages(firestore, memberIds, content, timeMs)]);
         }
         // The second read of the revision detects a change during the send.

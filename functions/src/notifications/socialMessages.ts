@@ -11,6 +11,7 @@ import {notificationPrefsSchema} from '../../../src/entities/notificationPrefs';
 import {profileSchema} from '../../../src/entities/profile';
 import {type Submission, submissionSchema} from '../../../src/entities/submission';
 import {DAY_MS} from '../../../src/entities/time';
+import {getMembersReference} from '../groups/references';
 import {type PushMessage} from './PushSender';
 
 interface SubmissionContext {
@@ -42,6 +43,11 @@ function getDistinguishingValues(content: SocialContent, timeMs: number): (strin
 function getNotificationId(content: SocialContent, timeMs: number): string {
     const values = [content.kind, ...getDistinguishingValues(content, timeMs)];
     return createHash('sha256').update(values.join('/')).digest('hex');
+}
+
+/** Reads the current members, because someone can leave before an event is delivered. */
+export async function readMemberIds(firestore: Firestore, groupId: string): Promise<string[]> {
+    return (await getMembersReference(firestore, groupId).select().get()).docs.map(member => member.id);
 }
 
 /** Resolves to null when the account of `actorId` is deleted. */

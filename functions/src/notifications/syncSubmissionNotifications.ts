@@ -2,12 +2,12 @@ import {isDeepStrictEqual} from 'node:util';
 import {type DocumentSnapshot, type Firestore} from 'firebase-admin/firestore';
 import {onDocumentWritten} from 'firebase-functions/firestore';
 import {type SocialContent, type SubmissionFields} from '../../../src/entities/notification';
-import {getGroupReference, getMembersReference} from '../groups/references';
+import {getGroupReference} from '../groups/references';
 import {countAction} from '../limits/usageCounter';
 import {deleteUnreadableNotifications} from './deleteUnreadableNotifications';
 import {type PushMessage, type PushSender} from './PushSender';
 import {sendMessages} from './sendMessages';
-import {buildSocialMessages, readSubmissionContext} from './socialMessages';
+import {buildSocialMessages, readMemberIds, readSubmissionContext} from './socialMessages';
 
 const TRIGGER_OPTIONS = {document: 'submissions/{submission_id}', retry: true} as const;
 
@@ -20,14 +20,14 @@ async function* buildGroupSubmissionPages(
 ): AsyncGenerator<PushMessage[]> {
     const visitedUserIds = new Set<string>();
     for (const groupId of groupIds) {
-        const [group, members] = await Promise.all([
+        const [group, memberIds] = await Promise.all([
             getGroupReference(firestore, groupId).get(),
-            getMembersReference(firestore, groupId).select().get(),
+            readMemberIds(firestore, groupId),
         ]);
         if (!group.exists) {
             continue;
         }
-        const recipientIds = members.docs.map(member => member.id).filter(userId => !visitedUserIds.has(userId));
+        const recipientIds = memberIds.filter(userId => !visitedUserIds.has(userId));
         recipientIds.forEach(userId => visitedUserIds.add(userId));
         const content: SocialContent = {
             ...fields,

@@ -4,6 +4,7 @@ import {
     defineRequestToJoinGroup,
     defineWithdrawJoinRequest,
 } from '../../../functions/src/groups/joinRequests';
+import {defineRemoveMember} from '../../../functions/src/groups/removeMember';
 import {defineSetGroupCookTime} from '../../../functions/src/groups/setGroupCookTime';
 import {
     defineSendJoinNotification,
@@ -110,6 +111,23 @@ describe('syncCookTimeNotifications', () => {
         await syncCookTimeNotifications.run(earlierEvent);
 
         expect(await readInboxEntries()).toMatchObject([{cook_at_ms: tomorrowMs + 1}]);
+    });
+
+    test('sends nothing to a member who was removed before the event is delivered', async () => {
+        const lateEvent = await setCookTime(tomorrowMs);
+        await invokeCallable(defineRemoveMember(firestore), 'maya', {...params, user_id: 'tom'});
+
+        await syncCookTimeNotifications.run(lateEvent);
+
+        expect(await readInboxEntries()).toEqual([]);
+    });
+
+    test('tells the members of a version 1 group, which has no summary', async () => {
+        await summaryReference.delete();
+
+        await syncCookTimeNotifications.run(await setCookTime(tomorrowMs));
+
+        expect(await readInboxEntries()).toMatchObject([{recipientId: 'tom', kind: 'cook_time'}]);
     });
 
     test('sends nothing when a time that has passed is cancelled', async () => {
