@@ -10,7 +10,10 @@ export interface Router {
      * is visible (at a cold start, or before sign-in), the route is kept and opened once one is.
      */
     push(route: Route): void;
-    /** Pops the visible screen, which must not be a tab's root, and opens `route` on the screen below it. */
+    /**
+     * Pops the visible screen, which must not be a tab's root, and opens `route` once the screen below it has appeared.
+     * It does nothing while a pushed screen has yet to appear, because the native command would pop that screen.
+     */
     replace(route: Route): void;
     /** Pops the selected tab to its root, then opens `route` if one is given. */
     resetStack(route?: Route): Promise<void>;
@@ -43,23 +46,27 @@ export function createRouter(navigator: Navigator): Router {
         pendingRouteChanges.emit();
     }
 
+    /** Returns the route that has been pushed and has not appeared yet. */
+    function getOpeningRoute(): Route | null {
+        return lastPush !== null && Date.now() - lastPush.timeMs < MAX_PUSH_DURATION_MS ? lastPush.route : null;
+    }
+
     function pushRoute(route: Route): void {
         if (visibleScreen === null || visibleScreen.tabName === null) {
             setPendingRoute(route);
             return;
         }
         setPendingRoute(null);
-        const topRoute =
-            lastPush !== null && Date.now() - lastPush.timeMs < MAX_PUSH_DURATION_MS
-                ? lastPush.route
-                : visibleScreen.route;
-        if (!shallowEqual(route, topRoute)) {
+        if (!shallowEqual(route, getOpeningRoute() ?? visibleScreen.route)) {
             lastPush = {route, timeMs: Date.now()};
             navigator.push(visibleScreen.tabName, route);
         }
     }
 
     function replaceRoute(route: Route): void {
+        if (getOpeningRoute() !== null) {
+            return;
+        }
         // A second call before the pop has ended must not pop another screen.
         const isPopping = pendingRoute !== null;
         setPendingRoute(route);

@@ -1,16 +1,17 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 
-/** Replaces the screen with the group once `groupId` is defined. A reply that follows Back navigates nowhere. */
+/**
+ * Replaces the screen with the group once `groupId` is defined and the screen is visible. A reply that follows Back
+ * navigates nowhere.
+ */
 export function useOpenGroup(groupId: string | undefined): void {
     const {router} = useDependencies();
     const isVisible = useIsScreenVisible();
-    const hasOpenedRef = useRef(false);
 
     useEffect(() => {
-        if (groupId !== undefined && isVisible && !hasOpenedRef.current) {
-            hasOpenedRef.current = true;
+        if (groupId !== undefined && isVisible) {
             router.replace({name: 'Groups/Detail', groupId});
         }
     }, [router, groupId, isVisible]);

@@ -67,3 +67,13 @@ test('replace, called twice, pops one screen and then opens the route once', () 
     expect(navigator.pop.mock.calls).toEqual([['recipe']]);
     expect(navigator.push.mock.calls).toEqual([['Profile', {name: 'Groups/Join'}]]);
 });
+
+test('replace pops nothing while a pushed screen has yet to appear', () => {
+    const {router, navigator, showScreen} = setUpRouter();
+    showScreen(RECIPE_SCREEN);
+    router.push({name: 'Groups/Search'});
+
+    router.replace({name: 'Groups/Join'});
+
+    expect(navigator.pop).not.toHaveBeenCalled();
+});
