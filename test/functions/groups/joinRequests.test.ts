@@ -6,6 +6,7 @@ import {
 } from '../../../functions/src/groups/joinRequests';
 import {defineLeaveGroup} from '../../../functions/src/groups/leaveGroup';
 import {defineRemoveMember} from '../../../functions/src/groups/removeMember';
+import {defineTransferOwnership} from '../../../functions/src/groups/transferOwnership';
 import {joinRequestSchema} from '../../../src/entities/groupJoinRequest';
 import {buildIds, INVITE_CODE} from '../../support/groupBuilders';
 import {invokeCallable} from '../../support/serverContext';
@@ -18,8 +19,8 @@ const input = {group_id: 'bakers', user_id: 'sam', invite_code: INVITE_CODE};
 
 const requestToJoin = () => invokeCallable(defineRequestToJoinGroup(firestore), 'sam', input);
 const withdrawRequest = () => invokeCallable(defineWithdrawJoinRequest(firestore), 'sam', input);
-const answerRequest = is_approved =>
-    invokeCallable(defineAnswerJoinRequest(firestore), 'maya', {...input, is_approved});
+const answerRequest = (is_approved, user_id = 'sam') =>
+    invokeCallable(defineAnswerJoinRequest(firestore), 'maya', {...input, user_id, is_approved});
 const joinWithCode = () => invokeCallable(defineJoinGroup(firestore), 'sam', input);
 const leaveGroup = () => invokeCallable(defineLeaveGroup(firestore), 'sam', input);
 const removeMember = () => invokeCallable(defineRemoveMember(firestore), 'maya', input);
@@ -95,6 +96,24 @@ describe('with a pending request', () => {
             accountIds: ['maya', 'sam'],
             memberCount: 2,
         });
+    });
+
+    test('answerJoinRequest admits one of two requesters who are approved at once into a group of 99', async () => {
+        await Promise.all([createUser('jo'), seedPendingRequests(['bakers'], ['jo'])]);
+        await firestore.doc('groups/bakers').update({member_count: 99});
+
+        const results = await Promise.all([answerRequest(true), answerRequest(true, 'jo')]);
+
+        expect(results.map(({status}) => status).sort()).toEqual(['approved', 'group_full']);
+        expect(await readGroupState()).toMatchObject({memberCount: 100});
+    });
+
+    test('answerJoinRequest refuses the previous owner after a transfer', async () => {
+        await createUser('jo');
+        await invokeCallable(defineJoinGroup(firestore), 'jo', input);
+        await invokeCallable(defineTransferOwnership(firestore), 'maya', {...input, user_id: 'jo'});
+
+        await expect(answerRequest(true)).rejects.toMatchObject({code: 'permission-denied'});
     });
 
     test.each([
