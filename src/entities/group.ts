@@ -9,6 +9,7 @@ import {buildLineSchema} from './text';
 export const MIN_GROUP_NAME_LENGTH = 3;
 export const MAX_GROUP_NAME_LENGTH = 40;
 export const MAX_MEMBER_COUNT = 100;
+export const MEMBER_PAGE_SIZE = 25;
 export const GROUP_FULL_MESSAGE = 'This group is full';
 
 /** The limit for one user, owned groups included. */
@@ -108,11 +109,16 @@ export function hasReachedGroupLimit(groupIds: string[]): boolean {
     return groupIds.length >= MAX_GROUP_COUNT;
 }
 
-/** Returns a copy of `members` with the owner first, then the most recent cooks, and otherwise by name. */
-export function sortMembers(members: Member[]): Member[] {
+/**
+ * Returns a copy of `members` with the owner first. Within each page, the most recent cooks come first and the name
+ * breaks ties, so loading a page moves no earlier member.
+ */
+export function sortMembers(members: Member[], ownerId: string): Member[] {
+    const getPageIndex = (member: Member): number => Math.floor(members.indexOf(member) / MEMBER_PAGE_SIZE);
     return [...members].sort(
         (first, second) =>
-            Number(second.role === 'owner') - Number(first.role === 'owner') ||
+            Number(second.id === ownerId) - Number(first.id === ownerId) ||
+            getPageIndex(first) - getPageIndex(second) ||
             (second.last_streak_week ?? '').localeCompare(first.last_streak_week ?? '') ||
             first.display_name.localeCompare(second.display_name),
     );

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from './document';
+import {type Group, type Member} from './group';
 import {photoSchema} from './photo';
 import {type Submission} from './submission';
 import {type WeekDate, weekDateSchema} from './week';
@@ -18,7 +19,7 @@ const submissionPreviewSchema = z.object({
 
 /** `groups/{group_id}/private/summary`: what only members may know. It copies no name, so no rename changes it. */
 export const groupSummarySchema = z.object({
-    /** Has a key for every member. */
+    /** Has a key for every member, once `isSummaryComplete`. */
     last_streak_weeks_by_user_id: z.record(idSchema, weekDateSchema.nullable()).default({}),
     /** Newest first. */
     latest_submissions: z.array(submissionPreviewSchema).default([]),
@@ -58,6 +59,18 @@ export function listMemberIds(summary: GroupSummary): string[] {
                 (secondWeek ?? '').localeCompare(firstWeek ?? '') || firstId.localeCompare(secondId),
         )
         .map(([userId]) => userId);
+}
+
+/** False for a group of format version 1 until `data:migrate` has run: its summary lists only some of its members. */
+export function isSummaryComplete(summary: GroupSummary, group: Group): boolean {
+    return Object.keys(summary.last_streak_weeks_by_user_id).length >= group.member_count;
+}
+
+/** Returns all of `members` while `summary` cannot tell who has left. */
+export function omitFormerMembers(members: Member[], summary: GroupSummary | null, group: Group): Member[] {
+    return summary !== null && isSummaryComplete(summary, group)
+        ? members.filter(({id}) => id in summary.last_streak_weeks_by_user_id)
+        : members;
 }
 
 /** Returns at most `maxCount` of `memberIds`, those of `cookedIds` first. `readerId` is always one of them. */

@@ -5,6 +5,7 @@ import {
     groupInviteSchema,
     groupSchema,
     type Member,
+    MEMBER_PAGE_SIZE,
     memberSchema,
 } from '../entities/group';
 import {
@@ -14,12 +15,19 @@ import {
     pendingJoinRequestSchema,
 } from '../entities/groupJoinRequest';
 import {type GroupSummary, groupSummarySchema} from '../entities/groupSummary';
+import {type DatedItem} from '../entities/paging';
 import {type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocument, watchDocuments} from './firestoreListeners';
+import {type ListSource} from './firestorePages';
 import {fetchDocuments} from './firestoreRequests';
 
 export const MAX_GROUP_RESULT_COUNT = 30;
+
+export type DatedMember = Member & DatedItem;
+
+/** The paging functions order a list by `created_at`. */
+const datedMemberSchema = memberSchema.transform((member): DatedMember => ({...member, created_at: member.joined_at}));
 
 export function watchGroup(
     {firestore}: FirebaseClient,
@@ -45,7 +53,17 @@ export function watchMembers(
     observer: Observer<Member[]>,
 ): Unsubscribe {
     const members = collection(firestore, `groups/${groupId}/members`);
-    return watchDocuments(query(members, where(documentId(), 'in', userIds)), memberSchema, observer);
+    return watchDocuments(query(members, where(documentId(), 'in', userIds)), datedMemberSchema, observer);
+}
+
+export function buildMemberList({firestore}: FirebaseClient, groupId: string): ListSource<DatedMember> {
+    return {
+        documents: collection(firestore, `groups/${groupId}/members`),
+        schema: datedMemberSchema,
+        sortField: 'joined_at',
+        sortDirection: 'desc',
+        pageSize: MEMBER_PAGE_SIZE,
+    };
 }
 
 /** Watches the `maxCount` oldest pending requests. Only the group's owner may. */

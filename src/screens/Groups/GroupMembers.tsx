@@ -40,7 +40,7 @@ export function GroupMembers({entry}: Props): ReactElement {
         );
         return (
             <MemberRow
-                groupId={group.id}
+                group={group}
                 member={member}
                 trailing={isOwner && member.user_id !== group.owner_id && menuButton}
                 onPress={() => openProfile(member.user_id)}
@@ -53,7 +53,7 @@ export function GroupMembers({entry}: Props): ReactElement {
             <Text color="mutedText">
                 {group.name} · {formatCount(group.member_count, 'member')}
             </Text>
-            <MemberList groupId={group.id} renderMember={renderMember} />
+            <MemberList entry={entry} renderMember={renderMember} />
             {!isOwner && (
                 <Text variant="caption" color="mutedText">
                     To bring someone in, ask {group.owner_name} to invite them.

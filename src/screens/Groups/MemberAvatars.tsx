@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -8,9 +9,12 @@ import {listFeaturedMemberIds} from '../../entities/groupSummary';
 import {getFirstName} from '../../entities/profile';
 import {formatCount} from '../../entities/text';
 import {useDependencies} from '../../hooks/useDependencies';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
+import {getNewestMembers} from '../../store/groups/groupsApi';
 import {selectCookedMemberIds, selectMemberIds} from '../../store/groups/groupSelectors';
+import {selectHasGroupSummary} from '../../store/groups/groupsSlice';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {MEMBER_AVATAR_SIZE, MemberAvatar} from './MemberAvatar';
 import {useMembers} from './useMembers';
@@ -29,7 +33,11 @@ export function MemberAvatars({group}: Props): ReactElement {
     const memberIds = useAppSelector(state => selectMemberIds(state, group.id));
     const cookedIds = useAppSelector(state => selectCookedMemberIds(state, group.id));
     const maxAvatarCount = group.member_count > COLUMN_COUNT ? COLUMN_COUNT - 1 : COLUMN_COUNT;
-    const {members} = useMembers(group.id, listFeaturedMemberIds(memberIds, cookedIds, profile.id, maxAvatarCount));
+    const hasSummary = useAppSelector(state => selectHasGroupSummary(state, group.id));
+    // An incomplete summary has too few ids to fill the row.
+    const needsMemberIds = hasSummary && memberIds.length < Math.min(group.member_count, maxAvatarCount);
+    useLiveQuery(getNewestMembers, needsMemberIds ? group.id : skipToken);
+    const members = useMembers(group.id, listFeaturedMemberIds(memberIds, cookedIds, profile.id, maxAvatarCount));
     const unlistedCount = group.member_count - members.length;
     const cookedNames = members.filter(({id}) => cookedIds.includes(id)).map(getName);
     const cookedLabel = cookedNames.length > 0 ? `. Cooked this week: ${cookedNames.join(', ')}` : '';

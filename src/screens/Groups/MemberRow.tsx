@@ -1,6 +1,6 @@
 import {type ReactElement, type ReactNode} from 'react';
 import {ListRow} from '../../components/ListRow';
-import {type Member} from '../../entities/group';
+import {type Group, type Member} from '../../entities/group';
 import {formatStreakTitle, getDisplayedStreak} from '../../entities/streak';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppSelector} from '../../hooks/useStore';
@@ -10,22 +10,22 @@ import {selectDisplayedStreak} from '../../store/streak/streakSelectors';
 import {MemberAvatar} from './MemberAvatar';
 
 interface Props {
-    groupId: string;
+    group: Group;
     member: Member;
     trailing?: ReactNode;
     onPress?: () => void;
 }
 
-export function MemberRow({groupId, member, trailing, onPress}: Props): ReactElement {
+export function MemberRow({group, member, trailing, onPress}: Props): ReactElement {
     const [profile] = useProfile();
     const isUser = member.user_id === profile.id;
-    const hasCooked = useAppSelector(state => selectCookedMemberIds(state, groupId).includes(member.user_id));
+    const hasCooked = useAppSelector(state => selectCookedMemberIds(state, group.id).includes(member.user_id));
     // The user's own streak includes a cook that is still queued.
     const weekCount = useAppSelector(state =>
         isUser ? selectDisplayedStreak(state) : getDisplayedStreak(member, selectCurrentWeekDate(state)),
     );
     const labels = [
-        member.role === 'owner' && 'Owner',
+        member.user_id === group.owner_id && 'Owner',
         isUser && 'You',
         weekCount > 0 ? formatStreakTitle(weekCount) : 'No streak',
         hasCooked && 'Cooked',

@@ -38,11 +38,7 @@ export function OwnerPicker({entry, isLeaving}: Props): ReactElement {
     function renderMember(member: Member): ReactElement {
         const isSelectable = member.user_id !== group.owner_id;
         return (
-            <MemberRow
-                groupId={group.id}
-                member={member}
-                onPress={isSelectable ? () => selectOwner(member) : undefined}
-            />
+            <MemberRow group={group} member={member} onPress={isSelectable ? () => selectOwner(member) : undefined} />
         );
     }
 
@@ -65,7 +61,7 @@ export function OwnerPicker({entry, isLeaving}: Props): ReactElement {
                     ? 'A group needs an owner. To leave, transfer it to another member or delete it.'
                     : "The new owner looks after the invite code and the members. You'll stay as a member."}
             </Text>
-            <MemberList groupId={group.id} renderMember={renderMember} />
+            <MemberList entry={entry} renderMember={renderMember} />
         </ScrollScreen>
     );
 }

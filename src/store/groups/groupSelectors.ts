@@ -26,7 +26,7 @@ export const selectGroupsByActivity = createSelector([selectGroups, selectGroupE
     return [...groups].sort((first, second) => getActivityMs(second) - getActivityMs(first));
 });
 
-/** The owner, then those who cooked most recently. Until the summary has arrived, the stored members follow. */
+/** The owner, then those who cooked most recently. Stored members whom the summary lacks follow. */
 export const selectMemberIds = createSelector([selectGroupEntry, selectSummary], (entry, summary): string[] =>
     entry === undefined
         ? []

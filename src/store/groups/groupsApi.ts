@@ -19,8 +19,12 @@ import {
     type JoinRequestResult,
     type PendingJoinRequest,
 } from '../../entities/groupJoinRequest';
+import {type Page} from '../../entities/paging';
 import {callFunction} from '../../services/callable';
+import {fetchPage, watchFirstPage} from '../../services/firestorePages';
 import {
+    buildMemberList,
+    type DatedMember,
     fetchDiscoverableGroups,
     watchGroupInvite,
     watchMembers,
@@ -29,6 +33,7 @@ import {
 } from '../../services/groups';
 import {api} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
+import {definePagedQuery} from '../queries/pagedQuery';
 import {type SessionContext} from '../types';
 import {groupEntryChanged, membersReceived} from './groupsSlice';
 
@@ -49,6 +54,25 @@ const groupsApi = api.injectEndpoints({
                         },
                         onError,
                     }),
+            ),
+        ),
+        /** Stores its members for offline use. */
+        getNewestMembers: build.query(
+            defineLiveQuery<Page<DatedMember>, string>((groupId, {onData, onError}, {dispatch, firebase}) =>
+                watchFirstPage(buildMemberList(firebase, groupId), {
+                    onData(page) {
+                        dispatch(
+                            membersReceived({groupId, userIds: page.items.map(({id}) => id), members: page.items}),
+                        );
+                        onData(page);
+                    },
+                    onError,
+                }),
+            ),
+        ),
+        getOlderMembers: build.infiniteQuery(
+            definePagedQuery<DatedMember, string>((groupId, cursor, {firebase}) =>
+                fetchPage(buildMemberList(firebase, groupId), cursor),
             ),
         ),
         getPendingJoinRequests: build.query(
@@ -107,7 +131,14 @@ const groupsApi = api.injectEndpoints({
     }),
 });
 
-export const {getGroupInvite, getMembers, getOwnJoinRequests, getPendingJoinRequests} = groupsApi.endpoints;
+export const {
+    getGroupInvite,
+    getMembers,
+    getNewestMembers,
+    getOlderMembers,
+    getOwnJoinRequests,
+    getPendingJoinRequests,
+} = groupsApi.endpoints;
 export const {
     useAnswerJoinRequestMutation,
     useCreateGroupMutation,

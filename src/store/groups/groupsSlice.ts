@@ -2,7 +2,12 @@ import {createSelector, createSlice, lruMemoize, type PayloadAction} from '@redu
 import {shallowEqual} from 'react-redux';
 import {type Group, type Member} from '../../entities/group';
 import {EMPTY_GROUP_DRAFT, type GroupDraft} from '../../entities/groupDraft';
-import {type GroupSummary} from '../../entities/groupSummary';
+import {
+    EMPTY_GROUP_SUMMARY,
+    type GroupSummary,
+    isSummaryComplete,
+    omitFormerMembers,
+} from '../../entities/groupSummary';
 import {isSameJson} from '../observers';
 import {accountReceived, selectAccount} from '../user/userSlice';
 
@@ -10,7 +15,7 @@ export interface GroupEntry {
     group: Group;
     /** Null until the server has sent it. */
     summary: GroupSummary | null;
-    /** The members that a screen has shown, and that `summary` still lists. */
+    /** Those of the row of avatars and of the list's first page, the latest to join first. */
     members: Member[];
     /** The `created_at` up to which the user has seen the group's submissions. */
     seen_until_ms: number;
@@ -56,6 +61,13 @@ export const EMPTY_GROUP_CREATION: GroupCreation = {draft: EMPTY_GROUP_DRAFT, re
 
 const initialState: GroupsState = {entries_by_id: {}, creation: EMPTY_GROUP_CREATION};
 
+/** Without a complete summary, only their number shows that some of the stored members have left. */
+function deleteFormerMembers(entry: GroupEntry): void {
+    const {group, members, summary} = entry;
+    const isOutdated = members.length > group.member_count && !isSummaryComplete(summary ?? EMPTY_GROUP_SUMMARY, group);
+    entry.members = isOutdated ? [] : omitFormerMembers(members, summary, group);
+}
+
 export const groupsSlice = createSlice({
     name: 'groups',
     initialState,
@@ -63,7 +75,9 @@ export const groupsSlice = createSlice({
         groupReceived(state, {payload: group}: PayloadAction<Group>) {
             const entry = state.entries_by_id[group.id];
             const invite_code = entry?.group.owner_id === group.owner_id ? entry.invite_code : null;
-            state.entries_by_id[group.id] = {...EMPTY_ENTRY_FIELDS, ...entry, group, invite_code};
+            const nextEntry = {...EMPTY_ENTRY_FIELDS, ...entry, group, invite_code};
+            deleteFormerMembers(nextEntry);
+            state.entries_by_id[group.id] = nextEntry;
         },
         groupSummaryReceived(
             state,
@@ -72,7 +86,7 @@ export const groupsSlice = createSlice({
             const entry = state.entries_by_id[groupId];
             if (entry !== undefined && !isSameJson(entry.summary, summary)) {
                 entry.summary = summary;
-                entry.members = entry.members.filter(({user_id}) => user_id in summary.last_streak_weeks_by_user_id);
+                deleteFormerMembers(entry);
             }
         },
         membersReceived(state, {payload: {groupId, userIds, members}}: PayloadAction<MemberResult>) {
@@ -80,8 +94,8 @@ export const groupsSlice = createSlice({
             if (entry !== undefined) {
                 const otherMembers = entry.members.filter(({user_id}) => !userIds.includes(user_id));
                 // With a fixed order, an unchanged result costs no storage write.
-                entry.members = [...otherMembers, ...members].sort((first, second) =>
-                    first.id.localeCompare(second.id),
+                entry.members = [...otherMembers, ...members].sort(
+                    (first, second) => second.joined_at - first.joined_at || first.id.localeCompare(second.id),
                 );
             }
         },

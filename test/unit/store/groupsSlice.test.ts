@@ -66,6 +66,28 @@ test('membersReceived drops a requested member whom the server did not return, a
     expect(selectGroupEntry(state, 'group-1').members.map(({id}) => id)).toEqual(['user-1', 'user-3']);
 });
 
+describe('a version 1 group with 3 stored members', () => {
+    const STORING_ACTIONS = [
+        groupReceived(buildGroup({member_count: 3})),
+        groupEntryChanged({groupId: 'group-1', members: buildIds('user', 3).map(user_id => buildMember({user_id}))}),
+    ];
+
+    test('keeps them when its summary lists only one', () => {
+        const state = buildState(
+            ...STORING_ACTIONS,
+            groupSummaryReceived({groupId: 'group-1', summary: buildGroupSummary()}),
+        );
+
+        expect(selectGroupEntry(state, 'group-1').members).toHaveLength(3);
+    });
+
+    test('drops them when its member_count becomes 2', () => {
+        const state = buildState(...STORING_ACTIONS, groupReceived(buildGroup({member_count: 2})));
+
+        expect(selectGroupEntry(state, 'group-1').members).toEqual([]);
+    });
+});
+
 test.each([
     [2, 1, 1],
     [100, 1, 30],
