@@ -73,8 +73,8 @@ export function CookTimeForm({entry: {group, summary}}: Props): ReactElement {
                 onChange={setCookAtMs}
             />
             <Text color="mutedText">
-                Everyone in {group.name} sees this in their own time zone, and is reminded an hour before. While you
-                cook, you'll see which step each of them is on.
+                Everyone in {group.name} sees this in their own time zone when they next open Sautéday, and is then
+                reminded an hour before. While you cook, you'll see which step each of them is on.
             </Text>
         </ScrollScreen>
     );

@@ -3,7 +3,8 @@ import {type Author} from '../../entities/profile';
 import {type ConfirmationDialog} from '../../platform/dialogs';
 
 const DIALOG_DEFAULTS = {cancelLabel: 'Cancel', isDestructive: true};
-const LEAVE_WARNING = 'Your posts leave with you, and the group can no longer read your comments. Nothing is deleted.';
+const RETENTION_NOTE = "Nothing is deleted: a comment stays visible to its post's author.";
+const LEAVE_WARNING = `Your posts leave with you, and the group can no longer read your comments. ${RETENTION_NOTE}`;
 const NEW_CODE_WARNING = "The code changes, so invitations you've already sent stop working.";
 
 export const REGENERATE_CONFIRMATION: ConfirmationDialog = {
@@ -16,7 +17,7 @@ export const REGENERATE_CONFIRMATION: ConfirmationDialog = {
 export const CANCEL_COOK_TIME_CONFIRMATION: ConfirmationDialog = {
     ...DIALOG_DEFAULTS,
     title: 'Call it off?',
-    message: "We'll tell the group, and nobody will be reminded.",
+    message: "Members find out when they next open Sautéday. Anyone who doesn't may still get their reminder.",
     confirmLabel: 'Call it off',
     cancelLabel: 'Keep it',
 };
@@ -38,7 +39,7 @@ export function buildRemoveConfirmation(member: Member): ConfirmationDialog {
     return {
         ...DIALOG_DEFAULTS,
         title: `Remove ${member.display_name}?`,
-        message: `Their posts leave too, and the group can no longer read their comments. Nothing is deleted. ${NEW_CODE_WARNING}`,
+        message: `Their posts leave too, and the group can no longer read their comments. ${RETENTION_NOTE} ${NEW_CODE_WARNING}`,
         confirmLabel: 'Remove',
     };
 }

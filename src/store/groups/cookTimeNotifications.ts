@@ -10,13 +10,14 @@ export function selectIsCookTimeReminderOn(state: RootState): boolean {
     return selectNotificationPrefs(state)?.[TOGGLE_BY_KIND.cook_time] !== false;
 }
 
+/** A closed app learns of no change, so the text states a plan and not a fact. */
 function buildReminder({group_id, group_name, cook_at_ms}: CookTime, is24HourClock: boolean): ExpectedNotification {
     return {
         // With the time in the id, a change also removes a reminder that is already displayed.
         id: `cook_time_reminder_${group_id}_${cook_at_ms}`,
         channel: 'reminders',
-        title: `${group_name} cooks together at ${formatClockTime(cook_at_ms, is24HourClock)}`,
-        body: 'Time to get your ingredients out.',
+        title: `${group_name} planned to cook at ${formatClockTime(cook_at_ms, is24HourClock)}`,
+        body: "Tap to check it's still on, then get your ingredients out.",
         data: {type: 'group', group_id} satisfies NotificationTarget,
         firesAtMs: cook_at_ms - COOK_TIME_REMINDER_LEAD_MS,
     };
