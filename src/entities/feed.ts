@@ -3,6 +3,12 @@ import {type Submission} from './submission';
 /** Fills the rows of a three-column grid, and is within the 30 values that a Firestore `in` filter accepts. */
 export const SUBMISSION_PAGE_SIZE = 24;
 
+/**
+ * A card costs up to 6 reads: the submission, its cover's URL and the reader's 4 reactions. With the 10 reads of its
+ * header, a group then opens within 75.
+ */
+const GROUP_SUBMISSION_PAGE_SIZE = 10;
+
 /** Narrows the submissions that the user can read, by at most one field. With none, it selects the main feed. */
 export interface FeedFilter {
     tag?: string;
@@ -12,6 +18,10 @@ export interface FeedFilter {
 }
 
 export const MAIN_FEED_KEY = 'main';
+
+export function getFeedPageSize({groupId}: FeedFilter): number {
+    return groupId === undefined ? SUBMISSION_PAGE_SIZE : GROUP_SUBMISSION_PAGE_SIZE;
+}
 
 /** Returns the key under which the top of a feed is stored for offline use, or null for a feed that is not stored. */
 export function getStoredFeedKey({groupId, ...otherFields}: FeedFilter): string | null {

@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
-import {type FeedFilter, getStoredFeedKey, SUBMISSION_PAGE_SIZE} from '../entities/feed';
+import {type FeedFilter, getFeedPageSize, getStoredFeedKey} from '../entities/feed';
 import {buildStoredPage, type DatedItem, isMissingFromPage, type Page} from '../entities/paging';
 import {type Submission} from '../entities/submission';
 import {getNewestSubmissions, getOlderSubmissions} from '../store/feed/feedApi';
@@ -24,14 +24,14 @@ export interface FeedView {
 }
 
 /** Stores the top of a feed for offline use. `submissions` is undefined while it may be out of date. */
-function useFeedStorage(feedKey: string | null, submissions: Submission[] | undefined): void {
+function useFeedStorage(feedKey: string | null, pageSize: number, submissions: Submission[] | undefined): void {
     const dispatch = useAppDispatch();
     useEffect(() => {
         if (feedKey !== null && submissions !== undefined) {
-            const items = submissions.slice(0, SUBMISSION_PAGE_SIZE).map(({id, created_at}) => ({id, created_at}));
+            const items = submissions.slice(0, pageSize).map(({id, created_at}) => ({id, created_at}));
             dispatch(feedViewed({key: feedKey, items}));
         }
-    }, [dispatch, feedKey, submissions]);
+    }, [dispatch, feedKey, pageSize, submissions]);
 }
 
 /**
@@ -46,8 +46,9 @@ export function useFeed({tag, groupId, authorId, challengeId}: FeedFilter, isAtT
     const listSubmissions = useAppSelector(selectFeedLookup);
     const filter = useMemo(() => ({tag, groupId, authorId, challengeId}), [tag, groupId, authorId, challengeId]);
     const feedKey = getStoredFeedKey(filter);
+    const pageSize = getFeedPageSize(filter);
     const storedItems = useAppSelector(state => selectStoredFeedItems(state, feedKey));
-    const storedPage = useMemo(() => storedItems && buildStoredPage(storedItems, SUBMISSION_PAGE_SIZE), [storedItems]);
+    const storedPage = useMemo(() => storedItems && buildStoredPage(storedItems, pageSize), [storedItems, pageSize]);
     const feedQuery = reader === null ? skipToken : {...filter, reader};
     const newestQuery = useLiveQuery(getNewestSubmissions, feedQuery, storedPage);
     const {currentData: newestPage, isLive} = newestQuery;
@@ -74,7 +75,7 @@ export function useFeed({tag, groupId, authorId, challengeId}: FeedFilter, isAtT
     }, [isLive, isNewExpected, isAtTop]);
 
     const isLoadingFirstItems = submissions?.length === 0 && listQuery.nextPage !== null;
-    useFeedStorage(feedKey, isLive && !isLoadingFirstItems ? submissions : undefined);
+    useFeedStorage(feedKey, pageSize, isLive && !isLoadingFirstItems ? submissions : undefined);
 
     function isInLivePage(submissionId: string): boolean {
         // The newest page of a tag is fetched once when its screen returns, and then has no listener.

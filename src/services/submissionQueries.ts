@@ -1,6 +1,6 @@
 import {and, collection, doc, endAt, or, query, type QueryFilterConstraint, where} from 'firebase/firestore';
 import {getReaderAudienceIds, type Reader} from '../entities/audience';
-import {type FeedFilter, SUBMISSION_PAGE_SIZE} from '../entities/feed';
+import {type FeedFilter, getFeedPageSize} from '../entities/feed';
 import {combinePages, type Cursor, type Page} from '../entities/paging';
 import {type Submission, submissionSchema, TAG_FIELD_NAMES} from '../entities/submission';
 import {type Unsubscribe} from '../platform/subscription';
@@ -49,13 +49,17 @@ function buildUntaggedFilter({reader, groupId, authorId, challengeId}: UntaggedF
     return challengeId === undefined ? audienceFilter : and(where('challenge_id', '==', challengeId), audienceFilter);
 }
 
-function buildSubmissionList({firestore}: FirebaseClient, filter: QueryFilterConstraint): ListSource<Submission> {
+function buildSubmissionList(
+    {firestore}: FirebaseClient,
+    filter: QueryFilterConstraint,
+    pageSize: number,
+): ListSource<Submission> {
     return {
         documents: query(collection(firestore, 'submissions'), and(filter)),
         schema: submissionSchema,
         sortField: 'created_at',
         sortDirection: 'desc',
-        pageSize: SUBMISSION_PAGE_SIZE,
+        pageSize,
     };
 }
 
@@ -65,8 +69,10 @@ export async function fetchFeedPage(
     feedQuery: FeedQuery,
     cursor: Cursor | null,
 ): Promise<Page<Submission>> {
+    const pageSize = getFeedPageSize(feedQuery);
+
     async function fetchRange(filter: QueryFilterConstraint, endCursor: Cursor | null): Promise<Page<Submission>> {
-        const source = buildSubmissionList(firebase, filter);
+        const source = buildSubmissionList(firebase, filter, pageSize);
         const bounds = endCursor === null ? [] : [endAt(...getCursorValues(endCursor))];
         return parsePage(source, await fetchSnapshots(query(buildPageQuery(source, cursor), ...bounds)));
     }
@@ -80,7 +86,7 @@ export async function fetchFeedPage(
     const firstPages = await Promise.all(filters.slice(0, 1).map(filter => fetchRange(filter, null)));
     const endCursor = firstPages[0]?.next_cursor ?? null;
     const otherPages = await Promise.all(filters.slice(1).map(filter => fetchRange(filter, endCursor)));
-    return combinePages([...firstPages, ...otherPages], SUBMISSION_PAGE_SIZE);
+    return combinePages([...firstPages, ...otherPages], pageSize);
 }
 
 /** A page with a tag is merged from several queries, so it is fetched once instead. */
@@ -89,15 +95,16 @@ export function watchFirstFeedPage(
     feedQuery: FeedQuery,
     observer: Observer<Page<Submission>>,
 ): Unsubscribe {
+    const pageSize = getFeedPageSize(feedQuery);
     return feedQuery.tag === undefined
-        ? watchFirstPage(buildSubmissionList(firebase, buildUntaggedFilter(feedQuery)), observer)
+        ? watchFirstPage(buildSubmissionList(firebase, buildUntaggedFilter(feedQuery), pageSize), observer)
         : watchRequest(() => fetchFeedPage(firebase, feedQuery, null), observer);
 }
 
 /** Fetches the newest `PREVIEW_SUBMISSION_COUNT` submissions of a feed. */
 export async function fetchFeedPreview(firebase: FirebaseClient, feedQuery: UntaggedFeedQuery): Promise<Submission[]> {
-    const source = buildSubmissionList(firebase, buildUntaggedFilter(feedQuery));
-    return (await fetchPage({...source, pageSize: PREVIEW_SUBMISSION_COUNT}, null)).items;
+    const source = buildSubmissionList(firebase, buildUntaggedFilter(feedQuery), PREVIEW_SUBMISSION_COUNT);
+    return (await fetchPage(source, null)).items;
 }
 
 /** The rules refuse a missing submission and an unreadable one alike. */
