@@ -15,9 +15,9 @@ import {type WeekDate} from '../../src/entities/week';
 import {type ChallengeFileContent, challengeFileSchema} from './challengeFileSchema';
 import {type FieldIssue, findChallengeIssues} from './findChallengeIssues';
 
-/** The keys whose value is prose, of which a `#` may be a part. */
+/** The keys whose value is free text, of which a `#` may be a part. */
 const TEXT_KEY_PATTERN =
-    /^(?:title|summary|\w*name|explanation|reflection_question|preparation|note|text|timer_label|image_description)$/;
+    /^(?:title|summary|tags|allergens|explanation|preparation|note|text|\w*(?:name|question|label|description))$/;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
 /** Reads every scalar as a string or null, so that its field decides its type. Offsets are those of `source`. */
@@ -49,6 +49,17 @@ function quoteValue(value: string): string {
     return `"${value.slice(0, MAX_QUOTED_VALUE_LENGTH)}${value.length > MAX_QUOTED_VALUE_LENGTH ? '…' : ''}"`;
 }
 
+function describeDroppedText(scalar: Scalar): string | undefined {
+    const comment = scalar.commentBefore ?? scalar.comment;
+    if (typeof comment === 'string') {
+        return `"${normalizeLine(`#${comment}`)}" would be dropped as a comment`;
+    }
+    if (scalar.anchor !== undefined) {
+        return `"&${scalar.anchor}" would be dropped as an anchor`;
+    }
+    return scalar.tag === '!' ? '"!" would be dropped as a tag' : undefined;
+}
+
 /** Returns a message when YAML took a part of the unquoted text in or before `pair` for syntax. */
 function findTruncation({key, value}: Pair, isInFlowMapping: boolean): string | undefined {
     if (isInFlowMapping && value === null) {
@@ -57,12 +68,8 @@ function findTruncation({key, value}: Pair, isInFlowMapping: boolean): string | 
     if (!TEXT_KEY_PATTERN.test(String(key)) || !isScalar(value) || (value.type ?? 'PLAIN') !== 'PLAIN') {
         return undefined;
     }
-    const comment = value.commentBefore ?? value.comment;
-    if (typeof comment !== 'string') {
-        return undefined;
-    }
-    const droppedText = normalizeLine(`#${comment}`);
-    return `${key}: "${droppedText}" would be dropped as a comment; put the text in quotes`;
+    const description = describeDroppedText(value);
+    return description && `${key}: ${description}; put the text in quotes`;
 }
 
 function findTruncations(source: string, document: Document): string[] {

@@ -101,6 +101,11 @@ test.each([
     ['the dough.', 'to setting\n          #5, then cut it.', 'text: "#5, then cut it." would be dropped'],
     ['the dough.', 'it.\n      timer_label: #1 rest', 'timer_label: "#1 rest" would be dropped'],
     ['note: fine', 'note: grade #00', 'note: "#00}" would be dropped'],
+    ['[pasta, one-pan]', 'pasta, #one-pan', 'tags: "#one-pan" would be dropped'],
+    ['[pasta, one-pan]', '#pasta, #one-pan', 'tags: "#pasta, #one-pan" would be dropped'],
+    ['[eggs, gluten]', '#eggs, #gluten', 'allergens: "#eggs, #gluten" would be dropped'],
+    ['Roll the dough.', '&then roll it.', 'text: "&then" would be dropped as an anchor; put the text in quotes'],
+    ['Roll the dough.', '! Hot pan', 'text: "!" would be dropped as a tag; put the text in quotes'],
     [
         'note: fine',
         'note: fine, not strong',
