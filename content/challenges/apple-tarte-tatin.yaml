@@ -97,7 +97,7 @@ steps:
       timer_seconds: 2100
       timer_label: Bake the tart
     - id: rest-tart
-      text: Wearing oven gloves, lift the skillet out. Rest it while the caramel thickens, then run a knife round the edge.
+      text: Turn off the oven and lift the skillet out with oven gloves. Rest it while the caramel thickens, but no longer or it will stick. Then run a knife round the edge.
       timer_seconds: 600
       timer_label: Rest the tart
     - id: invert-tart

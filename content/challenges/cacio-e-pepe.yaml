@@ -33,6 +33,7 @@ swaps:
 equipment:
     - {id: saucepan, name: Wide saucepan}
     - {id: frying-pan, name: Large frying pan}
+    - {id: knife, name: Knife and board}
     - {id: grater, name: Fine grater}
     - {id: pestle-and-mortar, name: Pestle and mortar}
     - {id: mixing-bowl, name: Mixing bowl and fork}

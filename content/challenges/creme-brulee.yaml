@@ -87,7 +87,7 @@ steps:
       step_ingredients:
           - {ingredient_id: hot-water}
     - id: bake-custard
-      text: Bake, then nudge the tin with a gloved hand. The edges should be set and the centres wobble like jelly, at about 77 °C / 170 °F. If they ripple, add 5 minutes to the timer.
+      text: Close the oven and bake. When the timer ends, nudge the tin with a gloved hand. The edges should be set and the centres wobble like jelly, at about 77 °C / 170 °F. If they ripple, give them 5 more minutes.
       timer_seconds: 2100
       timer_label: Bake the custard
     - id: cool-custard
@@ -95,17 +95,17 @@ steps:
       timer_seconds: 3000
       timer_label: Cool the custard
     - id: chill-custard
-      text: Cover and chill until cold and firm right through. They keep in the fridge for up to 2 days. If you have no blowtorch, heat the grill (broiler) to its highest before you take them out.
+      text: Cover and chill until firm, or for up to 2 days. Then blot the tops with kitchen paper and stand them in the dried tin. If you have no blowtorch, heat the grill (broiler) to its highest.
       timer_seconds: 14400
       timer_label: Chill the custard
     - id: caramelise-sugar
-      text: Melted sugar burns, so do not touch it. Stand the ramekins in the dry tin, blot the tops and coat with the rest of the sugar. Torch in circles until deep amber, or set them close under a very hot grill (broiler) and keep watch.
+      text: Clear away anything that can catch fire, and never touch melted sugar. Coat the tops with the rest of the sugar. Torch them in circles until deep amber, or set them close under the hot grill (broiler) and keep watch.
       timer_seconds: 120
       timer_label: Check the sugar
       step_ingredients:
           - {ingredient_id: sugar, quantity: 40}
     - id: set-caramel
-      text: The ramekins are hot, so leave them while the caramel hardens. When it clicks under a spoon, serve with the raspberries.
+      text: Turn off the torch or grill. The tin and ramekins are hot, so move them only with oven gloves. Leave them while the caramel hardens. When it clicks under a spoon, serve with the raspberries.
       timer_seconds: 300
       timer_label: Let the caramel set
       step_ingredients:

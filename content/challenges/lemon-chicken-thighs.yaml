@@ -81,9 +81,9 @@ steps:
       timer_seconds: 900
       timer_label: Roast the chicken
     - id: rest-chicken
-      text: Wearing oven gloves, move the skillet to the hob. The handle stays hot to the end. Lift the chicken onto the clean plate. Spoon most of the fat into the bowl, keeping the browned bits.
+      text: Wearing oven gloves, move the skillet to the hob and turn off the oven. The handle stays hot to the end. Lift the chicken onto the clean plate. Spoon most of the fat into the bowl, keeping the browned bits.
     - id: soften-shallots
-      text: Over medium heat, stir the shallots, garlic and thyme in the skillet until soft and fragrant.
+      text: Keep a glove on the hand that holds the hot handle. Over medium heat, stir the shallots, garlic and thyme in the skillet until soft and fragrant.
       timer_seconds: 180
       timer_label: Soften the shallots
       step_ingredients:

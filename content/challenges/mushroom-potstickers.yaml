@@ -94,7 +94,7 @@ steps:
           - {ingredient_id: cabbage}
           - {ingredient_id: ginger}
     - id: cool-filling
-      text: Stir in the garlic, then the sesame oil, cornflour and this share of the spring onions and soy sauce. Spread on the plate to cool. Wash and dry the pan.
+      text: Stir in the garlic, then the sesame oil, cornflour and this share of the spring onions and soy sauce. Spread on the plate. While it cools, wash the pan.
       timer_seconds: 1200
       timer_label: Cool the filling
       step_ingredients:
@@ -116,7 +116,7 @@ steps:
       image: mushroom-potstickers-pleating.jpg
       image_description: 'Three stages: filling on a round wrapper, the wrapper pinched at the top with one side pleated towards the middle, and the sealed dumpling.'
     - id: fry-bases
-      text: If the dumplings will not fit with gaps, cook them in batches and divide the rest of the oil between those. Warm it over medium heat, stand the dumplings in it and fry until the bases are pale gold.
+      text: If the dumplings will not fit with gaps, cook them in batches and divide the rest of the oil between those. Warm the oil in the dry pan over medium heat. Stand the dumplings in it and fry until the bases are pale gold.
       timer_seconds: 180
       timer_label: Fry the bases
       step_ingredients:

@@ -72,7 +72,7 @@ steps:
           - {ingredient_id: salt}
           - {ingredient_id: olive-oil, quantity: 2}
     - id: roast-first-side
-      text: 'Roast without stirring. Wearing oven gloves, turn a piece of squash with the spatula: it should be golden brown underneath.'
+      text: Once the oven is hot, roast without stirring. When the timer ends, put on oven gloves and turn a piece. It should be golden brown underneath.
       image: roasted-squash-soup-browning.jpg
       image_description: Chunks of squash and onion wedges on a tray, with a gap around each. The turned pieces are golden brown with darker edges.
       timer_seconds: 1500
@@ -92,15 +92,16 @@ steps:
           - {ingredient_id: pumpkin-seeds}
           - {ingredient_id: sage}
     - id: deglaze-tray
-      text: When the squash is soft and its edges are deep brown, take the tray out with oven gloves. Move the vegetables to the saucepan, pressing the garlic from its skin. Scrape the tray with a splash of stock, then add that and the rest.
+      text: When the squash is soft with deep brown edges, take the tray out with oven gloves. Press the hot garlic from its skin with the spatula. Move the vegetables to the saucepan. Scrape the tray with this share of the stock.
       step_ingredients:
-          - {ingredient_id: stock}
+          - {ingredient_id: stock, quantity: 120}
     - id: simmer-soup
-      text: Add the paprika and bring to the boil. Start the timer and simmer gently until the squash collapses under a spoon. Take it off the heat.
+      text: Turn off the oven. Add the juices from the tray, the paprika and the rest of the stock to the saucepan. Once it boils, start the timer and simmer until the squash collapses. Take it off the heat.
       timer_seconds: 480
       timer_label: Simmer the soup
       step_ingredients:
           - {ingredient_id: paprika}
+          - {ingredient_id: stock, quantity: 780}
     - id: blend-soup
       text: Hot soup can splash, so keep the blade under the surface. Blend until silky. Thin with hot water if it is too thick to pour.
       timer_seconds: 60

@@ -86,6 +86,6 @@ steps:
       timer_seconds: 1500
       timer_label: Bake the focaccia
     - id: cool-focaccia
-      text: The tin and its oil are hot, so keep the gloves on. Lift the bread onto the rack and slide the paper away, so the base stays crisp. Cut it while just warm.
+      text: The tin and its oil are hot, so keep the gloves on. Turn off the oven. Lift the bread onto the rack and slide the paper away, so the base stays crisp. Cut it while just warm.
       timer_seconds: 900
       timer_label: Cool on the rack

@@ -96,7 +96,7 @@ steps:
           - {ingredient_id: rice}
           - {ingredient_id: rice-water}
     - id: whisk-dal
-      text: When the lentils have fallen apart, whisk in the salt and lemon juice. The dal should pour like loose porridge, so add hot water if it is stiff. Cover it, off the heat.
+      text: When the lentils have fallen apart, whisk in the salt and lemon juice. The dal should pour like loose porridge, so add hot water from the kettle if it is stiff. Cover it, off the heat.
       step_ingredients:
           - {ingredient_id: salt}
           - {ingredient_id: lemon-juice}
