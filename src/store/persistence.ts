@@ -10,6 +10,9 @@ import {type AppStore, type SessionContext} from './types';
 /** A slice that has been renamed keeps the key under which phones have stored it. */
 const STORAGE_NAMES: Record<string, string> = {challengeCache: 'recipes', challengeSettings: 'recipeSettings'};
 
+/** A slice that version 2 split off is migrated from the slice that held its fields in version 1. */
+const VERSION_1_SLICE_NAMES: Record<string, string> = {challengeRefresh: 'challenges'};
+
 /** Matches a stored write queue up to the end of its last whole job that is waiting to be sent. */
 const WHOLE_JOBS_PATTERN = /^.*"error":null\}/s;
 
@@ -24,6 +27,11 @@ export function saveSlice(storage: KeyValueStorage, userId: string, sliceName: s
     if (storage.getItem(key) !== json) {
         storage.setItem(key, json);
     }
+}
+
+function readVersion1Slice(storage: KeyValueStorage, userId: string, sliceName: string): string | null {
+    const json = storage.getItem(getStorageKey(userId, VERSION_1_SLICE_NAMES[sliceName] ?? sliceName));
+    return json?.startsWith('{"version":1,') ? json : null;
 }
 
 /** Returns undefined when `json` is damaged. */
@@ -47,7 +55,7 @@ export function loadStoredState(storage: KeyValueStorage, userId: string): Parti
     const state: Record<string, unknown> = {};
     const damagedSliceNames: string[] = [];
     for (const sliceName of PERSISTED_SLICE_NAMES) {
-        const json = storage.getItem(getStorageKey(userId, sliceName));
+        const json = storage.getItem(getStorageKey(userId, sliceName)) ?? readVersion1Slice(storage, userId, sliceName);
         if (json === null) {
             continue;
         }

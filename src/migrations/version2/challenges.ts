@@ -7,6 +7,7 @@ interface Version1ChallengeList {
     summaries: object[];
     upcoming_week_dates: string[];
     received_at_ms: number | null;
+    server_clock_offset_ms: number;
 }
 
 /** Older than any copy on the server, so the phone loads the challenge or list again and gains the new fields. */
@@ -27,6 +28,12 @@ export function migrateChallenges(sliceState: unknown): unknown {
         upcoming_week_dates,
         complete_list_received_at_ms: received_at_ms === null ? null : EXPIRED_TIME_MS,
     };
+}
+
+/** `sliceState` is that of `challenges`, which held these fields in version 1. */
+export function migrateChallengeRefresh(sliceState: unknown): unknown {
+    const {received_at_ms, server_clock_offset_ms} = sliceState as Version1ChallengeList;
+    return {has_failed: false, received_at_ms, server_clock_offset_ms};
 }
 
 export function migrateChallengeCache(sliceState: unknown): unknown {

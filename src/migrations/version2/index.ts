@@ -1,5 +1,5 @@
 import {type Migration} from '../storedState';
-import {migrateChallengeCache, migrateChallenges} from './challenges';
+import {migrateChallengeCache, migrateChallengeRefresh, migrateChallenges} from './challenges';
 import {migrateDrafts} from './drafts';
 import {migrateFeedCache} from './feedCache';
 import {migrateGroups} from './groups';
@@ -11,7 +11,7 @@ import {migrateWriteQueue} from './writeQueue';
 export const VERSION_2_MIGRATION: Migration = {
     challenges: migrateChallenges,
     challengeCache: migrateChallengeCache,
-
+    challengeRefresh: migrateChallengeRefresh,
     drafts: migrateDrafts,
     feedCache: migrateFeedCache,
     history: migrateHistory,

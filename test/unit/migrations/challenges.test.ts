@@ -1,6 +1,7 @@
 import {challengeSchema} from '../../../src/entities/challenge';
 import {listChallenges} from '../../../src/services/challenges';
 import {selectCachedChallenge} from '../../../src/store/challenges/challengeCacheSlice';
+import {selectServerClockOffsetMs} from '../../../src/store/challenges/challengeRefreshSlice';
 import {refreshChallenges} from '../../../src/store/challenges/challengesApi';
 import {selectArchiveIndex, selectIsChallengeStale} from '../../../src/store/challenges/challengeSelectors';
 import {createStore} from '../../../src/store/createStore';
@@ -37,6 +38,16 @@ test('a summary that version 1 stored joins the Archive', () => {
     store.dispatch(buildChallengeListAction([buildWeeklyChallenge({id: 'soup'})], {isComplete: false}));
 
     expect(selectArchiveIndex(store.getState()).challenges).toMatchObject([{id: 'flatbread', technique: null}]);
+});
+
+test.each([
+    [90_000, 1, {summaries: [], upcoming_week_dates: [], received_at_ms: 1000, server_clock_offset_ms: 90_000}],
+    [0, 2, {summaries: [], upcoming_week_dates: [], complete_list_received_at_ms: 1000}],
+])('the server clock offset is %d with only the challenges slice of version %d stored', (expected, version, state) => {
+    const storage = new FakeStorage();
+    storage.setItem('users/user-1/challenges', JSON.stringify({version, state}));
+
+    expect(selectServerClockOffsetMs(createStore({storage, userId: 'user-1'}).getState())).toBe(expected);
 });
 
 test('the first refreshChallenges after version 1 requests every challenge', async () => {
