@@ -1,16 +1,18 @@
-import {collection, doc, limit, orderBy, query, where} from 'firebase/firestore';
+import {collection, doc, limit, orderBy, type Query, query, where} from 'firebase/firestore';
 import {type CompletedCook, type Cook, cookSchema, isCompletedCook} from '../entities/cook';
 import {compareCompletedCooks} from '../entities/history';
 import {type Cursor, type Page} from '../entities/paging';
 import {type Submission, submissionSchema} from '../entities/submission';
+import {type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
+import {type Observer, watchDocuments} from './firestoreListeners';
 import {fetchPage, type ListSource} from './firestorePages';
 import {fetchCount, fetchDocument, fetchDocuments} from './firestoreRequests';
 
 const HISTORY_PAGE_SIZE = 20;
 
 /** More than one is read, because a private entry can have no reflection, and an older cook can be saved later. */
-const REFLECTION_SEARCH_LIMIT = 5;
+const OWN_SUBMISSION_LIMIT = 5;
 
 function buildCookList({firestore}: FirebaseClient, userId: string): ListSource<Cook> {
     return {
@@ -41,20 +43,33 @@ export async function fetchCompletedCooks(
     return {...page, items: page.items.filter(isCompletedCook)};
 }
 
-/** Fetches the user's latest submissions on the challenge, shared or private. */
-export function fetchOwnSubmissions(
-    {firestore}: FirebaseClient,
-    userId: string,
-    challengeId: string,
-): Promise<Submission[]> {
-    const submissionsQuery = query(
+function buildOwnSubmissionsQuery({firestore}: FirebaseClient, userId: string, challengeId: string): Query {
+    return query(
         collection(firestore, 'submissions'),
         where('user_id', '==', userId),
         where('challenge_id', '==', challengeId),
         orderBy('created_at', 'desc'),
-        limit(REFLECTION_SEARCH_LIMIT),
+        limit(OWN_SUBMISSION_LIMIT),
     );
-    return fetchDocuments(submissionsQuery, submissionSchema);
+}
+
+/** Fetches the user's latest submissions on the challenge, shared or private. */
+export function fetchOwnSubmissions(
+    firebase: FirebaseClient,
+    userId: string,
+    challengeId: string,
+): Promise<Submission[]> {
+    return fetchDocuments(buildOwnSubmissionsQuery(firebase, userId, challengeId), submissionSchema);
+}
+
+/** Reports a submission that is created later too, whereas the rules end a listener on a missing document. */
+export function watchOwnSubmissions(
+    firebase: FirebaseClient,
+    userId: string,
+    challengeId: string,
+    observer: Observer<Submission[]>,
+): Unsubscribe {
+    return watchDocuments(buildOwnSubmissionsQuery(firebase, userId, challengeId), submissionSchema, observer);
 }
 
 /** Resolves to whichever of `cookIds` was completed last. One that is among `knownCooks` is not fetched. */

@@ -2,7 +2,7 @@ import {act} from '@testing-library/react-native';
 import {Settings} from 'luxon';
 import {createDraft} from '../../src/entities/draft';
 import {MINUTE_MS} from '../../src/entities/time';
-import * as submissionQueries from '../../src/services/submissionQueries';
+import * as historyService from '../../src/services/history';
 import {draftStored} from '../../src/store/drafts/draftsSlice';
 import {profileReceived} from '../../src/store/user/userSlice';
 import {launchCachedApp} from '../support/app';
@@ -165,18 +165,25 @@ test('This Week opens the form for a dish that was cooked offline', async () => 
 });
 
 describe('once the server has reported on the cook, This Week', () => {
+    let watchOwnSubmissions;
+
+    function emitSnapshot(submissions) {
+        return act(async () => watchOwnSubmissions.mock.lastCall[3].onData(submissions));
+    }
+
     async function launchWithSubmission(submission, actions = []) {
-        const watchSubmission = jest.spyOn(submissionQueries, 'watchSubmission').mockReturnValue(() => {});
-        registerCleanup(() => watchSubmission.mockRestore());
+        watchOwnSubmissions = jest.spyOn(historyService, 'watchOwnSubmissions').mockReturnValue(() => {});
+        registerCleanup(() => watchOwnSubmissions.mockRestore());
         await launchCachedApp([
             ...buildCacheActions({challenges: [flatbread], cooks: [buildCompletedCook()]}),
             ...actions,
         ]);
-        await act(async () => watchSubmission.mock.lastCall[2].onData(submission));
+        await emitSnapshot(submission === null ? [] : [submission]);
     }
 
     test.each([
         ['Show the others how it went.', 'Post your dish', null],
+        ['Show the others how it went.', 'Post your dish', buildSubmission({id: 'earlier-cook'})],
         ['Only you can see your dish.', 'Post your dish', buildSubmission({visibility: 'private'})],
         ['Your dish is posted.', 'See your post', buildSubmission()],
         [
@@ -199,6 +206,22 @@ describe('once the server has reported on the cook, This Week', () => {
 
         await findText('Two versions: choose one');
         expect(getScreen().queryAllByText(/Draft|is posted/).length).toBe(0);
+    });
+
+    test('shows a submission that is created after the first snapshot', async () => {
+        await launchWithSubmission(null);
+
+        await emitSnapshot([buildSubmission({comment_count: 1})]);
+
+        expect(await findText('1 comment on your dish')).toBeOnTheScreen();
+    });
+
+    test('offers to post again when another phone deletes the submission', async () => {
+        await launchWithSubmission(buildSubmission());
+
+        await emitSnapshot([]);
+
+        expect(await findText('Post your dish')).toBeOnTheScreen();
     });
 
     test('opens the submission', async () => {

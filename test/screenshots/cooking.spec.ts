@@ -3,6 +3,7 @@ import {createCookingUser, writeDocuments} from '../browser/support/backend';
 import {captureScreen} from '../browser/support/captureScreen';
 import {expect, test} from '../browser/support/fixtures';
 import {buildCompletedCook, getDocumentFields} from '../support/builders';
+import {buildSubmission} from '../support/submissionBuilders';
 
 /** Changes the list that one app receives, because the tests share the stored challenges. */
 function transformChallengeList(app, transform) {
@@ -27,6 +28,7 @@ test('This Week while loading, and loaded', async ({openApp}) => {
 
     await expect(app.screen.getByText('Shakshuka with feta')).toBeVisible();
     await captureScreen(app.page, 'this-week');
+    await captureScreen(app.page, 'this-week-streak', app.screen.getByText(/^Cook anything by/));
 });
 
 test('This Week after a failed request', async ({openApp}) => {
@@ -59,7 +61,7 @@ test('This Week offline with a challenge due', async ({openApp}) => {
     await captureScreen(app.page, 'this-week-offline');
 });
 
-test('This Week after cooking', async ({openApp}) => {
+test('This Week after cooking, and after another phone saves the dish', async ({openApp}) => {
     const user = await createCookingUser({});
     const cook = buildCompletedCook({user_id: user.id, challenge_id: 'shakshuka-with-feta'});
     await writeDocuments({[`cooks/${user.id}`]: getDocumentFields(cook)});
@@ -67,6 +69,18 @@ test('This Week after cooking', async ({openApp}) => {
 
     await expect(app.screen.getByRole('button', {name: 'Post your dish'})).toBeVisible();
     await captureScreen(app.page, 'this-week-cooked');
+
+    const submission = buildSubmission({
+        id: user.id,
+        user_id: user.id,
+        challenge_id: cook.challenge_id,
+        visibility: 'private',
+        photos: [],
+    });
+    await writeDocuments({[`submissions/${submission.id}`]: getDocumentFields(submission)});
+
+    await expect(app.screen.getByText('Only you can see your dish.')).toBeVisible();
+    await captureScreen(app.page, 'this-week-saved');
 });
 
 test('This Week after posting', async ({openApp}) => {
@@ -95,7 +109,7 @@ test('This Week and Recipe with cooks in progress', async ({openApp}) => {
     await captureScreen(app.page, 'this-week-cooking');
 
     await app.pressButton('View recipe');
-    await captureScreen(app.page, 'recipe-steps', app.screen.getByText('Add the red pepper'));
+    await captureScreen(app.page, 'recipe-steps', app.screen.getByText('Cover and poach'));
 });
 
 test('Recipe', async ({openApp}) => {

@@ -1,4 +1,3 @@
-import {skipToken} from '@reduxjs/toolkit/query/react';
 import {type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {type ChallengeSummary} from '../../entities/challenge';
@@ -13,7 +12,7 @@ import {type Route} from '../../navigation/routes';
 import {selectCalendarUpdatedAtMs} from '../../store/calendar/calendarSlice';
 import {selectDraftStatus} from '../../store/drafts/draftSelectors';
 import {selectQueuedCookIds} from '../../store/history/historySlice';
-import {getSubmission} from '../../store/submissions/submissionsApi';
+import {getOwnSubmission} from '../../store/submissions/submissionsApi';
 import {selectVisibleSubmission} from '../../store/submissions/submissionSelectors';
 import {ChallengeCardLayout} from './ChallengeCardLayout';
 
@@ -43,10 +42,8 @@ function useNextAction({id, challenge_id}: CompletedCook): NextAction {
     const submission = useAppSelector(state => selectVisibleSubmission(state, id));
     const draftStatus = useAppSelector(state => selectDraftStatus(state, id));
     const hasDraft = draftStatus !== undefined;
-    const isDraftQueued = draftStatus === 'queued';
     const isCookQueued = useAppSelector(state => selectQueuedCookIds(state).includes(id));
-    // The rules end a listener on a missing submission, so it starts once the queued one has been sent.
-    const query = useLiveQuery(getSubmission, isDraftQueued ? skipToken : id);
+    const query = useLiveQuery(getOwnSubmission, {cookId: id, challengeId: challenge_id});
     const formRoute: Route = {name: 'Submit/Form', cookId: id, challengeId: challenge_id};
 
     if (draftStatus === 'conflict') {
@@ -61,7 +58,7 @@ function useNextAction({id, challenge_id}: CompletedCook): NextAction {
     }
     // Until the server replies, a cook that it holds may have a submission.
     const isSubmissionKnown = submission !== undefined || query.currentData !== undefined || isCookQueued || hasDraft;
-    if (isDraftQueued || !isSubmissionKnown) {
+    if (draftStatus === 'queued' || !isSubmissionKnown) {
         return {subtitle: 'Nicely done.', label: 'Your history', route: {name: 'Profile/History'}};
     }
     if (submission !== undefined) {

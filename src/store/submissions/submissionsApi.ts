@@ -1,3 +1,4 @@
+import {watchOwnSubmissions} from '../../services/history';
 import {watchSubmission} from '../../services/submissionQueries';
 import {api} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
@@ -24,6 +25,19 @@ const submissionsApi = api.injectEndpoints({
                 }),
             ),
         ),
+        getOwnSubmission: build.query(
+            defineLiveQuery<null, {cookId: string; challengeId: string}>(
+                ({cookId, challengeId}, {onData, onError}, {dispatch, firebase, userId}) =>
+                    watchOwnSubmissions(firebase, userId, challengeId, {
+                        onData(submissions) {
+                            const submission = submissions.find(({id}) => id === cookId);
+                            dispatch(submission ? submissionReceived(submission) : submissionRemoved(cookId));
+                            onData(null);
+                        },
+                        onError,
+                    }),
+            ),
+        ),
         refreshExpiredSubmissions: build.query<null, string[]>({
             query:
                 submissionIds =>
@@ -38,5 +52,5 @@ const submissionsApi = api.injectEndpoints({
     }),
 });
 
-export const {getSubmission} = submissionsApi.endpoints;
+export const {getOwnSubmission, getSubmission} = submissionsApi.endpoints;
 export const {useRefreshExpiredSubmissionsQuery} = submissionsApi;
