@@ -11,7 +11,7 @@ import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
 import {type Launcher} from './runLauncher';
 import {startService} from './startService';
 
-export interface BackendOptions {
+interface BackendOptions {
     /** The Firebase configuration that declares the emulators' `ports`. */
     configFileName: string;
     ports: BackendPorts;

@@ -23,7 +23,7 @@ interface MediaServerOptions {
     directory: string;
 }
 
-export interface MediaServer {
+interface MediaServer {
     port: number;
     settings: MediaSettings;
     /** Replaces the faults. `setFaults({})` clears them. */

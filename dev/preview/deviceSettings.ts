@@ -2,14 +2,14 @@ import {type PermissionName, type PermissionStatus} from '../../src/platform/per
 import {type Unsubscribe} from '../../src/platform/subscription';
 
 /** The state of the previewed phone that is outside the app. Both pages share it through localStorage. */
-export interface DeviceSettings extends Record<PermissionName, PermissionStatus> {
+interface DeviceSettings extends Record<PermissionName, PermissionStatus> {
     isOffline: boolean;
     isInBackground: boolean;
     hasLargeText: boolean;
 }
 
 /** What phone.html exposes as `window.device` to the switches and to the browser tests. */
-export interface Device {
+interface Device {
     updateSettings(changes: Partial<DeviceSettings>): void;
     openLink(url: string): void;
     pressBackButton(): void;

@@ -5,7 +5,7 @@ import {runReactNativeCli} from './runCommand';
 
 const ENTRY_FILES = {debug: 'dev/index.js', release: 'index.js'};
 
-export interface Bundle {
+interface Bundle {
     bundlePath: string;
     sourceMapPath: string;
 }

@@ -23,7 +23,7 @@ export interface MigrationStep {
     propagateChange?(reference: DocumentReference): Promise<void>;
 }
 
-export interface StepResult {
+interface StepResult {
     description: string;
     documentCount: number;
     changeCount: number;

@@ -2,7 +2,7 @@ import {isJoinUrl, parseJoinLink} from '../entities/inviteCode';
 import {type Router} from '../navigation/router';
 import {type Links} from '../platform/system';
 
-export interface LinkHandler {
+interface LinkHandler {
     /** Call at every launch event: Android can start a new activity with a link while JavaScript keeps running. */
     openInitialUrl(): Promise<void>;
     dispose(): void;

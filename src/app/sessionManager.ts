@@ -21,7 +21,7 @@ const OTHER_ACCOUNT_MESSAGE: MessageDialog = {
     message: "Choose the account you've been cooking with. To switch accounts, sign out in Settings first.",
 };
 
-export interface SessionManager {
+interface SessionManager {
     appDependencies: AppDependencies;
     getSession(): Session | null;
     dispose(): void;

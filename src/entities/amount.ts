@@ -2,13 +2,13 @@ import {type Unit} from './challenge';
 import {convertMeasure, isApproximate, type Measure, roundMeasure} from './measure';
 import {type Units} from './profile';
 
-export interface Amount {
+interface Amount {
     quantity: number | null;
     unit: Unit | null;
     is_indivisible?: boolean;
 }
 
-export interface DisplayedMeasure extends Measure {
+interface DisplayedMeasure extends Measure {
     isApproximate: boolean;
 }
 

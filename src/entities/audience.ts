@@ -24,7 +24,7 @@ export interface Audience {
 }
 
 /** The stored form of an audience. Queries and firestore.rules use only `audience_ids`. */
-export interface AudienceFields extends Audience {
+interface AudienceFields extends Audience {
     hidden: boolean;
     audience_ids: string[];
 }

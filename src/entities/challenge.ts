@@ -53,7 +53,7 @@ export const swapSchema = z.object({
 });
 
 /** Null means that the allergens are not stated, and an empty list that there are none. */
-export const allergensSchema = z.array(requiredTextSchema).nullable().default(null);
+const allergensSchema = z.array(requiredTextSchema).nullable().default(null);
 
 export const equipmentSchema = z.object({id: idSchema, name: requiredTextSchema});
 
@@ -117,7 +117,7 @@ export type Unit = z.infer<typeof unitSchema>;
 export type Ingredient = z.infer<typeof ingredientSchema>;
 export type Swap = z.infer<typeof swapSchema>;
 export type Technique = z.infer<typeof techniqueSchema>;
-export type Diet = 'vegan' | 'vegetarian';
+type Diet = 'vegan' | 'vegetarian';
 export type Step = z.infer<typeof stepSchema>;
 export type StepImage = NonNullable<Step['image']>;
 export type ChallengeSummary = z.infer<typeof challengeSummarySchema>;

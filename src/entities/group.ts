@@ -6,9 +6,9 @@ import {streakSchema} from './streak';
 import {tagListSchema} from './tag';
 import {buildLineSchema} from './text';
 
-export const MIN_GROUP_NAME_LENGTH = 3;
+const MIN_GROUP_NAME_LENGTH = 3;
 export const MAX_GROUP_NAME_LENGTH = 40;
-export const MAX_MEMBER_COUNT = 100;
+const MAX_MEMBER_COUNT = 100;
 export const MEMBER_PAGE_SIZE = 25;
 export const GROUP_FULL_MESSAGE = 'This group is full';
 

@@ -17,7 +17,7 @@ export const cookTimeRequestSchema = groupRequestSchema.extend({cook_at_ms: z.in
 
 export type CookTimeRequest = z.infer<typeof cookTimeRequestSchema>;
 
-export type CookTimeRefusal = 'in_past' | 'too_far_ahead';
+type CookTimeRefusal = 'in_past' | 'too_far_ahead';
 
 export interface CookTime {
     group_id: string;

@@ -4,11 +4,11 @@ import {formatCount} from './text';
 import {HOUR_MS, MINUTE_MS} from './time';
 
 /** A user may send this many different wrong codes in any period of `FAILED_ATTEMPT_WINDOW_MS`. */
-export const MAX_FAILED_ATTEMPT_COUNT = 10;
-export const FAILED_ATTEMPT_WINDOW_MS = HOUR_MS;
+const MAX_FAILED_ATTEMPT_COUNT = 10;
+const FAILED_ATTEMPT_WINDOW_MS = HOUR_MS;
 
 /** Long enough for a pasted invitation. */
-export const MAX_INVITE_TEXT_LENGTH = 2000;
+const MAX_INVITE_TEXT_LENGTH = 2000;
 
 /** The input of `getGroupPreview` and `joinGroup`. The server applies `parseInviteCode` to `invite_code`. */
 export const inviteCodeRequestSchema = z.object({invite_code: z.string().max(MAX_INVITE_TEXT_LENGTH)});
@@ -18,7 +18,7 @@ export type InviteCodeRequest = z.infer<typeof inviteCodeRequestSchema>;
 /** A result that reveals nothing about any group. */
 export type InviteCodeRefusal = {status: 'invalid_code'} | {status: 'rate_limited'; retry_after_ms: number};
 
-export type JoinRefusal = InviteCodeRefusal | {status: 'group_full' | 'too_many_groups'};
+type JoinRefusal = InviteCodeRefusal | {status: 'group_full' | 'too_many_groups'};
 
 export type JoinEligibility = 'joinable' | 'already_member' | 'group_full' | 'too_many_groups';
 

@@ -41,7 +41,7 @@ export type JoinRequestRefusal =
     | 'too_many_user_requests'
     | 'too_many_group_requests';
 
-export type JoinAnswerRefusal = 'not_pending' | 'group_full' | 'too_many_groups';
+type JoinAnswerRefusal = 'not_pending' | 'group_full' | 'too_many_groups';
 
 export interface JoinRequestResult {
     status: 'pending' | 'already_member' | JoinRequestRefusal;

@@ -41,7 +41,7 @@ export function buildSubmissionPreviews(submissions: Submission[]): SubmissionPr
 }
 
 /** A later week counts too: a member further east can cook on their Saturday while it is the reader's Friday. */
-export function hasCookedInWeek(lastStreakWeek: WeekDate | null, readerWeekDate: WeekDate): boolean {
+function hasCookedInWeek(lastStreakWeek: WeekDate | null, readerWeekDate: WeekDate): boolean {
     return lastStreakWeek !== null && lastStreakWeek >= readerWeekDate;
 }
 

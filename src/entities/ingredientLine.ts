@@ -10,7 +10,7 @@ export interface IngredientLine extends Pick<Ingredient, 'id' | 'name' | 'note' 
     volume: string | null;
 }
 
-export interface AmountOptions {
+interface AmountOptions {
     servings: number;
     units: Units;
 }

@@ -8,7 +8,7 @@ export interface Measure {
 }
 
 /** A measure that was rounded, and its quantity before the rounding, in the same unit. */
-export interface RoundedMeasure extends Measure {
+interface RoundedMeasure extends Measure {
     exactQuantity: number;
 }
 

@@ -20,7 +20,7 @@ const commentFieldsSchema = submissionFieldsSchema.extend({comment_id: idSchema,
 const groupFieldsSchema = actorFieldsSchema.extend({group_id: idSchema, group_name: z.string()});
 
 /** An entry with a `group_id` is deleted when its recipient, or its submission or comment, leaves that group. */
-export const notificationContentSchema = z.discriminatedUnion('kind', [
+const notificationContentSchema = z.discriminatedUnion('kind', [
     submissionFieldsSchema.extend({kind: z.literal('reaction'), reaction_kind: reactionKindSchema}),
     commentFieldsSchema.extend({kind: z.literal('comment')}),
     /** A comment that follows the recipient's, on someone else's submission. `group_id` is null when it is public. */
@@ -63,14 +63,14 @@ export type ActorFields = z.infer<typeof actorFieldsSchema>;
 export type SubmissionFields = z.infer<typeof submissionFieldsSchema>;
 export type GroupFields = z.infer<typeof groupFieldsSchema>;
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
-export type NotificationKind = NotificationContent['kind'];
+type NotificationKind = NotificationContent['kind'];
 export type SocialContent = Extract<NotificationContent, ActorFields>;
 export type ReminderContent = Extract<NotificationContent, {week_date: WeekDate}>;
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 /** Plain text. An adapter whose platform parses markup must escape it. */
-export interface NotificationText {
+interface NotificationText {
     title: string;
     body: string;
 }

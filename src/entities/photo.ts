@@ -4,7 +4,7 @@ import {DAY_MS} from './time';
 
 export const MAX_PHOTO_COUNT = 4;
 export const MAX_PHOTO_DIMENSION_PX = 2048;
-export const MAX_PHOTO_MEGABYTES = 5;
+const MAX_PHOTO_MEGABYTES = 5;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 export const PHOTO_CONTENT_TYPE = 'image/jpeg';
 
@@ -21,7 +21,7 @@ export const PHOTO_LIMIT_MESSAGE = `You can add up to ${MAX_PHOTO_COUNT} photos`
 export const PHOTO_SIZE_MESSAGE = `A photo can be up to ${MAX_PHOTO_MEGABYTES} MB`;
 
 /** The prefix of every photo's object key. */
-export const PHOTO_KEY_PREFIX = 'users/';
+const PHOTO_KEY_PREFIX = 'users/';
 
 const OBJECT_KEY_PATTERN = new RegExp(`^${PHOTO_KEY_PREFIX}([^/]+)/([^/]+)/([^/.]+)(?:\\.thumbnail)?\\.jpg$`);
 
@@ -48,7 +48,7 @@ export function parseObjectKey(objectKey: string): PhotoLocation | null {
     return photoLocationSchema.safeParse({user_id, cook_id, photo_id}).data ?? null;
 }
 
-export const objectKeySchema = z
+const objectKeySchema = z
     .string()
     .refine(objectKey => parseObjectKey(objectKey) !== null, 'The object key is not the key of a photo or a thumbnail');
 

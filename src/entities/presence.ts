@@ -5,7 +5,7 @@ import {SECOND_MS} from './time';
 
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 export const PRESENCE_TIMEOUT_MS = 60 * SECOND_MS;
-export const MAX_LISTED_PERSON_COUNT = 20;
+const MAX_LISTED_PERSON_COUNT = 20;
 /** One of the entries may be the viewer's. */
 export const PRESENCE_PAGE_SIZE = MAX_LISTED_PERSON_COUNT + 1;
 const MAX_NAMED_MEMBER_COUNT = 2;
@@ -48,7 +48,7 @@ export interface PresencePage {
 }
 
 /** The people other than the viewer who were counted on the server, but whose entries were not read. */
-export interface PresenceOverflow {
+interface PresenceOverflow {
     totalCount: number;
     countsByStepIndex: number[];
 }

@@ -18,7 +18,7 @@ export const reactionSchema = z.object({
 });
 
 export type ReactionKind = z.infer<typeof reactionKindSchema>;
-export type ReactionCounts = z.infer<typeof reactionCountsSchema>;
+type ReactionCounts = z.infer<typeof reactionCountsSchema>;
 export type Reaction = z.infer<typeof reactionSchema>;
 
 export const REACTION_EMOJI: Record<ReactionKind, string> = {like: '👍', fire: '🔥', yum: '😋', clap: '👏'};

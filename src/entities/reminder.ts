@@ -14,7 +14,7 @@ export const FRIDAY_REMINDER_HOUR = 18;
 export const REMINDER_INTERVAL_MINUTES = 15;
 
 /** The number of weeks, the current one included, for which the phone schedules alerts. */
-export const SCHEDULED_WEEK_COUNT = 4;
+const SCHEDULED_WEEK_COUNT = 4;
 
 /** Exceeds the 26 hours between the first and the last zone to reach a local time. */
 const FIRED_REMINDER_RETENTION_MS = 2 * DAY_MS;

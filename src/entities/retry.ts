@@ -2,7 +2,7 @@ import {SECOND_MS} from './time';
 
 const INITIAL_RETRY_DELAY_MS = SECOND_MS;
 /** With a request timeout of 15 s, an attempt starts at most 23 s after a fault has ended. */
-export const MAX_RETRY_DELAY_MS = 8 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 8 * SECOND_MS;
 
 /** Returns the delay after `failureCount` consecutive failures: 1 s after the first, doubling up to the maximum. */
 export function getRetryDelayMs(failureCount: number): number {

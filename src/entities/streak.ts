@@ -3,7 +3,7 @@ import {DAY_MS} from './time';
 import {addWeeks, getWeekDate, type WeekDate, weekDateSchema} from './week';
 
 /** A completion that reaches the server later than this stays in the history but counts no week. */
-export const MAX_COMPLETION_DELAY_MS = 30 * DAY_MS;
+const MAX_COMPLETION_DELAY_MS = 30 * DAY_MS;
 
 export const streakSchema = z.object({
     current_streak: z.int().nonnegative(),

@@ -9,8 +9,8 @@ import {buildTextSchema, storedTextSchema} from './text';
 
 export const MAX_REFLECTION_LENGTH = 500;
 
-export const PHOTO_REQUIRED_MESSAGE = 'Add at least one photo';
-export const REFLECTION_REQUIRED_MESSAGE = 'Write a few words about how it went';
+const PHOTO_REQUIRED_MESSAGE = 'Add at least one photo';
+const REFLECTION_REQUIRED_MESSAGE = 'Write a few words about how it went';
 
 /** A query has one array filter, which `audience_ids` takes, so a tag filter is an `or()` over these fields. */
 export const TAG_FIELD_NAMES = ['tag_0', 'tag_1', 'tag_2', 'tag_3', 'tag_4'] as const;
@@ -18,7 +18,7 @@ export const TAG_FIELD_NAMES = ['tag_0', 'tag_1', 'tag_2', 'tag_3', 'tag_4'] as 
 type TagFields = Record<(typeof TAG_FIELD_NAMES)[number], string | null>;
 
 /** Accepts an empty reflection, which only a private entry may have. */
-export const reflectionSchema = buildTextSchema({
+const reflectionSchema = buildTextSchema({
     minLength: 0,
     maxLength: MAX_REFLECTION_LENGTH,
     message: `A reflection has up to ${MAX_REFLECTION_LENGTH} characters`,

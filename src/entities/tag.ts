@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {foldText, MAX_RAW_TEXT_LENGTH} from './text';
 
-export const TAG_PATTERN = /^[a-z0-9-]{2,24}$/;
+const TAG_PATTERN = /^[a-z0-9-]{2,24}$/;
 export const TAG_RULE_MESSAGE = 'A tag has 2–24 characters: letters a–z, numbers and hyphens';
 
 /** The limit for a submission, a group and a challenge. */

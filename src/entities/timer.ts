@@ -2,7 +2,7 @@ import {MAX_TIMER_SECONDS, type Step} from './challenge';
 import {MINUTE_MS, SECOND_MS} from './time';
 
 export const MAX_RUNNING_TIMERS = 10;
-export const TIMER_EXTENSION_MS = MINUTE_MS;
+const TIMER_EXTENSION_MS = MINUTE_MS;
 
 /** An unanswered alert repeats at these times after the timer's end. */
 export const ALERT_REPEAT_DELAYS_MS = [30 * SECOND_MS, MINUTE_MS, 3 * MINUTE_MS];
@@ -25,7 +25,7 @@ export interface RunningTimer extends TimerDefinition {
     ends_at_ms: number;
 }
 
-export interface PausedTimer extends TimerDefinition {
+interface PausedTimer extends TimerDefinition {
     status: 'paused';
     remaining_ms: number;
 }

@@ -14,7 +14,7 @@ import {type ListQuery} from './usePagedQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
 import {useSubmissionRefresh, type ViewabilityHandler} from './useSubmissionRefresh';
 
-export interface FeedView {
+interface FeedView {
     query: ListQuery<Submission>;
     /** The number of submissions that have arrived above the listed ones, and wait for `showNewSubmissions`. */
     newSubmissionCount: number;

@@ -3,7 +3,7 @@ import {type Route} from './routes';
 
 export type TabName = 'ThisWeek' | 'Feed' | 'Groups' | 'Archive' | 'Profile';
 
-export interface Tab {
+interface Tab {
     name: TabName;
     label: string;
     icon: BarIconName;

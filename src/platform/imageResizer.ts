@@ -1,4 +1,4 @@
-export interface ResizeOptions {
+interface ResizeOptions {
     /** The limit of the longer side. A smaller image is not enlarged. */
     maxDimensionPx: number;
     /** From 0 to 100. */

@@ -5,7 +5,7 @@ export function combineUnsubscribes(...unsubscribes: Unsubscribe[]): Unsubscribe
     return () => unsubscribes.forEach(unsubscribe => unsubscribe());
 }
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
     subscribe(listener: (event: Event) => void): Unsubscribe;
     emit(event: Event): void;
 }

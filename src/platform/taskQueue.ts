@@ -1,4 +1,4 @@
-export type EnqueueTask = (task: () => Promise<unknown>) => Promise<void>;
+type EnqueueTask = (task: () => Promise<unknown>) => Promise<void>;
 
 /** Returns a function that runs tasks one at a time, in order. A rejection reaches only that task's caller. */
 export function createTaskQueue(): EnqueueTask {

@@ -43,7 +43,7 @@ export interface SubmissionState {
     log: SubmissionLog;
 }
 
-export interface DraftRequest {
+interface DraftRequest {
     draft_id?: string | null;
     sequence_number: number;
 }

@@ -18,7 +18,7 @@ export interface StepLayout {
     timer: 'full' | 'compact' | 'scrolling';
 }
 
-export interface StepMeasurements {
+interface StepMeasurements {
     /** The space that the instructions share with every part of `StepLayout`. */
     availableHeight: number;
     contentWidth: number;

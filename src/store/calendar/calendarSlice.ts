@@ -1,5 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {getLocalWeekDate, getReleasedWeekDate, type WeekDate} from '../../entities/week';
+import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
+import {type RootState} from '../rootReducer';
 
 /** The phone's clock as state, so that selectors stay pure and screens render again when the day changes. */
 interface CalendarState {
@@ -28,3 +30,8 @@ export const calendarSlice = createSlice({
 
 export const {calendarUpdated} = calendarSlice.actions;
 export const {selectCalendarUpdatedAtMs, selectCurrentWeekDate, selectReleasedWeekDate} = calendarSlice.selectors;
+
+/** Estimates the server's time from the phone's and the last measured offset. */
+export function getServerNowMs(state: RootState): number {
+    return Date.now() + selectServerClockOffsetMs(state);
+}

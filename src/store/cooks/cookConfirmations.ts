@@ -1,10 +1,11 @@
 import {type Cook} from '../../entities/cook';
 import {formatStreakOutcome, formatTimerOutcome} from '../../entities/cookText';
+import {getServerNowMs} from '../calendar/calendarSlice';
 import {selectStreakRecord} from '../streak/streakSelectors';
 import {selectRunningTimerCount} from '../timers/timersSlice';
 import {type AppThunk} from '../types';
 import {selectCookById} from './cooksSlice';
-import {finishCook, getServerNowMs, stopCook} from './cookThunks';
+import {finishCook, stopCook} from './cookThunks';
 
 /** Asks, then completes `cook` as of the question, so that its promise holds when the answer comes after midnight. */
 export function confirmFinish(cook: Cook): AppThunk<Promise<void>> {

@@ -3,6 +3,7 @@ import {formatCount} from '../../entities/text';
 import {DAY_MS} from '../../entities/time';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {watchRecentCooks} from '../../services/cooks';
+import {getServerNowMs} from '../calendar/calendarSlice';
 import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
 import {checklistCleared} from '../challenges/challengeSettingsSlice';
 import {selectChallengeSummary} from '../challenges/challengesSlice';
@@ -17,7 +18,7 @@ import {
     selectCookById,
     selectServerCooksById,
 } from './cooksSlice';
-import {abandonDuplicateCooks, getServerNowMs} from './cookThunks';
+import {abandonDuplicateCooks} from './cookThunks';
 
 /** Stops the timers of a cook that another phone has finished or stopped, and tells the user. */
 function applyRemoteEnding(cook: Cook): AppThunk {

@@ -9,19 +9,13 @@ import {
     recordActivity,
 } from '../../entities/cook';
 import {isExpired} from '../../entities/time';
-import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
+import {getServerNowMs} from '../calendar/calendarSlice';
 import {checklistCleared, servingsSelected} from '../challenges/challengeSettingsSlice';
-import {type RootState} from '../rootReducer';
 import {cookTimersRemoved} from '../timers/timersSlice';
 import {type AppThunk} from '../types';
 import {writeEnqueued} from '../writeQueue/writeQueueSlice';
 import {selectActiveCook, selectActiveCooks, selectCookById, selectCooks} from './cooksSlice';
 import {getReadyClosed, getReadyOpened} from './getReadySlice';
-
-/** Estimates the server's time from the phone's and the last measured offset. */
-export function getServerNowMs(state: RootState): number {
-    return Date.now() + selectServerClockOffsetMs(state);
-}
 
 /** Queues the result of `update`. Does nothing for a cook that is completed or no longer on the phone. */
 function updateCook(cookId: string, update: (cook: Cook, nowMs: number) => Cook): AppThunk {

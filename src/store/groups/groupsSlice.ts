@@ -27,7 +27,7 @@ export interface GroupEntry {
     exit_requested_at_ms: number;
 }
 
-export interface GroupCreation {
+interface GroupCreation {
     draft: GroupDraft;
     /** Null before the first attempt. Later attempts repeat it, so that they create no second group. */
     request_id: string | null;

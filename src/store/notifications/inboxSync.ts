@@ -11,7 +11,7 @@ import {type Unsubscribe} from '../../platform/subscription';
 import {watchFirstPage} from '../../services/firestorePages';
 import {buildInboxList} from '../../services/notifications';
 import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
-import {selectServerClockOffsetMs} from '../challenges/challengeRefreshSlice';
+import {getServerNowMs} from '../calendar/calendarSlice';
 import {selectIsForeground} from '../connection/connectionSlice';
 import {type RootState} from '../rootReducer';
 import {type AppStore, type SessionContext} from '../types';
@@ -71,7 +71,7 @@ export function startInboxSync(store: AppStore, context: SessionContext): Unsubs
     function handlePage(page: Notification[]): void {
         store.dispatch(inboxReceived(page));
         if (previousPage !== null) {
-            const cutoffMs = Date.now() + selectServerClockOffsetMs(store.getState()) - MAX_ALERT_AGE_MS;
+            const cutoffMs = getServerNowMs(store.getState()) - MAX_ALERT_AGE_MS;
             const recentEntries = selectAlertableEntries(store.getState()).filter(entry => entry.created_at > cutoffMs);
             listArrivedEntries(previousPage, recentEntries)
                 .filter(entry => !isSubmissionVisible(entry))

@@ -61,14 +61,12 @@ export const notificationsSlice = createSlice({
 
 export const {inboxEntriesRead, inboxReceived, notificationPrefsReceived, pushTokenReceived, reminderScheduleUpdated} =
     notificationsSlice.actions;
-export const {selectDevicePushToken, selectInbox, selectReminderSchedule} = notificationsSlice.selectors;
+export const {selectDevicePushToken, selectReminderSchedule} = notificationsSlice.selectors;
+const {selectInbox, selectServerPrefs} = notificationsSlice.selectors;
 
 /** The preferences with their queued changes applied, or null until the server has sent them. */
 export const selectNotificationPrefs = createSelector(
-    [
-        notificationsSlice.selectors.selectServerPrefs,
-        (state: RootState) => selectJobsOfKind(state, 'notification_prefs'),
-    ],
+    [selectServerPrefs, (state: RootState) => selectJobsOfKind(state, 'notification_prefs')],
     (serverPrefs, jobs): NotificationPrefs | null =>
         serverPrefs && jobs.reduce((prefs, {write}) => ({...prefs, ...write.changes}), serverPrefs),
 );

@@ -71,11 +71,11 @@ export const reactionsSlice = createSlice({
 });
 
 export const {ownReactionsExpired, ownReactionsReceived, ownReactionsRequested} = reactionsSlice.actions;
-export const {selectOwnReactionKinds, selectRecentChanges, selectRequestedReactionIds} = reactionsSlice.selectors;
+export const {selectOwnReactionKinds, selectRequestedReactionIds} = reactionsSlice.selectors;
 
 /** The recent and the queued toggles, newest first. */
 const selectChanges = createSelector(
-    [selectRecentChanges, (state: RootState) => selectJobsOfKind(state, 'reaction')],
+    [reactionsSlice.selectors.selectRecentChanges, (state: RootState) => selectJobsOfKind(state, 'reaction')],
     (recentChanges, jobs) => [...recentChanges, ...jobs.map(({write}) => write.change)].reverse(),
 );
 

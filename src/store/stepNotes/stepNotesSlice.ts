@@ -3,7 +3,7 @@ import {getStepKey, STEP_NOTE_PAGE_SIZE, type StepNote, type StepReference} from
 import {HOUR_MS, isExpired} from '../../entities/time';
 import {isSameJson} from '../observers';
 
-export const MAX_CACHED_STEP_COUNT = 30;
+const MAX_CACHED_STEP_COUNT = 30;
 
 const MAX_PAGE_AGE_MS = 3 * HOUR_MS;
 

@@ -1,7 +1,7 @@
 import {getReachedLimit} from '../../entities/dailyLimit';
 import {type RequestError} from '../../services/errors';
 import {fetchAccount} from '../../services/users';
-import {getServerNowMs} from '../cooks/cookThunks';
+import {getServerNowMs} from '../calendar/calendarSlice';
 import {type AppThunk} from '../types';
 import {type Write} from './write';
 import {getWriteDefinition} from './writeDefinitions';

@@ -40,7 +40,7 @@ export type WriteOfKind<Kind extends WriteKind> = Extract<Write, {kind: Kind}>;
  * - `skip`: it stays likewise, and the later jobs are sent.
  * - `discard`: it is removed, which reverts the change on screen.
  */
-export type RefusalPolicy = 'block' | 'skip' | 'discard';
+type RefusalPolicy = 'block' | 'skip' | 'discard';
 
 export interface WriteDefinition<Kind extends WriteKind> {
     /** Writes that have the same key are sent one at a time, in order. Writes with different keys are independent. */

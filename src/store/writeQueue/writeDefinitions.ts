@@ -12,7 +12,7 @@ import {stepNoteDeletionWrite, stepNoteWrite} from '../stepNotes/stepNoteWrites'
 import {followedTagWrite, profileWrite} from '../user/profileWrites';
 import {type Write, type WriteDefinition, type WriteKind} from './write';
 
-export const WRITE_DEFINITIONS: {[Kind in WriteKind]: WriteDefinition<Kind>} = {
+const WRITE_DEFINITIONS: {[Kind in WriteKind]: WriteDefinition<Kind>} = {
     cook: cookWrite,
     submission: submissionWrite,
     submission_deletion: submissionDeletionWrite,
