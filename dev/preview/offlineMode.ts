@@ -7,8 +7,10 @@ const CACHED_IMAGE_KEY_PREFIX = 'preview_cached_image:';
 /** Aborted when the phone goes offline, which ends the requests in flight. */
 let connection = new AbortController();
 
+/** The preview's own origin serves what a phone has in its bundle. */
 function isBlocked(url: string | URL): boolean {
-    return getDeviceSettings().isOffline && new URL(url, location.href).protocol.startsWith('http');
+    const {origin, protocol} = new URL(url, location.href);
+    return getDeviceSettings().isOffline && protocol.startsWith('http') && origin !== location.origin;
 }
 
 function interceptFetch(): void {

@@ -1,5 +1,6 @@
 import {type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {MAX_FIXED_FONT_SCALE} from '../styles/typography';
 import {type IconName} from './Icon';
 import {PlateIllustration} from './PlateIllustration';
 import {Text} from './Text';
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function EmptyState({icon, title, message, children}: Props): ReactElement {
+    const minWidth = useWindowDimensions().fontScale > MAX_FIXED_FONT_SCALE ? '100%' : 200;
     return (
         <View style={styles.container}>
             <PlateIllustration icon={icon} />
@@ -22,7 +24,7 @@ export function EmptyState({icon, title, message, children}: Props): ReactElemen
             <Text color="mutedText" style={styles.text}>
                 {message}
             </Text>
-            <View style={styles.actions}>{children}</View>
+            <View style={[styles.actions, {minWidth}]}>{children}</View>
         </View>
     );
 }
@@ -30,5 +32,5 @@ export function EmptyState({icon, title, message, children}: Props): ReactElemen
 const styles = StyleSheet.create({
     container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 16},
     text: {maxWidth: 320, textAlign: 'center'},
-    actions: {minWidth: 200, gap: 8, marginTop: 8},
+    actions: {gap: 8, marginTop: 8},
 });

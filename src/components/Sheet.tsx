@@ -10,6 +10,7 @@ import {useDependencies} from '../hooks/useDependencies';
 import {useFullWidthStyle} from '../hooks/useFullWidthStyle';
 import {useIsScreenVisible} from '../hooks/useIsScreenVisible';
 import {CARD_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
+import {MAX_TITLE_FONT_SCALE} from '../styles/typography';
 import {IconButton} from './IconButton';
 import {useBlockTaps} from './TapGuard';
 import {Text} from './Text';
@@ -23,8 +24,6 @@ interface Props {
 
 const ENTRY_OFFSET = 240;
 const CLOSE_DRAG_DISTANCE = 80;
-/** The title does not scroll, so it stays on one line. */
-const MAX_TITLE_FONT_SCALE = 1.6;
 
 /**
  * A panel over the bottom of a screen. Render it last, while it is open. It is not a native modal, which would cover

@@ -24,7 +24,11 @@ export function UnitsToggle({units, onChange}: Props): ReactElement {
                     aria-checked={option === units}
                     onPress={() => onChange(option)}
                     style={[styles.segment, option === units && styles.selectedSegment]}>
-                    <Text variant={option === units ? 'captionBold' : 'caption'}>{LABELS[option]}</Text>
+                    <Text
+                        variant={option === units ? 'captionBold' : 'caption'}
+                        color={option === units ? 'text' : 'mutedText'}>
+                        {LABELS[option]}
+                    </Text>
                 </Touchable>
             ))}
         </View>
@@ -43,5 +47,5 @@ const useStyles = makeStyles(({colors}) => ({
         borderWidth: 3,
         borderColor: colors.border,
     },
-    selectedSegment: {backgroundColor: colors.surface},
+    selectedSegment: {backgroundColor: colors.selectedSurface},
 }));

@@ -13,6 +13,14 @@ export function formatClockTime(timeMs: number, is24HourClock: boolean, zone?: Z
         .toLowerCase();
 }
 
+/** Returns "18:00" or "6 pm" for 18. */
+export function formatClockHour(hour: number, is24HourClock: boolean): string {
+    return getLocalTime(0)
+        .set({hour, minute: 0})
+        .toFormat(is24HourClock ? 'HH:mm' : 'h a')
+        .toLowerCase();
+}
+
 /** Returns the local date and time as "Sat 9 Jan, 18:30" or as "Sat 9 Jan, 6:30 pm". */
 export function formatDateAndTime(timeMs: number, is24HourClock: boolean): string {
     return `${getLocalTime(timeMs).toFormat('ccc d LLL')}, ${formatClockTime(timeMs, is24HourClock)}`;

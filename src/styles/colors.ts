@@ -1,6 +1,8 @@
 export const LIGHT_PALETTE = {
     background: '#FBF6EE',
     surface: '#FFFFFF',
+    /** Lighter than `border` in both palettes. */
+    selectedSurface: '#FFFFFF',
     text: '#2A1E17',
     mutedText: '#6F6055',
     border: '#EBE1D3',
@@ -19,6 +21,7 @@ export type ColorName = keyof Palette;
 export const DARK_PALETTE: Palette = {
     background: '#191411',
     surface: '#261F1A',
+    selectedSurface: '#65564B',
     text: '#F7EFE5',
     mutedText: '#B8A99B',
     border: '#3B312A',

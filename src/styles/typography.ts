@@ -21,5 +21,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** The layouts hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 2;
 
+/** Titles are large already. Above this, a long word in one is wider than a phone. */
+export const MAX_TITLE_FONT_SCALE = 1.6;
+
 /** The limit for timers and bars that never scroll away. Larger text would leave no room for the screen's content. */
 export const MAX_FIXED_FONT_SCALE = 1.25;

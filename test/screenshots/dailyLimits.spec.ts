@@ -19,7 +19,7 @@ test('notes at the daily limit', async ({openApp}) => {
     await app.pressButton('Send note');
     await setLimitReached(user, 'step_note');
     await app.setOffline(false);
-    await expect(app.screen.getByText('Not sent')).toBeVisible();
+    await expect(app.screen.getByText(/notes a day/)).toBeVisible();
     await app.screen.getByLabel('Add a note').fill('A lid helps.');
     await captureScreen(app.page, 'cook-mode-notes-limit');
 });
@@ -39,7 +39,7 @@ test('comments at the daily limit', async ({openApp}) => {
 
 test('a submission at the daily limit', async ({openApp}) => {
     const user = await createCookingUser({'shakshuka-with-feta': 6});
-    await setLimitReached(user, 'upload');
+    await setLimitReached(user, 'submission');
     const app = await openApp(user);
     await app.pressButton('Resume cooking');
     await app.finishCook();
@@ -48,7 +48,7 @@ test('a submission at the daily limit', async ({openApp}) => {
     await app.typeReflection('More cumin next time.');
     await app.pressButton('Post');
 
-    await expect(app.screen.getByText(/photos a day/)).toBeVisible();
+    await expect(app.screen.getByText(/dishes a day/)).toBeVisible();
     await captureScreen(app.page, 'feed-post-limit');
 });
 

@@ -40,13 +40,11 @@ async function createLongNamedGroup() {
 
 test('Groups as an owner', async ({openApp}) => {
     const app = await openApp('maya');
-    await app.screen.getByText('Sunday Supper Club').scrollIntoViewIfNeeded();
-    await captureScreen(app.page, 'groups-this-week');
+    await captureScreen(app.page, 'groups-this-week', app.screen.getByText('Sunday Supper Club'));
     await app.selectTab('Groups');
     await expect(app.screen.getByRole('button', {name: /Sunday Supper Club/}).locator('img')).toHaveCount(3);
     await captureText(app, /of 6 have cooked/, 'groups-list');
-    await app.screen.getByText('Withdraw').scrollIntoViewIfNeeded();
-    await captureScreen(app.page, 'groups-list-request');
+    await captureScreen(app.page, 'groups-list-request', app.screen.getByText('Withdraw'));
     await app.pressButton(/Sunday Supper Club/);
     await captureText(app, 'Review', 'groups-detail-owner');
     for (const [buttonName, text, name] of [

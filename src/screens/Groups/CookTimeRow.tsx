@@ -1,6 +1,7 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {View} from 'react-native';
+import {ActionRow} from '../../components/ActionRow';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -12,7 +13,6 @@ import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectAlertAccess} from '../../store/alerts/alertAccessSlice';
 import {selectIsCookTimeReminderOn} from '../../store/groups/cookTimeNotifications';
-import {ActionRow} from './ActionRow';
 import {useCookTime} from './useCookTime';
 import {useIsGroupOwner} from './useIsGroupOwner';
 

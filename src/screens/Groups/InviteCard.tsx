@@ -1,10 +1,10 @@
 import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {ActionRow} from '../../components/ActionRow';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {formatInviteCode} from '../../entities/inviteCode';
 import {type GroupEntry} from '../../store/groups/groupsSlice';
-import {ActionRow} from './ActionRow';
 import {InviteButton} from './InviteButton';
 import {useInviteQuery} from './useInviteQuery';
 

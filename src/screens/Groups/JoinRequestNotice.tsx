@@ -1,5 +1,6 @@
 import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {ActionRow} from '../../components/ActionRow';
 import {AvatarStack} from '../../components/AvatarStack';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
@@ -7,7 +8,6 @@ import {Touchable} from '../../components/Touchable';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {getPendingJoinRequests} from '../../store/groups/groupsApi';
-import {ActionRow} from './ActionRow';
 
 interface Props {
     groupId: string;

@@ -1,9 +1,9 @@
 import {type ReactElement, type ReactNode} from 'react';
+import {ActionRow} from '../../components/ActionRow';
 import {Button} from '../../components/Button';
 import {IconLabel} from '../../components/IconLabel';
 import {useBlockTaps} from '../../components/TapGuard';
 import {useWithdrawJoinRequestMutation} from '../../store/groups/groupsApi';
-import {ActionRow} from './ActionRow';
 import {useGroupRequest} from './useGroupRequest';
 
 interface Props {

@@ -1,9 +1,10 @@
 import {type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ActionRow} from '../../components/ActionRow';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListCard} from '../../components/ListCard';
-import {ListRow} from '../../components/ListRow';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {useBlockUser} from '../../hooks/useBlockUser';
@@ -32,21 +33,29 @@ export function BlockedUsersScreen(): ReactElement {
             </Text>
             <ListCard>
                 {blockedUsers.map(user => (
-                    <ListRow
-                        key={user.user_id}
-                        title={user.display_name}
-                        leading={<Avatar person={user} size={40} />}
-                        trailing={
-                            <Button
-                                label="Unblock"
-                                accessibilityLabel={`Unblock ${user.display_name}`}
-                                variant="text"
-                                onPress={() => unblockUser(user)}
-                            />
-                        }
-                    />
+                    <View key={user.user_id} style={styles.row}>
+                        <ActionRow
+                            leading={<Avatar person={user} size={40} />}
+                            action={
+                                <Button
+                                    label="Unblock"
+                                    accessibilityLabel={`Unblock ${user.display_name}`}
+                                    variant="text"
+                                    onPress={() => unblockUser(user)}
+                                    style={styles.button}
+                                />
+                            }>
+                            <Text variant="bodyBold">{user.display_name}</Text>
+                        </ActionRow>
+                    </View>
                 ))}
             </ListCard>
         </ScrollScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    row: {paddingHorizontal: 16, paddingVertical: 8},
+    // Cancels the button's padding, so that its label lines up with the name when it is below it.
+    button: {marginHorizontal: -8},
+});

@@ -34,6 +34,7 @@ export function NameScreen(): ReactElement {
         <ScrollScreen footer={<Button label="Save" onPress={saveName} />}>
             <TextField
                 label="Your name"
+                isLabelHidden
                 hint="Other cooks see this. It changes on your past posts and comments too."
                 errorMessage={isSubmitted ? errorMessage : limitMessage}
                 lengthLimit={MAX_DISPLAY_NAME_LENGTH}

@@ -4,28 +4,37 @@ import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {type NotificationToggles} from '../../entities/notificationPrefs';
+import {FRIDAY_REMINDER_HOUR} from '../../entities/reminder';
+import {formatClockHour} from '../../entities/timeText';
+import {RELEASE_HOUR} from '../../entities/week';
+import {useIs24HourClock} from '../../hooks/useIs24HourClock';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {selectNotificationPrefs} from '../../store/notifications/notificationsSlice';
 import {writeEnqueued} from '../../store/writeQueue/writeQueueSlice';
 import {SwitchRow} from './SwitchRow';
 
-const TOGGLES: {field: keyof NotificationToggles; title: string; subtitle: string}[] = [
-    {field: 'saturday_drop', title: 'Saturday drop', subtitle: 'The new challenge, at 8 am'},
-    {field: 'friday_reminder', title: 'Friday reminder', subtitle: "At 6 pm, if you haven't cooked yet"},
-    {field: 'reactions', title: 'Reactions', subtitle: 'Someone reacts to your post'},
-    {field: 'comments', title: 'Comments', subtitle: 'On your post, or after yours'},
-    {field: 'group_posts', title: 'Group posts', subtitle: 'Also joins and times to cook together'},
-];
+function listToggles(is24HourClock: boolean): {field: keyof NotificationToggles; title: string; subtitle: string}[] {
+    const releaseTime = formatClockHour(RELEASE_HOUR, is24HourClock);
+    const reminderTime = formatClockHour(FRIDAY_REMINDER_HOUR, is24HourClock);
+    return [
+        {field: 'saturday_drop', title: 'Saturday drop', subtitle: `The new challenge, at ${releaseTime}`},
+        {field: 'friday_reminder', title: 'Friday reminder', subtitle: `At ${reminderTime}, if you haven't cooked yet`},
+        {field: 'reactions', title: 'Reactions', subtitle: 'Someone reacts to your post'},
+        {field: 'comments', title: 'Comments', subtitle: 'On your post, or after yours'},
+        {field: 'group_posts', title: 'Group posts', subtitle: 'Also joins and times to cook together'},
+    ];
+}
 
 export function NotificationToggleList(): ReactElement {
     const dispatch = useAppDispatch();
     const prefs = useAppSelector(selectNotificationPrefs);
     const isOnline = useAppSelector(selectIsOnline);
+    const toggles = listToggles(useIs24HourClock());
 
     if (prefs === null) {
         return isOnline ? (
-            <ListSkeleton rowCount={TOGGLES.length} />
+            <ListSkeleton rowCount={toggles.length} />
         ) : (
             <ListCard>
                 <ListRow
@@ -38,7 +47,7 @@ export function NotificationToggleList(): ReactElement {
     }
     return (
         <ListCard>
-            {TOGGLES.map(({field, title, subtitle}) => (
+            {toggles.map(({field, title, subtitle}) => (
                 <SwitchRow
                     key={field}
                     title={title}

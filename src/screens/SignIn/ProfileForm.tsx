@@ -83,7 +83,7 @@ export function ProfileForm(): ReactElement {
                 ) : (
                     <InviteCodeField
                         label="Have an invite code?"
-                        hint="If a friend invited you to their group. Otherwise, leave it empty"
+                        hint="Optional, to join a friend's group"
                         errorMessage={isSubmitted ? codeErrorMessage : null}
                         returnKeyType="done"
                         value={codeText}

@@ -1,7 +1,9 @@
 import {type ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
-import {formatWeekDate} from '../../entities/week';
+import {formatClockHour} from '../../entities/timeText';
+import {formatWeekDate, RELEASE_HOUR} from '../../entities/week';
+import {useIs24HourClock} from '../../hooks/useIs24HourClock';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {refreshChallenges, selectCanLoadChallenges} from '../../store/challenges/challengesApi';
 import {
@@ -25,6 +27,7 @@ export function CurrentChallenge(): ReactElement {
     const isWeekEmpty = useAppSelector(selectIsWeekEmpty);
     const nextWeekDate = useAppSelector(selectNextChallengeWeekDate);
     const canLoad = useAppSelector(selectCanLoadChallenges);
+    const releaseTime = formatClockHour(RELEASE_HOUR, useIs24HourClock());
 
     function retryRefresh(): void {
         dispatch(refreshChallenges());
@@ -50,7 +53,7 @@ export function CurrentChallenge(): ReactElement {
         <EmptyState
             icon="calendar-day"
             title="First challenge arrives Saturday morning"
-            message={`Come back at 8:00${dateText} for a new recipe, and bring your appetite.`}
+            message={`Come back at ${releaseTime}${dateText} for a new recipe, and bring your appetite.`}
         />
     );
 }

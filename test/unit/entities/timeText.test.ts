@@ -1,6 +1,12 @@
 import {Settings} from 'luxon';
 import {formatCookingTimes} from '../../../src/entities/challenge';
-import {formatClockTime, formatDateAndTime, formatDuration, formatRelativeTime} from '../../../src/entities/timeText';
+import {
+    formatClockHour,
+    formatClockTime,
+    formatDateAndTime,
+    formatDuration,
+    formatRelativeTime,
+} from '../../../src/entities/timeText';
 
 beforeEach(() => {
     Settings.defaultZone = 'utc';
@@ -14,6 +20,14 @@ test.each([
     ['17:00', true, '17:00'],
 ])('formatClockTime of %s with is24HourClock %s returns "%s"', (time, is24HourClock, expected) => {
     expect(formatClockTime(Date.parse(`2027-01-09T${time}Z`), is24HourClock)).toBe(expected);
+});
+
+test.each([
+    [8, false, '8 am'],
+    [18, false, '6 pm'],
+    [8, true, '08:00'],
+])('formatClockHour of %i with is24HourClock %s returns "%s"', (hour, is24HourClock, expected) => {
+    expect(formatClockHour(hour, is24HourClock)).toBe(expected);
 });
 
 test('formatDateAndTime returns the date in the local zone', () => {
