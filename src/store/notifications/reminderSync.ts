@@ -2,16 +2,15 @@ import {formatNotification, getNotificationTarget} from '../../entities/notifica
 import {type LocalReminder, type ReminderState, updateReminderSchedule} from '../../entities/reminder';
 import {combineUnsubscribes, type Unsubscribe} from '../../platform/subscription';
 import {type ExpectedNotification, type NotificationSource} from '../alerts/notificationSource';
+import {selectCurrentWeekDate} from '../calendar/calendarSlice';
 import {selectChallengeSummaries, selectUpcomingWeekDates} from '../challenges/challengesSlice';
 import {selectIsForeground} from '../connection/connectionSlice';
 import {isSameJson, subscribeToCondition, subscribeToState} from '../observers';
 import {type RootState} from '../rootReducer';
 import {selectStreakRecord} from '../streak/streakSelectors';
 import {type AppStore} from '../types';
-import {selectIsSuspended} from '../user/userSlice';
+import {selectHasProfile, selectIsSuspended} from '../user/userSlice';
 import {reminderScheduleUpdated, selectNotificationPrefs, selectReminderSchedule} from './notificationsSlice';
-
-const NO_REMINDERS: LocalReminder[] = [];
 
 function selectReminderState(state: RootState): ReminderState | null {
     const toggles = selectNotificationPrefs(state);
@@ -26,6 +25,16 @@ function selectReminderState(state: RootState): ReminderState | null {
     };
 }
 
+/** Omits a Friday reminder whose week is counted or over, which removes it if it is displayed. */
+function selectExpectedReminders(state: RootState): LocalReminder[] {
+    const currentWeekDate = selectCurrentWeekDate(state);
+    const countedWeeks = selectHasProfile(state) ? selectStreakRecord(state).counted_weeks : [];
+    return selectReminderSchedule(state).filter(
+        ({content: {kind, week_date}}) =>
+            kind !== 'friday_reminder' || (week_date >= currentWeekDate && !countedWeeks.includes(week_date)),
+    );
+}
+
 function buildReminderAlert({id, content, fires_at_ms}: LocalReminder, is24HourClock: boolean): ExpectedNotification {
     return {
         id,
@@ -38,7 +47,7 @@ function buildReminderAlert({id, content, fires_at_ms}: LocalReminder, is24HourC
 
 /** Schedules the Saturday and Friday alerts on the phone, so that they arrive while the app is closed. */
 export const reminderNotificationSource: NotificationSource<LocalReminder[]> = {
-    selectInput: state => (selectIsSuspended(state) ? NO_REMINDERS : selectReminderSchedule(state)),
+    selectInput: state => (selectIsSuspended(state) ? [] : selectExpectedReminders(state)),
     listExpected: (schedule, _nowMs, is24HourClock) =>
         schedule.map(reminder => buildReminderAlert(reminder, is24HourClock)),
 };

@@ -139,6 +139,36 @@ test('startReminderSync cancels the Friday alert once a cook counts the week', a
     expect(listDeliveries()).toEqual([[SATURDAY_ID, '2027-01-09T08:00']]);
 });
 
+describe('a Friday alert that has fired', () => {
+    function listDisplayedIds() {
+        return context.pushService.getDisplayed().map(({id}) => id);
+    }
+
+    beforeEach(async () => {
+        await startFirstSession();
+        jest.setSystemTime(new Date('2027-01-08T19:00Z'));
+        await returnToForeground('utc');
+    });
+
+    test('stays while its week is uncounted', () => {
+        expect(listDisplayedIds()).toEqual([FRIDAY_ID]);
+    });
+
+    test('is removed once a cook counts its week', async () => {
+        await dispatchActions(cookReceived(buildCompletedCook()));
+
+        expect(listDisplayedIds()).toEqual([]);
+    });
+
+    test('is removed once its week is over', async () => {
+        jest.setSystemTime(new Date('2027-01-09T09:00Z'));
+
+        await returnToForeground('utc');
+
+        expect(listDisplayedIds()).toEqual([SATURDAY_ID]);
+    });
+});
+
 test('startReminderSync cancels the Saturday alert when its challenge is withdrawn', async () => {
     await startFirstSession();
 
