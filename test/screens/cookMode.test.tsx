@@ -103,23 +103,32 @@ test('Save without posting returns to This Week with the week counted', async ()
     expect(await findText("You've cooked this week")).toBeOnTheScreen();
 });
 
-test('Finish that is asked before Friday midnight and confirmed after it keeps the promised streak', async () => {
-    installFakeClock('2027-01-08T23:59:50');
-    const profile = buildProfile({current_streak: 3, best_streak: 3, last_streak_week: '2026-12-26'});
-    const app = await launchCachedApp([
-        profileReceived(profile),
-        ...buildCacheActions({cooks: [buildCook({current_step: 2})]}),
-    ]);
-    await pressButton('Resume cooking');
-    app.dialogs.requestConfirmation.mockImplementation(async () => {
-        jest.setSystemTime(new Date('2027-01-09T00:00:10'));
-        return true;
+describe('Finish that is asked before Friday midnight and confirmed after it', () => {
+    let app;
+
+    beforeEach(async () => {
+        installFakeClock('2027-01-08T23:59:50');
+        const profile = buildProfile({current_streak: 3, best_streak: 3, last_streak_week: '2026-12-26'});
+        app = await launchCachedApp([
+            profileReceived(profile),
+            ...buildCacheActions({cooks: [buildCook({current_step: 2})]}),
+        ]);
+        await pressButton('Resume cooking');
+        app.dialogs.requestConfirmation.mockImplementation(async () => {
+            jest.advanceTimersByTime(20_000);
+            return true;
+        });
+        await pressButton('Finish');
     });
 
-    await pressButton('Finish');
+    test('keeps the promised streak', () => {
+        expect(app.dialogs.requestConfirmation.mock.lastCall[0].message).toContain('takes your streak to 4 weeks');
+        expect(getScreen().getByText('4-week streak')).toBeOnTheScreen();
+    });
 
-    expect(app.dialogs.requestConfirmation.mock.lastCall[0].message).toContain('takes your streak to 4 weeks');
-    expect(getScreen().getByText('4-week streak')).toBeOnTheScreen();
+    test('says that the new week needs a cook', () => {
+        expect(getScreen().getByText(/Cook again by Friday to make it 5/)).toBeOnTheScreen();
+    });
 });
 
 test('the "Next" line opens the overview, which jumps to a step', async () => {

@@ -4,7 +4,11 @@ import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {formatStreakTitle} from '../../entities/streak';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectDisplayedStreak, selectStreakRecord} from '../../store/streak/streakSelectors';
+import {
+    selectDisplayedStreak,
+    selectIsCurrentWeekCounted,
+    selectStreakRecord,
+} from '../../store/streak/streakSelectors';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -17,6 +21,8 @@ export function StreakCelebration(): ReactElement {
     const styles = useStyles();
     const weekCount = useAppSelector(selectDisplayedStreak);
     const {best_streak} = useAppSelector(selectStreakRecord);
+    // False when Finish was pressed before Friday midnight and confirmed after it.
+    const isCurrentWeekCounted = useAppSelector(selectIsCurrentWeekCounted);
     const badgeScale = useSharedValue(0.3);
     const badgeStyle = useAnimatedStyle(() => ({transform: [{scale: badgeScale.value}]}));
     const isBestStreak = weekCount > 1 && weekCount === best_streak;
@@ -33,7 +39,7 @@ export function StreakCelebration(): ReactElement {
                     <Text variant="heading">{formatStreakTitle(weekCount)}</Text>
                     <Text variant="caption" color="mutedText">
                         {isBestStreak && 'Your best yet. '}
-                        Cook next week to make it {weekCount + 1}.
+                        Cook {isCurrentWeekCounted ? 'next week' : 'again by Friday'} to make it {weekCount + 1}.
                     </Text>
                 </View>
             </View>
