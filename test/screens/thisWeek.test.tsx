@@ -251,6 +251,16 @@ describe('in a week without a new challenge, This Week', () => {
         expect(getScreen().getByRole('heading', {name: 'Apple pie'})).toBeOnTheScreen();
     });
 
+    test('does not suggest a challenge that the user is cooking', async () => {
+        jest.setSystemTime(Date.now() + MINUTE_MS);
+        const cooks = [buildCook({challenge_id: 'stew'})];
+        await launchCachedApp(buildCacheActions({challenges: [flatbread, stew, pie], cooks}));
+
+        await pressButton(/You haven't cooked this one yet/);
+
+        expect(getScreen().getByRole('heading', {name: 'Apple pie'})).toBeOnTheScreen();
+    });
+
     test('says so to a user who has cooked every challenge', async () => {
         await launchAfterCooking('flatbread', 'stew', 'pie');
 

@@ -8,6 +8,7 @@ import {useDependencies} from '../../hooks/useDependencies';
 import {useHistorySync} from '../../hooks/useHistorySync';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectVisibleChallenges} from '../../store/challenges/challengeSelectors';
+import {selectActiveCooks} from '../../store/cooks/cooksSlice';
 import {selectCookedChallengeIds} from '../../store/history/historySlice';
 
 /** Says that the week has no new challenge, and offers an uncooked one instead. */
@@ -15,10 +16,12 @@ export function EmptyWeekNotice(): ReactElement {
     const {router} = useDependencies();
     const challenges = useAppSelector(selectVisibleChallenges);
     const cookedIds = useAppSelector(selectCookedChallengeIds);
+    const activeCooks = useAppSelector(selectActiveCooks);
     useHistorySync('cooked_challenges');
     const uncookedChallenges = challenges.filter(({id}) => !cookedIds.has(id));
-    // The latest challenge has its own card below this one.
-    const suggestion = uncookedChallenges.find(challenge => challenge !== challenges[0]) ?? uncookedChallenges[0];
+    // The latest challenge and each cook in progress have their own cards on this screen.
+    const displayedIds = [challenges[0]?.id, ...activeCooks.map(cook => cook.challenge_id)];
+    const suggestion = uncookedChallenges.find(({id}) => !displayedIds.includes(id)) ?? uncookedChallenges[0];
 
     return (
         <ListCard>
