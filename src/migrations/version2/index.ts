@@ -1,13 +1,9 @@
 import {type Migration} from '../storedState';
+import {migrateFeedCache, migrateGroups, migrateHistory, migrateModeration} from './caches';
 import {migrateChallengeCache, migrateChallengeRefresh, migrateChallenges} from './challenges';
-import {migrateDrafts} from './drafts';
-import {migrateFeedCache} from './feedCache';
-import {migrateGroups} from './groups';
-import {migrateHistory} from './history';
-import {migrateModeration} from './moderation';
-import {migrateWriteQueue} from './writeQueue';
+import {migrateDrafts, migrateWriteQueue} from './unsentChanges';
 
-/** Upgrades version 1 to version 2. Each slice's step is in a file of this directory that is named after the slice. */
+/** Upgrades version 1 to version 2. */
 export const VERSION_2_MIGRATION: Migration = {
     challenges: migrateChallenges,
     challengeCache: migrateChallengeCache,

@@ -25,7 +25,7 @@ export const presenceSlice = createSlice({
 });
 
 export const {cookingPositionChanged} = presenceSlice.actions;
-export const {selectCookingPosition} = presenceSlice.selectors;
+const {selectCookingPosition} = presenceSlice.selectors;
 
 /** The position that other people may see. */
 export function selectPublicPosition(state: RootState): CookingPosition | null {

@@ -1,5 +1,5 @@
 import {HOUR_MS} from '../../../src/entities/time';
-import {migrateGroups} from '../../../src/migrations/version2/groups';
+import {migrateGroups} from '../../../src/migrations/version2/caches';
 import {selectCookTogetherMemberIds, selectGroupsByActivity} from '../../../src/store/groups/groupSelectors';
 import {
     groupEntryChanged,

@@ -1,4 +1,4 @@
-import {v5 as deriveUuid, NIL as NIL_UUID} from 'uuid';
+import {NIL as NIL_UUID, v5 as deriveUuid} from 'uuid';
 import {type Draft, type Version1Undo} from '../../entities/draft';
 import {type SubmissionContent} from '../../entities/submission';
 
@@ -59,7 +59,7 @@ export function migrateDrafts(sliceState: unknown): unknown {
 }
 
 /** Turns a queued withdrawal or revert into a discard, and returns any other write unchanged. */
-export function migrateUndoWrite(storedWrite: {kind: string}): object {
+function migrateUndoWrite(storedWrite: {kind: string}): object {
     if (!['submission_withdrawal', 'submission_revert'].includes(storedWrite.kind)) {
         return storedWrite;
     }
@@ -75,4 +75,18 @@ export function migrateUndoWrite(storedWrite: {kind: string}): object {
         object_keys: [],
         version_1_undo,
     };
+}
+
+interface Version1Job {
+    write: {kind: string};
+    error: {isTransient: boolean} | null;
+}
+
+/** Version 1 marked a submission as failed after three transient errors, and retried it at the next launch. */
+function migrateJob(job: Version1Job): object {
+    return {...job, write: migrateUndoWrite(job.write), error: job.error?.isTransient ? null : job.error};
+}
+
+export function migrateWriteQueue(sliceState: unknown): unknown {
+    return {jobs: (sliceState as {jobs: Version1Job[]}).jobs.map(migrateJob)};
 }
