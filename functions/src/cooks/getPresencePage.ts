@@ -12,7 +12,7 @@ import {readReleasedChallenge} from '../challenges/getChallenge';
 import {type Callable, defineCallable} from '../common/callable';
 
 /** With a heartbeat's age and the poll interval, this must stay under `PRESENCE_TIMEOUT_MS`. */
-const CACHE_DURATION_MS = 10 * SECOND_MS;
+export const CACHE_DURATION_MS = 10 * SECOND_MS;
 
 interface CacheEntry {
     requestedAtMs: number;

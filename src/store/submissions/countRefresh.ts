@@ -9,7 +9,7 @@ import {countsRefreshed, selectRecountIds} from './submissionsSlice';
 import {refreshSubmissions} from './submissionThunks';
 
 /** Longer than the server takes to recount a submission's reactions or comments. */
-const RECOUNT_DELAY_MS = 15 * SECOND_MS;
+export const RECOUNT_DELAY_MS = 15 * SECOND_MS;
 
 function selectRefreshableIds(state: RootState): string[] {
     return selectIsOnline(state) ? selectRecountIds(state) : [];
