@@ -1,4 +1,5 @@
 import {type Firestore} from 'firebase-admin/firestore';
+import {onCall} from 'firebase-functions/https';
 import {getChallengeRequestSchema} from '../../../src/entities/challenge';
 import {parseValidDocuments} from '../../../src/entities/document';
 import {
@@ -9,7 +10,7 @@ import {
 } from '../../../src/entities/presence';
 import {isExpired, SECOND_MS} from '../../../src/entities/time';
 import {readReleasedChallenge} from '../challenges/getChallenge';
-import {type Callable, defineCallable} from '../common/callable';
+import {type Callable, parseInput, requireAuth} from '../common/callable';
 
 /** With a heartbeat's age and the poll interval, this must stay under `PRESENCE_TIMEOUT_MS`. */
 export const CACHE_DURATION_MS = 10 * SECOND_MS;
@@ -38,10 +39,15 @@ async function readPresencePage(firestore: Firestore, challengeId: string): Prom
     };
 }
 
-/** Each instance reads a challenge's page at most once in `CACHE_DURATION_MS`, however many phones poll it. */
+/**
+ * Each instance reads a challenge's page at most once in `CACHE_DURATION_MS`, however many phones poll it. The caller's
+ * account is not read, because the rules also show presence to any signed-in user.
+ */
 export function defineGetPresencePage(firestore: Firestore): Callable<PresencePage> {
     const cache = new Map<string, CacheEntry>();
-    return defineCallable(firestore, getChallengeRequestSchema, (_caller, {challenge_id}) => {
+    return onCall(async request => {
+        requireAuth(request);
+        const {challenge_id} = parseInput(getChallengeRequestSchema, request);
         const cacheEntry = cache.get(challenge_id);
         if (cacheEntry !== undefined && !isExpired(cacheEntry.requestedAtMs, CACHE_DURATION_MS, Date.now())) {
             return cacheEntry.page;

@@ -2,7 +2,7 @@ import {defineGetPresencePage} from '../../../functions/src/cooks/getPresencePag
 import {buildChallenge, getDocumentFields} from '../../support/builders';
 import {invokeCallable, setUpServerContext} from '../../support/serverContext';
 
-const {firestore, createUser, writeDocuments} = setUpServerContext();
+const {firestore, writeDocuments} = setUpServerContext();
 
 let getPresencePage;
 
@@ -27,7 +27,6 @@ function writeEntries(idPrefix, entryCount, overrides = {}) {
 
 beforeEach(async () => {
     getPresencePage = defineGetPresencePage(firestore);
-    await createUser('viewer');
     await writeDocuments({'challenges/flatbread': getDocumentFields(buildChallenge({release_at: 0}))});
 });
 
@@ -69,4 +68,12 @@ test('getPresencePage does not cache a refusal', async () => {
     await writeDocuments({'challenges/focaccia': getDocumentFields(buildChallenge({release_at: 0}))});
 
     expect(await requestPage('focaccia')).toMatchObject({entries: []});
+});
+
+test('getPresencePage refuses a signed-out caller, although the page is cached', async () => {
+    await requestPage();
+
+    await expect(invokeCallable(getPresencePage, null, {challenge_id: 'flatbread'})).rejects.toMatchObject({
+        code: 'unauthenticated',
+    });
 });
