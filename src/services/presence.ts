@@ -6,6 +6,7 @@ import {
     documentId,
     limit,
     orderBy,
+    type Query,
     query,
     serverTimestamp,
     setDoc,
@@ -25,7 +26,7 @@ import {type Unsubscribe} from '../platform/subscription';
 import {callFunction} from './callable';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchDocuments} from './firestoreListeners';
-import {awaitRequest} from './firestoreRequests';
+import {awaitRequest, fetchCount} from './firestoreRequests';
 
 function getPresenceCollection({firestore}: FirebaseClient, challengeId: string): CollectionReference {
     return collection(firestore, `challenges/${challengeId}/presence`);
@@ -57,23 +58,31 @@ export function deletePresence(firebase: FirebaseClient, userId: string, challen
 }
 
 /**
- * Listens to the people who joined last, of those whose entries are live at `serverNowMs`. Ordered by `lastBeat`, it
- * would read everyone's heartbeats despite its limit.
+ * Selects the people who joined last, of those whose entries are live at `serverNowMs`. Ordered by `lastBeat`, its
+ * listener would read everyone's heartbeats despite the limit.
  */
-export function watchNewestEntries(
-    firebase: FirebaseClient,
-    challengeId: string,
-    serverNowMs: number,
-    observer: Observer<Presence[]>,
-): Unsubscribe {
-    const newestEntries = query(
+function buildNewestEntriesQuery(firebase: FirebaseClient, challengeId: string, serverNowMs: number): Query {
+    return query(
         getPresenceCollection(firebase, challengeId),
         where('lastBeat', '>', new Date(serverNowMs - PRESENCE_TIMEOUT_MS)),
         orderBy('joined_at', 'desc'),
         orderBy('lastBeat', 'desc'),
         limit(PRESENCE_PAGE_SIZE),
     );
-    return watchDocuments(newestEntries, presenceSchema, observer);
+}
+
+/** Resolves to at most `PRESENCE_PAGE_SIZE`. */
+export function countNewestEntries(firebase: FirebaseClient, challengeId: string, serverNowMs: number): Promise<number> {
+    return fetchCount(buildNewestEntriesQuery(firebase, challengeId, serverNowMs));
+}
+
+export function watchNewestEntries(
+    firebase: FirebaseClient,
+    challengeId: string,
+    serverNowMs: number,
+    observer: Observer<Presence[]>,
+): Unsubscribe {
+    return watchDocuments(buildNewestEntriesQuery(firebase, challengeId, serverNowMs), presenceSchema, observer);
 }
 
 /** Listens to the entries of 1–30 `userIds`, expired ones included. */

@@ -13,7 +13,7 @@ import {
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {type FirebaseClient} from './firebase';
 import {type Observer, watchRequest} from './firestoreListeners';
-import {fetchPresencePage, watchNewestEntries, watchUserEntries} from './presence';
+import {countNewestEntries, fetchPresencePage, watchNewestEntries, watchUserEntries} from './presence';
 
 interface ExpiryFilter {
     setEntries(entries: Presence[]): void;
@@ -107,7 +107,11 @@ export function watchPresence(
         expiryFilter.setEntries(page.entries);
     }
 
-    startListener();
+    // A count costs one read, whereas a listener would read a whole page only to find it full.
+    stopSource = watchRequest(() => countNewestEntries(firebase, challengeId, getServerNowMs()), {
+        onData: entryCount => (entryCount < PRESENCE_PAGE_SIZE ? startListener() : requestPage()),
+        onError,
+    });
     return () => {
         clearTimeout(pollTimeoutId);
         expiryFilter.dispose();

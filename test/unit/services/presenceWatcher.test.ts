@@ -1,5 +1,5 @@
 import {FirebaseError} from 'firebase/app';
-import {fetchPresencePage, watchNewestEntries} from '../../../src/services/presence';
+import {countNewestEntries, fetchPresencePage, watchNewestEntries} from '../../../src/services/presence';
 import {watchPresence} from '../../../src/services/presenceWatcher';
 import {installFakeClock} from '../../support/clock';
 
@@ -24,6 +24,12 @@ async function emitEntries(entries) {
     await jest.advanceTimersByTimeAsync(0);
 }
 
+async function startWatching(entryCount) {
+    countNewestEntries.mockResolvedValue(entryCount);
+    stopWatching = watchPresence({}, 'flatbread', () => VIEWER, {onData});
+    await jest.advanceTimersByTimeAsync(0);
+}
+
 beforeEach(() => {
     installFakeClock('2027-01-09T12:00:00Z');
     activeObservers = new Set();
@@ -33,7 +39,15 @@ beforeEach(() => {
     });
     fetchPresencePage.mockReset().mockImplementation(async () => ({entries: buildEntries(21), overflow_counts: [979]}));
     onData = jest.fn();
-    stopWatching = watchPresence({}, 'flatbread', () => VIEWER, {onData});
+    return startWatching(20);
+});
+
+test('watchPresence polls without listening when more than 20 people cook at its start', async () => {
+    stopWatching();
+
+    await startWatching(21);
+
+    expect([activeObservers.size, fetchPresencePage.mock.calls.length]).toEqual([0, 1]);
 });
 
 test('watchPresence only listens while 20 people cook', async () => {
