@@ -4,7 +4,8 @@ import {type Author, authorSchema} from './profile';
 import {buildTextSchema, formatCount, storedTextSchema} from './text';
 
 export const MAX_STEP_NOTE_LENGTH = 280;
-export const STEP_NOTE_PAGE_SIZE = 20;
+/** A cook reads each step's first page twice: ahead for offline use, and then with a listener. */
+export const STEP_NOTE_PAGE_SIZE = 10;
 
 export const stepNoteBodySchema = buildTextSchema({
     minLength: 1,

@@ -129,17 +129,17 @@ describe('in Cook Mode', () => {
         expect(await findText('It starts sticky.')).toBeOnTheScreen();
     });
 
-    test('"Show earlier notes" loads the 21st note', async () => {
+    test('"Show earlier notes" loads the 11th note', async () => {
         await writeEntities(
             NOTES_PATH,
-            buildIds('note', 21).map((id, index) =>
+            buildIds('note', 11).map((id, index) =>
                 buildStepNote({id, body: id, created_at: Date.now() - index * 1000}),
             ),
         );
-        await pressButton('21 notes on this step');
+        await pressButton('11 notes on this step');
 
         await pressButton('Show earlier notes');
 
-        expect(await findText('note-21')).toBeOnTheScreen();
+        expect(await findText('note-11')).toBeOnTheScreen();
     });
 });
