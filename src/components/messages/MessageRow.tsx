@@ -1,8 +1,9 @@
-import {type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {useAppDispatch} from '../../hooks/useStore';
+import {isSameJson} from '../../store/observers';
 import {textDraftAppended} from '../../store/textDrafts/textDraftsSlice';
 import {type Write} from '../../store/writeQueue/write';
 import {describeRefusal} from '../../store/writeQueue/writeDescriptions';
@@ -30,7 +31,7 @@ const HIDDEN_TEXTS = {
     reported: 'Hidden only for you, because you reported it.',
 };
 
-export function MessageRow({item, deletion, draftKey, ...actionProps}: Props): ReactElement {
+function MessageRowContent({item, deletion, draftKey, ...actionProps}: Props): ReactElement {
     const {message, job, hiddenReason} = item;
     const dispatch = useAppDispatch();
     const openProfile = useOpenProfile();
@@ -100,6 +101,9 @@ export function MessageRow({item, deletion, draftKey, ...actionProps}: Props): R
         </View>
     );
 }
+
+/** A list builds its rows' props anew, so they are compared by value. A new message then renders only its own row. */
+export const MessageRow = memo(MessageRowContent, isSameJson);
 
 // The negative margins cancel the buttons' padding, so that their content lines up with the text.
 const styles = StyleSheet.create({
