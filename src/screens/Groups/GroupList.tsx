@@ -1,28 +1,46 @@
 import {type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
+import {PagedList} from '../../components/PagedList';
 import {type Group} from '../../entities/group';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {GroupCard} from './GroupCard';
+import {OwnRequestList} from './OwnRequestList';
 
 interface Props {
     groups: Group[];
     /** False while `groups` lacks some of the user's groups. */
     isLoaded: boolean;
+    emptyState: ReactElement;
 }
 
-export function GroupList({groups, isLoaded}: Props): ReactElement {
+/** Mounts only the cards near the viewport, because each photo on a card costs a read. */
+export function GroupList({groups, isLoaded, emptyState}: Props): ReactElement {
     const isOnline = useAppSelector(selectIsOnline);
+    const loadingState = isOnline ? (
+        <ListSkeleton rowCount={groups.length === 0 ? 3 : 1} />
+    ) : (
+        <EmptyState icon="wifi" title="This needs a connection" message="Go online to see all your groups." />
+    );
     return (
-        <>
-            {groups.map(group => (
-                <GroupCard key={group.id} group={group} />
-            ))}
-            {!isLoaded && isOnline && <ListSkeleton rowCount={groups.length === 0 ? 3 : 1} />}
-            {!isLoaded && !isOnline && (
-                <EmptyState icon="wifi" title="This needs a connection" message="Go online to see all your groups." />
-            )}
-        </>
+        <PagedList
+            initialNumToRender={4}
+            windowSize={3}
+            data={groups}
+            renderItem={({item}) => <GroupCard group={item} />}
+            ListEmptyComponent={isLoaded ? emptyState : loadingState}
+            ListFooterComponent={
+                <View style={styles.footer}>
+                    {!isLoaded && groups.length > 0 && loadingState}
+                    <OwnRequestList />
+                </View>
+            }
+        />
     );
 }
+
+const styles = StyleSheet.create({
+    footer: {gap: 12},
+});
