@@ -72,7 +72,11 @@ function buildNewestEntriesQuery(firebase: FirebaseClient, challengeId: string, 
 }
 
 /** Resolves to at most `PRESENCE_PAGE_SIZE`. */
-export function countNewestEntries(firebase: FirebaseClient, challengeId: string, serverNowMs: number): Promise<number> {
+export function countNewestEntries(
+    firebase: FirebaseClient,
+    challengeId: string,
+    serverNowMs: number,
+): Promise<number> {
     return fetchCount(buildNewestEntriesQuery(firebase, challengeId, serverNowMs));
 }
 

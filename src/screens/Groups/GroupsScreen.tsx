@@ -41,7 +41,11 @@ export function GroupsScreen(): ReactElement {
                         icon="plus"
                         onPress={() => router.push({name: 'Groups/Create'})}
                     />
-                    <Button label="Join with code" variant="secondary" onPress={() => router.push({name: 'Groups/Join'})} />
+                    <Button
+                        label="Join with code"
+                        variant="secondary"
+                        onPress={() => router.push({name: 'Groups/Join'})}
+                    />
                 </ButtonRow>
             </Footer>
         </>
