@@ -53,6 +53,6 @@ export function AlertAccessNotice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-    notice: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE},
+    notice: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE, paddingBottom: 8},
     message: {flex: 1},
 });

@@ -1,6 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import {type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {type EndedTimer, extendTimer} from '../../entities/timer';
 import {formatAlertTitle} from '../../entities/timerText';
 import {useAppDispatch} from '../../hooks/useStore';
@@ -16,10 +16,14 @@ interface Props {
     timer: EndedTimer;
 }
 
+/** In a narrower window, Dismiss is an icon, which leaves the width to the timer's name. */
+const MIN_DISMISS_LABEL_WINDOW_WIDTH = 360;
+
 export function EndedTimerRow({timer}: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const {statusText} = useTimerReading(timer);
+    const isNarrow = useWindowDimensions().width < MIN_DISMISS_LABEL_WINDOW_WIDTH;
     return (
         <View style={styles.row}>
             <Touchable onPress={() => dispatch(openTimerStep(timer))} style={styles.summary}>
@@ -32,7 +36,8 @@ export function EndedTimerRow({timer}: Props): ReactElement {
             </Touchable>
             <View style={styles.buttons}>
                 <TimerButton
-                    label="Dismiss"
+                    label={isNarrow ? undefined : 'Dismiss'}
+                    icon={isNarrow ? 'check' : undefined}
                     accessibilityLabel={`Dismiss ${timer.label} alert`}
                     variant="bannerPrimary"
                     onPress={() => dispatch(removeTimer(timer))}

@@ -51,7 +51,7 @@ export function StepNotesSheet({cookId, step, stepIndex, list, onClose}: Props):
             <MessageComposer
                 label="Add a note"
                 sendLabel="Send note"
-                hint="Everyone can read your note."
+                hint="Everyone can read this"
                 draftKey={draftKey}
                 onSend={addNote}
                 bodySchema={stepNoteBodySchema}

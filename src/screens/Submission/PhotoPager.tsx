@@ -11,20 +11,25 @@ interface Props {
 }
 
 /** A taller photo would fill the screen, and a wider one would be a strip. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.62;
+const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 16 / 9;
+/** In a landscape window, the photo narrows so that the title shows below it. */
+const LANDSCAPE_HEIGHT_FRACTION = 0.5;
 
 /** Takes the shape of the cover. A photo of another shape is shown whole, with margins. */
 export function PhotoPager({photos}: Props): ReactElement {
     const {Pager} = useDependencies();
     const [pageIndex, setPageIndex] = useState(0);
     const {width, height} = useWindowDimensions();
-    const minAspectRatio = Math.min(width, MAX_CONTENT_WIDTH) / (height * MAX_WINDOW_HEIGHT_FRACTION);
     const coverRatio = photos[0] ? photos[0].width / photos[0].height : 1;
-    const aspectRatio = Math.min(Math.max(coverRatio, minAspectRatio), MAX_ASPECT_RATIO);
+    const aspectRatio = Math.min(Math.max(coverRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const photoWidth = Math.min(
+        width > height ? height * LANDSCAPE_HEIGHT_FRACTION * aspectRatio : width,
+        MAX_CONTENT_WIDTH,
+    );
 
     return (
-        <View style={[styles.pager, {aspectRatio}]}>
+        <View style={[styles.pager, {width: photoWidth, aspectRatio}]}>
             <Pager pageIndex={Math.min(pageIndex, photos.length - 1)} onPageChange={setPageIndex}>
                 {photos.map(({object_key, thumbnail_key}, photoIndex) => (
                     <SubmissionPhoto
@@ -43,6 +48,6 @@ export function PhotoPager({photos}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    pager: {marginBottom: 8},
+    pager: {alignSelf: 'center', marginBottom: 8},
     photo: {flex: 1},
 });

@@ -26,7 +26,7 @@ export function CookingNowCard({summary, onPress}: Props): ReactElement {
     const {fontScale} = useWindowDimensions();
 
     if (!summary?.totalCount) {
-        const subtitle = summary === undefined ? 'Looking for other cooks…' : 'Nobody yet. Be the first!';
+        const subtitle = summary === undefined ? 'Looking for other cooks…' : 'Nobody else right now';
         return (
             <ListCard>
                 <ListRow title="Who's cooking now" subtitle={subtitle} leading={<IconTile icon="user-group" />} />
