@@ -70,7 +70,7 @@ function EditGroupForm({entry}: EditGroupFormProps): ReactElement {
             {earlierDraft !== null && (
                 <Card>
                     <Text>Last time, you left without saving your changes.</Text>
-                    <ButtonRow>
+                    <ButtonRow minButtonWidth={132}>
                         <Button label="Restore them" variant="secondary" onPress={restoreDraft} />
                         <Button label="Discard them" variant="secondary" onPress={() => setEarlierDraft(null)} />
                     </ButtonRow>

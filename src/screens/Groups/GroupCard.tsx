@@ -9,7 +9,7 @@ import {type Group} from '../../entities/group';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectUnseenSubmissions} from '../../store/groups/groupSelectors';
-import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
+import {MAX_FIXED_FONT_SCALE, MAX_TITLE_FONT_SCALE} from '../../styles/typography';
 import {CookedCount} from './CookedCount';
 import {DishStrip} from './DishStrip';
 import {useCookTime} from './useCookTime';
@@ -30,7 +30,11 @@ export function GroupCard({group}: Props): ReactElement {
                 <DishStrip groupId={group.id} />
                 <View style={styles.labels}>
                     <View style={styles.row}>
-                        <Text variant="heading" role={undefined} style={styles.rowText}>
+                        <Text
+                            variant="heading"
+                            role={undefined}
+                            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                            style={styles.rowText}>
                             {group.name}
                         </Text>
                         {hasUnseenSubmission && (
