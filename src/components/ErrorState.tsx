@@ -1,6 +1,6 @@
 import {type ReactElement} from 'react';
 import {useAppSelector} from '../hooks/useStore';
-import {selectIsOnline} from '../store/connection/connectionSlice';
+import {selectIsAuthenticated, selectIsOnline} from '../store/connection/connectionSlice';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 
@@ -10,9 +10,14 @@ interface Props {
     onRetry: () => void;
 }
 
-/** Replaces content that did not load. Offline, it names the connection as the cause. */
+/** Replaces content that did not load. It names an expired sign-in or the connection as the cause. */
 export function ErrorState({subject, onRetry}: Props): ReactElement {
     const isOnline = useAppSelector(selectIsOnline);
+    const isAuthenticated = useAppSelector(selectIsAuthenticated);
+    if (!isAuthenticated) {
+        // `SignInBanner` has the button.
+        return <EmptyState icon="lock" title="Your sign-in has expired" message={`Sign in again to see ${subject}.`} />;
+    }
     const retryButton = <Button label="Retry" variant="secondary" onPress={onRetry} />;
     return isOnline ? (
         <EmptyState

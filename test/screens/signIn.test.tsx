@@ -1,6 +1,7 @@
+import {act} from '@testing-library/react-native';
 import {writeEnqueued} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp, launchCachedApp} from '../support/app';
-import {buildCompletedCook} from '../support/builders';
+import {buildCompletedCook, buildCook} from '../support/builders';
 import {buildCacheActions, cookChallenge} from '../support/cooking';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 import {openSettings} from '../support/settingsScreens';
@@ -32,6 +33,16 @@ test('a stored user stays signed in on a stalled network', async () => {
     await pressBarButton('Profile tab');
 
     expect(await findText('Maya')).toBeOnTheScreen();
+});
+
+test('the Feed asks for a sign-in, not a connection, after Firebase Auth drops a user who is cooking', async () => {
+    const app = await launchCachedApp(buildCacheActions({cooks: [buildCook()]}));
+    const [reportUser] = app.firebase.auth.onAuthStateChanged.mock.lastCall;
+    act(() => reportUser(null));
+
+    await pressBarButton('Feed tab');
+
+    expect(await findText('Sign in again to see these posts.')).toBeOnTheScreen();
 });
 
 test('signing out on a stalled network empties the storage', async () => {

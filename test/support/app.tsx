@@ -64,6 +64,6 @@ export function launchStalledApp(phone) {
     phone.storage.setItem(SIGNED_IN_USER_KEY, 'user-1');
     phone.networkMonitor.setMode('stalled');
     // On a stalled network, Firebase Auth never reports its user.
-    const auth = {currentUser: null, onAuthStateChanged: () => () => {}, signOut: async () => {}};
+    const auth = {currentUser: null, onAuthStateChanged: jest.fn(() => () => {}), signOut: async () => {}};
     return runApp(phone, async () => ({...(await connectFirebase(phone.networkMonitor)), auth}));
 }
