@@ -5,7 +5,6 @@ import {seedBackend} from '../../../dev/seed/seedBackend';
 import {waitForTriggers} from '../../support/triggers';
 import {adminApp, adminFirestore, IS_DEV_BACKEND, PORTS} from './backend';
 
-/** Leaves an empty project to the acceptance tests. */
 async function clearTestBackend() {
     const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
     const urls = [
@@ -15,8 +14,9 @@ async function clearTestBackend() {
     await Promise.all(urls.map(url => fetch(url, {method: 'DELETE'})));
 }
 
-/** Resolves to a function that stops the simulated cooks and removes the seed. */
+/** Resolves to a function that stops the simulated cooks and leaves an empty project to the acceptance tests. */
 async function seedTestBackend() {
+    await clearTestBackend();
     await seedBackend(adminApp, TEST_PORTS);
     await waitForTriggers();
     const stopCookAlong = await startCookAlong(adminFirestore);
