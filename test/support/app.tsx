@@ -19,6 +19,7 @@ async function runApp(phone, createFirebase) {
     const stopApp = startApp({...phone, firebase, navigator: createNativeNavigator()});
     const view = render(<ApplicationMock entryPoint={() => {}} />);
     registerCleanup(stopApp);
+    registerCleanup(view.unmount);
     await flushUpdates();
 
     async function killApp() {
