@@ -33,7 +33,7 @@ export function migrateChallenges(sliceState: unknown): unknown {
 /** `sliceState` is that of `challenges`, which held these fields in version 1. */
 export function migrateChallengeRefresh(sliceState: unknown): unknown {
     const {received_at_ms, server_clock_offset_ms} = sliceState as Version1ChallengeList;
-    return {has_failed: false, received_at_ms, server_clock_offset_ms};
+    return {received_at_ms, server_clock_offset_ms};
 }
 
 export function migrateChallengeCache(sliceState: unknown): unknown {
