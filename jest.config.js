@@ -23,6 +23,8 @@ const appProject = {
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    // A global is slow to look up in Jest's sandbox, and React looks these up for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'Symbol', 'WeakMap'],
     setupFiles: ['<rootDir>/test/support/mockLibraries.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts', '<rootDir>/test/support/setUpFirestoreLog.ts'],
 };
@@ -31,6 +33,7 @@ const appProject = {
 const nodeProject = {
     displayName: 'node',
     testMatch: ['<rootDir>/test/{unit/entities,rules,functions}/**/*.test.ts'],
+    testEnvironment: '<rootDir>/test/support/TimeoutClearingEnvironment.ts',
     transform: {
         '\\.ts$': [
             'babel-jest',
