@@ -4,10 +4,10 @@ import {type Submission} from './submission';
 export const SUBMISSION_PAGE_SIZE = 24;
 
 /**
- * A card costs up to 6 reads: the submission, its cover's URL and the reader's 4 reactions. With the 10 reads of its
- * header, a group then opens within 75.
+ * A card costs up to 6 reads: the submission, its cover's URL and the reader's 4 reactions. With the 17 reads of its
+ * header and the rules' look-ups, a group then opens within 75.
  */
-const GROUP_SUBMISSION_PAGE_SIZE = 10;
+const GROUP_SUBMISSION_PAGE_SIZE = 9;
 
 /** Narrows the submissions that the user can read, by at most one field. With none, it selects the main feed. */
 export interface FeedFilter {
