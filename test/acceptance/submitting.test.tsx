@@ -6,6 +6,7 @@ import {updateSubmission} from '../../src/services/submissionWrites';
 import {launchApp} from '../support/app';
 import {assertCollection, assertQueueEmpty} from '../support/assertions';
 import {createUser, readCollection} from '../support/backend';
+import {registerCleanup} from '../support/cleanup';
 import {cookChallenge, moveToLastStep, openSubmitForm, startCooking} from '../support/cooking';
 import {createGroup} from '../support/groups';
 import {resetSharedContent} from '../support/resetSharedContent';
@@ -116,9 +117,13 @@ describe('a filled form', () => {
     });
 
     test('is posted without a tap once the media store has recovered after three attempts', async () => {
+        const fetchSpy = jest.spyOn(global, 'fetch');
+        registerCleanup(() => fetchSpy.mockRestore());
+        const listResponses = () =>
+            fetchSpy.mock.results.filter((_, index) => fetchSpy.mock.calls[index][0].endsWith('/createSubmission'));
         await setMediaFailure(true);
         await pressButton('Post');
-        await waitFor(() => expect(app.fileStore.uploadFile.mock.results[2]?.value).resolves.toBe(503));
+        await waitFor(() => expect(listResponses()[2]?.value).resolves.toHaveProperty('ok', false));
 
         await setMediaFailure(false);
 
