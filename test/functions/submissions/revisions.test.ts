@@ -141,6 +141,16 @@ describe('createSubmission with replaced_revision', () => {
         expect(await readSubmission()).toMatchObject({photos, audience_ids: []});
     });
 
+    test("keeps the new submission's comments and reactions at the draft's next save", async () => {
+        await storeSubmission();
+        await phoneA.createSubmission({replaced_revision: 1, photos});
+        await storeCommentAndReaction();
+
+        await phoneA.createSubmission({replaced_revision: 1, photos, sequence_number: 2, reflection: 'More salt.'});
+
+        expect(await countCommentsAndReactions()).toBe(2);
+    });
+
     test('refuses to replace a later revision', async () => {
         await storeSubmission({revision: 2});
 
