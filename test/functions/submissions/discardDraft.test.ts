@@ -120,6 +120,24 @@ describe('a group submission', () => {
         expect((await readSubmission()).audience_ids).toEqual(['family']);
     });
 
+    test('discardDraft keeps its comments and reactions when it undoes an edit', async () => {
+        await phoneA.updateSubmission({base_revision: 1, reflection: 'More salt.'});
+        await context.storeCommentAndReaction();
+
+        await phoneA.discardDraft();
+
+        expect(await context.countCommentsAndReactions()).toBe(2);
+    });
+
+    test('discardDraft deletes the comments and reactions that its replacement received', async () => {
+        await phoneA.createSubmission({replaced_revision: 1, photos: [buildPhoto({photo_id: 'photo-2'})]});
+        await context.storeCommentAndReaction();
+
+        await phoneA.discardDraft();
+
+        expect(await context.countCommentsAndReactions()).toBe(0);
+    });
+
     test('discardDraft keeps it hidden', async () => {
         await phoneA.updateSubmission({base_revision: 1, reflection: 'More salt.'});
         await firestore.doc('submissions/cook-1').update({hidden: true, audience_ids: [], revision: 3});
