@@ -1,15 +1,18 @@
 import {getAuth} from 'firebase-admin/auth';
+import {Query} from 'firebase-admin/firestore';
 import {defineDeleteAccount} from '../../../functions/src/accounts/deleteAccount';
 import {definePurgeDeletedAccounts} from '../../../functions/src/accounts/purgeDeletedAccounts';
+import {DEFAULT_PAGE_SIZE} from '../../../functions/src/common/paging';
 import {defineCreateProfile} from '../../../functions/src/profiles/createProfile';
 import {HOUR_MS} from '../../../src/entities/time';
 import {FakeMediaClient} from '../../fakes/FakeMediaClient';
+import {buildIds} from '../../support/groupBuilders';
 import {invokeCallable, setUpServerContext} from '../../support/serverContext';
 import {createUserActivity, findCollectionIds, OTHER_USER, SUBJECT_USER} from '../../support/userActivity';
 
 jest.mock('firebase-functions', () => ({logger: {error: jest.fn()}}));
 
-const {app, firestore, createUser, readDocument} = setUpServerContext();
+const {app, firestore, createUser, readDocument, writeDocuments} = setUpServerContext();
 const auth = getAuth(app);
 const mediaClient = new FakeMediaClient();
 const deleteAccount = defineDeleteAccount(firestore, auth);
@@ -145,6 +148,23 @@ test('purgeDeletedAccounts keeps the account document for a day', async () => {
     await runPurge(23);
 
     expect(await listAccountIds()).toEqual(['subject-uid']);
+});
+
+test('an interrupted purgeDeletedAccounts leaves only the cooks whose reports it has not deleted', async () => {
+    const cookIds = [...buildIds('cook', DEFAULT_PAGE_SIZE), 'last-cook'];
+    await createUser('first', {account: {deleted_at: 1000}});
+    await writeDocuments(Object.fromEntries(cookIds.map(cookId => [`cooks/${cookId}`, {user_id: 'first'}])));
+    const {where} = Query.prototype;
+    jest.spyOn(Query.prototype, 'where').mockImplementation(function (fieldPath, operator, value) {
+        if (value === 'last-cook') {
+            throw new Error('Deadline exceeded');
+        }
+        return where.call(this, fieldPath, operator, value);
+    });
+
+    await expect(runPurge(0)).rejects.toThrow('failed for 1 of the deleted accounts');
+
+    expect((await firestore.collection('cooks').get()).docs.map(({id}) => id)).toEqual(['last-cook']);
 });
 
 describe('when the media store fails for the first of two deleted accounts', () => {
