@@ -19,7 +19,6 @@ import {changeListedPhotos} from '../media/photoListing';
 import {createHiddenNotification, getHiddenMarkerReference} from '../reports/hiddenSubmissions';
 import {assertGroupMember, assertKeysBelongToCook, parseOwnCompletedCook} from './preconditions';
 import {
-    assertCurrentRevision,
     assertNotDiscarded,
     isRequestApplied,
     logAppliedRequest,
@@ -99,12 +98,8 @@ export function defineCreateSubmission(firestore: Firestore, mediaClient: MediaC
             if (isRequestApplied(state, {draft_id, sequence_number})) {
                 return state.submission;
             }
-            const isReplacement = state.submission !== null && typeof replaced_revision === 'number';
-            if (isReplacement) {
-                assertCurrentRevision(state, replaced_revision, draft_id);
-            }
             const submission =
-                state.submission === null || isReplacement
+                state.submission === null || state.submission.revision === replaced_revision
                     ? await insertSubmission(state, mediaClient, userId, content)
                     : await replaceContent(state, mediaClient, {content, baseRevision: null, draftId: draft_id});
             logAppliedRequest(state, request, submission.revision);

@@ -74,9 +74,14 @@ export function getLastChangeOfDraft({log}: SubmissionState, draftId: DraftId): 
 }
 
 /** Returns the submission as it was before any request of `draftId`. */
-export function getSubmissionBeforeDraft(state: SubmissionState, draftId: DraftId): Submission | null {
+function getSubmissionBeforeDraft(state: SubmissionState, draftId: DraftId): Submission | null {
     const lastChange = getLastChangeOfDraft(state, draftId);
     return lastChange === null ? state.submission : lastChange.previous_submission;
+}
+
+/** True when `draftId` made the author's latest change, and has created, replaced or first shared the submission. */
+export function isSubmissionFromDraft(state: SubmissionState, draftId: DraftId): boolean {
+    return state.submission?.shared_at !== getSubmissionBeforeDraft(state, draftId)?.shared_at;
 }
 
 /** True when this request, or a later one of the same draft, has been applied. */

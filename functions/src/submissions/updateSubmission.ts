@@ -22,8 +22,8 @@ import {
     assertCurrentRevision,
     assertNotDiscarded,
     createStaleRevisionError,
-    getSubmissionBeforeDraft,
     isRequestApplied,
+    isSubmissionFromDraft,
     logAppliedRequest,
     readSubmissionState,
     type SubmissionState,
@@ -58,8 +58,8 @@ function mergeContent(submission: Submission, changes: UpdateSubmissionRequest):
     return result.data;
 }
 
-function assertSharedPhotosUnchanged(submission: Submission | null, content: SubmissionContent): void {
-    if (submission !== null && submission.shared_at !== null && !isDeepStrictEqual(content.photos, submission.photos)) {
+function assertSharedPhotosUnchanged(submission: Submission, content: SubmissionContent): void {
+    if (submission.shared_at !== null && !isDeepStrictEqual(content.photos, submission.photos)) {
         throw createPreconditionError(`submission_id ${submission.id} has been shared, so its photos cannot change`, {
             reason: 'photo_already_posted',
         });
@@ -95,7 +95,9 @@ export async function replaceContent(
         return submission;
     }
     assertCurrentRevision(state, baseRevision, draftId);
-    assertSharedPhotosUnchanged(getSubmissionBeforeDraft(state, draftId), content);
+    if (!isSubmissionFromDraft(state, draftId)) {
+        assertSharedPhotosUnchanged(submission, content);
+    }
 
     const {firestore} = reference;
     const account = parseActiveAccount(await transaction.get(firestore.doc(`accounts/${submission.user_id}`)));
