@@ -12,7 +12,14 @@ import {type Callable, defineCallable, parseActiveAccount} from '../common/calla
 import {type MediaClient} from '../media/MediaClient';
 import {restoreListedPhotos} from '../media/photoListing';
 import {deleteCommentsAndReactions, deleteSubmissionData, makeSubmissionPrivate} from './deleteSubmission';
-import {addTombstone, getLastChangeOfDraft, readSubmissionState, type SubmissionState, updateLog} from './revisions';
+import {
+    addTombstone,
+    getLastChangeOfDraft,
+    isSubmissionFromDraft,
+    readSubmissionState,
+    type SubmissionState,
+    updateLog,
+} from './revisions';
 
 interface UndoResult extends DiscardDraftResult {
     /** What remains to delete after the transaction. */
@@ -73,11 +80,10 @@ async function undoDraft(
     const fields = getRestoredFields(submission, {...lastChange.previous_submission, photos}, group_ids);
     transaction.update(reference, {...fields});
     updateLog(state, {...logChanges, last_change: null});
-    const undoesFirstShare = submission.shared_at !== null && lastChange.previous_submission.shared_at === null;
     return {
         submission: submissionSchema.parse({...submission, ...fields}),
         is_superseded: false,
-        pendingDeletion: undoesFirstShare ? 'comments_and_reactions' : null,
+        pendingDeletion: isSubmissionFromDraft(state, draftId) ? 'comments_and_reactions' : null,
     };
 }
 
