@@ -16,15 +16,6 @@ import {listDeletionQueries} from './userCollections';
 /** `deleted_at` is what refuses the user's last ID token, so the account document must outlive that token. */
 const PURGE_DELAY_MS = DAY_MS;
 
-/** A report's reason can name the submission's author. The cooks have the ids of deleted submissions too. */
-async function purgeSubmissionReports(firestore: Firestore, userId: string): Promise<void> {
-    for await (const cooks of readPages(firestore.collection('cooks').where('user_id', '==', userId).select())) {
-        for (const {id} of cooks) {
-            await deleteQueryResults(firestore.collection('reports').where('submission_id', '==', id));
-        }
-    }
-}
-
 async function purgeSubmissions(firestore: Firestore, mediaClient: MediaClient, userId: string): Promise<void> {
     for await (const snapshots of readPages(firestore.collection('submissions').where('user_id', '==', userId))) {
         for (const snapshot of snapshots) {
@@ -33,10 +24,22 @@ async function purgeSubmissions(firestore: Firestore, mediaClient: MediaClient, 
     }
 }
 
+/** Also deletes the reports of each cook's submission, deleted or not, because a reason can name the author. */
+async function purgeCooks(firestore: Firestore, userId: string): Promise<void> {
+    for await (const cooks of readPages(firestore.collection('cooks').where('user_id', '==', userId).select())) {
+        await Promise.all(
+            cooks.map(async ({id, ref}) => {
+                await deleteQueryResults(firestore.collection('reports').where('submission_id', '==', id));
+                await ref.delete();
+            }),
+        );
+    }
+}
+
 /** Deletes the account document last, so that the next run resumes an interrupted purge. */
 async function purgeAccount(firestore: Firestore, mediaClient: MediaClient, userId: string): Promise<void> {
-    await purgeSubmissionReports(firestore, userId);
     await purgeSubmissions(firestore, mediaClient, userId);
+    await purgeCooks(firestore, userId);
     for (const query of listDeletionQueries(firestore, userId, 'purgeAccount')) {
         await deleteQueryResults(query);
     }

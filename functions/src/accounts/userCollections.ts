@@ -2,7 +2,7 @@ import {type DocumentData, type Firestore, type Query} from 'firebase-admin/fire
 import {type Author} from '../../../src/entities/profile';
 
 /** The function that removes a deleted user from a collection. */
-type DeletionStep = 'closeAccount' | 'endMemberships' | 'purgeSubmissions' | 'purgeAccount';
+type DeletionStep = 'closeAccount' | 'endMemberships' | 'purgeSubmissions' | 'purgeCooks' | 'purgeAccount';
 
 interface UserCollection {
     query: Query;
@@ -49,7 +49,7 @@ function listUserCollections(firestore: Firestore): UserCollection[] {
             deletionStep: 'endMemberships',
         },
         {query: firestore.collection('submissions'), ...AUTHOR_FIELDS, deletionStep: 'purgeSubmissions'},
-        {query: firestore.collection('cooks'), userIdField: 'user_id', deletionStep: 'purgeAccount'},
+        {query: firestore.collection('cooks'), userIdField: 'user_id', deletionStep: 'purgeCooks'},
         {query: firestore.collection('reports'), userIdField: 'reporter_id', deletionStep: 'purgeAccount'},
         {query: firestore.collection('reports'), userIdField: 'author_id', deletionStep: 'purgeAccount'},
     ];
