@@ -18,11 +18,9 @@ export function refreshSubmissions(submissionIds: string[]): AppThunk<Promise<vo
         const results = await Promise.all(
             submissionIds.map(async id => [id, await fetchSubmission(firebase, id)] as const),
         );
-        // A late reply must not remove a submission that was created while it was pending.
-        const currentResults = results.filter(
-            ([id, submission]) =>
-                submission !== null || id in previousById || !(id in selectSubmissionsById(getState())),
-        );
+        // A late reply must not undo a creation or a removal that happened while it was pending.
+        const currentById = selectSubmissionsById(getState());
+        const currentResults = results.filter(([id]) => Boolean(previousById[id]) === Boolean(currentById[id]));
         dispatch(submissionsFetched({resultsById: Object.fromEntries(currentResults), fetchedAtMs: Date.now()}));
     };
 }

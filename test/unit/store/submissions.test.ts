@@ -7,7 +7,11 @@ import {createStore} from '../../../src/store/createStore';
 import {selectReactionSummary} from '../../../src/store/reactions/reactionsSlice';
 import {startCountRefresh} from '../../../src/store/submissions/countRefresh';
 import {selectCommentCount} from '../../../src/store/submissions/submissionSelectors';
-import {selectSubmissionsById, submissionReceived} from '../../../src/store/submissions/submissionsSlice';
+import {
+    selectSubmissionsById,
+    submissionReceived,
+    submissionRemoved,
+} from '../../../src/store/submissions/submissionsSlice';
 import {refreshSubmissions} from '../../../src/store/submissions/submissionThunks';
 import {writeCompleted, writeEnqueued} from '../../../src/store/writeQueue/writeQueueSlice';
 import {FakeStorage} from '../../fakes/FakeStorage';
@@ -58,6 +62,15 @@ test('a late reply does not remove a submission that was created while it was pe
     await request;
 
     expect(selectSubmissionsById(store.getState())).toHaveProperty('cook-2');
+});
+
+test('a late reply does not restore a submission that was removed while it was pending', async () => {
+    const request = store.dispatch(refreshSubmissions(['cook-1']));
+
+    store.dispatch(submissionRemoved('cook-1'));
+    await request;
+
+    expect(getSubmission()).toBeUndefined();
 });
 
 test.each([
