@@ -66,7 +66,11 @@ export function refreshChallenges(): AppThunk<Promise<unknown>> {
 
 /** Loads every challenge, so that a correction to an older one arrives at once. Never rejects. */
 export function refreshAllChallenges(): AppThunk<Promise<unknown>> {
-    return requestChallengeList(null);
+    return async dispatch => {
+        // RTK Query drops a request while another one is pending for the same cache entry.
+        await dispatch(challengesApi.util.getRunningQueryThunk('getChallengeList', null));
+        return dispatch(requestChallengeList(null));
+    };
 }
 
 /** Caches the pinned challenges and their pictures. It stays subscribed, so a failure is retried. */

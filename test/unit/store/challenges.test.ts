@@ -8,7 +8,7 @@ import {
     selectCachedChallenge,
 } from '../../../src/store/challenges/challengeCacheSlice';
 import {selectServerClockOffsetMs} from '../../../src/store/challenges/challengeRefreshSlice';
-import {refreshChallenges} from '../../../src/store/challenges/challengesApi';
+import {refreshAllChallenges, refreshChallenges} from '../../../src/store/challenges/challengesApi';
 import {selectChallengeSummaries} from '../../../src/store/challenges/challengesSlice';
 import {startChallengeSync} from '../../../src/store/challenges/challengeSync';
 import {createStore} from '../../../src/store/createStore';
@@ -133,6 +133,15 @@ test.each([
     await store.dispatch(refreshChallenges());
 
     expect(listChallenges.mock.lastCall[1]).toBe(expectedLimit);
+});
+
+test('refreshAllChallenges loads the whole list although a partial one is pending', async () => {
+    await store.dispatch(refreshChallenges());
+    store.dispatch(refreshChallenges());
+
+    await store.dispatch(refreshAllChallenges());
+
+    expect(listChallenges.mock.calls.map(([, limit]) => limit)).toEqual([null, 3, null]);
 });
 
 test('refreshChallenges stores the offset of a server clock that is 5 minutes ahead', async () => {
