@@ -1,7 +1,11 @@
 import {once} from 'node:events';
 import {connect, createServer} from 'node:net';
+import {setTimeout} from 'node:timers';
 import {BACKEND_HOST} from '../../dev/backend';
 import {createEmitter} from '../../src/platform/subscription';
+
+/** Lets the SDK end its streams. The emulator retains the listeners of a reset stream, which can fail a later write. */
+const CLOSE_DELAY_MS = 200;
 
 /**
  * A phone's network: a `NetworkMonitor`, and TCP proxies on 127.0.0.1 that inject faults. `mode` is one of:
@@ -72,6 +76,6 @@ export class FakeNetwork {
 
     close() {
         this.servers.forEach(server => server.close());
-        this.dropConnections();
+        setTimeout(() => this.dropConnections(), CLOSE_DELAY_MS);
     }
 }

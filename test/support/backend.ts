@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {deleteApp, initializeApp} from 'firebase/app';
-import {collection, connectFirestoreEmulator, doc, getDoc, getDocs, getFirestore, writeBatch} from 'firebase/firestore';
+import {connectFirestoreEmulator, doc, getFirestore, writeBatch} from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import {BACKEND_HOST, TEST_PORTS} from '../../dev/backend';
 import {EMULATOR_FIREBASE_OPTIONS} from '../../dev/connectEmulators';
 import {addWeeks, getLocalWeekDate} from '../../src/entities/week';
@@ -13,6 +14,10 @@ const adminApp = initializeApp(EMULATOR_FIREBASE_OPTIONS, 'admin');
 export const adminFirestore = getFirestore(adminApp);
 connectFirestoreEmulator(adminFirestore, BACKEND_HOST, TEST_PORTS.firestore, {mockUserToken: 'owner'});
 
+/** Reads over REST. The emulator can corrupt a listen stream that is polled, or stop updating it. */
+const restFirestore = lite.getFirestore(adminApp);
+lite.connectFirestoreEmulator(restFirestore, BACKEND_HOST, TEST_PORTS.firestore, {mockUserToken: 'owner'});
+
 afterAll(() => deleteApp(adminApp));
 
 export async function writeDocuments(fieldsByPath) {
@@ -24,19 +29,17 @@ export async function writeDocuments(fieldsByPath) {
 }
 
 export async function readDocument(path) {
-    return (await getDoc(doc(adminFirestore, path))).data();
+    return (await lite.getDoc(lite.doc(restFirestore, path))).data();
 }
 
 export async function readCollection(path) {
-    return (await getDocs(collection(adminFirestore, path))).docs.map(snapshot => ({
-        id: snapshot.id,
-        ...snapshot.data(),
-    }));
+    const {docs} = await lite.getDocs(lite.collection(restFirestore, path));
+    return docs.map(snapshot => ({id: snapshot.id, ...snapshot.data()}));
 }
 
 export async function deleteCollection(path) {
     const batch = writeBatch(adminFirestore);
-    (await getDocs(collection(adminFirestore, path))).forEach(snapshot => batch.delete(snapshot.ref));
+    (await readCollection(path)).forEach(({id}) => batch.delete(doc(adminFirestore, path, id)));
     await batch.commit();
 }
 
