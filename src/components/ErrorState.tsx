@@ -1,6 +1,5 @@
 import {type ReactElement} from 'react';
-import {useAppSelector} from '../hooks/useStore';
-import {selectIsAuthenticated, selectIsOnline} from '../store/connection/connectionSlice';
+import {useOfflineCause} from '../hooks/useOfflineCause';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 
@@ -12,14 +11,9 @@ interface Props {
 
 /** Replaces content that did not load. It names an expired sign-in or the connection as the cause. */
 export function ErrorState({subject, onRetry}: Props): ReactElement {
-    const isOnline = useAppSelector(selectIsOnline);
-    const isAuthenticated = useAppSelector(selectIsAuthenticated);
-    if (!isAuthenticated) {
-        // `SignInBanner` has the button.
-        return <EmptyState icon="lock" title="Your sign-in has expired" message={`Sign in again to see ${subject}.`} />;
-    }
+    const offlineCause = useOfflineCause();
     const retryButton = <Button label="Retry" variant="secondary" onPress={onRetry} />;
-    return isOnline ? (
+    return offlineCause === null ? (
         <EmptyState
             icon="triangle-exclamation"
             title="That didn't load"
@@ -27,8 +21,11 @@ export function ErrorState({subject, onRetry}: Props): ReactElement {
             {retryButton}
         </EmptyState>
     ) : (
-        <EmptyState icon="wifi" title="This needs a connection" message={`Go online to see ${subject}.`}>
-            {retryButton}
+        <EmptyState
+            icon={offlineCause.icon}
+            title={offlineCause.title}
+            message={`${offlineCause.remedy} to see ${subject}.`}>
+            {offlineCause.isRetryable && retryButton}
         </EmptyState>
     );
 }

@@ -1,9 +1,8 @@
 import {useTheme} from '@rneui/themed';
 import {type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useOfflineCause} from '../hooks/useOfflineCause';
 import {type NextPage} from '../hooks/usePagedQuery';
-import {useAppSelector} from '../hooks/useStore';
-import {selectIsOnline} from '../store/connection/connectionSlice';
 import {Button} from './Button';
 import {Text} from './Text';
 
@@ -14,17 +13,17 @@ interface Props {
 /** Ends a list while its next page loads, or after that has failed. */
 export function NextPageStatus({nextPage: {status, fetchPage}}: Props): ReactElement | null {
     const {colors} = useTheme().theme;
-    const isOnline = useAppSelector(selectIsOnline);
+    const offlineCause = useOfflineCause();
     if (status === 'idle') {
         return null;
     }
-    if (status === 'loading' && isOnline) {
+    if (status === 'loading' && offlineCause === null) {
         return <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.status} />;
     }
     return (
         <View style={styles.status}>
             <Text variant="caption" color="mutedText">
-                {isOnline ? "We couldn't load any more just now." : 'Go online to see more.'}
+                {offlineCause === null ? "We couldn't load any more just now." : `${offlineCause.remedy} to see more.`}
             </Text>
             <Button label="Retry" variant="text" onPress={fetchPage} />
         </View>

@@ -13,7 +13,7 @@ import {
 } from '../support/groupScreens';
 import {chooseMenuAction, findText, getScreen, pressBarButton, pressButton, typeText} from '../support/screen';
 
-const OFFLINE_MESSAGE = "This needs a connection. Try again when you're back online.";
+const OFFLINE_MESSAGE = 'This needs a connection. Go online to do this.';
 
 async function launchOfflineApp(group, summary) {
     const app = await launchCachedApp(buildGroupActions({group, summary}));

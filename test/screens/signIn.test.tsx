@@ -3,6 +3,7 @@ import {writeEnqueued} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp, launchCachedApp} from '../support/app';
 import {buildCompletedCook, buildCook} from '../support/builders';
 import {buildCacheActions, cookChallenge} from '../support/cooking';
+import {submitInviteCode} from '../support/groupScreens';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 import {openSettings} from '../support/settingsScreens';
 import {fillSubmitForm} from '../support/submissions';
@@ -35,14 +36,32 @@ test('a stored user stays signed in on a stalled network', async () => {
     expect(await findText('Maya')).toBeOnTheScreen();
 });
 
-test('the Feed asks for a sign-in, not a connection, after Firebase Auth drops a user who is cooking', async () => {
-    const app = await launchCachedApp(buildCacheActions({cooks: [buildCook()]}));
-    const [reportUser] = app.firebase.auth.onAuthStateChanged.mock.lastCall;
-    act(() => reportUser(null));
+describe('after Firebase Auth drops a user who is cooking', () => {
+    beforeEach(async () => {
+        const app = await launchCachedApp(buildCacheActions({cooks: [buildCook()]}));
+        const [reportUser] = app.firebase.auth.onAuthStateChanged.mock.lastCall;
+        act(() => reportUser(null));
+    });
 
-    await pressBarButton('Feed tab');
+    test('the Feed asks for a sign-in, not a connection', async () => {
+        await pressBarButton('Feed tab');
 
-    expect(await findText('Sign in again to see these posts.')).toBeOnTheScreen();
+        expect(await findText('Sign in again to see these posts.')).toBeOnTheScreen();
+    });
+
+    test('deleting the account asks for a sign-in, not a connection', async () => {
+        await openSettings();
+
+        await pressButton(/^Delete (my )?account/);
+
+        expect(await findText('Sign in again to delete your account.')).toBeOnTheScreen();
+    });
+
+    test('joining a group asks for a sign-in, not a connection', async () => {
+        await submitInviteCode('K7QM 4XWD');
+
+        expect(getScreen().getByText('Your sign-in has expired. Sign in again to do this.')).toBeOnTheScreen();
+    });
 });
 
 test('signing out on a stalled network empties the storage', async () => {

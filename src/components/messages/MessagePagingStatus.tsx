@@ -1,7 +1,6 @@
 import {type ReactElement} from 'react';
+import {useOfflineCause} from '../../hooks/useOfflineCause';
 import {type ListQuery} from '../../hooks/usePagedQuery';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {Button} from '../Button';
 import {IconLabel} from '../IconLabel';
 import {ListSkeleton} from '../ListSkeleton';
@@ -14,7 +13,7 @@ interface Props {
 
 /** Stands where the messages that have not been loaded belong. */
 export function MessagePagingStatus({pluralNoun, query}: Props): ReactElement | null {
-    const isOnline = useAppSelector(selectIsOnline);
+    const offlineCause = useOfflineCause();
     const {currentData, error, nextPage} = query;
     const loadMessages = nextPage?.fetchPage ?? query.refetch;
 
@@ -24,8 +23,14 @@ export function MessagePagingStatus({pluralNoun, query}: Props): ReactElement | 
     if (currentData !== undefined && error === undefined && nextPage === null) {
         return null;
     }
-    if (!isOnline) {
-        return <IconLabel icon="wifi" color="mutedText" text={`Go online to see more ${pluralNoun}.`} />;
+    if (offlineCause !== null) {
+        return (
+            <IconLabel
+                icon={offlineCause.icon}
+                color="mutedText"
+                text={`${offlineCause.remedy} to see more ${pluralNoun}.`}
+            />
+        );
     }
     if (error !== undefined || nextPage?.status === 'failed') {
         return <Button label={`The ${pluralNoun} didn't load. Retry`} variant="text" onPress={loadMessages} />;

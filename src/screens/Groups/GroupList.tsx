@@ -4,8 +4,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
 import {PagedList} from '../../components/PagedList';
 import {type Group} from '../../entities/group';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
+import {useOfflineCause} from '../../hooks/useOfflineCause';
 import {GroupCard} from './GroupCard';
 import {OwnRequestList} from './OwnRequestList';
 
@@ -18,12 +17,17 @@ interface Props {
 
 /** Mounts only the cards near the viewport, because each photo on a card costs a read. */
 export function GroupList({groups, isLoaded, emptyState}: Props): ReactElement {
-    const isOnline = useAppSelector(selectIsOnline);
-    const loadingState = isOnline ? (
-        <ListSkeleton rowCount={groups.length === 0 ? 3 : 1} />
-    ) : (
-        <EmptyState icon="wifi" title="This needs a connection" message="Go online to see all your groups." />
-    );
+    const offlineCause = useOfflineCause();
+    const loadingState =
+        offlineCause === null ? (
+            <ListSkeleton rowCount={groups.length === 0 ? 3 : 1} />
+        ) : (
+            <EmptyState
+                icon={offlineCause.icon}
+                title={offlineCause.title}
+                message={`${offlineCause.remedy} to see all your groups.`}
+            />
+        );
     return (
         <PagedList
             initialNumToRender={4}

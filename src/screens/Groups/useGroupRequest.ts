@@ -1,10 +1,9 @@
 import {type SerializedError} from '@reduxjs/toolkit';
 import {useRef, useState} from 'react';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppSelector} from '../../hooks/useStore';
+import {useOfflineCause} from '../../hooks/useOfflineCause';
 import {type ConfirmationDialog} from '../../platform/dialogs';
 import {type RequestError} from '../../services/errors';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 
 export interface MutationResult<Data> {
     data?: Data;
@@ -49,7 +48,7 @@ function getErrorMessage(code: string | undefined, preconditionMessage = SERVER_
 /** Sends one request at a time, and none while offline. A failure goes to `onError`, or else to a dialog. */
 export function useGroupRequest(onError?: (message: string) => void): GroupRequestSender {
     const {dialogs} = useDependencies();
-    const isOnline = useAppSelector(selectIsOnline);
+    const offlineCause = useOfflineCause();
     const [isPending, setIsPending] = useState(false);
     // The second press of a double tap can precede the render that disables the button.
     const isLockedRef = useRef(false);
@@ -70,8 +69,8 @@ export function useGroupRequest(onError?: (message: string) => void): GroupReque
         if (isLockedRef.current) {
             return undefined;
         }
-        if (!isOnline) {
-            reportError("This needs a connection. Try again when you're back online.");
+        if (offlineCause !== null) {
+            reportError(`${offlineCause.title}. ${offlineCause.remedy} to do this.`);
             return undefined;
         }
         isLockedRef.current = true;

@@ -3,9 +3,8 @@ import {Button} from '../../components/Button';
 import {ErrorMessage} from '../../components/ErrorMessage';
 import {IconLabel} from '../../components/IconLabel';
 import {useDependencies} from '../../hooks/useDependencies';
-import {useAppSelector} from '../../hooks/useStore';
+import {useOfflineCause} from '../../hooks/useOfflineCause';
 import {type ConfirmationDialog} from '../../platform/dialogs';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {DELETION_CACHE_KEY, useDeleteAccountMutation} from '../../store/user/userApi';
 
 interface Props {
@@ -16,7 +15,7 @@ interface Props {
 /** On success, `startUserSync` ends the session, as it does on the user's other phones. */
 export function DeleteAccountButton({variant, confirmation}: Props): ReactElement {
     const {dialogs} = useDependencies();
-    const isOnline = useAppSelector(selectIsOnline);
+    const offlineCause = useOfflineCause();
     const [deleteAccount, {isError, isLoading, isSuccess}] = useDeleteAccountMutation({
         fixedCacheKey: DELETION_CACHE_KEY,
     });
@@ -29,12 +28,20 @@ export function DeleteAccountButton({variant, confirmation}: Props): ReactElemen
 
     return (
         <>
-            {!isOnline && <IconLabel icon="wifi" text="Go online to delete your account." color="mutedText" />}
-            {isOnline && isError && <ErrorMessage text="We didn't hear back. Check your connection and try again." />}
+            {offlineCause !== null && (
+                <IconLabel
+                    icon={offlineCause.icon}
+                    text={`${offlineCause.remedy} to delete your account.`}
+                    color="mutedText"
+                />
+            )}
+            {offlineCause === null && isError && (
+                <ErrorMessage text="We didn't hear back. Check your connection and try again." />
+            )}
             <Button
                 label="Delete my account"
                 variant={variant}
-                isDisabled={!isOnline}
+                isDisabled={offlineCause !== null}
                 isLoading={isLoading || isSuccess}
                 onPress={confirmDeletion}
             />

@@ -8,8 +8,8 @@ import {FRIDAY_REMINDER_HOUR} from '../../entities/reminder';
 import {formatClockHour} from '../../entities/timeText';
 import {RELEASE_HOUR} from '../../entities/week';
 import {useIs24HourClock} from '../../hooks/useIs24HourClock';
+import {useOfflineCause} from '../../hooks/useOfflineCause';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {selectNotificationPrefs} from '../../store/notifications/notificationsSlice';
 import {writeEnqueued} from '../../store/writeQueue/writeQueueSlice';
 import {SwitchRow} from './SwitchRow';
@@ -29,18 +29,18 @@ function listToggles(is24HourClock: boolean): {field: keyof NotificationToggles;
 export function NotificationToggleList(): ReactElement {
     const dispatch = useAppDispatch();
     const prefs = useAppSelector(selectNotificationPrefs);
-    const isOnline = useAppSelector(selectIsOnline);
+    const offlineCause = useOfflineCause();
     const toggles = listToggles(useIs24HourClock());
 
     if (prefs === null) {
-        return isOnline ? (
+        return offlineCause === null ? (
             <ListSkeleton rowCount={toggles.length} />
         ) : (
             <ListCard>
                 <ListRow
-                    title="This needs a connection"
-                    subtitle="Go online to choose what you're sent."
-                    leading={<IconTile icon="wifi" />}
+                    title={offlineCause.title}
+                    subtitle={`${offlineCause.remedy} to choose what you're sent.`}
+                    leading={<IconTile icon={offlineCause.icon} />}
                 />
             </ListCard>
         );
