@@ -26,7 +26,7 @@ export function RecipeActions({challenge, servings}: Props): ReactElement {
     async function confirmRestart(cookId: string): Promise<void> {
         const isConfirmed = await dialogs.requestConfirmation({
             title: 'Start over?',
-            message: "You'll go back to step 1, and this recipe's timers will stop.",
+            message: "You'll start from the beginning, and this recipe's timers will stop.",
             confirmLabel: 'Start over',
             cancelLabel: 'Cancel',
             isDestructive: true,
