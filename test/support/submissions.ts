@@ -53,9 +53,9 @@ export async function choosePhotos(app, files) {
 }
 
 /** Fills Submit with two photos and `REFLECTION`, for everyone. */
-export async function fillSubmitForm(app) {
+export async function fillSubmitForm(app, question = 'How did it go?') {
     await choosePhotos(app, [await createJpeg(40, 30), await createJpeg(30, 40)]);
-    await typeText('How did it go?', REFLECTION);
+    await typeText(question, REFLECTION);
     await pressButton('Everyone', 'radio');
 }
 
