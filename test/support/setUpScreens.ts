@@ -12,7 +12,7 @@ const mergeOptions = Navigation.mergeOptions.bind(Navigation);
 const registerComponent = Navigation.registerComponent.bind(Navigation);
 configure({asyncUtilTimeout: 20_000});
 // React records a stack trace for every element. At Jest's limit of 100 frames, that takes a fifth of a test's time.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 5;
 // The preset's mock of this function retains every call, and React makes several for each component.
 performance.now = Date.now;
 
