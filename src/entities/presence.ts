@@ -35,8 +35,8 @@ export interface PresenceViewer {
     userId: string;
     /** Null outside Cook Mode. */
     stepIndex: number | null;
-    /** True while the viewer has an entry of their own, which the server's counts include. */
-    hasEntry: boolean;
+    /** The server's time at which the viewer's own entry was created, or null while they have none. */
+    joinedAtMs: number | null;
     /** The server's time minus the phone's. */
     serverClockOffsetMs: number;
 }
@@ -86,9 +86,11 @@ export function getLiveEntries(entries: Presence[], viewer: PresenceViewer, nowM
     return entries.filter(entry => entry.user_id !== viewer.userId && getExpiryMs(entry) > serverNowMs);
 }
 
-/** Subtracts the entry of `viewer` from the counts of `page`, unless it is one of `page.entries`. */
+/** Subtracts the entry of `viewer` from the counts of `page`, unless it is listed or is newer than that cached page. */
 export function getOverflow({entries, overflow_counts}: PresencePage, viewer: PresenceViewer): PresenceOverflow {
-    const viewerCount = viewer.hasEntry && !entries.some(({user_id}) => user_id === viewer.userId) ? 1 : 0;
+    const {userId, joinedAtMs} = viewer;
+    const isCounted = joinedAtMs !== null && entries.some(({joined_at}) => joined_at > joinedAtMs);
+    const viewerCount = isCounted && !entries.some(({user_id}) => user_id === userId) ? 1 : 0;
     return {
         totalCount: Math.max(0, overflow_counts.reduce((sum, count) => sum + count, 0) - viewerCount),
         countsByStepIndex: overflow_counts.map((count, stepIndex) =>

@@ -5,7 +5,7 @@ import {selectIsOnline} from '../connection/connectionSlice';
 import {subscribeToCondition, subscribeToState} from '../observers';
 import {type AppStore, type SessionContext} from '../types';
 import {selectServerAuthor} from '../user/userSlice';
-import {selectPublicPosition} from './presenceSlice';
+import {joinTimeChanged, selectPublicPosition} from './presenceSlice';
 
 /**
  * Keeps the user's presence entry equal to their public position. At most one write is unacknowledged at any time,
@@ -22,10 +22,12 @@ export function startPresencePublisher(store: AppStore, {firebase, userId}: Sess
     async function joinChallenge(position: CookingPosition): Promise<void> {
         await createPresence(firebase, selectServerAuthor(store.getState()), position);
         joinedChallengeId = position.challengeId;
+        store.dispatch(joinTimeChanged(Date.now()));
     }
 
     function leaveChallenge(challengeId: string): Promise<void> {
         joinedChallengeId = null;
+        store.dispatch(joinTimeChanged(null));
         return deletePresence(firebase, userId, challengeId);
     }
 

@@ -7,9 +7,11 @@ import {selectProfile} from '../user/userSlice';
 interface PresenceState {
     /** Null unless Cook Mode is visible. */
     position: CookingPosition | null;
+    /** The phone's time at which the server acknowledged the user's entry, or null while it has none. */
+    joinedAtMs: number | null;
 }
 
-const initialState: PresenceState = {position: null};
+const initialState: PresenceState = {position: null, joinedAtMs: null};
 
 export const presenceSlice = createSlice({
     name: 'presence',
@@ -18,14 +20,18 @@ export const presenceSlice = createSlice({
         cookingPositionChanged(state, {payload: position}: PayloadAction<CookingPosition | null>) {
             state.position = position;
         },
+        joinTimeChanged(state, {payload: joinedAtMs}: PayloadAction<number | null>) {
+            state.joinedAtMs = joinedAtMs;
+        },
     },
     selectors: {
         selectCookingPosition: state => state.position,
+        selectJoinedAtMs: state => state.joinedAtMs,
     },
 });
 
-export const {cookingPositionChanged} = presenceSlice.actions;
-const {selectCookingPosition} = presenceSlice.selectors;
+export const {cookingPositionChanged, joinTimeChanged} = presenceSlice.actions;
+const {selectCookingPosition, selectJoinedAtMs} = presenceSlice.selectors;
 
 /** The position that other people may see. */
 export function selectPublicPosition(state: RootState): CookingPosition | null {
@@ -34,10 +40,12 @@ export function selectPublicPosition(state: RootState): CookingPosition | null {
 }
 
 export function selectPresenceViewer(state: RootState, userId: string): PresenceViewer {
+    const joinedAtMs = selectJoinedAtMs(state);
+    const serverClockOffsetMs = selectServerClockOffsetMs(state);
     return {
         userId,
         stepIndex: selectCookingPosition(state)?.stepIndex ?? null,
-        hasEntry: selectPublicPosition(state) !== null,
-        serverClockOffsetMs: selectServerClockOffsetMs(state),
+        joinedAtMs: joinedAtMs === null ? null : joinedAtMs + serverClockOffsetMs,
+        serverClockOffsetMs,
     };
 }

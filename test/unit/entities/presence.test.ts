@@ -49,11 +49,12 @@ test("summarizePresence adds the overflow of the viewer's step", () => {
 });
 
 test.each([
-    ['has no entry', {userId: 'viewer', hasEntry: false}, {totalCount: 12, countsByStepIndex: [5, 7]}],
-    ['is listed', {userId: 'user-0', hasEntry: true}, {totalCount: 12, countsByStepIndex: [5, 7]}],
-    ['is only counted', {userId: 'viewer', hasEntry: true}, {totalCount: 11, countsByStepIndex: [5, 6]}],
+    ['has no entry', {userId: 'viewer', joinedAtMs: null}, {totalCount: 12, countsByStepIndex: [5, 7]}],
+    ['is listed', {userId: 'user-0', joinedAtMs: 1000}, {totalCount: 12, countsByStepIndex: [5, 7]}],
+    ['is newer than the page', {userId: 'viewer', joinedAtMs: 3000}, {totalCount: 12, countsByStepIndex: [5, 7]}],
+    ['is only counted', {userId: 'viewer', joinedAtMs: 1000}, {totalCount: 11, countsByStepIndex: [5, 6]}],
 ])('getOverflow counts only other people when the viewer %s', (_, viewer, expected) => {
-    const page = {entries: buildEntries([1]), overflow_counts: [5, 7]};
+    const page = {entries: [{user_id: 'user-0', joined_at: 2000}], overflow_counts: [5, 7]};
 
     expect(getOverflow(page, {...viewer, stepIndex: 1})).toEqual(expected);
 });

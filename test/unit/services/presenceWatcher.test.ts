@@ -5,7 +5,7 @@ import {installFakeClock} from '../../support/clock';
 
 jest.mock('../../../src/services/presence');
 
-const VIEWER = {userId: 'viewer', stepIndex: 0, hasEntry: false, serverClockOffsetMs: 0};
+const VIEWER = {userId: 'viewer', stepIndex: 0, joinedAtMs: null, serverClockOffsetMs: 0};
 
 let activeObservers;
 let onData;
