@@ -5,8 +5,6 @@ import {SECOND_MS} from './time';
 
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 export const PRESENCE_TIMEOUT_MS = 60 * SECOND_MS;
-/** With a heartbeat's age and the poll interval, this must stay under `PRESENCE_TIMEOUT_MS`. */
-export const PRESENCE_CACHE_DURATION_MS = 10 * SECOND_MS;
 const MAX_LISTED_PERSON_COUNT = 20;
 /** One of the entries may be the viewer's. */
 export const PRESENCE_PAGE_SIZE = MAX_LISTED_PERSON_COUNT + 1;

@@ -3,15 +3,17 @@ import {onCall} from 'firebase-functions/https';
 import {getChallengeRequestSchema} from '../../../src/entities/challenge';
 import {parseValidDocuments} from '../../../src/entities/document';
 import {
-    PRESENCE_CACHE_DURATION_MS,
     PRESENCE_PAGE_SIZE,
     PRESENCE_TIMEOUT_MS,
     type PresencePage,
     presenceSchema,
 } from '../../../src/entities/presence';
-import {isExpired} from '../../../src/entities/time';
+import {isExpired, SECOND_MS} from '../../../src/entities/time';
 import {readReleasedChallenge} from '../challenges/getChallenge';
 import {type Callable, parseInput, requireAuth} from '../common/callable';
+
+/** With a heartbeat's age and the poll interval, this must stay under `PRESENCE_TIMEOUT_MS`. */
+export const CACHE_DURATION_MS = 10 * SECOND_MS;
 
 interface CacheEntry {
     requestedAtMs: number;
@@ -38,8 +40,8 @@ async function readPresencePage(firestore: Firestore, challengeId: string): Prom
 }
 
 /**
- * Each instance reads a challenge's page at most once in `PRESENCE_CACHE_DURATION_MS`, however many phones poll it. The
- * caller's account is not read, because the rules also show presence to any signed-in user.
+ * Each instance reads a challenge's page at most once in `CACHE_DURATION_MS`, however many phones poll it. The caller's
+ * account is not read, because the rules also show presence to any signed-in user.
  */
 export function defineGetPresencePage(firestore: Firestore): Callable<PresencePage> {
     const cache = new Map<string, CacheEntry>();
@@ -47,7 +49,7 @@ export function defineGetPresencePage(firestore: Firestore): Callable<PresencePa
         requireAuth(request);
         const {challenge_id} = parseInput(getChallengeRequestSchema, request);
         const cacheEntry = cache.get(challenge_id);
-        if (cacheEntry !== undefined && !isExpired(cacheEntry.requestedAtMs, PRESENCE_CACHE_DURATION_MS, Date.now())) {
+        if (cacheEntry !== undefined && !isExpired(cacheEntry.requestedAtMs, CACHE_DURATION_MS, Date.now())) {
             return cacheEntry.page;
         }
         const page = readPresencePage(firestore, challenge_id);
