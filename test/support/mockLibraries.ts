@@ -11,6 +11,7 @@ jest.mock('remx', () => {
 // The preset wraps each of these in a class, and the navigation mock animates 25 tab buttons. Both are slow to render.
 jest.mock('react-native/Libraries/Components/View/View', () => ({__esModule: true, default: 'View'}));
 jest.mock('react-native/Libraries/Text/Text', () => ({__esModule: true, default: 'Text'}));
-jest.mock('react-native/Libraries/Components/Touchable/TouchableOpacity', () =>
-    require('react-native/Libraries/Components/Pressable/Pressable'),
-);
+jest.mock('react-native/Libraries/Components/Touchable/TouchableOpacity', () => ({
+    __esModule: true,
+    default: require('react-native').Pressable,
+}));
