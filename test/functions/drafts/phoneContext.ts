@@ -60,7 +60,7 @@ export function setUpPhoneContext() {
     afterAll(() => deleteApp(userFirestore.app));
 
     function launchPhone({storage = new FakeStorage(), fileStore = new FakeFileStore()} = {}) {
-        const phone = {dialogs: {showMessage: jest.fn()}, fileStore, relaunch};
+        const phone = {dialogs: {showMessage: jest.fn()}, fileStore, relaunch: relaunchApp};
         let stopProcess;
 
         function startProcess() {
@@ -92,7 +92,7 @@ export function setUpPhoneContext() {
             );
         }
 
-        function relaunch() {
+        function relaunchApp() {
             stopProcess();
             startProcess();
         }
