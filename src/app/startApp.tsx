@@ -4,6 +4,7 @@ import {createRouter} from '../navigation/router';
 import {type RootName} from '../navigation/routes';
 import {combineUnsubscribes, type Unsubscribe} from '../platform/subscription';
 import {type Dependencies} from '../services/dependencies';
+import {LazyTabRoot} from './LazyTabRoot';
 import {createLinkHandler} from './linkHandler';
 import {Providers} from './Providers';
 import {ROUTE_NAMES, ROUTE_TABLE} from './routeTable';
@@ -41,7 +42,9 @@ export function startApp(dependencies: Dependencies): Unsubscribe {
         const [session] = useState(sessionManager.getSession);
         return (
             <Providers dependencies={sessionManager.appDependencies} componentId={screen.componentId}>
-                <ScreenFrame screen={screen} store={session?.store ?? null} />
+                <LazyTabRoot screen={screen}>
+                    <ScreenFrame screen={screen} store={session?.store ?? null} />
+                </LazyTabRoot>
             </Providers>
         );
     }
