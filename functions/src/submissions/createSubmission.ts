@@ -20,6 +20,8 @@ import {createHiddenNotification, getHiddenMarkerReference} from '../reports/hid
 import {assertGroupMember, assertKeysBelongToCook, parseOwnCompletedCook} from './preconditions';
 import {
     assertNotDiscarded,
+    createStaleRevisionError,
+    isDraftApplied,
     isRequestApplied,
     logAppliedRequest,
     readSubmissionState,
@@ -97,6 +99,10 @@ export function defineCreateSubmission(firestore: Firestore, mediaClient: MediaC
             assertNotDiscarded(state, draft_id);
             if (isRequestApplied(state, {draft_id, sequence_number})) {
                 return state.submission;
+            }
+            const expectsSubmission = typeof replaced_revision === 'number' || isDraftApplied(state, draft_id);
+            if (state.submission === null && expectsSubmission) {
+                throw createStaleRevisionError(state);
             }
             const submission =
                 state.submission === null || state.submission.revision === replaced_revision

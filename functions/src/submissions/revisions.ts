@@ -89,6 +89,11 @@ export function isRequestApplied({log}: SubmissionState, {draft_id, sequence_num
     return draft_id ? sequence_number <= (log.sequence_numbers_by_draft_id[draft_id] ?? 0) : false;
 }
 
+/** True when any request of `draftId` has been applied. */
+export function isDraftApplied(state: SubmissionState, draftId: DraftId): boolean {
+    return isRequestApplied(state, {draft_id: draftId, sequence_number: 1});
+}
+
 export function createStaleRevisionError({reference, submission}: SubmissionState): HttpsError {
     return createPreconditionError(
         `The request is stale: submission_id ${reference.id} has revision ${submission?.revision ?? null}`,

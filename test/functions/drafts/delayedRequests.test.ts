@@ -3,7 +3,7 @@ import {createDraft, createEditDraft, parseDraft} from '../../../src/entities/dr
 import {NetworkError} from '../../../src/services/errors';
 import {selectDraftStatus} from '../../../src/store/drafts/draftSelectors';
 import {draftRemoved, selectDraft} from '../../../src/store/drafts/draftsSlice';
-import {changeDraft, discardDraft, saveDraft} from '../../../src/store/drafts/draftThunks';
+import {changeDraft, discardDraft, saveDraft, saveDraftOver} from '../../../src/store/drafts/draftThunks';
 import {buildSubmission} from '../../support/submissionBuilders';
 import {setUpPhoneContext} from './phoneContext';
 
@@ -99,6 +99,27 @@ test('an edit of a submission that another phone has deleted is still a conflict
     phone.relaunch();
 
     expect(selectDraftStatus(phone.store.getState(), 'cook-1')).toBe('conflict');
+});
+
+describe('a second save after a lost reply, when another phone has deleted the first', () => {
+    beforeEach(async () => {
+        saveForm({...NEW_DRAFT, reflection: 'First', visibility: 'private'});
+        await executeRequest(await delayRequest());
+        saveForm({...selectDraft(phone.store.getState(), 'cook-1'), reflection: 'Second'});
+        await otherPhone.deleteSubmission();
+        await deliverAllRequests([phone]);
+    });
+
+    test('is a conflict', () => {
+        expect(selectDraftStatus(phone.store.getState(), 'cook-1')).toBe('conflict');
+    });
+
+    test('is stored once the author keeps it', async () => {
+        phone.store.dispatch(saveDraftOver(selectDraft(phone.store.getState(), 'cook-1'), null));
+        await deliverAllRequests([phone]);
+
+        expect(await readSubmission()).toMatchObject({reflection: 'Second'});
+    });
 });
 
 test('a change to a draft that was sent while the photo picker was open starts from the sent version', async () => {

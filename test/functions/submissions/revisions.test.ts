@@ -57,6 +57,16 @@ describe('a deleted submission', () => {
         expect(await readSubmission()).toBeUndefined();
     });
 
+    test('a later save of the draft that created it does not restore it', async () => {
+        await expect(phoneA.createSubmission({sequence_number: 2})).rejects.toMatchObject(STALE_ERROR);
+    });
+
+    test('a replacement of it does not restore it', async () => {
+        await expect(createDraftClient('draft-c').createSubmission({replaced_revision: 1})).rejects.toMatchObject(
+            STALE_ERROR,
+        );
+    });
+
     test('a new draft submits the cook again, with a revision that was never used', async () => {
         expect(await createDraftClient('draft-c').createSubmission()).toMatchObject({revision: 3});
     });
