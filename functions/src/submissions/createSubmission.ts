@@ -17,6 +17,7 @@ import {assertWithinDailyLimit} from '../limits/usageCounter';
 import {type MediaClient} from '../media/MediaClient';
 import {changeListedPhotos} from '../media/photoListing';
 import {createHiddenNotification, getHiddenMarkerReference} from '../reports/hiddenSubmissions';
+import {readResponseReferences} from './deleteSubmission';
 import {assertGroupMember, assertKeysBelongToCook, parseOwnCompletedCook} from './preconditions';
 import {
     assertNotDiscarded,
@@ -31,19 +32,19 @@ import {replaceContent} from './updateSubmission';
 
 /** Writes a new submission, in place of the stored one if there is one. */
 async function insertSubmission(
-    {transaction, reference, submission, log}: SubmissionState,
+    state: SubmissionState,
     mediaClient: MediaClient,
     userId: string,
     content: SubmissionContent,
 ): Promise<Submission> {
+    const {transaction, reference, submission, log} = state;
     const {firestore, id: cookId} = reference;
-    const [cookSnapshot, accountSnapshot, profileSnapshot, hiddenMarker, comments, reactions] = await Promise.all([
+    const [cookSnapshot, accountSnapshot, profileSnapshot, hiddenMarker, responseReferences] = await Promise.all([
         transaction.get(firestore.doc(`cooks/${cookId}`)),
         transaction.get(firestore.doc(`accounts/${userId}`)),
         transaction.get(firestore.doc(`profiles/${userId}`)),
         transaction.get(getHiddenMarkerReference(firestore, userId, cookId)),
-        transaction.get(reference.collection('comments')),
-        transaction.get(reference.collection('reactions')),
+        readResponseReferences(state),
     ]);
     const {challenge_id} = parseOwnCompletedCook(cookSnapshot, userId);
     const audienceFields = getAudienceFields({...content, hidden: submission?.hidden ?? hiddenMarker.exists});
@@ -79,7 +80,7 @@ async function insertSubmission(
     transaction.set(reference, fields);
     transaction.delete(hiddenMarker.ref);
     // These belong to the replaced submission, or were written while an earlier one was being deleted.
-    [...comments.docs, ...reactions.docs].forEach(snapshot => transaction.delete(snapshot.ref));
+    responseReferences.forEach(responseReference => transaction.delete(responseReference));
     const newSubmission = submissionSchema.parse({...fields, id: cookId});
     if (hiddenMarker.exists) {
         createHiddenNotification(firestore, transaction, newSubmission);

@@ -1,4 +1,4 @@
-import {type Firestore, Timestamp} from 'firebase-admin/firestore';
+import {type DocumentReference, type Firestore, Timestamp} from 'firebase-admin/firestore';
 import {PRIVATE_AUDIENCE} from '../../../src/entities/audience';
 import {getObjectKeys} from '../../../src/entities/photo';
 import {deleteSubmissionRequestSchema, type Submission} from '../../../src/entities/submission';
@@ -16,6 +16,8 @@ import {
     updateLog,
 } from './revisions';
 
+const RESPONSE_COLLECTION_IDS = ['comments', 'reactions'];
+
 /** The first step of a deletion, after which nobody else can add to the submission. Returns the result. */
 export function makeSubmissionPrivate({transaction, reference, submission}: SubmissionState): Submission | null {
     if (submission === null || submission.visibility === 'private') {
@@ -26,9 +28,10 @@ export function makeSubmissionPrivate({transaction, reference, submission}: Subm
     return {...submission, ...fields};
 }
 
-export async function deleteCommentsAndReactions(firestore: Firestore, submissionId: string): Promise<void> {
-    await firestore.recursiveDelete(firestore.collection(`submissions/${submissionId}/comments`));
-    await firestore.recursiveDelete(firestore.collection(`submissions/${submissionId}/reactions`));
+/** Returns the comments and reactions, for a transaction that deletes them and keeps the submission's document. */
+export async function readResponseReferences({transaction, reference}: SubmissionState): Promise<DocumentReference[]> {
+    const snapshots = await Promise.all(RESPONSE_COLLECTION_IDS.map(id => transaction.get(reference.collection(id))));
+    return snapshots.flatMap(({docs}) => docs.map(snapshot => snapshot.ref));
 }
 
 /**
@@ -40,7 +43,9 @@ export async function deleteSubmissionData(
     mediaClient: MediaClient,
     {id, user_id, revision, hidden, photos}: Submission,
 ): Promise<void> {
-    await deleteCommentsAndReactions(firestore, id);
+    for (const collectionId of RESPONSE_COLLECTION_IDS) {
+        await firestore.recursiveDelete(firestore.collection(`submissions/${id}/${collectionId}`));
+    }
     await firestore.runTransaction(async transaction => {
         const state = await readSubmissionState(firestore, transaction, user_id, id);
         if (state.submission === null) {

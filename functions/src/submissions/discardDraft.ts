@@ -11,7 +11,7 @@ import {
 import {type Callable, defineCallable, parseActiveAccount} from '../common/callable';
 import {type MediaClient} from '../media/MediaClient';
 import {restoreListedPhotos} from '../media/photoListing';
-import {deleteCommentsAndReactions, deleteSubmissionData, makeSubmissionPrivate} from './deleteSubmission';
+import {deleteSubmissionData, makeSubmissionPrivate, readResponseReferences} from './deleteSubmission';
 import {
     addTombstone,
     getLastChangeOfDraft,
@@ -22,8 +22,8 @@ import {
 } from './revisions';
 
 interface UndoResult extends DiscardDraftResult {
-    /** What remains to delete after the transaction. */
-    pendingDeletion: 'submission' | 'comments_and_reactions' | null;
+    /** True when `submission` remains to be deleted after the transaction. */
+    isDeletionPending: boolean;
 }
 
 function toTimestamp(timeMs: number | null): Timestamp | null {
@@ -60,30 +60,32 @@ async function undoDraft(
     if (submission === null || lastChange === null || keeps_submission) {
         updateLog(state, addTombstone(state, draftId));
         const is_superseded = submission !== null && appliedSequenceNumber !== undefined && !keeps_submission;
-        return {submission, is_superseded, pendingDeletion: null};
+        return {submission, is_superseded, isDeletionPending: false};
     }
 
     const logChanges = {...addTombstone(state, draftId), sequence_numbers_by_draft_id: otherSequenceNumbers};
     if (lastChange.previous_submission === null) {
         // `last_change` stays until the document is deleted, so that a repeated request resumes the deletion.
         updateLog(state, logChanges);
-        return {submission: makeSubmissionPrivate(state), is_superseded: false, pendingDeletion: 'submission'};
+        return {submission: makeSubmissionPrivate(state), is_superseded: false, isDeletionPending: true};
     }
 
     const accountSnapshot = await transaction.get(reference.firestore.doc(`accounts/${submission.user_id}`));
     // A later revision is the server's own. It may have removed a group, which must not come back.
     const {group_ids} = submission.revision === lastChange.revision ? parseActiveAccount(accountSnapshot) : submission;
+    const responseReferences = isSubmissionFromDraft(state, draftId) ? await readResponseReferences(state) : [];
     const photos = await restoreListedPhotos(reference.firestore, transaction, mediaClient, {
         before: submission.photos,
         after: lastChange.previous_submission.photos,
     });
     const fields = getRestoredFields(submission, {...lastChange.previous_submission, photos}, group_ids);
     transaction.update(reference, {...fields});
+    responseReferences.forEach(responseReference => transaction.delete(responseReference));
     updateLog(state, {...logChanges, last_change: null});
     return {
         submission: submissionSchema.parse({...submission, ...fields}),
         is_superseded: false,
-        pendingDeletion: isSubmissionFromDraft(state, draftId) ? 'comments_and_reactions' : null,
+        isDeletionPending: false,
     };
 }
 
@@ -94,15 +96,12 @@ async function undoDraft(
 export function defineDiscardDraft(firestore: Firestore, mediaClient: MediaClient): Callable<DiscardDraftResult> {
     return defineCallable(firestore, discardDraftRequestSchema, async ({id: userId}, request) => {
         const {submission_id} = request;
-        const {pendingDeletion, ...result} = await firestore.runTransaction(async transaction =>
+        const {isDeletionPending, ...result} = await firestore.runTransaction(async transaction =>
             undoDraft(await readSubmissionState(firestore, transaction, userId, submission_id), mediaClient, request),
         );
-        if (pendingDeletion === 'submission' && result.submission !== null) {
+        if (isDeletionPending && result.submission !== null) {
             await deleteSubmissionData(firestore, mediaClient, result.submission);
             return {...result, submission: null};
-        }
-        if (pendingDeletion === 'comments_and_reactions') {
-            await deleteCommentsAndReactions(firestore, submission_id);
         }
         return result;
     });

@@ -84,6 +84,20 @@ describe('a private entry', () => {
         expect(await context.countCommentsAndReactions()).toBe(0);
     });
 
+    test('discardDraft leaves no comment or reaction when it is interrupted after its transaction', async () => {
+        await phoneA.updateSubmission(shareRequest);
+        await context.storeCommentAndReaction();
+        jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async updateFunction => {
+            await firestore.runTransaction(updateFunction);
+            throw new Error('Deadline exceeded');
+        });
+        await expect(phoneA.discardDraft()).rejects.toThrow('Deadline exceeded');
+
+        await phoneA.discardDraft();
+
+        expect(await context.countCommentsAndReactions()).toBe(0);
+    });
+
     test('discardDraft makes a delayed updateSubmission fail', async () => {
         await phoneA.discardDraft();
 
