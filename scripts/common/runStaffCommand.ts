@@ -1,6 +1,9 @@
 import {type App, initializeApp} from 'firebase-admin/app';
 import {type Firestore, getFirestore} from 'firebase-admin/firestore';
 
+/** The options of all staff commands. */
+const OPTION_NAMES = ['dry-run', 'first-week', 'json', 'withdraw'];
+
 /** Uses the emulators that the `*_EMULATOR_HOST` variables name, else the operator's default credentials. */
 export function createStaffApp(): App {
     const projectId = process.env.GOOGLE_CLOUD_PROJECT;
@@ -17,10 +20,21 @@ export function connectToFirestore(): Firestore {
     return getFirestore(createStaffApp());
 }
 
+/** npm removes an option that has no "--" before it from the arguments, and sets an environment variable instead. */
+function assertNoOptionConsumed(): void {
+    const name = OPTION_NAMES.find(optionName => process.env[`npm_config_${optionName.replaceAll('-', '_')}`]);
+    if (name !== undefined) {
+        throw new Error(`Put "--" before --${name}, or npm does not pass it to the command. Nothing was changed.`);
+    }
+}
+
 /** Runs `main`. If it rejects, prints the message without a stack trace and sets the exit code to 1. */
-export function runStaffCommand(main: () => Promise<void>): void {
-    main().catch((error: Error) => {
-        console.error(error.message);
+export async function runStaffCommand(main: () => Promise<void>): Promise<void> {
+    try {
+        assertNoOptionConsumed();
+        await main();
+    } catch (error) {
+        console.error((error as Error).message);
         process.exitCode = 1;
-    });
+    }
 }

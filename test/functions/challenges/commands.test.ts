@@ -54,6 +54,15 @@ test('challenges:check --json prints the parsed files without any setting', asyn
     expect(JSON.parse(stdout)).toMatchObject([{id: 'soup'}, {id: 'stew', week_date: '2020-01-04'}]);
 });
 
+test.each([
+    ['--dry-run', 'npm_config_dry_run'],
+    ['--withdraw', 'npm_config_withdraw'],
+])('challenges:publish refuses to run when npm has consumed %s', async (option, variableName) => {
+    await expect(runScript('publishChallenges', [], {[variableName]: 'true'})).rejects.toThrow(
+        `Put "--" before ${option}`,
+    );
+});
+
 describe('challenges:publish --first-week', () => {
     test('publishes and rewrites the files for consecutive Saturdays, in the order of their weeks', async () => {
         await runPublish('--first-week', '3 January 2099');
