@@ -66,6 +66,10 @@ describe('in Cook Mode', () => {
     });
 
     test('30 cooks show as 20 avatars and "+10"', async () => {
+        // The others must join after the phone has noted its own join, which it does before it sends a step.
+        await pressButton('Next');
+        await assertCollection(PRESENCE_PATH, [{step: 1}]);
+
         await writePresence(buildIds('cook', 30));
 
         expect(await findText('+10')).toBeOnTheScreen();

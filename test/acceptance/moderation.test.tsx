@@ -10,24 +10,33 @@ import {launchSubmission, writeSubmission} from '../support/submissions';
 
 beforeEach(resetSharedContent);
 
-test("a reported comment is hidden on the author's other phone, which removes it for everyone", async () => {
-    const author = await createUser();
-    const {id} = await writeSubmission(author);
-    await writeEntities(`submissions/${id}/comments`, [buildComment()]);
-    const app = await launchSubmission(author);
-    await pressButton('Options for the comment by Tom');
-    await chooseMenuAction('Report comment');
-    await pressButton('Harassment or hate', 'radio');
-    await pressButton('Send report');
-    await assertDocument(`reports/comment:${id}:comment-1_${author.id}`, {reason: 'Harassment or hate'});
-    await assertQueueEmpty(app, author);
-    await app.kill();
+describe("a comment that the post's author has reported on another phone", () => {
+    let submissionId;
 
-    await launchSubmission(author);
-    await findText(/because you reported it/);
-    await pressButton('Remove comment');
+    beforeEach(async () => {
+        const author = await createUser();
+        submissionId = (await writeSubmission(author)).id;
+        await writeEntities(`submissions/${submissionId}/comments`, [buildComment()]);
+        const app = await launchSubmission(author);
+        await pressButton('Options for the comment by Tom');
+        await chooseMenuAction('Report comment');
+        await pressButton('Harassment or hate', 'radio');
+        await pressButton('Send report');
+        await assertDocument(`reports/comment:${submissionId}:comment-1_${author.id}`, {reason: 'Harassment or hate'});
+        await assertQueueEmpty(app, author);
+        await app.kill();
+        await launchSubmission(author);
+    });
 
-    await assertCollection(`submissions/${id}/comments`, []);
+    test('is hidden', async () => {
+        expect(await findText(/because you reported it/)).toBeOnTheScreen();
+    });
+
+    test('can be removed for everyone', async () => {
+        await pressButton('Remove comment');
+
+        await assertCollection(`submissions/${submissionId}/comments`, []);
+    });
 });
 
 test('a suspended user deletes their account, and cannot start a new one', async () => {

@@ -6,7 +6,7 @@ import {createStore} from '../../src/store/createStore';
 import {startQueueProcessor} from '../../src/store/writeQueue/queueProcessor';
 import {selectJobs} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp} from '../support/app';
-import {assertDocument, assertStoredState, sendQueuedWrites} from '../support/assertions';
+import {assertDocument, assertQueueEmpty, assertStoredState, sendQueuedWrites} from '../support/assertions';
 import {createUser, readDocument, replaceChallenges, writeDocuments} from '../support/backend';
 import {registerCleanup} from '../support/cleanup';
 import {buildWeeklyChallenge} from '../support/cooking';
@@ -41,6 +41,7 @@ describe('with Cook Mode open and a timer running', () => {
         app = await launchApp(user);
         await pressButton('Resume cooking');
         await pressButton('Start timer: Knead');
+        await assertQueueEmpty(app, user);
     });
 
     test('a Finish on the other phone takes this one out of cook-along', async () => {

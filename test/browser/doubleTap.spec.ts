@@ -45,6 +45,7 @@ test('a double tap in Cook Mode acts once', async ({openApp}) => {
 
     await test.step('Dismiss leaves the next alert', async () => {
         await doubleTapButton(app, 'Dismiss Toast alert');
+        await expect(app.screen.getByText("Time's up: Toast")).toBeHidden();
         await expect(app.screen.getByText("Time's up: Poach the eggs")).toBeVisible();
     });
 

@@ -8,7 +8,7 @@ test('a dish posted offline survives a restart, and reaches the Feed with its ph
     await app.pressButton('Resume cooking');
     await expect(app.screen.getByText('crumble on the feta')).toBeInViewport();
 
-    await test.step('submission offline', async () => {
+    await test.step('submit offline', async () => {
         await app.setOffline(true);
         await app.finishCook();
         await app.choosePhotos('shakshuka-with-feta', 'rosemary-focaccia');

@@ -2,7 +2,7 @@ import {DEV_APP_SETTINGS, getInvitationUrl} from '../../dev/backend';
 import {createCookingUser, createUser, PORTS} from './support/backend';
 import {expect, test} from './support/fixtures';
 
-test('two people share a week: invite, cook, submission to the group, respond offline, and delete an account', async ({
+test('two people share a week: invite, cook, submit to the group, respond offline, and delete an account', async ({
     openApp,
     page,
 }) => {
@@ -25,7 +25,7 @@ test('two people share a week: invite, cook, submission to the group, respond of
         await expect(memberApp.screen.getByText('No posts yet')).toBeVisible();
     });
 
-    await test.step('submission to the group', async () => {
+    await test.step('submit to the group', async () => {
         await ownerApp.pressButton('Resume cooking');
         await ownerApp.finishCook();
         await ownerApp.choosePhotos('shakshuka-with-feta');

@@ -138,6 +138,7 @@ describe('after a deleteAccount call that set only deleted_at', () => {
     test('purgeDeletedAccounts keeps the account document in the run that deletes the Auth user', async () => {
         await runPurge(25);
 
+        await expect(auth.getUser(userId)).rejects.toMatchObject({code: 'auth/user-not-found'});
         expect(await listAccountIds()).toEqual(['subject-uid']);
     });
 });

@@ -61,6 +61,8 @@ describe('for an account that has used every feature', () => {
 
         await suspendUser();
         await suspendUser();
+        expect(await readDurableDocuments()).not.toEqual(expectedDocuments);
+
         await restoreUser();
 
         expect(await readDurableDocuments()).toEqual(expectedDocuments);

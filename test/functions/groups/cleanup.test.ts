@@ -113,6 +113,7 @@ test("leaveGroup keeps the other members' submissions in the group", async () =>
     await seedSubmissions(['tart'], {user_id: 'maya'});
     await invokeCallable(leaveGroup, 'tom', request);
 
+    expect(await readDocument('submissions/soup')).toMatchObject(PRIVATE_AUDIENCE);
     expect(await readDocument('submissions/tart')).toMatchObject({audience_ids: ['bakers']});
 });
 
@@ -161,6 +162,7 @@ describe('with a comment, a join request and notifications', () => {
     test("leaveGroup keeps the other members' comments in the group", async () => {
         await invokeCallable(leaveGroup, 'tom', request);
 
+        expect(await readDocument('submissions/soup')).toMatchObject(PRIVATE_AUDIENCE);
         expect(await readDocument('submissions/soup/comments/comment-1')).toEqual({audience_ids: ['bakers', 'family']});
     });
 
@@ -173,6 +175,7 @@ describe('with a comment, a join request and notifications', () => {
     test('deleteGroup keeps the references to other groups', async () => {
         await invokeCallable(deleteGroup, 'maya', request);
 
+        expect(await readDocument('groups/bakers')).toBeUndefined();
         expect(await findPathsContaining('family')).toEqual([
             'accounts/maya/notifications/notification-2',
             'submissions/soup/comments/comment-1',

@@ -55,7 +55,9 @@ async function runCommand({name, callerId, userId}, groupId, state) {
 }
 
 /** Calls `assertState` with the group's state after each command of each random sequence. */
-function assertInvariant(assertState) {
+async function assertInvariant(assertState) {
+    const ownerIds = new Set();
+    const memberCounts = new Set();
     const property = fc.asyncProperty(fc.array(commandArbitrary, {minLength: 10, maxLength: 14}), async commands => {
         const groupId = await createGroupWithAllUsers();
         let state = await readGroupState(groupId);
@@ -63,9 +65,13 @@ function assertInvariant(assertState) {
             await runCommand(command, groupId, state);
             state = await readGroupState(groupId);
             assertState(state);
+            ownerIds.add(state.ownerId);
+            memberCounts.add(state.memberCount);
         }
     });
-    return fc.assert(property, {numRuns: 6, endOnFailure: true});
+    await fc.assert(property, {numRuns: 6, endOnFailure: true});
+    // The initial state has every invariant, so the commands must have changed it.
+    expect({ownerIds, memberCounts}).toEqual({ownerIds: new Set(USER_IDS), memberCounts: new Set([1, 2, 3])});
 }
 
 test('a group has one owner after any sequence of commands', () =>

@@ -70,6 +70,7 @@ describe('an upload', () => {
 
         await runSchedule(31);
 
+        expect(await countRecords()).toBe(0);
         expect(await mediaClient.hasObject(PHOTO_KEY)).toBe(true);
     });
 
@@ -98,6 +99,7 @@ describe('an upload', () => {
 
     test('can be repeated and posted after it was deleted', async () => {
         await runSchedule(31);
+        expect(await mediaClient.hasObject(PHOTO_KEY)).toBe(false);
 
         await uploadObjects(OBJECT_KEYS);
 

@@ -3,21 +3,18 @@ import {defineUpdateReactionCounts} from '../../../functions/src/submissions/upd
 import {writeCount} from '../../../functions/src/submissions/writeCount';
 import {getDocumentFields} from '../../support/builders';
 import {buildComment, buildReaction} from '../../support/submissionBuilders';
+import {captureWriteEvent} from '../../support/writeEvent';
 import {setUpSubmissionContext} from './submissionContext';
 
 const {firestore, readSubmission, storeSubmission} = setUpSubmissionContext();
 const updateReactionCounts = defineUpdateReactionCounts(firestore);
 const updateCommentCount = defineUpdateCommentCount(firestore);
 
-/**
- * Stores `entity` at `path` below the submission, or deletes the document if it is null, and returns the trigger's
- * event.
- */
-async function writeChild(path, entity) {
+/** Stores `entity` at `path` below the submission, or deletes the document if it is null. Returns the event. */
+function writeChild(path, entity) {
     const reference = firestore.doc(`submissions/cook-1/${path}`);
-    const before = await reference.get();
-    await (entity === null ? reference.delete() : reference.set(getDocumentFields(entity)));
-    return {data: {before, after: await reference.get()}, params: {submissionId: 'cook-1', reactionId: reference.id}};
+    const params = {submissionId: 'cook-1', reactionId: reference.id};
+    return captureWriteEvent(reference, entity && getDocumentFields(entity), params);
 }
 
 function addReaction(user_id, kind) {
@@ -36,6 +33,8 @@ test('updateReactionCounts counts concurrent reactions by kind', async () => {
 
 test('updateReactionCounts returns to 0 when fire is tapped twice', async () => {
     await updateReactionCounts.run(await addReaction('user-2', 'fire'));
+    expect((await readSubmission()).reaction_counts.fire).toBe(1);
+
     await updateReactionCounts.run(await writeChild('reactions/user-2_fire', null));
 
     expect((await readSubmission()).reaction_counts.fire).toBe(0);

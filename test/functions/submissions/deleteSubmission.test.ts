@@ -76,5 +76,5 @@ test.each([
     mediaClient.addObjects(getObjectKeys(request.photos));
     await invokeCallable(defineCreateSubmission(firestore, mediaClient), 'user-1', request);
 
-    expect(await readSubmission()).toMatchObject({hidden, audience_ids: expectedAudienceIds});
+    expect(await readSubmission()).toMatchObject({revision: 3, hidden, audience_ids: expectedAudienceIds});
 });

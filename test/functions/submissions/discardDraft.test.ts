@@ -1,5 +1,5 @@
 import {getObjectKeys} from '../../../src/entities/photo';
-import {buildPhoto} from '../../support/submissionBuilders';
+import {buildPhoto, buildSubmission} from '../../support/submissionBuilders';
 import {setUpSubmissionContext} from './submissionContext';
 
 const context = setUpSubmissionContext();
@@ -32,7 +32,7 @@ describe('a new submission', () => {
         await expect(phoneA.createSubmission()).rejects.toMatchObject(STALE_ERROR);
     });
 
-    test('discardDraft lets a later draft submission the cook', async () => {
+    test('discardDraft lets a later draft submit the cook', async () => {
         await phoneA.discardDraft();
 
         expect(await phoneB.createSubmission()).toMatchObject({visibility: 'public'});
@@ -72,6 +72,7 @@ describe('a private entry', () => {
 
         await phoneA.discardDraft();
 
+        expect((await readSubmission()).photos).toEqual([buildPhoto()]);
         expect(mediaClient.getObjectKeys()).toEqual(expect.arrayContaining(getObjectKeys([buildPhoto()])));
     });
 
@@ -140,6 +141,7 @@ describe('a group submission', () => {
 
         await phoneA.discardDraft();
 
+        expect((await readSubmission()).reflection).toBe(buildSubmission().reflection);
         expect(await context.countCommentsAndReactions()).toBe(2);
     });
 
@@ -158,7 +160,7 @@ describe('a group submission', () => {
 
         await phoneA.discardDraft();
 
-        expect(await readSubmission()).toMatchObject({hidden: true, audience_ids: []});
+        expect(await readSubmission()).toMatchObject({revision: 4, hidden: true, audience_ids: []});
     });
 });
 

@@ -158,6 +158,7 @@ describe('createSubmission with replaced_revision', () => {
 
         await phoneA.createSubmission({replaced_revision: 1, photos, sequence_number: 2, reflection: 'More salt.'});
 
+        expect((await readSubmission()).reflection).toBe('More salt.');
         expect(await countCommentsAndReactions()).toBe(2);
     });
 

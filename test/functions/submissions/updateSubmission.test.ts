@@ -93,7 +93,7 @@ describe('a private entry', () => {
     test('updateSubmission leaves shared_at null while the entry stays private', async () => {
         await updateSubmission({reflection: 'Less water next time.'});
 
-        expect((await readSubmission()).shared_at).toBeNull();
+        expect(await readSubmission()).toMatchObject({reflection: 'Less water next time.', shared_at: null});
     });
 
     test.each([
