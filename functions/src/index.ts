@@ -50,11 +50,10 @@ import {defineSyncSubmissionNotifications} from './notifications/syncSubmissionN
 import {defineCreateProfile} from './profiles/createProfile';
 import {defineSyncAuthorName} from './profiles/syncAuthorName';
 import {defineRemoveComment} from './reports/removeComment';
+import {defineUpdateCommentCount, defineUpdateReactionCounts} from './submissions/counts';
 import {defineCreateSubmission} from './submissions/createSubmission';
 import {defineDeleteSubmission} from './submissions/deleteSubmission';
 import {defineDiscardDraft} from './submissions/discardDraft';
-import {defineUpdateCommentCount} from './submissions/updateCommentCount';
-import {defineUpdateReactionCounts} from './submissions/updateReactionCounts';
 import {defineUpdateSubmission} from './submissions/updateSubmission';
 
 // An instance serves 80 requests at once. `maxInstances` bounds what a burst of requests or a trigger loop can cost.

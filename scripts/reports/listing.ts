@@ -3,6 +3,7 @@ import {type MediaClient} from '../../functions/src/media/MediaClient';
 import {parseDocument, parseValidDocuments} from '../../src/entities/document';
 import {describeTarget, getTargetKey, type Report, reportSchema, type ReportTarget} from '../../src/entities/report';
 import {type Submission, submissionSchema} from '../../src/entities/submission';
+import {formatTags} from '../../src/entities/tag';
 import {findAuthorId, findTargetDocument} from './targets';
 
 /**
@@ -13,15 +14,15 @@ function quoteText(text: string): string {
     return JSON.stringify(text.replace(/[\p{Control}\p{Bidi_Control}\p{Zl}\p{Zp}]+/gu, ' '));
 }
 
-function formatTags(tags: string[]): string[] {
-    return tags.map(tag => `#${tag}`);
+function quoteTextWithTags(text: string, tags: string[]): string {
+    return `${quoteText(text)} ${formatTags(tags)}`.trimEnd();
 }
 
 function formatSubmission(submission: Submission): string {
     const {id, visibility, hidden, challenge_title, display_name, user_id, reflection, tags} = submission;
     return [
         `${id} (${hidden ? 'hidden' : visibility}): ${challenge_title} by ${quoteText(display_name)} (user:${user_id})`,
-        `  Reflection: ${[quoteText(reflection), ...formatTags(tags)].join(' ')}`,
+        `  Reflection: ${quoteTextWithTags(reflection, tags)}`,
     ].join('\n');
 }
 
@@ -39,7 +40,7 @@ async function formatTarget(firestore: Firestore, target: ReportTarget, authorId
         case 'user':
             return [
                 heading,
-                `  Profile: ${[quoteText(fields.display_name), ...formatTags(fields.followed_tags)].join(' ')}`,
+                `  Profile: ${quoteTextWithTags(fields.display_name, fields.followed_tags)}`,
                 ...(fields.avatar_url === null ? [] : [`  Picture: ${quoteText(fields.avatar_url)}`]),
             ].join('\n');
         case 'comment':

@@ -195,7 +195,11 @@ describe('a filled form', () => {
 // The native resizer turns a photo upright and removes its location. `unit/platform/photos` checks the request for that.
 test("a photo that is already small uploads as the resizer's output", async () => {
     await launchSubmit(await createUser());
-    await choosePhotos(app, [await sharp(await createJpeg()).png().toBuffer()]);
+    await choosePhotos(app, [
+        await sharp(await createJpeg())
+            .png()
+            .toBuffer(),
+    ]);
 
     await pressButton('Save without posting');
 

@@ -48,10 +48,6 @@ export class FakeMediaClient implements MediaClient {
 
     async putPublicImage(objectKey, jpegBytes) {
         this.publicImages.set(objectKey, jpegBytes);
-        return this.getPublicUrl(objectKey);
-    }
-
-    getPublicUrl(objectKey) {
         return `https://media.test/public/${objectKey}`;
     }
 }

@@ -1,4 +1,4 @@
-/** The server's access to the object store. Every method but the two public ones uses the private photo bucket. */
+/** The server's access to the object store. Every method but `putPublicImage` uses the private photo bucket. */
 export interface MediaClient {
     /** Returns a short-lived URL that accepts a PUT of a JPEG of exactly `contentLength` bytes. */
     signUploadUrl(objectKey: string, contentLength: number): Promise<string>;
@@ -12,5 +12,4 @@ export interface MediaClient {
     deleteObject(objectKey: string): Promise<void>;
     /** Stores a JPEG in the public bucket and returns its URL. It is cached indefinitely, so new content needs a new key. */
     putPublicImage(objectKey: string, jpegBytes: Uint8Array): Promise<string>;
-    getPublicUrl(objectKey: string): string;
 }

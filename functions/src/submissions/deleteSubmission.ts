@@ -8,9 +8,9 @@ import {type MediaClient} from '../media/MediaClient';
 import {recordUnlistedKeys} from '../media/unlistedRecords';
 import {getHiddenMarkerReference} from '../reports/hiddenSubmissions';
 import {
-    addTombstone,
     assertCurrentRevision,
     createStaleRevisionError,
+    getTombstoneFields,
     readSubmissionState,
     type SubmissionState,
     updateLog,
@@ -76,7 +76,7 @@ export function defineDeleteSubmission(firestore: Firestore, mediaClient: MediaC
             }
             const privateSubmission = makeSubmissionPrivate(state);
             updateLog(state, {
-                ...(draft_id && addTombstone(state, draft_id)),
+                ...(draft_id && getTombstoneFields(state, draft_id)),
                 ...(privateSubmission && {last_change: null, deleted_revision: privateSubmission.revision}),
             });
             return privateSubmission;

@@ -13,8 +13,8 @@ import {type MediaClient} from '../media/MediaClient';
 import {restoreListedPhotos} from '../media/photoListing';
 import {deleteSubmissionData, makeSubmissionPrivate, readResponseReferences} from './deleteSubmission';
 import {
-    addTombstone,
     getLastChangeOfDraft,
+    getTombstoneFields,
     isSubmissionFromDraft,
     readSubmissionState,
     type SubmissionState,
@@ -58,12 +58,12 @@ async function undoDraft(
     const lastChange = getLastChangeOfDraft(state, draftId);
     const {[draftId]: appliedSequenceNumber, ...otherSequenceNumbers} = log.sequence_numbers_by_draft_id;
     if (submission === null || lastChange === null || keeps_submission) {
-        updateLog(state, addTombstone(state, draftId));
+        updateLog(state, getTombstoneFields(state, draftId));
         const is_superseded = submission !== null && appliedSequenceNumber !== undefined && !keeps_submission;
         return {submission, is_superseded, isDeletionPending: false};
     }
 
-    const logChanges = {...addTombstone(state, draftId), sequence_numbers_by_draft_id: otherSequenceNumbers};
+    const logChanges = {...getTombstoneFields(state, draftId), sequence_numbers_by_draft_id: otherSequenceNumbers};
     if (lastChange.previous_submission === null) {
         // `last_change` stays until the document is deleted, so that a repeated request resumes the deletion.
         updateLog(state, logChanges);

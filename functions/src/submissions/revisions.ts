@@ -132,6 +132,9 @@ export function logAppliedRequest(state: SubmissionState, request: DraftRequest,
 }
 
 /** Returns the log's tombstones together with that of `draftId`. */
-export function addTombstone({log}: SubmissionState, draftId: string): Pick<SubmissionLog, 'discarded_draft_ids'> {
+export function getTombstoneFields(
+    {log}: SubmissionState,
+    draftId: string,
+): Pick<SubmissionLog, 'discarded_draft_ids'> {
     return {discarded_draft_ids: [...new Set([...log.discarded_draft_ids, draftId])]};
 }

@@ -1,6 +1,8 @@
-import {defineUpdateCommentCount} from '../../../functions/src/submissions/updateCommentCount';
-import {defineUpdateReactionCounts} from '../../../functions/src/submissions/updateReactionCounts';
-import {writeCount} from '../../../functions/src/submissions/writeCount';
+import {
+    defineUpdateCommentCount,
+    defineUpdateReactionCounts,
+    writeCount,
+} from '../../../functions/src/submissions/counts';
 import {getDocumentFields} from '../../support/builders';
 import {buildComment, buildReaction} from '../../support/submissionBuilders';
 import {captureWriteEvent} from '../../support/writeEvent';
