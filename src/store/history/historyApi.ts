@@ -11,7 +11,7 @@ import {api, type EndpointContext} from '../api';
 import {defineLiveQuery} from '../queries/liveQuery';
 import {definePagedQuery} from '../queries/pagedQuery';
 import {selectSubmissionsById} from '../submissions/submissionsSlice';
-import {refreshSubmissions, storeSubmissions} from '../submissions/submissionThunks';
+import {refreshSubmissions, startRead, storeSubmissions} from '../submissions/submissionThunks';
 import {
     completedCooksReceived,
     cookCountReceived,
@@ -69,11 +69,12 @@ async function loadHistoryPage(
 /** Loads what `selectLastReflection` needs: the user's submissions on the challenge, and the latest of their cooks. */
 async function loadReflections(challengeId: string, context: EndpointContext): Promise<void> {
     const {dispatch, firebase, getState, userId} = context;
+    const readNumber = dispatch(startRead());
     const submissions = await fetchOwnSubmissions(firebase, userId, challengeId);
     const storedCooks = selectStoredCooks(getState()).filter(cook => cook.challenge_id === challengeId);
     const cookIds = submissions.filter(({reflection}) => reflection !== '').map(({id}) => id);
     const latestCook = await fetchLatestCook(firebase, cookIds, storedCooks);
-    dispatch(storeSubmissions(submissions));
+    dispatch(storeSubmissions(submissions, readNumber));
     if (latestCook !== undefined) {
         dispatch(reflectionCookReceived(latestCook));
     }

@@ -13,6 +13,10 @@ interface SubmissionsState {
     submissionsById: Record<string, Submission>;
     /** When a list last asked the server for each submission, whether or not it exists. */
     fetchTimesById: Record<string, number>;
+    /** Numbers the reads: a request when it starts, and a snapshot or a callable's reply when it arrives. */
+    readCount: number;
+    /** The number of the latest read that has stored or removed each submission. */
+    readNumbersById: Record<string, number>;
     /** The submissions whose counts on the server may not include the user's latest reaction or comment yet. */
     recountIds: string[];
 }
@@ -20,16 +24,42 @@ interface SubmissionsState {
 interface FetchedSubmissions {
     /** Null for a submission that is deleted or unreadable. */
     resultsById: Record<string, Submission | null>;
+    /** Undefined for a listener's snapshot. */
+    readNumber: number | undefined;
     fetchedAtMs: number;
 }
 
-const initialState: SubmissionsState = {submissionsById: {}, fetchTimesById: {}, recountIds: []};
+const initialState: SubmissionsState = {
+    submissionsById: {},
+    fetchTimesById: {},
+    readCount: 0,
+    readNumbersById: {},
+    recountIds: [],
+};
 
 /** A late reply does not replace a newer revision. An unchanged copy keeps its identity, so its card does not render. */
 function storeSubmission(state: SubmissionsState, submission: Submission): void {
     const storedSubmission = state.submissionsById[submission.id];
     if (submission.revision >= (storedSubmission?.revision ?? 0) && !isSameJson(submission, storedSubmission)) {
         state.submissionsById[submission.id] = submission;
+    }
+}
+
+/** Stores `submission`, or removes the copy when it is null, unless a read after `readNumber` has done either. */
+function applyRead(
+    state: SubmissionsState,
+    submissionId: string,
+    submission: Submission | null,
+    readNumber = ++state.readCount,
+): void {
+    if (readNumber < (state.readNumbersById[submissionId] ?? 0)) {
+        return;
+    }
+    state.readNumbersById[submissionId] = readNumber;
+    if (submission === null) {
+        delete state.submissionsById[submissionId];
+    } else {
+        storeSubmission(state, submission);
     }
 }
 
@@ -45,20 +75,19 @@ export const submissionsSlice = createSlice({
     name: 'submissions',
     initialState,
     reducers: {
+        readStarted(state) {
+            state.readCount += 1;
+        },
         submissionReceived(state, {payload: submission}: PayloadAction<Submission>) {
-            storeSubmission(state, submission);
+            applyRead(state, submission.id, submission);
         },
         submissionRemoved(state, {payload: submissionId}: PayloadAction<string>) {
-            delete state.submissionsById[submissionId];
+            applyRead(state, submissionId, null);
         },
-        submissionsFetched(state, {payload: {resultsById, fetchedAtMs}}: PayloadAction<FetchedSubmissions>) {
-            for (const [submissionId, submission] of Object.entries(resultsById)) {
-                state.fetchTimesById[submissionId] = fetchedAtMs;
-                if (submission === null) {
-                    delete state.submissionsById[submissionId];
-                } else {
-                    storeSubmission(state, submission);
-                }
+        submissionsFetched(state, {payload}: PayloadAction<FetchedSubmissions>) {
+            for (const [submissionId, submission] of Object.entries(payload.resultsById)) {
+                state.fetchTimesById[submissionId] = payload.fetchedAtMs;
+                applyRead(state, submissionId, submission, payload.readNumber);
             }
         },
         submissionsExpired(state) {
@@ -91,11 +120,19 @@ export const submissionsSlice = createSlice({
     selectors: {
         selectIsSubmissionExpired: (state, submissionId: string, nowMs: number) =>
             isExpired(state.fetchTimesById[submissionId] ?? null, MAX_SUBMISSION_AGE_MS, nowMs),
+        selectReadCount: state => state.readCount,
         selectRecountIds: state => state.recountIds,
         selectSubmissionsById: state => state.submissionsById,
     },
 });
 
-export const {countsRefreshed, submissionReceived, submissionRemoved, submissionsExpired, submissionsFetched} =
-    submissionsSlice.actions;
-export const {selectIsSubmissionExpired, selectRecountIds, selectSubmissionsById} = submissionsSlice.selectors;
+export const {
+    countsRefreshed,
+    readStarted,
+    submissionReceived,
+    submissionRemoved,
+    submissionsExpired,
+    submissionsFetched,
+} = submissionsSlice.actions;
+export const {selectIsSubmissionExpired, selectReadCount, selectRecountIds, selectSubmissionsById} =
+    submissionsSlice.selectors;
