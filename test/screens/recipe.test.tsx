@@ -1,9 +1,19 @@
 import {act} from '@testing-library/react-native';
+import {markCookStopped} from '../../src/entities/cook';
+import {watchRecentCooks} from '../../src/services/cooks';
+import {loadStoredState} from '../../src/store/persistence';
 import {launchCachedApp} from '../support/app';
 import {buildCook, buildIngredient, buildStep, buildSwap, buildTechnique} from '../support/builders';
 import {registerCleanup} from '../support/cleanup';
 import {buildCacheActions, buildChallengeListAction, buildWeeklyChallenge} from '../support/cooking';
 import {getScreen, pressButton} from '../support/screen';
+import {buildRunningTimer} from '../support/timerBuilders';
+import {launchWithTimers} from '../support/timerScreens';
+
+jest.mock('../../src/services/cooks', () => ({
+    ...jest.requireActual('../../src/services/cooks'),
+    watchRecentCooks: jest.fn(() => () => {}),
+}));
 
 async function openRecipe(overrides) {
     const app = await launchCachedApp(buildCacheActions({challenges: [buildWeeklyChallenge(overrides)]}));
@@ -15,6 +25,14 @@ async function openRecipeAtSecondStep() {
     const app = await launchCachedApp(buildCacheActions({cooks: [buildCook({current_step: 1})]}));
     await pressButton('View recipe');
     return app;
+}
+
+/** Makes the listener report `serverCooks` before the user confirms a dialog. */
+function emitCooksDuringDialog(app, serverCooks) {
+    app.dialogs.requestConfirmation.mockImplementation(async () => {
+        watchRecentCooks.mock.lastCall.at(-1).onData(serverCooks);
+        return true;
+    });
 }
 
 async function selectSixServings() {
@@ -136,6 +154,37 @@ test('Start over opens Get ready', async () => {
     await pressButton('Start over');
 
     expect(getScreen().getByRole('button', {name: 'Go to step 1'})).toBeOnTheScreen();
+});
+
+test('Start over says what happens to the step and the timers', async () => {
+    const app = await openRecipeAtSecondStep();
+
+    await pressButton('Start over');
+
+    expect(app.dialogs.requestConfirmation.mock.lastCall[0]).toMatchObject({
+        title: 'Start over?',
+        message: "You'll start from the beginning, and this recipe's timers will stop.",
+        confirmLabel: 'Start over',
+    });
+});
+
+test('Start over opens Get ready although another phone started over while the dialog was open', async () => {
+    const app = await openRecipeAtSecondStep();
+    emitCooksDuringDialog(app, [markCookStopped(buildCook(), Date.now()), buildCook({id: 'cook-2', current_step: 2})]);
+
+    await pressButton('Start over');
+
+    expect(getScreen().getByRole('button', {name: 'Go to step 1'})).toBeOnTheScreen();
+});
+
+test("Start over stops a timer although another phone's cook replaced its cook while the dialog was open", async () => {
+    const app = await launchWithTimers([buildRunningTimer()]);
+    await pressButton('View recipe');
+    emitCooksDuringDialog(app, [buildCook({id: 'cook-2', updated_at: Date.now() + 1000})]);
+
+    await pressButton('Start over');
+
+    expect(loadStoredState(app.storage, 'user-1').timers).toEqual([]);
 });
 
 test('a cancelled Start over keeps the cook', async () => {

@@ -2,11 +2,12 @@ import {type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {type Challenge} from '../../entities/challenge';
-import {getStepIndex} from '../../entities/cook';
+import {type Cook, getStepIndex} from '../../entities/cook';
 import {useDependencies} from '../../hooks/useDependencies';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {confirmRestart} from '../../store/cooks/cookConfirmations';
 import {selectActiveCook} from '../../store/cooks/cooksSlice';
-import {startCook, stopCook} from '../../store/cooks/cookThunks';
+import {startCook} from '../../store/cooks/cookThunks';
 
 interface Props {
     challenge: Challenge;
@@ -15,7 +16,7 @@ interface Props {
 
 export function RecipeActions({challenge, servings}: Props): ReactElement {
     const dispatch = useAppDispatch();
-    const {dialogs, router} = useDependencies();
+    const {router} = useDependencies();
     const cook = useAppSelector(state => selectActiveCook(state, challenge.id));
 
     function openCookMode(): void {
@@ -23,16 +24,8 @@ export function RecipeActions({challenge, servings}: Props): ReactElement {
         router.push({name: 'CookMode/Steps', cookId});
     }
 
-    async function confirmRestart(cookId: string): Promise<void> {
-        const isConfirmed = await dialogs.requestConfirmation({
-            title: 'Start over?',
-            message: "You'll start from the beginning, and this recipe's timers will stop.",
-            confirmLabel: 'Start over',
-            cancelLabel: 'Cancel',
-            isDestructive: true,
-        });
-        if (isConfirmed) {
-            dispatch(stopCook(cookId));
+    async function restartCook(activeCook: Cook): Promise<void> {
+        if (await dispatch(confirmRestart(activeCook))) {
             openCookMode();
         }
     }
@@ -42,12 +35,7 @@ export function RecipeActions({challenge, servings}: Props): ReactElement {
     }
     return (
         <View style={styles.row}>
-            <Button
-                label="Start over"
-                variant="secondary"
-                onPress={() => confirmRestart(cook.id)}
-                style={styles.restart}
-            />
+            <Button label="Start over" variant="secondary" onPress={() => restartCook(cook)} style={styles.restart} />
             <Button
                 label={`Resume step ${getStepIndex(cook, challenge) + 1}`}
                 onPress={openCookMode}

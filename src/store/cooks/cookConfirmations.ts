@@ -4,7 +4,7 @@ import {getServerNowMs} from '../calendar/calendarSlice';
 import {selectStreakRecord} from '../streak/streakSelectors';
 import {selectRunningTimerCount} from '../timers/timersSlice';
 import {type AppThunk} from '../types';
-import {selectCookById} from './cooksSlice';
+import {selectActiveCook, selectCookById} from './cooksSlice';
 import {finishCook, stopCook} from './cookThunks';
 
 /** Asks, then completes `cook` as of the question, so that its promise holds when the answer comes after midnight. */
@@ -23,6 +23,27 @@ export function confirmFinish(cook: Cook): AppThunk<Promise<void>> {
         if (isConfirmed) {
             dispatch(finishCook(cook, completedAtMs));
         }
+    };
+}
+
+/** Asks, then stops `cook` and any that another phone has started in its place. Resolves to false when declined. */
+export function confirmRestart(cook: Cook): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState, {dialogs}) => {
+        const isConfirmed = await dialogs.requestConfirmation({
+            title: 'Start over?',
+            message: "You'll start from the beginning, and this recipe's timers will stop.",
+            confirmLabel: 'Start over',
+            cancelLabel: 'Cancel',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            dispatch(stopCook(cook.id));
+            const activeCook = selectActiveCook(getState(), cook.challenge_id);
+            if (activeCook !== undefined) {
+                dispatch(stopCook(activeCook.id));
+            }
+        }
+        return isConfirmed;
     };
 }
 
