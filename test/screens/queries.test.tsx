@@ -12,18 +12,20 @@ import {
     watchSubmission,
 } from '../../src/services/submissionQueries';
 import {launchCachedApp} from '../support/app';
-import {buildProfile} from '../support/builders';
+import {buildCompletedCook, buildProfile} from '../support/builders';
 import {installFakeClock} from '../support/clock';
 import {buildChallengeListAction, buildWeeklyChallenge} from '../support/cooking';
 import {buildGroupActions, openGroup} from '../support/groupScreens';
 import {buildInboxEntries} from '../support/notificationBuilders';
 import {
+    findLabel,
     findText,
     flushUpdates,
     getList,
     getScreen,
     pressBarButton,
     pressButton,
+    pullToRefresh,
     scrollToEnd,
     scrollToItem,
 } from '../support/screen';
@@ -205,6 +207,23 @@ test('a deleted earlier comment is gone after a foreground', async () => {
                 .map(text => text.props.children),
         ).toEqual(['comment-1', 'comment-3']),
     );
+});
+
+test('a pull to refresh loads the first page of the history while its next page is pending', async () => {
+    fetchPage.mockResolvedValue({items: [buildCompletedCook()], next_cursor: {id: 'cook-1', sort_value: 0}});
+    await launchCachedApp();
+    await pressBarButton('Profile tab');
+    await pressButton(/history/i);
+    await waitFor(() => expect(listItemIds()).toEqual(['cook-1']));
+    fetchPage.mockReturnValue(new Promise(() => {}));
+    scrollToEnd();
+    await findLabel('Loading more');
+    fetchPage.mockResolvedValue({items: [buildCompletedCook({id: 'cook-2'})], next_cursor: null});
+
+    await pullToRefresh();
+    await advanceTime(100);
+
+    expect(listItemIds()).toEqual(['cook-2']);
 });
 
 test('people who were searched offline load after a reconnect', async () => {
