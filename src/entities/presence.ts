@@ -84,11 +84,15 @@ export function getLiveEntries(entries: Presence[], viewer: PresenceViewer, nowM
     return entries.filter(entry => entry.user_id !== viewer.userId && getExpiryMs(entry) > serverNowMs);
 }
 
-/** Subtracts the entry of `viewer` from the counts of `page`, unless it is listed or is newer than that cached page. */
+/** False for a person whom the `entries` of a page list, or who joined after that page was cached. */
+function isInOverflow(entries: Presence[], userId: string, joinedAtMs: number): boolean {
+    return entries.every(({user_id}) => user_id !== userId) && entries.some(({joined_at}) => joined_at >= joinedAtMs);
+}
+
+/** Returns the counts of `page` without the entry of `viewer`. */
 export function getOverflow({entries, overflow_counts}: PresencePage, viewer: PresenceViewer): PresenceOverflow {
     const {userId, joinedAtMs} = viewer;
-    const isCounted = joinedAtMs !== null && entries.some(({joined_at}) => joined_at > joinedAtMs);
-    const viewerCount = isCounted && !entries.some(({user_id}) => user_id === userId) ? 1 : 0;
+    const viewerCount = joinedAtMs !== null && isInOverflow(entries, userId, joinedAtMs) ? 1 : 0;
     return {
         totalCount: Math.max(0, overflow_counts.reduce((sum, count) => sum + count, 0) - viewerCount),
         countsByStepIndex: overflow_counts.map((count, stepIndex) =>
@@ -97,16 +101,16 @@ export function getOverflow({entries, overflow_counts}: PresencePage, viewer: Pr
     };
 }
 
-/** Adds `newerEntries` to `snapshot`, which either holds an older entry of each person or counts them as overflow. */
+/** Adds `newerEntries` to `snapshot`, which may hold an older entry of each person or count them as overflow. */
 export function mergeEntries({entries, overflow}: PresenceSnapshot, newerEntries: Presence[]): PresenceSnapshot {
-    const addedEntries = newerEntries.filter(({user_id}) => !entries.some(entry => entry.user_id === user_id));
+    const countedEntries = newerEntries.filter(({user_id, joined_at}) => isInOverflow(entries, user_id, joined_at));
     const otherEntries = entries.filter(({user_id}) => !newerEntries.some(entry => entry.user_id === user_id));
     return {
         entries: [...newerEntries, ...otherEntries],
         overflow: {
-            totalCount: Math.max(0, overflow.totalCount - addedEntries.length),
+            totalCount: Math.max(0, overflow.totalCount - countedEntries.length),
             countsByStepIndex: overflow.countsByStepIndex.map((count, stepIndex) =>
-                Math.max(0, count - addedEntries.filter(({step}) => step === stepIndex).length),
+                Math.max(0, count - countedEntries.filter(({step}) => step === stepIndex).length),
             ),
         },
     };
