@@ -1,9 +1,10 @@
 import {MINUTE_MS} from '../../../src/entities/time';
-import {createPresence, sendHeartbeat} from '../../../src/services/presence';
+import {createPresence, deletePresence, sendHeartbeat} from '../../../src/services/presence';
+import {challengeListReceived} from '../../../src/store/challenges/challengesSlice';
 import {connectionChanged} from '../../../src/store/connection/connectionSlice';
 import {createStore} from '../../../src/store/createStore';
 import {startPresencePublisher} from '../../../src/store/presence/presencePublisher';
-import {cookingPositionChanged} from '../../../src/store/presence/presenceSlice';
+import {cookingPositionChanged, selectPresenceViewer} from '../../../src/store/presence/presenceSlice';
 import {profileReceived} from '../../../src/store/user/userSlice';
 import {FakeStorage} from '../../fakes/FakeStorage';
 import {buildProfile} from '../../support/builders';
@@ -21,7 +22,7 @@ async function moveToStep(stepIndex, durationMs = 0) {
 
 beforeEach(async () => {
     installFakeClock(0);
-    [createPresence, sendHeartbeat].forEach(sendRequest => sendRequest.mockReset().mockResolvedValue());
+    [createPresence, deletePresence, sendHeartbeat].forEach(sendRequest => sendRequest.mockReset().mockResolvedValue());
     const context = {storage: new FakeStorage(), userId: 'user-1'};
     store = createStore(context);
     store.dispatch(profileReceived(buildProfile()));
@@ -51,4 +52,41 @@ test('the presence publisher adds no heartbeat while one is unacknowledged', asy
     await moveToStep(1, 10 * MINUTE_MS);
 
     expect(sendHeartbeat).toHaveBeenCalledTimes(1);
+});
+
+describe("the viewer's join time", () => {
+    function getJoinedAtMs() {
+        return selectPresenceViewer(store.getState(), 'user-1').joinedAtMs;
+    }
+
+    test('does not change with a heartbeat', async () => {
+        await moveToStep(1, MINUTE_MS);
+
+        expect(getJoinedAtMs()).toBe(0);
+    });
+
+    test('changes when a refused heartbeat creates the entry again', async () => {
+        sendHeartbeat.mockRejectedValueOnce(new Error('permission-denied'));
+
+        await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+        expect(getJoinedAtMs()).toBe(20_000);
+    });
+
+    test("is by the server's clock", () => {
+        const list = {challenges: [], upcoming_week_dates: [], server_time_ms: 5000};
+
+        store.dispatch(challengeListReceived({list, isComplete: true, receivedAtMs: 0}));
+
+        expect(getJoinedAtMs()).toBe(5000);
+    });
+
+    test('is null after a return to Cook Mode until the new entry is acknowledged', async () => {
+        createPresence.mockReturnValue(new Promise(() => {}));
+        store.dispatch(cookingPositionChanged(null));
+
+        await moveToStep(0);
+
+        expect(getJoinedAtMs()).toBeNull();
+    });
 });
