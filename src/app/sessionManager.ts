@@ -58,9 +58,8 @@ export function createSessionManager(dependencies: Dependencies, router: Router,
         }
         eraseDeletedAccount(identity);
         if (session === null) {
-            storage.setItem(LAST_IDENTITY_KEY, JSON.stringify(identity));
-            storage.setItem(SIGNED_IN_USER_KEY, identity.user_id);
-            session = startSession({...appDependencies, userId: identity.user_id}, onChange);
+            const signInItems = {[LAST_IDENTITY_KEY]: JSON.stringify(identity), [SIGNED_IN_USER_KEY]: identity.user_id};
+            session = startSession({...appDependencies, userId: identity.user_id, signInItems}, onChange);
             onChange();
         } else if (session.userId === identity.user_id) {
             session.store.dispatch(connectionChanged({isAuthenticated: true}));

@@ -76,26 +76,31 @@ export function deleteStoredState(storage: KeyValueStorage, userId: string): voi
  * Saves each persisted slice synchronously whenever it changes, so that a kill loses nothing. A failed save never
  * throws into a dispatch: it is retried with backoff.
  */
-export function startPersistence(store: AppStore, {storage, userId}: SessionContext): Unsubscribe {
+export function startPersistence(store: AppStore, {signInItems = {}, storage, userId}: SessionContext): Unsubscribe {
     const {damagedSliceNames} = selectStorageStatus(store.getState());
-    const unsavedSliceNames = new Set(PERSISTED_SLICE_NAMES.filter(name => damagedSliceNames.includes(name)));
+    /** The saves that have not succeeded yet, by slice name or storage key. */
+    const pendingSaves = new Map<string, () => void>();
     let failureCount = 0;
     let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-    function saveUnsavedSlices(): void {
-        for (const sliceName of unsavedSliceNames) {
+    function addSliceSave(sliceName: keyof RootState): void {
+        pendingSaves.set(sliceName, () => saveSlice(storage, userId, sliceName, store.getState()[sliceName]));
+    }
+
+    function runPendingSaves(): void {
+        for (const [itemName, saveItem] of pendingSaves) {
             try {
-                saveSlice(storage, userId, sliceName, store.getState()[sliceName]);
-                unsavedSliceNames.delete(sliceName);
+                saveItem();
+                pendingSaves.delete(itemName);
             } catch (error) {
-                console.warn(`Saving the slice ${sliceName} failed`, error);
+                console.warn(`Saving the item ${itemName} failed`, error);
             }
         }
-        const hasUnsavedChanges = unsavedSliceNames.size > 0;
+        const hasUnsavedChanges = pendingSaves.size > 0;
         failureCount = hasUnsavedChanges ? failureCount + 1 : 0;
         clearTimeout(retryTimeoutId);
         if (hasUnsavedChanges) {
-            retryTimeoutId = setTimeout(saveUnsavedSlices, getRetryDelayMs(failureCount));
+            retryTimeoutId = setTimeout(runPendingSaves, getRetryDelayMs(failureCount));
         }
         if (hasUnsavedChanges !== selectStorageStatus(store.getState()).hasUnsavedChanges) {
             store.dispatch(storageStatusChanged({hasUnsavedChanges}));
@@ -103,11 +108,13 @@ export function startPersistence(store: AppStore, {storage, userId}: SessionCont
     }
 
     function handleSliceChange(sliceName: keyof RootState): void {
-        unsavedSliceNames.add(sliceName);
-        saveUnsavedSlices();
+        addSliceSave(sliceName);
+        runPendingSaves();
     }
 
-    saveUnsavedSlices();
+    Object.entries(signInItems).forEach(([key, value]) => pendingSaves.set(key, () => storage.setItem(key, value)));
+    PERSISTED_SLICE_NAMES.filter(sliceName => damagedSliceNames.includes(sliceName)).forEach(addSliceSave);
+    runPendingSaves();
     return combineUnsubscribes(
         ...PERSISTED_SLICE_NAMES.map(sliceName =>
             subscribeToState(

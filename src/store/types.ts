@@ -6,6 +6,8 @@ import {type RootState} from './rootReducer';
 /** Redux's `extra` argument. */
 export interface SessionContext extends AppDependencies {
     userId: string;
+    /** The storage items that record a new sign-in, by key. `startPersistence` saves them as it does a slice. */
+    signInItems?: Record<string, string>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, SessionContext, UnknownAction>;

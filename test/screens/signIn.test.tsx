@@ -1,12 +1,25 @@
 import {act} from '@testing-library/react-native';
+import {signInWithGoogle} from '../../src/services/auth';
 import {writeEnqueued} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp, launchCachedApp} from '../support/app';
 import {buildCompletedCook, buildCook} from '../support/builders';
+import {registerCleanup} from '../support/cleanup';
+import {installFakeClock} from '../support/clock';
 import {buildCacheActions, cookChallenge} from '../support/cooking';
 import {submitInviteCode} from '../support/groupScreens';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 import {openSettings} from '../support/settingsScreens';
 import {fillSubmitForm} from '../support/submissions';
+import {advanceSeconds} from '../support/timerScreens';
+
+jest.mock('../../src/services/auth', () => ({
+    signInWithGoogle: jest.fn(jest.requireActual('../../src/services/auth').signInWithGoogle),
+}));
+
+function expireSignIn(app) {
+    const [reportUser] = app.firebase.auth.onAuthStateChanged.mock.lastCall;
+    act(() => reportUser(null));
+}
 
 test('a cancelled sign-in shows no message', async () => {
     const app = await launchApp(null);
@@ -36,11 +49,37 @@ test('a stored user stays signed in on a stalled network', async () => {
     expect(await findText('Maya')).toBeOnTheScreen();
 });
 
+describe('a sign-in with a storage that throws', () => {
+    let app;
+
+    beforeEach(async () => {
+        const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+        registerCleanup(() => consoleWarn.mockRestore());
+        installFakeClock('2027-01-08T12:00');
+        app = await launchCachedApp();
+        expireSignIn(app);
+        app.storage.isFailing = true;
+        signInWithGoogle.mockResolvedValueOnce({user_id: 'user-1', google_id: 'google-1'});
+        await pressButton('Continue with Google');
+    });
+
+    test('opens the tabs with a notice', () => {
+        expect(getScreen().getByText("This phone can't save right now")).toBeOnTheScreen();
+    });
+
+    test('outlasts a restart once the storage has recovered', async () => {
+        app.storage.isFailing = false;
+        await advanceSeconds(10);
+
+        await app.relaunch();
+
+        expect(getScreen().getByText('Start a streak')).toBeOnTheScreen();
+    });
+});
+
 describe('after Firebase Auth drops a user who is cooking', () => {
     beforeEach(async () => {
-        const app = await launchCachedApp(buildCacheActions({cooks: [buildCook()]}));
-        const [reportUser] = app.firebase.auth.onAuthStateChanged.mock.lastCall;
-        act(() => reportUser(null));
+        expireSignIn(await launchCachedApp(buildCacheActions({cooks: [buildCook()]})));
     });
 
     test('the Feed asks for a sign-in, not a connection', async () => {
