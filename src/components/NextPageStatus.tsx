@@ -25,7 +25,9 @@ export function NextPageStatus({nextPage: {status, fetchPage}}: Props): ReactEle
             <Text variant="caption" color="mutedText">
                 {offlineCause === null ? "We couldn't load any more just now." : `${offlineCause.remedy} to see more.`}
             </Text>
-            <Button label="Retry" variant="text" onPress={fetchPage} />
+            {(offlineCause === null || offlineCause.isRetryable) && (
+                <Button label="Retry" variant="text" onPress={fetchPage} />
+            )}
         </View>
     );
 }

@@ -2,7 +2,7 @@ import {type IconName} from '../components/Icon';
 import {selectIsAuthenticated, selectIsOnline} from '../store/connection/connectionSlice';
 import {useAppSelector} from './useStore';
 
-interface OfflineCause {
+export interface OfflineCause {
     icon: IconName;
     title: string;
     /** Starts a sentence that goes on with its purpose: "… to see more." */

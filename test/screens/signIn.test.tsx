@@ -1,11 +1,13 @@
 import {act} from '@testing-library/react-native';
+import {NO_OVERFLOW} from '../../src/entities/presence';
 import {signInWithGoogle} from '../../src/services/auth';
+import {watchPresence} from '../../src/services/presenceWatcher';
 import {writeEnqueued} from '../../src/store/writeQueue/writeQueueSlice';
 import {launchApp, launchCachedApp} from '../support/app';
 import {buildCompletedCook, buildCook} from '../support/builders';
 import {registerCleanup} from '../support/cleanup';
 import {installFakeClock} from '../support/clock';
-import {buildCacheActions, cookChallenge} from '../support/cooking';
+import {buildCacheActions, buildWeeklyChallenge, cookChallenge} from '../support/cooking';
 import {submitInviteCode} from '../support/groupScreens';
 import {findText, getScreen, pressBarButton, pressButton} from '../support/screen';
 import {openSettings} from '../support/settingsScreens';
@@ -15,6 +17,7 @@ import {advanceSeconds} from '../support/timerScreens';
 jest.mock('../../src/services/auth', () => ({
     signInWithGoogle: jest.fn(jest.requireActual('../../src/services/auth').signInWithGoogle),
 }));
+jest.mock('../../src/services/presenceWatcher', () => ({watchPresence: jest.fn(() => () => {})}));
 
 function expireSignIn(app) {
     const [reportUser] = app.firebase.auth.onAuthStateChanged.mock.lastCall;
@@ -77,9 +80,45 @@ describe('a sign-in with a storage that throws', () => {
     });
 });
 
+test("the list of who's cooking asks for a sign-in when that expires while it is open", async () => {
+    const app = await launchCachedApp(buildCacheActions({cooks: [buildCook()]}));
+    const entry = {user_id: 'jo', display_name: 'Jo', avatar_url: null, step: 0, joined_at: 0, lastBeat: Date.now()};
+    act(() => watchPresence.mock.lastCall.at(-1).onData({entries: [entry], overflow: NO_OVERFLOW}));
+    await pressButton(/1 cooking now/);
+
+    expireSignIn(app);
+
+    expect(await findText("Sign in again to see who's cooking")).toBeOnTheScreen();
+});
+
 describe('after Firebase Auth drops a user who is cooking', () => {
     beforeEach(async () => {
-        expireSignIn(await launchCachedApp(buildCacheActions({cooks: [buildCook()]})));
+        const actions = buildCacheActions({
+            challenges: [buildWeeklyChallenge({}, -1)],
+            cooks: [buildCook(), buildCompletedCook({id: 'cook-2'})],
+            upcomingWeekDates: [buildWeeklyChallenge().week_date],
+        });
+        expireSignIn(await launchCachedApp(actions));
+    });
+
+    test('a due challenge asks for a sign-in, without Retry', () => {
+        expect(getScreen().getByText('Sign in again to see the new challenge')).toBeOnTheScreen();
+        expect(getScreen().queryAllByRole('button', {name: 'Retry'}).length).toBe(0);
+    });
+
+    test('the end of the history asks for a sign-in, without Retry', async () => {
+        await pressBarButton('Profile tab');
+
+        await pressButton(/Cooking history/);
+
+        expect(await findText('Sign in again to see more.')).toBeOnTheScreen();
+        expect(getScreen().queryAllByRole('button', {name: 'Retry'}).length).toBe(0);
+    });
+
+    test('Cook Mode says that the user is signed out, not offline', async () => {
+        await pressButton('Resume cooking');
+
+        expect(getScreen().getByText('Signed out. Timers still work.')).toBeOnTheScreen();
     });
 
     test('the Feed asks for a sign-in, not a connection', async () => {

@@ -1,6 +1,7 @@
 import {type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {type PresenceSummary} from '../../entities/presence';
+import {useOfflineCause} from '../../hooks/useOfflineCause';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {useProfile} from '../../hooks/useProfile';
 import {SCREEN_MARGIN} from '../../styles/metrics';
@@ -11,7 +12,7 @@ import {ListRow} from '../ListRow';
 import {Sheet} from '../Sheet';
 
 interface Props {
-    /** Undefined once the connection is lost. */
+    /** Undefined while no listener keeps it current. */
     summary: PresenceSummary | undefined;
     /** The viewer's step, in Cook Mode. */
     stepIndex?: number;
@@ -23,6 +24,9 @@ interface Props {
 export function PresenceSheet({summary, stepIndex, onClose}: Props): ReactElement {
     const [profile] = useProfile();
     const openProfile = useOpenProfile();
+    const offlineCause = useOfflineCause();
+    const fallbackTitle =
+        offlineCause === null ? 'Looking for other cooks…' : `${offlineCause.remedy} to see who's cooking`;
     const groupIcon = <IconTile icon="user-group" />;
     return (
         <Sheet title="Cooking now" onClose={onClose}>
@@ -43,7 +47,7 @@ export function PresenceSheet({summary, stepIndex, onClose}: Props): ReactElemen
                     <ListRow title={`+${summary.unlistedCount} more`} leading={groupIcon} />
                 )}
                 {summary?.totalCount === 0 && <ListRow title="Nobody else is cooking now" leading={groupIcon} />}
-                {summary === undefined && <ListRow title="Go online to see who's cooking" leading={groupIcon} />}
+                {summary === undefined && <ListRow title={fallbackTitle} leading={groupIcon} />}
             </ScrollView>
         </Sheet>
     );

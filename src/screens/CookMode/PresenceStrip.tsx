@@ -6,8 +6,8 @@ import {usePresence} from '../../components/presence/usePresence';
 import {Text} from '../../components/Text';
 import {type PresenceSummary} from '../../entities/presence';
 import {type LiveQuery} from '../../hooks/useLiveQuery';
+import {type OfflineCause, useOfflineCause} from '../../hooks/useOfflineCause';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectIsOnline} from '../../store/connection/connectionSlice';
 import {selectEndedTimers} from '../../store/timers/timersSlice';
 import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../../styles/metrics';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
@@ -25,10 +25,12 @@ interface Props {
 /** Returns the reason why there is nobody to show. */
 function getEmptyStatus(
     {currentData, error}: LiveQuery<PresenceSummary>,
-    isOnline: boolean,
+    offlineCause: OfflineCause | null,
 ): {icon: IconName; message: string} {
-    if (!isOnline) {
-        return {icon: 'plug-circle-xmark', message: 'Offline. Steps and timers still work.'};
+    if (offlineCause !== null) {
+        return offlineCause.isRetryable
+            ? {icon: 'plug-circle-xmark', message: 'Offline. Steps and timers still work.'}
+            : {icon: offlineCause.icon, message: 'Signed out. Timers still work.'};
     }
     if (error !== undefined) {
         return {icon: 'user-group', message: "Can't see who's cooking"};
@@ -42,9 +44,9 @@ function getEmptyStatus(
 /** Has the same height in every state, so the step does not move when people join or leave. */
 export function PresenceStrip({challengeId, stepIndex, onPress, children}: Props): ReactElement {
     const presence = usePresence(challengeId, stepIndex);
-    const isOnline = useAppSelector(selectIsOnline);
+    const offlineCause = useOfflineCause();
     const hasEndedTimer = useAppSelector(state => selectEndedTimers(state).length > 0);
-    const {icon, message} = getEmptyStatus(presence, isOnline);
+    const {icon, message} = getEmptyStatus(presence, offlineCause);
 
     // The banner of an ended timer takes its height from the strip, not from the step.
     if (hasEndedTimer) {
