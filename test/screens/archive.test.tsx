@@ -65,6 +65,7 @@ test.each([
 test('a step change in Cook Mode renders no card of the Archive', async () => {
     await pressBarButton('This Week tab');
     await pressButton('Resume cooking');
+    expect(ArchiveCard).toHaveBeenCalled();
     ArchiveCard.mockClear();
 
     await pressButton('Next');

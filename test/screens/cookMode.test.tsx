@@ -91,6 +91,7 @@ test('a cancelled Finish stays on the last step', async () => {
 
     await pressButton('Finish');
 
+    expect(app.dialogs.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({title: 'Finished cooking?'}));
     expect(getScreen().getByText('Season and serve.')).toBeOnTheScreen();
 });
 
@@ -178,6 +179,7 @@ describe('"Stop cooking" with a running timer', () => {
 
         await pressButton('Close All steps');
 
+        expect(app.dialogs.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({title: 'Stop cooking?'}));
         expect(getScreen().getByRole('button', {name: 'Pause Knead timer'})).toBeOnTheScreen();
     });
 });

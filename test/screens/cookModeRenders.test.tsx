@@ -22,6 +22,7 @@ describe('in Cook Mode with all of 10 steps mounted, as on a phone,', () => {
         await launchCachedApp(actions, {...createPhone(), Pager: ({children}) => children});
         await pressButton('Resume cooking');
         await findText('Stir 9');
+        expect(countStepRenders()).toBeGreaterThanOrEqual(10);
         Text.mockClear();
     });
 

@@ -45,6 +45,9 @@ describe('the new timer sheet', () => {
 
         await pressButton('Close New timer');
 
+        expect(app.dialogs.requestConfirmation).toHaveBeenCalledWith(
+            expect.objectContaining({title: 'Discard this timer?'}),
+        );
         expect(getScreen().getByDisplayValue('Eggs')).toBeOnTheScreen();
     });
 });

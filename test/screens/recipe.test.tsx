@@ -193,6 +193,7 @@ test('a cancelled Start over keeps the cook', async () => {
 
     await pressButton('Start over');
 
+    expect(app.dialogs.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({title: 'Start over?'}));
     expect(getScreen().getByRole('button', {name: 'Resume step 2'})).toBeOnTheScreen();
 });
 

@@ -120,10 +120,12 @@ test('a queued submission stays queued when its photo picker is opened and cance
     await fillSubmitForm(app);
     await pressButton('Post');
     await pressButton(/Waiting to upload/);
+    app.photoPicker.choosePhotos.mockClear();
 
     await choosePhotos(app, []);
     await pressBarButton('Back');
 
+    expect(app.photoPicker.choosePhotos).toHaveBeenCalledTimes(1);
     expect(getScreen().getByText('Waiting to upload')).toBeOnTheScreen();
 });
 
@@ -134,6 +136,7 @@ test('a photo that is removed from the form stays on the phone while a queued sa
 
     await pressButton('Remove photo 1');
 
+    expect(countPhotos()).toBe(1);
     expect(app.fileStore.files.size).toBe(4);
 });
 

@@ -90,6 +90,7 @@ describe('with the notification permission denied', () => {
 
         await pressBarButton('Back');
 
+        expect(getScreen().getByRole('button', {name: 'Resume cooking'})).toBeOnTheScreen();
         expect(phone.keepAwake.setEnabled.mock.calls).toEqual([[true]]);
     });
 
