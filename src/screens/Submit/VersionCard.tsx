@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {formatVisibility, type Visibility} from '../../entities/audience';
 import {type Draft} from '../../entities/draft';
 import {type Group} from '../../entities/group';
+import {formatTags} from '../../entities/tag';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectGroups} from '../../store/groups/groupsSlice';
 import {selectIsSubmissionHidden} from '../../store/submissions/submissionSelectors';
@@ -68,7 +69,7 @@ export function VersionCard({title, version, isChecked, onPress}: Props): ReactE
                     </Text>
                     {version.tag_input.tags.length > 0 && (
                         <Text variant="captionBold" color="mutedText">
-                            {version.tag_input.tags.map(tag => `#${tag}`).join('  ')}
+                            {formatTags(version.tag_input.tags)}
                         </Text>
                     )}
                 </Pressable>
