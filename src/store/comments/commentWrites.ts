@@ -2,7 +2,7 @@ import {narrowCommentAudience, type UnsentComment} from '../../entities/comment'
 import {getTargetKey} from '../../entities/report';
 import {formatCount} from '../../entities/text';
 import {createComment, deleteComment, removeComment} from '../../services/comments';
-import {RefusalError, toRequestError} from '../../services/errors';
+import {isPermissionDenied, RefusalError} from '../../services/errors';
 import {fetchSubmission} from '../../services/submissionQueries';
 import {type RootState} from '../rootReducer';
 import {type AppThunk} from '../types';
@@ -37,7 +37,7 @@ function attemptComment({submission_id, comment}: CommentWrite, audience_ids: st
             await createComment(firebase, submission_id, {...comment, audience_ids}, selectServerAuthor(getState()));
             return true;
         } catch (error) {
-            if (toRequestError(error).code !== 'permission-denied') {
+            if (!isPermissionDenied(error)) {
                 throw error;
             }
             return false;
