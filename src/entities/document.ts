@@ -3,6 +3,10 @@ import {z} from 'zod';
 /** A Firestore document id. The pattern excludes `/` and `.`, so a valid id is safe to interpolate into a path. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 
+export function toggleId(ids: string[], toggledId: string): string[] {
+    return ids.includes(toggledId) ? ids.filter(id => id !== toggledId) : [...ids, toggledId];
+}
+
 interface Timestamp {
     toMillis(): number;
 }

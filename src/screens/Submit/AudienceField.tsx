@@ -5,6 +5,7 @@ import {ListCard} from '../../components/ListCard';
 import {OptionRow} from '../../components/OptionRow';
 import {Text} from '../../components/Text';
 import {type Audience} from '../../entities/audience';
+import {toggleId} from '../../entities/document';
 import {type Draft} from '../../entities/draft';
 import {formatCount} from '../../entities/text';
 import {useAppSelector} from '../../hooks/useStore';
@@ -21,11 +22,6 @@ export function AudienceField({draft, errorMessage, onChange}: Props): ReactElem
     const groups = useAppSelector(selectGroups);
     const {visibility} = draft;
     const groupIds = visibility === 'groups' ? draft.group_ids : [];
-
-    function toggleGroup(groupId: string): void {
-        const group_ids = groupIds.includes(groupId) ? groupIds.filter(id => id !== groupId) : [...groupIds, groupId];
-        onChange({visibility: 'groups', group_ids});
-    }
 
     return (
         <View style={styles.field}>
@@ -48,7 +44,7 @@ export function AudienceField({draft, errorMessage, onChange}: Props): ReactElem
                         title={name}
                         subtitle={formatCount(member_count, 'member')}
                         isChecked={groupIds.includes(id)}
-                        onPress={() => toggleGroup(id)}
+                        onPress={() => onChange({visibility: 'groups', group_ids: toggleId(groupIds, id)})}
                     />
                 ))}
                 {(draft.base !== null || visibility === 'private') && (

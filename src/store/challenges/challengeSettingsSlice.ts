@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {toggleId} from '../../entities/document';
 import {MAX_CACHED_CHALLENGE_COUNT} from './challengeCacheSlice';
 
 /** What the user has chosen on one challenge. It stays on the phone. */
@@ -25,10 +26,6 @@ function getCheckedIngredientIds(state: ChallengeSettings[], challengeId: string
 function getPreparedItemIds(state: ChallengeSettings[], challengeId: string, cookId: string): string[] {
     const preparation = findSettings(state, challengeId)?.preparation;
     return preparation?.cook_id === cookId ? preparation.item_ids : NO_IDS;
-}
-
-function toggleId(ids: string[], toggledId: string): string[] {
-    return ids.includes(toggledId) ? ids.filter(id => id !== toggledId) : [...ids, toggledId];
 }
 
 function mergeSettings(state: ChallengeSettings[], changes: ChallengeSettings): ChallengeSettings[] {
