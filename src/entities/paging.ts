@@ -20,6 +20,11 @@ export interface DatedItem {
     created_at: number;
 }
 
+/** Drops every field of an item but those that give its position. */
+export function toDatedItem({id, created_at}: DatedItem): DatedItem {
+    return {id, created_at};
+}
+
 /** Sorts as Firestore does for `created_at` descending: newest first, then by id descending. */
 function compareDatedItems(first: DatedItem, second: DatedItem): number {
     return second.created_at - first.created_at || Number(first.id < second.id) - Number(first.id > second.id);

@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
 import {type FeedFilter, getFeedPageSize, getStoredFeedKey} from '../entities/feed';
-import {buildStoredPage, type DatedItem, isMissingFromPage, type Page} from '../entities/paging';
+import {buildStoredPage, type DatedItem, isMissingFromPage, type Page, toDatedItem} from '../entities/paging';
 import {type Submission} from '../entities/submission';
 import {getNewestSubmissions, getOlderSubmissions} from '../store/feed/feedApi';
 import {feedViewed, selectStoredFeedItems} from '../store/feed/feedCacheSlice';
@@ -28,7 +28,7 @@ function useFeedStorage(feedKey: string | null, pageSize: number, submissions: S
     const dispatch = useAppDispatch();
     useEffect(() => {
         if (feedKey !== null && submissions !== undefined) {
-            const items = submissions.slice(0, pageSize).map(({id, created_at}) => ({id, created_at}));
+            const items = submissions.slice(0, pageSize).map(toDatedItem);
             dispatch(feedViewed({key: feedKey, items}));
         }
     }, [dispatch, feedKey, pageSize, submissions]);

@@ -1,6 +1,6 @@
 import {type SkipToken, skipToken, type TypedUseQuery} from '@reduxjs/toolkit/query/react';
 import {useMemo, useState} from 'react';
-import {type DatedItem, type Page} from '../entities/paging';
+import {type DatedItem, type Page, toDatedItem} from '../entities/paging';
 import {type ServiceQuery} from '../store/api';
 import {type DeletionCheck} from '../store/queries/pagedQuery';
 import {useJoinedPages} from './useJoinedPages';
@@ -43,7 +43,7 @@ export function useLiveList<Item extends DatedItem, Argument>(
     );
 
     if (isLive !== state.isLive) {
-        const olderItems = items?.slice(newestCount).map(({id, created_at}) => ({id, created_at})) ?? [];
+        const olderItems = items?.slice(newestCount).map(toDatedItem) ?? [];
         const check = isLive && olderItems.length > 0 ? {argument, items: olderItems} : skipToken;
         setState({isLive, check, previousIds: deletedIds});
     }

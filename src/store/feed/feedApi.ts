@@ -1,4 +1,4 @@
-import {type DatedItem, type Page} from '../../entities/paging';
+import {type DatedItem, type Page, toDatedItem} from '../../entities/paging';
 import {type Submission} from '../../entities/submission';
 import {watchRequest} from '../../services/firestoreListeners';
 import {
@@ -21,7 +21,7 @@ function storeWithCovers(submissions: Submission[], readNumber?: number): AppThu
     return dispatch => {
         dispatch(loadPhotoUrls(submissions.flatMap(({photos}) => photos[0]?.thumbnail_key ?? [])));
         dispatch(storeSubmissions(submissions, readNumber));
-        return submissions.map(({id, created_at}) => ({id, created_at}));
+        return submissions.map(toDatedItem);
     };
 }
 
