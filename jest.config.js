@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 /** Packages that publish ES modules or untranspiled source, which Jest must transform. */
 const TRANSFORMED_PACKAGES = [
     '@?react-native',
@@ -26,7 +28,7 @@ const appProject = {
     // A global is slow to look up in Jest's sandbox, and React looks these up for every element.
     sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'Symbol', 'WeakMap'],
     setupFiles: ['<rootDir>/test/support/mockLibraries.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts', '<rootDir>/test/support/setUpFirestoreLog.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts', '<rootDir>/test/support/setUpCorruptFrameRecovery.ts'],
 };
 
 /** Tests that load only Node code. */
@@ -46,4 +48,10 @@ const nodeProject = {
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
 };
 
-module.exports = {testTimeout: 120_000, projects: [appProject, nodeProject]};
+module.exports = {
+    // `runWithTestBackends.ts` starts a backend for each worker.
+    maxWorkers: Math.min(4, availableParallelism()),
+    workerIdleMemoryLimit: '1GB',
+    testTimeout: 120_000,
+    projects: [appProject, nodeProject],
+};

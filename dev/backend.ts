@@ -1,6 +1,5 @@
 import {functionsRegion} from '../app.json';
-import devConfig from '../firebase.json';
-import testConfig from '../firebase.test.json';
+import {emulators} from '../firebase.json';
 
 /** The `demo-` prefix makes the Firebase CLI refuse every call to a real project. */
 export const PROJECT_ID = 'demo-sauteday';
@@ -16,19 +15,26 @@ export interface BackendPorts {
     media: number;
 }
 
-function getBackendPorts({emulators}: Pick<typeof devConfig, 'emulators'>, mediaPort: number): BackendPorts {
+const MEDIA_PORT = 9400;
+
+export function getBackendPorts(portOffset: number): BackendPorts {
     return {
-        auth: emulators.auth.port,
-        firestore: emulators.firestore.port,
-        functions: emulators.functions.port,
-        media: mediaPort,
+        auth: emulators.auth.port + portOffset,
+        firestore: emulators.firestore.port + portOffset,
+        functions: emulators.functions.port + portOffset,
+        media: MEDIA_PORT + portOffset,
     };
 }
 
-export const DEV_PORTS = getBackendPorts(devConfig, 9400);
+/** Never 0, so that `npm test` runs beside `npm run dev`. */
+export function getTestPortOffset(backendIndex: number): number {
+    return 10_000 + 10 * backendIndex;
+}
 
-/** Distinct from `DEV_PORTS`, so that `npm test` runs beside `npm run dev`. */
-export const TEST_PORTS = getBackendPorts(testConfig, 19400);
+export const DEV_PORTS = getBackendPorts(0);
+
+/** Each Jest worker has a backend of its own. Any other process uses the first. */
+export const TEST_PORTS = getBackendPorts(getTestPortOffset(Number(process.env.JEST_WORKER_ID ?? 1) - 1));
 
 /** React Native's default, at which the debug builds look for the bundle. */
 export const METRO_PORT = 8081;

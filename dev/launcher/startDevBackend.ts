@@ -10,7 +10,7 @@ import {ensureCurrentChallenge} from '../seed/challenges';
 import {startCookAlong} from '../seed/cookAlong';
 import {seedBackend} from '../seed/seedBackend';
 import {type Launcher} from './runLauncher';
-import {getBackendPaths, startBackend} from './startBackend';
+import {getBackendPaths, startBackends} from './startBackends';
 
 export const DEV_DIRECTORY = join(LOCAL_DIRECTORY, 'dev');
 
@@ -26,13 +26,7 @@ export async function startDevBackend(launcher: Launcher, {reset, empty}: DataOp
     // Absent after an interrupted seed, whose partial data the emulators export too.
     const markerPath = join(dataDirectory, 'initialized');
     const shouldReset = reset || empty || ![markerPath, exportDirectory].every(existsSync);
-    await startBackend(launcher, {
-        configFileName: 'firebase.json',
-        ports: DEV_PORTS,
-        directory: DEV_DIRECTORY,
-        shouldReset,
-        shouldExportOnExit: true,
-    });
+    await startBackends(launcher, [{portOffset: 0, directory: DEV_DIRECTORY, shouldReset, shouldExportOnExit: true}]);
 
     const adminApp = createAdminApp(DEV_PORTS);
     const firestore = getFirestore(adminApp);

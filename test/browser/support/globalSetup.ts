@@ -27,8 +27,10 @@ async function seedTestBackend() {
 }
 
 export default async function setUpRun() {
-    const removeSeed = IS_DEV_BACKEND ? null : await seedTestBackend();
-    const preview = await startPreviewServer({port: 0, backendPorts: PORTS, shouldWatch: false});
+    const [removeSeed, preview] = await Promise.all([
+        IS_DEV_BACKEND ? null : seedTestBackend(),
+        startPreviewServer({port: 0, backendPorts: PORTS, shouldWatch: false}),
+    ]);
     process.env.PREVIEW_URL = preview.url;
     return async () => {
         await removeSeed?.();

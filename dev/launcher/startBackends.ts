@@ -2,35 +2,41 @@ import {execFileSync} from 'node:child_process';
 import {mkdir, mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {APP_DOWNLOAD_URL, type BackendPorts, PROJECT_ID, TEST_PORTS} from '../backend';
+import {APP_DOWNLOAD_URL, getBackendPorts, getTestPortOffset, PROJECT_ID} from '../backend';
 import {LOCAL_DIRECTORY, PROJECT_DIRECTORY} from '../directories';
 import {startMediaServer} from '../media/mediaServer';
 import {getMediaEnvironment} from '../media/settings';
+import {writeEmulatorConfig} from './emulatorConfig';
 import {writeLocalSecret} from './localSecret';
 import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
 import {type Launcher} from './runLauncher';
 import {startService} from './startService';
 
+/** Node's default, at which a debugger looks. */
+const INSPECTOR_PORT = 9229;
+
 interface BackendOptions {
-    /** The Firebase configuration that declares the emulators' `ports`. */
-    configFileName: string;
-    ports: BackendPorts;
+    /** Added to each port of `firebase.json`. */
+    portOffset: number;
     /** Receives the logs and the data. */
     directory: string;
     /** Deletes the data of the previous run. */
     shouldReset: boolean;
     shouldExportOnExit: boolean;
-    /** False starts only Auth and Firestore, so that no trigger runs and `ports.functions` stays free. */
+    /** False starts only Auth and Firestore, so that no trigger runs and the functions' port stays free. */
     hasFunctions?: boolean;
 }
 
-export const TEST_BACKEND_OPTIONS: BackendOptions = {
-    configFileName: 'firebase.test.json',
-    ports: TEST_PORTS,
-    directory: join(LOCAL_DIRECTORY, 'test'),
-    shouldReset: true,
-    shouldExportOnExit: false,
-};
+export const TEST_DIRECTORY = join(LOCAL_DIRECTORY, 'test');
+
+export function getTestBackendOptions(backendIndex: number): BackendOptions {
+    return {
+        portOffset: getTestPortOffset(backendIndex),
+        directory: join(TEST_DIRECTORY, String(backendIndex)),
+        shouldReset: true,
+        shouldExportOnExit: false,
+    };
+}
 
 export function getBackendPaths(directory: string): Record<'logPath' | 'dataDirectory' | 'exportDirectory', string> {
     const dataDirectory = join(directory, 'data');
@@ -42,7 +48,8 @@ export function getBackendPaths(directory: string): Record<'logPath' | 'dataDire
 }
 
 async function startEmulators(launcher: Launcher, options: BackendOptions): Promise<void> {
-    const {configFileName, ports, directory, shouldExportOnExit, hasFunctions = true} = options;
+    const {portOffset, directory, shouldExportOnExit, hasFunctions = true} = options;
+    const ports = getBackendPorts(portOffset);
     const {logPath, exportDirectory} = getBackendPaths(directory);
     // The CLI finds the emulators to export through a file in TMPDIR that is named after the project alone.
     const temporaryDirectory = await mkdtemp(join(tmpdir(), 'sauteday-'));
@@ -52,9 +59,11 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
         command: 'firebase',
         args: [
             'emulators:start',
-            `--config=${join(PROJECT_DIRECTORY, configFileName)}`,
+            `--config=${await writeEmulatorConfig(directory, portOffset)}`,
             `--project=${PROJECT_ID}`,
             hasFunctions ? '--only=auth,firestore,functions' : '--only=auth,firestore',
+            // Runs every function in one process. Otherwise each starts its own, which takes seconds and 130 MB.
+            `--inspect-functions=${INSPECTOR_PORT + portOffset}`,
             ...(shouldExportOnExit ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
         ],
         workingDirectory: directory,
@@ -62,9 +71,8 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
             ...getMediaEnvironment(ports.media),
             APP_DOWNLOAD_URL,
             FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-            // The emulator starts another process for each concurrent call of a function, and keeps them all.
-            FUNCTIONS_EMULATOR_PARALLEL: '1',
             METADATA_SERVER_DETECTION: 'none',
+            NODE_OPTIONS: `--require=${JSON.stringify(require.resolve('./disableKeepAlive'))}`,
             NO_UPDATE_NOTIFIER: '1',
             TMPDIR: temporaryDirectory,
         },
@@ -77,21 +85,24 @@ async function startEmulators(launcher: Launcher, options: BackendOptions): Prom
     }
 }
 
-/** Builds the functions, then runs the emulators and the media fake until `launcher` ends. */
-export async function startBackend(launcher: Launcher, options: BackendOptions): Promise<void> {
-    const {ports, directory, shouldReset} = options;
-    assertEmulatorsInstalled();
-    await assertPortsFree({...ports});
-    execFileSync('npm', ['run', '--silent', 'build', '--workspace=functions'], {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
-    writeLocalSecret(join(PROJECT_DIRECTORY, 'functions', '.secret.local'));
-
-    const {dataDirectory} = getBackendPaths(directory);
-    if (shouldReset) {
+async function startBackend(launcher: Launcher, options: BackendOptions): Promise<void> {
+    const ports = getBackendPorts(options.portOffset);
+    const {dataDirectory} = getBackendPaths(options.directory);
+    if (options.shouldReset) {
         await rm(dataDirectory, {recursive: true, force: true});
     }
     await mkdir(dataDirectory, {recursive: true});
     const mediaServer = await startMediaServer({port: ports.media, directory: join(dataDirectory, 'media')});
     launcher.registerCleanup(mediaServer.close);
-    console.error('Starting the emulators…');
     await startEmulators(launcher, options);
+}
+
+/** Builds the functions, then runs the emulators and the media fake of each backend until `launcher` ends. */
+export async function startBackends(launcher: Launcher, backends: BackendOptions[]): Promise<void> {
+    assertEmulatorsInstalled();
+    await Promise.all(backends.map(({portOffset}) => assertPortsFree({...getBackendPorts(portOffset)})));
+    execFileSync('npm', ['run', '--silent', 'build', '--workspace=functions'], {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
+    writeLocalSecret(join(PROJECT_DIRECTORY, 'functions', '.secret.local'));
+    console.error('Starting the emulators…');
+    await Promise.all(backends.map(options => startBackend(launcher, options)));
 }
