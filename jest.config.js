@@ -50,7 +50,7 @@ const nodeProject = {
 
 module.exports = {
     // `runWithTestBackends.ts` starts a backend for each worker.
-    maxWorkers: Math.min(4, availableParallelism()),
+    maxWorkers: Math.min(3, availableParallelism()),
     workerIdleMemoryLimit: '1GB',
     testTimeout: 120_000,
     projects: [appProject, nodeProject],
