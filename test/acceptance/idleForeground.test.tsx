@@ -1,10 +1,11 @@
 import {act, waitFor} from '@testing-library/react-native';
+import * as submissionThunks from '../../src/store/submissions/submissionThunks';
 import {launchApp} from '../support/app';
 import {assertQueueEmpty, assertStoredState} from '../support/assertions';
 import {createUser, replaceChallenges} from '../support/backend';
 import {buildWeeklyChallenge} from '../support/cooking';
 import {resetSharedContent} from '../support/resetSharedContent';
-import {findText, pressBarButton} from '../support/screen';
+import {findText, flushUpdates, pressBarButton} from '../support/screen';
 import {REFLECTION, writeSubmission} from '../support/submissions';
 
 test('a return to the foreground with nothing changed writes at most 2,000 bytes', async () => {
@@ -22,9 +23,12 @@ test('a return to the foreground with nothing changed writes at most 2,000 bytes
     await assertQueueEmpty(app, user);
     act(() => app.appLifecycle.setForeground(false));
     const setItem = jest.spyOn(app.storage, 'setItem');
+    const storeSubmissions = jest.spyOn(submissionThunks, 'storeSubmissions');
 
     act(() => app.appLifecycle.setForeground(true));
     await waitFor(() => expect(setItem).toHaveBeenCalledWith(`users/${user.id}/challengeRefresh`, expect.any(String)));
+    await waitFor(() => expect(storeSubmissions).toHaveBeenCalled());
+    await flushUpdates();
 
     expect(Buffer.byteLength(setItem.mock.calls.map(([, json]) => json).join(''))).toBeLessThanOrEqual(2000);
 });

@@ -45,20 +45,35 @@ test('This Week before the first challenge', async ({openApp}) => {
     await captureScreen(app.page, 'this-week-empty');
 });
 
-test('This Week offline with a challenge due', async ({openApp}) => {
+function openWithDueChallenge(openApp, user) {
     const dueWeekDate = getReleasedWeekDate(Date.now());
-    const app = await openApp('maya', {
+    return openApp(user, {
         beforeLaunch: phone =>
             transformChallengeList(phone, ({challenges}) => ({
                 challenges: challenges.filter(({week_date}) => week_date < dueWeekDate),
                 upcoming_week_dates: [dueWeekDate],
             })),
     });
+}
+
+test('This Week offline with a challenge due', async ({openApp}) => {
+    const app = await openWithDueChallenge(openApp, 'maya');
     await expect(app.screen.getByText('Rosemary focaccia')).toBeVisible();
 
     await app.setOffline(true);
 
     await captureScreen(app.page, 'this-week-offline');
+});
+
+test('This Week with a challenge due, after the sign-in has expired', async ({openApp}) => {
+    const app = await openWithDueChallenge(openApp, await createCookingUser({'rosemary-focaccia': 1}));
+    await expect(app.screen.getByText('Resume cooking')).toBeVisible();
+    await app.page.unroute('**/listChallenges');
+
+    await app.expireSignIn();
+
+    await expect(app.screen.getByText('Sign in again to see the new challenge')).toBeVisible();
+    await captureScreen(app.page, 'this-week-signed-out');
 });
 
 test('This Week after cooking, and after another phone saves the dish', async ({openApp}) => {

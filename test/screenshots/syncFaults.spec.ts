@@ -28,14 +28,20 @@ test('Cook Mode after the other phone has stopped the cook', async ({openApp}) =
 test('Cook Mode after Firebase Auth answered 503 at launch', async ({openApp}) => {
     const {app} = await openCookMode(openApp);
     await app.pressButton(/^Start timer/);
-    await app.page.route(/accounts:lookup/, route =>
-        route.fulfill({status: 503, json: {error: {message: 'UNAVAILABLE'}}}),
-    );
 
-    await app.launch();
+    await app.expireSignIn();
     await app.pressButton('Resume cooking');
 
     await captureText(app, 'Sign in again to sync', 'cook-mode-signed-out');
+});
+
+test('the Feed after the sign-in has expired', async ({openApp}) => {
+    const {app} = await openCookMode(openApp);
+
+    await app.expireSignIn();
+    await app.selectTab('Feed');
+
+    await captureText(app, 'Your sign-in has expired', 'feed-signed-out');
 });
 
 test('Cook Mode with a full storage', async ({openApp}) => {

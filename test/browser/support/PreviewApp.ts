@@ -23,6 +23,14 @@ export class PreviewApp {
         await this.page.goto(`${process.env.PREVIEW_URL}/phone.html${query}`);
     }
 
+    /** Restarts the app while Firebase Auth answers 503, after which Auth drops its user. */
+    async expireSignIn() {
+        await this.page.route(/accounts:lookup/, route =>
+            route.fulfill({status: 503, json: {error: {message: 'UNAVAILABLE'}}}),
+        );
+        await this.launch();
+    }
+
     /** A string `name` must match exactly. */
     pressButton(name) {
         return this.page.getByRole('button', {name, exact: true}).click();

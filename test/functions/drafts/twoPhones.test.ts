@@ -1,41 +1,31 @@
-import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {parseSubmission} from '../../../functions/src/submissions/preconditions';
 import {cookSchema} from '../../../src/entities/cook';
 import {parseDocument} from '../../../src/entities/document';
-import {createDraft, createEditDraft, isSharedEdit, parseDraft} from '../../../src/entities/draft';
 import {getObjectKeys} from '../../../src/entities/photo';
 import {NetworkError} from '../../../src/services/errors';
-import {selectActiveCook, selectCookById} from '../../../src/store/cooks/cooksSlice';
+import {selectCookById} from '../../../src/store/cooks/cooksSlice';
 import {receiveCook} from '../../../src/store/cooks/cookSync';
-import {finishCook, moveCookToStep, startCook} from '../../../src/store/cooks/cookThunks';
 import {selectDraftConflict} from '../../../src/store/drafts/draftSelectors';
-import {draftRemoved, selectDraft, selectDraftJob, selectDrafts} from '../../../src/store/drafts/draftsSlice';
-import {
-    changeDraft,
-    discardDraft,
-    enqueueSubmissionDeletion,
-    saveDraft,
-    saveDraftOver,
-    storeOwnSubmission,
-} from '../../../src/store/drafts/draftThunks';
+import {selectDraft, selectDrafts} from '../../../src/store/drafts/draftsSlice';
+import {storeOwnSubmission} from '../../../src/store/drafts/draftThunks';
 import {selectVisibleSubmission} from '../../../src/store/submissions/submissionSelectors';
 import {selectJobs} from '../../../src/store/writeQueue/writeQueueSlice';
-import {buildPhoto} from '../../support/submissionBuilders';
+import {
+    changeStep,
+    confirmDeletion,
+    discardForm,
+    editForm,
+    finishActiveCook,
+    resolveConflict,
+    saveForm,
+} from './authorActions';
 import {AuthorModel} from './AuthorModel';
 import {setUpPhoneContext} from './phoneContext';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 16);
 const STEP_COUNT = 80;
-
-const AUDIENCES = [
-    {visibility: 'private', group_ids: []},
-    {visibility: 'private', group_ids: []},
-    {visibility: 'groups', group_ids: ['family']},
-    {visibility: 'groups', group_ids: ['family', 'bakers']},
-    {visibility: 'public', group_ids: []},
-];
 
 const {firestore, mediaClient, deliverAllRequests, executeRequest, launchPhone, pendingRequests} = setUpPhoneContext();
 
@@ -85,69 +75,13 @@ function failRequest(request) {
     request.reply({error: new NetworkError('No reply')});
 }
 
-function recordSave({store}, cookId) {
-    const {draft, content} = selectDraftJob(store.getState(), cookId).write;
-    const earlierSaves = author.getSaves().filter(save => save.draftId === draft.id);
-    const replacedTexts = [draft.base, ...earlierSaves.map(save => save.content)].flatMap(
-        version => version?.reflection ?? [],
-    );
-    author.addChange({draftId: draft.id, content, replacedTexts});
-}
-
-function importPhoto({fileStore}, cookId) {
-    const photo = buildPhoto({cook_id: cookId, photo_id: randomUUID()});
-    const entries = getObjectKeys([photo]).map(key => [key, {name: `photo.user-1.${randomUUID()}.jpg`, byte_count: 1}]);
-    entries.forEach(([, file]) => fileStore.files.set(file.name, Buffer.alloc(1)));
-    return {...photo, files_by_key: Object.fromEntries(entries)};
-}
-
-/** Starts a cook if the phone has none in progress. */
-function changeStep({phone: {store}, stepIndex}) {
-    const cookId = store.dispatch(startCook('flatbread', 2));
-    store.dispatch(moveCookToStep(cookId, stepIndex));
-    author.stepsByCookId.set(cookId, stepIndex);
-}
-
-function finishActiveCook({phone: {store}}) {
-    const cook = selectActiveCook(store.getState(), 'flatbread');
-    if (cook !== undefined) {
-        store.dispatch(finishCook(cook));
-        author.finishedCookIds.add(cook.id);
-    }
-}
-
 async function refreshCooks({phone}) {
     (await readCooks()).forEach(cook => phone.store.dispatch(receiveCook(cook)));
 }
 
-function editForm({phone, cookId, draft, submission, conflict, choice, stepIndex}) {
-    if (conflict !== null) {
-        return;
-    }
-    const cook = {cook_id: cookId, challenge_id: 'flatbread', challenge_title: 'Skillet flatbread'};
-    const shownDraft = draft ?? (submission ? createEditDraft(submission) : createDraft(cook, null));
-    const audience = AUDIENCES[choice % AUDIENCES.length];
-    const needsPhoto = shownDraft.photos.length === 0 && audience.visibility !== 'private';
-    const keepsPhotos = isSharedEdit(shownDraft) || (!needsPhoto && choice % 3 !== 0);
-    const photos = keepsPhotos ? shownDraft.photos : [...shownDraft.photos.slice(-1), importPhoto(phone, cookId)];
-    const changes = {photos, reflection: `Step ${stepIndex}`, ...audience};
-    author.overwrittenTexts.add(draft?.reflection);
-    phone.store.dispatch(changeDraft(shownDraft, () => changes));
-}
-
-function saveForm(step) {
-    const {phone, cookId, conflict} = step;
-    if (conflict === null) {
-        editForm(step);
-        const draft = selectDraft(phone.store.getState(), cookId);
-        phone.store.dispatch(saveDraft(draft, parseDraft(draft, ['family', 'bakers']).content));
-        recordSave(phone, cookId);
-    }
-}
-
 /** While the dialog is open, up to three requests are answered, and then one times out. */
 async function confirmDiscard(step) {
-    const {phone, draft, conflict, choice} = step;
+    const {draft, conflict, choice} = step;
     if (draft === undefined || conflict !== null) {
         return;
     }
@@ -155,31 +89,7 @@ async function confirmDiscard(step) {
         await deliverRequest(step);
     }
     delayRequest(step);
-    author.overwrittenTexts.add(draft.reflection);
-    author.setDiscarded(draft.id, true);
-    phone.store.dispatch(discardDraft(draft));
-}
-
-function confirmDeletion({phone, cookId, draft, submission}) {
-    if (submission !== undefined) {
-        const draftSaves = author.getSaves().filter(save => save.draftId === draft?.id);
-        const replacedTexts = [submission, ...draftSaves.map(save => save.content)].map(version => version.reflection);
-        author.overwrittenTexts.add(draft?.reflection);
-        author.addChange({cookId, revision: submission.revision, content: null, replacedTexts});
-        phone.store.dispatch(enqueueSubmissionDeletion(submission));
-    }
-}
-
-function resolveConflict({phone, cookId, draft, conflict, choice}) {
-    if (conflict === null) {
-        return;
-    }
-    if (choice % 3 === 0) {
-        author.declinedTexts.add(draft.reflection);
-        phone.store.dispatch(draftRemoved(cookId));
-    } else if (phone.store.dispatch(saveDraftOver(draft, conflict.submission))) {
-        recordSave(phone, cookId);
-    }
+    discardForm(step);
 }
 
 async function refreshSubmission({phone, cookId}) {
@@ -245,8 +155,8 @@ const stepArbitrary = fc.record({
 
 /** Leaves one finished cook, which both phones know. */
 async function finishFirstCook(phones) {
-    changeStep({phone: phones[0], stepIndex: 0});
-    finishActiveCook({phone: phones[0]});
+    changeStep({author, phone: phones[0], stepIndex: 0});
+    finishActiveCook({author, phone: phones[0]});
     await deliverAllRequests(phones);
     await refreshCooks({phone: phones[1]});
 }
@@ -262,6 +172,7 @@ async function runSteps(phones, seed) {
         const draft = selectDraft(state, cookId);
         const submission = selectVisibleSubmission(state, cookId);
         await action({
+            author,
             phone,
             cookId,
             draft,

@@ -1,83 +1,21 @@
-import {createInboxPushSender} from '../../../functions/src/notifications/inboxPushSender';
-import {defineSendReactionNotification} from '../../../functions/src/notifications/sendReactionNotification';
-import {defineSyncCommentNotification} from '../../../functions/src/notifications/syncCommentNotification';
-import {defineSyncSubmissionNotifications} from '../../../functions/src/notifications/syncSubmissionNotifications';
-import {parseDocument} from '../../../src/entities/document';
-import {notificationSchema} from '../../../src/entities/notification';
-import {FakePushSender} from '../../fakes/FakePushSender';
-import {getDocumentFields} from '../../support/builders';
-import {buildGroupDocuments} from '../../support/groupBuilders';
-import {setUpServerContext} from '../../support/serverContext';
-import {buildBlockedUser, buildComment, buildReaction, buildSubmission} from '../../support/submissionBuilders';
-import {buildUsageDocuments} from '../../support/usage';
-import {captureWriteEvent} from '../../support/writeEvent';
+import {buildBlockedUser} from '../../support/submissionBuilders';
+import {setUpSocialContext} from './socialContext';
 
-const {firestore, createUser, writeDocuments} = setUpServerContext();
-const deviceSender = new FakePushSender();
-const inboxSender = createInboxPushSender(firestore, deviceSender);
-const sendReactionNotification = defineSendReactionNotification(firestore, inboxSender);
-const syncCommentNotification = defineSyncCommentNotification(firestore, inboxSender);
-const syncSubmissionNotifications = defineSyncSubmissionNotifications(firestore, inboxSender);
-const submissionReference = firestore.doc('submissions/cook-1');
-
-/** Writes Maya's submission, or deletes it when `overrides` is null. Returns the event without delivering it. */
-function writeSubmission(overrides = {}) {
-    const fields = overrides && getDocumentFields(buildSubmission({user_id: 'maya', ...overrides}));
-    return captureWriteEvent(submissionReference, fields, {submission_id: 'cook-1'});
-}
-
-/** Writes Tom's comment, or deletes it when `overrides` is null. Returns the event without delivering it. */
-function writeComment(overrides = {}, comment_id = 'comment-1') {
-    const fields = overrides && getDocumentFields(buildComment({user_id: 'tom', ...overrides}));
-    const reference = submissionReference.collection('comments').doc(comment_id);
-    return captureWriteEvent(reference, fields, {submission_id: 'cook-1', comment_id});
-}
-
-async function addReaction(user_id, kind = 'fire') {
-    const reaction = buildReaction({user_id, kind});
-    const reference = submissionReference.collection('reactions').doc(reaction.id);
-    const event = await captureWriteEvent(reference, getDocumentFields(reaction), {submission_id: 'cook-1'});
-    await sendReactionNotification.run({...event, data: event.data.after});
-}
-
-async function addComment(user_id, commentId) {
-    await syncCommentNotification.run(await writeComment({user_id}, commentId));
-}
-
-async function shareWithGroups(group_ids, overrides) {
-    await syncSubmissionNotifications.run(await writeSubmission({group_ids, ...overrides}));
-}
-
-async function readInboxEntries() {
-    const {docs} = await firestore.collectionGroup('notifications').get();
-    return docs.map(snapshot => parseDocument(notificationSchema, snapshot));
-}
-
-/** Runs `action` after the trigger's reads and before its next send. */
-function runBeforeNextSend(action) {
-    jest.spyOn(inboxSender, 'send').mockImplementationOnce(async message => {
-        await action();
-        await inboxSender.send(message);
-    });
-}
-
-beforeEach(() =>
-    Promise.all([
-        ...['Maya', 'Tom', 'Ana'].map(display_name =>
-            createUser(display_name.toLowerCase(), {profile: {display_name}, prefs: {push_token: 'token-1'}}),
-        ),
-        writeDocuments({
-            ...buildGroupDocuments('family', ['maya', 'tom'], {name: 'The Lins'}),
-            ...buildGroupDocuments('bakers', ['maya', 'tom', 'ana']),
-        }),
-        writeSubmission(),
-    ]),
-);
-
-afterEach(() => {
-    deviceSender.reset();
-    jest.restoreAllMocks();
-});
+const {
+    firestore,
+    deviceSender,
+    submissionReference,
+    syncCommentNotification,
+    syncSubmissionNotifications,
+    addComment,
+    addReaction,
+    readInboxEntries,
+    runBeforeNextSend,
+    shareWithGroups,
+    writeComment,
+    writeDocuments,
+    writeSubmission,
+} = setUpSocialContext();
 
 describe.each([
     ['reactions', 'tom', 'maya', () => addReaction('tom'), {actor_name: 'Tom', reaction_kind: 'fire'}],
@@ -226,92 +164,5 @@ describe("after Ana's comment", () => {
         await changeAudience();
 
         expect(await readEntryKinds()).toEqual(['comment']);
-    });
-});
-
-describe('syncSubmissionNotifications', () => {
-    test.each([
-        ['hidden', ['family', 'bakers'], {hidden: true}, []],
-        ['made private', [], {visibility: 'private'}, []],
-        ['narrowed', ['family'], {}, ['family']],
-        ['made public', [], {}, ['bakers', 'family']],
-    ])(
-        'keeps only the entries of those who can read a submission that is %s',
-        async (_, groupIds, fields, expectedIds) => {
-            await shareWithGroups(['family', 'bakers']);
-
-            await shareWithGroups(groupIds, fields);
-
-            expect((await readInboxEntries()).map(entry => entry.group_id)).toEqual(expectedIds);
-        },
-    );
-
-    test.each([
-        ['a new post', 1, 50, ['family']],
-        ['the 50th repost of a day', 2, 49, ['family']],
-        ['the 51st repost of a day', 2, 50, []],
-    ])('decides by the repost limit whether %s notifies', async (_, revision, repostCount, expectedIds) => {
-        await writeDocuments(buildUsageDocuments('maya', 'repost', repostCount));
-
-        await shareWithGroups(['family'], {revision});
-
-        expect((await readInboxEntries()).map(entry => entry.group_id)).toEqual(expectedIds);
-    });
-
-    test('leaves no entry when the submission becomes private during the send', async () => {
-        runBeforeNextSend(() => shareWithGroups([], {visibility: 'private'}));
-
-        await shareWithGroups(['family']);
-
-        expect(await readInboxEntries()).toEqual([]);
-    });
-
-    test('notifies a member of two groups once for a new submission', async () => {
-        await submissionReference.delete();
-
-        await shareWithGroups(['family', 'bakers']);
-
-        expect(deviceSender.getRecipientIds()).toEqual(['ana', 'tom']);
-    });
-
-    test('notifies only the new readers when an edit adds a group', async () => {
-        await shareWithGroups(['family']);
-        deviceSender.reset();
-
-        await shareWithGroups(['family', 'bakers']);
-
-        expect(deviceSender.getRecipientIds()).toEqual(['ana']);
-    });
-
-    test.each([
-        ['the post is hidden', {hidden: true}, {hidden: true}],
-        ['staff restore the post', {group_ids: ['family'], hidden: true}, {hidden: false}],
-        ['an edit adds no group', {group_ids: ['family']}, {reflection: 'More salt next time.'}],
-    ])('sends nothing when %s', async (_, previousFields, nextFields) => {
-        await writeSubmission(previousFields);
-
-        await shareWithGroups(['family'], nextFields);
-
-        expect(deviceSender.messages).toEqual([]);
-    });
-
-    test('skips a group that the submission left before the event was delivered', async () => {
-        const event = await writeSubmission({group_ids: ['family', 'bakers']});
-        await writeSubmission({group_ids: ['family']});
-
-        await syncSubmissionNotifications.run(event);
-
-        expect(deviceSender.getRecipientIds()).toEqual(['tom']);
-    });
-
-    test('rejects after notifying the others when one recipient fails, and a retry completes the send', async () => {
-        const event = await writeSubmission({group_ids: ['family', 'bakers']});
-        jest.spyOn(inboxSender, 'send').mockRejectedValueOnce(new Error('UNAVAILABLE'));
-
-        await expect(syncSubmissionNotifications.run(event)).rejects.toThrow('failed for 1 of the recipients');
-        expect(deviceSender.getRecipientIds()).toEqual(['ana']);
-
-        await syncSubmissionNotifications.run(event);
-        expect(deviceSender.getRecipientIds()).toEqual(['ana', 'tom']);
     });
 });
