@@ -8,9 +8,10 @@ import {type FirebaseClient} from '../../services/firebase';
 import {type MediaStore} from '../../services/mediaStore';
 import {deleteSubmission, discardSentDraft, updateSubmission} from '../../services/submissionWrites';
 import {getCookOrderingKey} from '../cooks/cookWrite';
+import {startRead} from '../submissions/submissionThunks';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
-import {storeOwnSubmission} from './draftThunks';
+import {storeReply} from './draftThunks';
 
 /** Undoes the saves of a discarded draft, whether they have reached the server, will reach it later, or never do. */
 export interface DraftDiscardWrite {
@@ -67,9 +68,10 @@ function sendDiscardWrite({
     version_1_undo,
 }: DraftDiscardWrite): AppThunk<Promise<void>> {
     return async (dispatch, _getState, {dialogs, firebase, mediaStore}) => {
+        const readNumber = dispatch(startRead());
         const result = await discardSentDraft(firebase, {submission_id: cook_id, draft_id});
         if (result.is_superseded) {
-            dispatch(storeOwnSubmission(cook_id, result.submission));
+            await dispatch(storeReply(cook_id, result.submission, readNumber));
             dialogs.showMessage(SUPERSEDED_MESSAGE);
             return;
         }
@@ -77,7 +79,7 @@ function sendDiscardWrite({
             result.submission !== null && version_1_undo !== undefined
                 ? await undoVersion1Request(firebase, result.submission, version_1_undo)
                 : result.submission;
-        dispatch(storeOwnSubmission(cook_id, submission));
+        await dispatch(storeReply(cook_id, submission, readNumber));
         const listedKeys = getObjectKeys(submission?.photos ?? []);
         const unlistedKeys = object_keys.filter(key => !listedKeys.includes(key));
         await Promise.all(unlistedKeys.map(key => deleteUpload(mediaStore, key)));

@@ -1,9 +1,10 @@
 import {v4 as generateUuid} from 'uuid';
 import {createEditDraft, type Draft, getFilesByKey, hasChanges, parseDraft, rebaseDraft} from '../../entities/draft';
 import {getSubmissionVersion, type Submission, type SubmissionContent} from '../../entities/submission';
+import {fetchSubmission} from '../../services/submissionQueries';
 import {api} from '../api';
 import {selectVisibleSubmission} from '../submissions/submissionSelectors';
-import {submissionReceived, submissionRemoved} from '../submissions/submissionsSlice';
+import {selectIsRemovedSinceRead, submissionReceived, submissionRemoved} from '../submissions/submissionsSlice';
 import {type AppThunk} from '../types';
 import {selectReader} from '../user/userSlice';
 import {writeDiscarded, writeEnqueued} from '../writeQueue/writeQueueSlice';
@@ -23,6 +24,17 @@ export function storeOwnSubmission(cookId: string, submission: Submission | null
     return dispatch => {
         dispatch(submission === null ? submissionRemoved(cookId) : submissionReceived(submission));
         dispatch(api.util.invalidateTags(['Submission']));
+    };
+}
+
+/**
+ * Like `storeOwnSubmission`, for a call that started at `readNumber`. A removal that arrived while the call was pending
+ * can be older or newer than its reply, so the submission is then read again.
+ */
+export function storeReply(cookId: string, submission: Submission | null, readNumber: number): AppThunk<Promise<void>> {
+    return async (dispatch, getState, {firebase}) => {
+        const needsRead = submission !== null && selectIsRemovedSinceRead(getState(), cookId, readNumber);
+        dispatch(storeOwnSubmission(cookId, needsRead ? await fetchSubmission(firebase, cookId) : submission));
     };
 }
 

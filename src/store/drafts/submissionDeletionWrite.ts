@@ -3,9 +3,10 @@ import {formatCount} from '../../entities/text';
 import {type MessageDialog} from '../../platform/dialogs';
 import {deleteSubmission} from '../../services/submissionWrites';
 import {getCookOrderingKey} from '../cooks/cookWrite';
+import {startRead} from '../submissions/submissionThunks';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
-import {storeOwnSubmission} from './draftThunks';
+import {storeReply} from './draftThunks';
 
 /** A job of stored-state version 1 has neither `base` nor `draft_id`, and deletes any revision. */
 export interface SubmissionDeletionWrite {
@@ -25,11 +26,12 @@ const STALE_DELETION_MESSAGE: MessageDialog = {
 function sendDeletionWrite({cook_id, base, draft_id}: SubmissionDeletionWrite): AppThunk<Promise<void>> {
     return async (dispatch, _getState, {dialogs, firebase}) => {
         const request = {submission_id: cook_id, draft_id};
+        const readNumber = dispatch(startRead());
         let result = await deleteSubmission(firebase, {...request, base_revision: base?.revision});
         if (base !== undefined && result.submission !== null && hasSameContent(base, result.submission)) {
             result = await deleteSubmission(firebase, {...request, base_revision: result.submission.revision});
         }
-        dispatch(storeOwnSubmission(cook_id, result.submission));
+        await dispatch(storeReply(cook_id, result.submission, readNumber));
         if (result.isStale) {
             dialogs.showMessage(STALE_DELETION_MESSAGE);
         }

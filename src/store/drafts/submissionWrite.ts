@@ -5,10 +5,11 @@ import {fetchCook} from '../../services/cooks';
 import {discardSentDraft, type SubmissionResult} from '../../services/submissionWrites';
 import {selectChallengeSummary} from '../challenges/challengesSlice';
 import {getCookOrderingKey} from '../cooks/cookWrite';
+import {startRead} from '../submissions/submissionThunks';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
 import {draftRemoved, draftStored, selectDraft} from './draftsSlice';
-import {saveDraft, storeOwnSubmission} from './draftThunks';
+import {saveDraft, storeReply} from './draftThunks';
 import {selectIsWriteCancelled, sendDraft} from './sendDraft';
 
 /** One save of a draft, which creates or edits the submission of `cook_id`. */
@@ -65,11 +66,12 @@ function sendSubmissionWrite(write: SubmissionWrite): AppThunk<Promise<void>> {
             await dispatch(restoreLostDraft(write));
             return;
         }
+        const readNumber = dispatch(startRead());
         const result = await dispatch(sendDraft(write, savedDraft));
         if (result === null) {
             return;
         }
-        dispatch(storeOwnSubmission(cook_id, result.submission));
+        await dispatch(storeReply(cook_id, result.submission, readNumber));
         if (result.isStale && !selectIsWriteCancelled(getState(), write)) {
             // Otherwise a delayed copy of a refused create would succeed once the other version has been deleted.
             await discardSentDraft(firebase, {submission_id: cook_id, draft_id: savedDraft.id, keeps_submission: true});

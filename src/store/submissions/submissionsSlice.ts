@@ -45,7 +45,10 @@ function storeSubmission(state: SubmissionsState, submission: Submission): void 
     }
 }
 
-/** Stores `submission`, or removes the copy when it is null, unless a read after `readNumber` has done either. */
+/**
+ * Stores `submission`, or removes the copy when it is null. If a read after `readNumber` has done either, it only
+ * replaces a copy with a lower revision.
+ */
 function applyRead(
     state: SubmissionsState,
     submissionId: string,
@@ -53,6 +56,9 @@ function applyRead(
     readNumber = ++state.readCount,
 ): void {
     if (readNumber < (state.readNumbersById[submissionId] ?? 0)) {
+        if (submission !== null && submission.revision > (state.submissionsById[submissionId]?.revision ?? Infinity)) {
+            storeSubmission(state, submission);
+        }
         return;
     }
     state.readNumbersById[submissionId] = readNumber;
@@ -118,6 +124,9 @@ export const submissionsSlice = createSlice({
                 state.recountIds.push(submission_id);
             }),
     selectors: {
+        selectIsRemovedSinceRead: (state, submissionId: string, readNumber: number) =>
+            (state.readNumbersById[submissionId] ?? 0) > readNumber &&
+            state.submissionsById[submissionId] === undefined,
         selectIsSubmissionExpired: (state, submissionId: string, nowMs: number) =>
             isExpired(state.fetchTimesById[submissionId] ?? null, MAX_SUBMISSION_AGE_MS, nowMs),
         selectReadCount: state => state.readCount,
@@ -134,5 +143,10 @@ export const {
     submissionsExpired,
     submissionsFetched,
 } = submissionsSlice.actions;
-export const {selectIsSubmissionExpired, selectReadCount, selectRecountIds, selectSubmissionsById} =
-    submissionsSlice.selectors;
+export const {
+    selectIsRemovedSinceRead,
+    selectIsSubmissionExpired,
+    selectReadCount,
+    selectRecountIds,
+    selectSubmissionsById,
+} = submissionsSlice.selectors;

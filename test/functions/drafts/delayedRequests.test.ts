@@ -4,6 +4,8 @@ import {NetworkError} from '../../../src/services/errors';
 import {selectDraftStatus} from '../../../src/store/drafts/draftSelectors';
 import {draftRemoved, selectDraft} from '../../../src/store/drafts/draftsSlice';
 import {changeDraft, discardDraft, saveDraft, saveDraftOver} from '../../../src/store/drafts/draftThunks';
+import {selectSubmissionsById} from '../../../src/store/submissions/submissionsSlice';
+import {refreshSubmissions} from '../../../src/store/submissions/submissionThunks';
 import {buildSubmission} from '../../support/submissionBuilders';
 import {setUpPhoneContext} from './phoneContext';
 
@@ -120,6 +122,21 @@ describe('a second save after a lost reply, when another phone has deleted the f
 
         expect(await readSubmission()).toMatchObject({reflection: 'Second'});
     });
+});
+
+test("a save's late reply does not restore a submission whose deletion the phone has seen", async () => {
+    await storeSubmission({visibility: 'private'});
+    saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Edited'});
+    await setImmediate();
+    const request = pendingRequests.shift();
+    const reply = await executeRequest(request);
+    await otherPhone.deleteSubmission();
+    await phone.store.dispatch(refreshSubmissions(['cook-1']));
+
+    request.reply(reply);
+    await deliverAllRequests([phone]);
+
+    expect(selectSubmissionsById(phone.store.getState())).toEqual({});
 });
 
 test('a change to a draft that was sent while the photo picker was open starts from the sent version', async () => {

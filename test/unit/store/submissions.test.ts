@@ -80,6 +80,16 @@ test('a late reply does not remove a submission that was created while it was pe
     expect(selectSubmissionsById(store.getState())).toHaveProperty('cook-2');
 });
 
+test('a reply replaces an older revision that arrived while it was pending', async () => {
+    fetchSubmission.mockResolvedValue(buildSubmission({revision: 3}));
+    const request = store.dispatch(refreshSubmissions(['cook-1']));
+
+    store.dispatch(submissionReceived(buildSubmission({revision: 2})));
+    await request;
+
+    expect(getSubmission().revision).toBe(3);
+});
+
 describe.each([
     ['a refresh', id => store.dispatch(refreshSubmissions([id]))],
     ['an older page', () => startQuery(getOlderSubmissions, {argument: {}, startCursor: null})],
