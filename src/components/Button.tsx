@@ -18,6 +18,7 @@ interface Props {
     isDisabled?: boolean;
     /** Shows a spinner and ignores presses. */
     isLoading?: boolean;
+    maxFontScale?: number;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +37,7 @@ export function Button({
     accessibilityLabel = label,
     isDisabled,
     isLoading,
+    maxFontScale,
     style,
 }: Props): ReactElement {
     const {colors} = useTheme().theme;
@@ -55,7 +57,7 @@ export function Button({
             buttonStyle={[styles.button, background === null && styles.textButton]}
             disabledStyle={background !== null && {backgroundColor: colors.border}}>
             {icon && <Icon name={icon} color={contentColor} />}
-            <Text variant="bodyBold" color={contentColor} style={styles.label}>
+            <Text variant="bodyBold" color={contentColor} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
                 {label}
             </Text>
         </ElementsButton>

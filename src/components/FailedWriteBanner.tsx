@@ -5,7 +5,6 @@ import {type Route} from '../navigation/routes';
 import {getWriteDefinition} from '../store/writeQueue/writeDefinitions';
 import {describeRefusal} from '../store/writeQueue/writeDescriptions';
 import {selectJobs, writeDiscarded, type WriteJob, writeRetried} from '../store/writeQueue/writeQueueSlice';
-import {Button} from './Button';
 import {Notice} from './Notice';
 
 interface Props {
@@ -42,10 +41,9 @@ export function FailedWriteBanner({route}: Props): ReactElement | null {
         return null;
     }
     const {reason, canRetry} = describeRefusal(failedJob.write, failedJob.error);
+    const discardAction = {label: 'Discard', onPress: () => discardJob(failedJob)};
+    const retryAction = {label: 'Retry', onPress: () => dispatch(writeRetried(failedJob.id))};
     return (
-        <Notice title={title} message={reason}>
-            <Button label="Discard" variant="text" onPress={() => discardJob(failedJob)} />
-            {canRetry && <Button label="Retry" variant="text" onPress={() => dispatch(writeRetried(failedJob.id))} />}
-        </Notice>
+        <Notice title={title} message={reason} actions={canRetry ? [discardAction, retryAction] : [discardAction]} />
     );
 }

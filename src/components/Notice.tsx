@@ -1,21 +1,21 @@
 import {makeStyles} from '@rneui/themed';
-import {type ReactElement, type ReactNode} from 'react';
+import {type ReactElement} from 'react';
 import {View} from 'react-native';
 import {CONTROL_RADIUS, SCREEN_MARGIN} from '../styles/metrics';
+import {Button} from './Button';
 import {Text} from './Text';
 
 interface Props {
     title: string;
     message: string | null;
-    /** Text buttons. */
-    children?: ReactNode;
+    actions?: {label: string; onPress: () => void; isLoading?: boolean}[];
 }
 
 /** The banner does not scroll, so it must leave room for the screen. */
 const MAX_FONT_SCALE = 1.4;
 
 /** A banner above a screen's content, for a problem that does not stop the user. */
-export function Notice({title, message, children}: Props): ReactElement {
+export function Notice({title, message, actions = []}: Props): ReactElement {
     const styles = useStyles();
     return (
         <View role="alert" style={styles.banner}>
@@ -29,7 +29,11 @@ export function Notice({title, message, children}: Props): ReactElement {
                     </Text>
                 )}
             </View>
-            <View style={styles.actions}>{children}</View>
+            <View style={styles.actions}>
+                {actions.map(action => (
+                    <Button key={action.label} {...action} variant="text" maxFontScale={MAX_FONT_SCALE} />
+                ))}
+            </View>
         </View>
     );
 }
@@ -46,6 +50,6 @@ const useStyles = makeStyles(({colors}) => ({
         borderRadius: CONTROL_RADIUS,
         backgroundColor: colors.softPrimary,
     },
-    text: {flexGrow: 1, flexBasis: 160, paddingLeft: 12, paddingVertical: 4},
+    text: {flexGrow: 1, flexBasis: 184, paddingLeft: 12, paddingVertical: 4},
     actions: {flexDirection: 'row'},
 }));

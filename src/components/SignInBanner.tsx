@@ -2,7 +2,6 @@ import {type ReactElement} from 'react';
 import {useSignIn} from '../hooks/useSignIn';
 import {useAppSelector} from '../hooks/useStore';
 import {selectIsAuthenticated} from '../store/connection/connectionSlice';
-import {Button} from './Button';
 import {Notice} from './Notice';
 
 export function SignInBanner(): ReactElement | null {
@@ -12,8 +11,10 @@ export function SignInBanner(): ReactElement | null {
         return null;
     }
     return (
-        <Notice title="Sign in again to sync" message={errorMessage}>
-            <Button label="Sign in" variant="text" isLoading={isPending} onPress={startSignIn} />
-        </Notice>
+        <Notice
+            title="Sign in again to sync"
+            message={errorMessage}
+            actions={[{label: 'Sign in', isLoading: isPending, onPress: startSignIn}]}
+        />
     );
 }

@@ -2,7 +2,6 @@ import {type ReactElement} from 'react';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {type RootState} from '../store/rootReducer';
 import {selectStorageStatus, storageStatusChanged} from '../store/storageStatusSlice';
-import {Button} from './Button';
 import {Notice} from './Notice';
 
 /** The slices that hold the user's own work. The others are loaded again from the server, with no notice. */
@@ -20,13 +19,11 @@ export function StorageBanner(): ReactElement | null {
 
     if (lossMessages.length > 0) {
         return (
-            <Notice title="Some saved data couldn't be read" message={lossMessages.join(' ')}>
-                <Button
-                    label="OK"
-                    variant="text"
-                    onPress={() => dispatch(storageStatusChanged({damagedSliceNames: []}))}
-                />
-            </Notice>
+            <Notice
+                title="Some saved data couldn't be read"
+                message={lossMessages.join(' ')}
+                actions={[{label: 'OK', onPress: () => dispatch(storageStatusChanged({damagedSliceNames: []}))}]}
+            />
         );
     }
     if (hasUnsavedChanges) {
