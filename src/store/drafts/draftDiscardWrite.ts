@@ -11,7 +11,7 @@ import {getCookOrderingKey} from '../cooks/cookWrite';
 import {startRead} from '../submissions/submissionThunks';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
-import {storeReply} from './draftThunks';
+import {storeSubmissionReply} from './draftThunks';
 
 /** Undoes the saves of a discarded draft, whether they have reached the server, will reach it later, or never do. */
 export interface DraftDiscardWrite {
@@ -71,15 +71,17 @@ function sendDiscardWrite({
         const readNumber = dispatch(startRead());
         const result = await discardSentDraft(firebase, {submission_id: cook_id, draft_id});
         if (result.is_superseded) {
-            await dispatch(storeReply(cook_id, result.submission, readNumber));
-            dialogs.showMessage(SUPERSEDED_MESSAGE);
+            const keptSubmission = await dispatch(storeSubmissionReply(cook_id, result.submission, readNumber));
+            if (keptSubmission !== null) {
+                dialogs.showMessage(SUPERSEDED_MESSAGE);
+            }
             return;
         }
         const submission =
             result.submission !== null && version_1_undo !== undefined
                 ? await undoVersion1Request(firebase, result.submission, version_1_undo)
                 : result.submission;
-        await dispatch(storeReply(cook_id, submission, readNumber));
+        await dispatch(storeSubmissionReply(cook_id, submission, readNumber));
         const listedKeys = getObjectKeys(submission?.photos ?? []);
         const unlistedKeys = object_keys.filter(key => !listedKeys.includes(key));
         await Promise.all(unlistedKeys.map(key => deleteUpload(mediaStore, key)));

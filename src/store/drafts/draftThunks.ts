@@ -29,12 +29,18 @@ export function storeOwnSubmission(cookId: string, submission: Submission | null
 
 /**
  * Like `storeOwnSubmission`, for a call that started at `readNumber`. A removal that arrived while the call was pending
- * can be older or newer than its reply, so the submission is then read again.
+ * can be older or newer than its reply, so the submission is then read again. Resolves to what it has stored.
  */
-export function storeReply(cookId: string, submission: Submission | null, readNumber: number): AppThunk<Promise<void>> {
+export function storeSubmissionReply(
+    cookId: string,
+    submission: Submission | null,
+    readNumber: number,
+): AppThunk<Promise<Submission | null>> {
     return async (dispatch, getState, {firebase}) => {
         const needsRead = submission !== null && selectIsRemovedSinceRead(getState(), cookId, readNumber);
-        dispatch(storeOwnSubmission(cookId, needsRead ? await fetchSubmission(firebase, cookId) : submission));
+        const currentSubmission = needsRead ? await fetchSubmission(firebase, cookId) : submission;
+        dispatch(storeOwnSubmission(cookId, currentSubmission));
+        return currentSubmission;
     };
 }
 

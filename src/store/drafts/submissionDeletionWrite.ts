@@ -6,7 +6,7 @@ import {getCookOrderingKey} from '../cooks/cookWrite';
 import {startRead} from '../submissions/submissionThunks';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
-import {storeReply} from './draftThunks';
+import {storeSubmissionReply} from './draftThunks';
 
 /** A job of stored-state version 1 has neither `base` nor `draft_id`, and deletes any revision. */
 export interface SubmissionDeletionWrite {
@@ -31,8 +31,8 @@ function sendDeletionWrite({cook_id, base, draft_id}: SubmissionDeletionWrite): 
         if (base !== undefined && result.submission !== null && hasSameContent(base, result.submission)) {
             result = await deleteSubmission(firebase, {...request, base_revision: result.submission.revision});
         }
-        await dispatch(storeReply(cook_id, result.submission, readNumber));
-        if (result.isStale) {
+        const submission = await dispatch(storeSubmissionReply(cook_id, result.submission, readNumber));
+        if (result.isStale && submission !== null) {
             dialogs.showMessage(STALE_DELETION_MESSAGE);
         }
     };

@@ -9,7 +9,7 @@ import {startRead} from '../submissions/submissionThunks';
 import {type AppThunk} from '../types';
 import {type WriteDefinition} from '../writeQueue/write';
 import {draftRemoved, draftStored, selectDraft} from './draftsSlice';
-import {saveDraft, storeReply} from './draftThunks';
+import {saveDraft, storeSubmissionReply} from './draftThunks';
 import {selectIsWriteCancelled, sendDraft} from './sendDraft';
 
 /** One save of a draft, which creates or edits the submission of `cook_id`. */
@@ -71,13 +71,14 @@ function sendSubmissionWrite(write: SubmissionWrite): AppThunk<Promise<void>> {
         if (result === null) {
             return;
         }
-        await dispatch(storeReply(cook_id, result.submission, readNumber));
+        const submission = await dispatch(storeSubmissionReply(cook_id, result.submission, readNumber));
         if (result.isStale && !selectIsWriteCancelled(getState(), write)) {
             // Otherwise a delayed copy of a refused create would succeed once the other version has been deleted.
             await discardSentDraft(firebase, {submission_id: cook_id, draft_id: savedDraft.id, keeps_submission: true});
         }
         if (!selectIsWriteCancelled(getState(), write)) {
-            const remainingDraft = getRemainingDraft(selectDraft(getState(), cook_id) ?? savedDraft, content, result);
+            const draft = selectDraft(getState(), cook_id) ?? savedDraft;
+            const remainingDraft = getRemainingDraft(draft, content, {...result, submission});
             dispatch(remainingDraft === null ? draftRemoved(cook_id) : draftStored(remainingDraft));
         }
     };

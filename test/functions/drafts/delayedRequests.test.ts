@@ -1,9 +1,15 @@
 import {setImmediate} from 'node:timers/promises';
 import {createDraft, createEditDraft, parseDraft} from '../../../src/entities/draft';
 import {NetworkError} from '../../../src/services/errors';
-import {selectDraftStatus} from '../../../src/store/drafts/draftSelectors';
+import {selectDraftConflict, selectDraftStatus} from '../../../src/store/drafts/draftSelectors';
 import {draftRemoved, selectDraft} from '../../../src/store/drafts/draftsSlice';
-import {changeDraft, discardDraft, saveDraft, saveDraftOver} from '../../../src/store/drafts/draftThunks';
+import {
+    changeDraft,
+    discardDraft,
+    enqueueSubmissionDeletion,
+    saveDraft,
+    saveDraftOver,
+} from '../../../src/store/drafts/draftThunks';
 import {selectSubmissionsById} from '../../../src/store/submissions/submissionsSlice';
 import {refreshSubmissions} from '../../../src/store/submissions/submissionThunks';
 import {buildSubmission} from '../../support/submissionBuilders';
@@ -42,6 +48,17 @@ async function delayRequest() {
     const request = pendingRequests.shift();
     request.reply({error: new NetworkError('No reply')});
     return request;
+}
+
+/** Executes the phone's next request, and resolves to a function that delivers its reply. */
+async function delayReply() {
+    await setImmediate();
+    const request = pendingRequests.shift();
+    const reply = await executeRequest(request);
+    return () => {
+        request.reply(reply);
+        return deliverAllRequests([phone]);
+    };
 }
 
 test('a change to Everyone that arrives after its discard leaves the entry private', async () => {
@@ -124,19 +141,63 @@ describe('a second save after a lost reply, when another phone has deleted the f
     });
 });
 
-test("a save's late reply does not restore a submission whose deletion the phone has seen", async () => {
-    await storeSubmission({visibility: 'private'});
-    saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Edited'});
+describe('a reply that arrives after the phone has seen the deletion of its submission', () => {
+    async function deliverReplyAfterDeletion() {
+        const deliverReply = await delayReply();
+        await otherPhone.deleteSubmission();
+        await phone.store.dispatch(refreshSubmissions(['cook-1']));
+        await deliverReply();
+    }
+
+    beforeEach(() => storeSubmission({visibility: 'private'}));
+
+    test('does not restore it', async () => {
+        saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Edited'});
+
+        await deliverReplyAfterDeletion();
+
+        expect(selectSubmissionsById(phone.store.getState())).toEqual({});
+    });
+
+    test('does not offer it as the other version of a conflict', async () => {
+        await otherPhone.updateSubmission({reflection: 'From the other phone'});
+        saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Edited'});
+
+        await deliverReplyAfterDeletion();
+
+        expect(selectDraftConflict(phone.store.getState(), 'cook-1')).toEqual({submission: null});
+    });
+
+    test('does not report a stale deletion', async () => {
+        await otherPhone.updateSubmission({reflection: 'From the other phone'});
+        phone.store.dispatch(enqueueSubmissionDeletion(buildSubmission({visibility: 'private'})));
+
+        await deliverReplyAfterDeletion();
+
+        expect(phone.dialogs.showMessage).not.toHaveBeenCalled();
+    });
+
+    test('does not report a superseded discard', async () => {
+        saveForm({...PRIVATE_ENTRY_DRAFT, reflection: 'Edited'});
+        const savedDraft = selectDraft(phone.store.getState(), 'cook-1');
+        await deliverAllRequests([phone]);
+        await otherPhone.updateSubmission({reflection: 'From the other phone'});
+        phone.store.dispatch(discardDraft(savedDraft));
+
+        await deliverReplyAfterDeletion();
+
+        expect(phone.dialogs.showMessage).not.toHaveBeenCalled();
+    });
+});
+
+test('a new submission is stored although a read found none while its request was pending', async () => {
+    saveForm({...NEW_DRAFT, reflection: 'New', visibility: 'private'});
     await setImmediate();
-    const request = pendingRequests.shift();
-    const reply = await executeRequest(request);
-    await otherPhone.deleteSubmission();
     await phone.store.dispatch(refreshSubmissions(['cook-1']));
 
-    request.reply(reply);
     await deliverAllRequests([phone]);
 
-    expect(selectSubmissionsById(phone.store.getState())).toEqual({});
+    expect(selectSubmissionsById(phone.store.getState())).toMatchObject({'cook-1': {reflection: 'New'}});
 });
 
 test('a change to a draft that was sent while the photo picker was open starts from the sent version', async () => {
