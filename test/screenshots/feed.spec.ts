@@ -67,7 +67,7 @@ test('a submission with its comments, and its report', async ({openApp}) => {
 
     await app.setOffline(true);
     await app.pressButton('Post options');
-    await app.pressButton('Report post');
+    await app.chooseMenuAction('Report post');
     await app.screen.getByRole('radio', {name: 'Unsafe advice'}).click();
     await captureScreen(app.page, 'post-report');
 

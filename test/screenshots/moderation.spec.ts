@@ -40,14 +40,14 @@ test('a hidden submission, its comments, and the report of a person', async ({op
     await captureScreen(app.page, 'submission-hidden');
 
     await app.pressButton('Post options');
-    await app.pressButton('Edit post');
+    await app.chooseMenuAction('Edit post');
     await expect(app.screen.getByText(/^Visible to/)).toBeVisible();
     await captureScreen(app.page, 'submission-hidden-edit');
 
     await app.pressButton('Back');
     await app.screen.getByRole('link', {name: LONG_NAME}).click();
     await app.pressButton('Profile options');
-    await app.pressButton(`Report ${LONG_NAME}`);
+    await app.chooseMenuAction(`Report ${LONG_NAME}`);
     await app.screen.getByRole('radio', {name: 'Spam or an ad'}).click();
     await captureScreen(app.page, 'report-person');
 });
@@ -60,7 +60,7 @@ test('the report of a step note', async ({openApp}) => {
         .getByRole('button', {name: /^Options for the note/})
         .first()
         .click();
-    await app.pressButton('Report note');
+    await app.chooseMenuAction('Report note');
     await app.screen.getByRole('radio', {name: 'Unsafe advice'}).click();
     await captureScreen(app.page, 'report-note');
 

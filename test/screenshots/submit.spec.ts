@@ -27,7 +27,7 @@ test('the edit of a submission', async ({openApp}) => {
     await app.selectTab('Profile');
     await app.pressButton(/^Shakshuka with feta/);
     await app.pressButton('Post options');
-    await app.pressButton('Edit post');
+    await app.chooseMenuAction('Edit post');
     await expect(app.screen.getByRole('checkbox', {name: 'Sunday Supper Club'})).toBeChecked();
     await captureScreen(app.page, 'submit-edit', app.screen.getByLabel('Tags'));
 });
@@ -45,7 +45,7 @@ test('a conflict with a changed submission, and with a deleted one', async ({ope
     await app.selectTab('Profile');
     await app.pressButton(/^Shakshuka with feta/);
     await app.pressButton('Post options');
-    await app.pressButton('Edit post');
+    await app.chooseMenuAction('Edit post');
     await app.pressButton('Remove photo 4');
     await app.typeReflection('The sauce caught while I toasted the bread, but nobody noticed. Lower heat next time.');
 

@@ -1,4 +1,5 @@
 import {join} from 'node:path';
+import {expect} from '@playwright/test';
 import {PROJECT_DIRECTORY} from '../../../dev/directories';
 import {PORTS} from './backend';
 
@@ -34,6 +35,18 @@ export class PreviewApp {
     /** A string `name` must match exactly. */
     pressButton(name) {
         return this.page.getByRole('button', {name, exact: true}).click();
+    }
+
+    /** The action sheet ignores a press until its opening animation has ended. */
+    async chooseMenuAction(name) {
+        const button = this.page.getByRole('dialog').getByRole('button', {name, exact: true});
+        await button.waitFor();
+        await expect
+            .poll(async () => {
+                await button.evaluateAll(elements => elements[0]?.click());
+                return button.count();
+            })
+            .toBe(0);
     }
 
     pressAlertButton(name) {
