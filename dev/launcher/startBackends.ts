@@ -12,7 +12,7 @@ import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
 import {type Launcher} from './runLauncher';
 import {startService} from './startService';
 
-/** Node's default, at which a debugger looks. */
+/** Node's default inspector port. */
 const INSPECTOR_PORT = 9229;
 
 interface BackendOptions {

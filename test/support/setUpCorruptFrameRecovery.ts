@@ -13,7 +13,7 @@ function restartConnections() {
 
 /**
  * The Firestore emulator can corrupt a frame of a listen stream (firebase-tools issue 8654), after which the SDK would
- * back off for a minute. No message is printed, because every injected network fault logs an error.
+ * back off for a minute. The SDK's other messages are dropped, because every injected network fault logs an error.
  */
 function mockHandleFirestoreLog(_logger, _level, ...args) {
     const message = args.join(' ');
